@@ -1,0 +1,65 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  '@formatjs',
+  '@noble',
+  '@ark',
+  'arktype',
+  'arkregex',
+  'fast-check',
+  'geolib',
+  'lucide-react-native',
+  'pure-rand',
+  'reanimated-color-picker',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  setupFiles: ['<rootDir>/test/support/removeNonHermesGlobals.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Screens and adapters run once per phone platform. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setUpFakeTimers.ts',
+      '<rootDir>/test/support/setUpReactNative.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      transform: {
+        '\\.(ts|m?js)$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } },
+        ],
+      },
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakeTimers.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
