@@ -1,0 +1,62 @@
+import { areCoordinatesValid } from '../geo/location';
+import type { InboxEntry, IncomingMessage } from './message';
+import { isSafeText } from './templates';
+import { sanitizeText } from './text';
+
+export interface InboxContext {
+  /** The entry with the message's id, if there is one. */
+  entry: InboxEntry | undefined;
+  isSeen: boolean;
+  isOwnMessage: boolean;
+  nowMs: number;
+}
+
+export type InboxDecision =
+  | { outcome: 'created' | 'updated' | 'marked-safe'; entry: InboxEntry }
+  | { outcome: 'duplicate' | 'own-message' };
+
+function sanitizeMessage(message: IncomingMessage): IncomingMessage {
+  const senderTag = sanitizeText(message.senderTag ?? '');
+  const { location } = message;
+  return {
+    ...message,
+    text: sanitizeText(message.text),
+    senderTag: senderTag === '' ? null : senderTag,
+    location: location && areCoordinatesValid(location) ? location : null,
+  };
+}
+
+function decideNewEntry(message: IncomingMessage, { isSeen, nowMs }: InboxContext): InboxDecision {
+  // A scan is a deliberate action, so it restores a deleted entry.
+  if (isSeen && message.channel !== 'qr') return { outcome: 'duplicate' };
+  const entry = { ...message, receivedAt: nowMs, isRead: false, isSafe: isSafeText(message.text) };
+  return { outcome: 'created', entry };
+}
+
+function decideRevision(message: IncomingMessage, entry: InboxEntry): InboxDecision {
+  const isNewerRevision = message.sequence > entry.sequence;
+  if (isSafeText(message.text)) {
+    if (!isNewerRevision) return { outcome: 'duplicate' };
+    return { outcome: 'marked-safe', entry: { ...entry, sequence: message.sequence, isSafe: true } };
+  }
+
+  const isUnsignedRepeat = message.channel !== 'mesh' && entry.sequence === 0;
+  if (!isNewerRevision && !isUnsignedRepeat) return { outcome: 'duplicate' };
+  return {
+    outcome: 'updated',
+    entry: {
+      ...entry,
+      ...message,
+      sentAt: entry.sentAt ?? message.sentAt,
+      location: message.location ?? entry.location,
+      isSafe: false,
+    },
+  };
+}
+
+/** Decides what a message from any channel changes in the inbox. */
+export function decideInboxChange(incomingMessage: IncomingMessage, context: InboxContext): InboxDecision {
+  if (context.isOwnMessage) return { outcome: 'own-message' };
+  const message = sanitizeMessage(incomingMessage);
+  return context.entry ? decideRevision(message, context.entry) : decideNewEntry(message, context);
+}

@@ -1,0 +1,4 @@
+/** The device's local log. Nothing is uploaded. */
+export interface Logger {
+  logError: (operation: string, error: unknown) => void;
+}

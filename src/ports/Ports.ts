@@ -1,0 +1,49 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { AudioOutput } from './AudioOutput';
+import type { Battery } from './Battery';
+import type { Clipboard } from './Clipboard';
+import type { Clock } from './Clock';
+import type { DatabaseProvider } from './Database';
+import type { Display } from './Display';
+import type { Haptics } from './Haptics';
+import type { LocationSource } from './LocationSource';
+import type { Logger } from './Logger';
+import type { MeshTransport } from './MeshTransport';
+import type { Microphone } from './Microphone';
+import type { Notifier } from './Notifier';
+import type { Permissions } from './Permissions';
+import type { QrCamera } from './QrCamera';
+import type { RandomSource } from './RandomSource';
+import type { ScreenReader } from './ScreenReader';
+import type { SystemApps } from './SystemApps';
+import type { SystemPreferences } from './SystemPreferences';
+import type { SystemVolume } from './SystemVolume';
+import type { Torch } from './Torch';
+
+export type PhonePlatform = 'ios' | 'android';
+
+/** Everything that the app needs from a device. Creating it opens no radio, audio, camera or store. */
+export interface Ports {
+  platform: PhonePlatform;
+  appLifecycle: AppLifecycle;
+  audioOutput: AudioOutput;
+  battery: Battery;
+  clipboard: Clipboard;
+  clock: Clock;
+  databaseProvider: DatabaseProvider;
+  display: Display;
+  haptics: Haptics;
+  locationSource: LocationSource;
+  logger: Logger;
+  meshTransport: MeshTransport;
+  microphone: Microphone;
+  notifier: Notifier;
+  permissions: Permissions;
+  QrCamera: QrCamera;
+  randomSource: RandomSource;
+  screenReader: ScreenReader;
+  systemApps: SystemApps;
+  systemPreferences: SystemPreferences;
+  systemVolume: SystemVolume;
+  torch: Torch;
+}

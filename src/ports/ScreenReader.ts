@@ -1,0 +1,4 @@
+export interface ScreenReader {
+  /** Does nothing while no screen reader is running. */
+  announceText: (text: string) => void;
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface Preferences {
+  /** BCP 47 tags, most preferred first. */
+  languageTags: readonly string[];
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string | null;
+  isMetric: boolean;
+  /** 1 is the default text size. */
+  fontScale: number;
+  isMotionReduced: boolean;
+}
+
+export interface SystemPreferences {
+  getPreferences: () => Preferences;
+  subscribe: (listener: (preferences: Preferences) => void) => Unsubscribe;
+}

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface Torch {
+  hasTorch: () => Promise<boolean>;
+  /**
+   * Repeats `durationsMs` (on, off, on, …) from `elapsedMs` into the pattern, replacing any running
+   * pattern. A single duration is constant light. Rejects if the torch cannot be switched.
+   */
+  playPattern: (durationsMs: readonly number[], elapsedMs: number) => Promise<void>;
+  /** Resolves with the torch off. */
+  stopPattern: () => Promise<void>;
+  /** Reports a running pattern that ended because the platform withdrew the torch. */
+  subscribeToFailure: (listener: () => void) => Unsubscribe;
+}

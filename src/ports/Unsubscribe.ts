@@ -1,0 +1,2 @@
+/** Removes the listener that returned it. */
+export type Unsubscribe = () => void;
