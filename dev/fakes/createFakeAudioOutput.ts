@@ -1,0 +1,74 @@
+import type { AudioOutput, Playback, PlaybackRequest } from '../../src/ports/AudioOutput';
+import type { CancelTimer, Clock } from '../../src/ports/Clock';
+import { type FakeDevice, subscribeToDeviceValue } from './fakeDevice';
+
+/** Emits the clip from `positionMs` and returns the function that silences it. */
+export type FakeLoudspeaker = (request: PlaybackRequest, positionMs: number) => () => void;
+
+/** `isCallActive` interrupts playback. As on a phone, it continues only after a call to `resume`. */
+export function createFakeAudioOutput(
+  device: FakeDevice,
+  clock: Clock,
+  emitClip: FakeLoudspeaker,
+): AudioOutput {
+  function startPlayback(request: PlaybackRequest): Playback {
+    const durationMs = (request.clip.samples.length / request.clip.sampleRateHz) * 1000;
+    let pausedPositionMs = 0;
+    let activeRun: { originMs: number; silence: () => void; cancelFinish?: CancelTimer } | null = null;
+
+    function getPositionMs(): number {
+      if (!activeRun) return pausedPositionMs;
+      const elapsedMs = clock.getMonotonicMs() - activeRun.originMs;
+      return request.isLooping ? elapsedMs % durationMs : Math.min(elapsedMs, durationMs);
+    }
+
+    function pausePlayback(): void {
+      pausedPositionMs = getPositionMs();
+      activeRun?.silence();
+      activeRun?.cancelFinish?.();
+      activeRun = null;
+      device.setState({ playbackTitle: null });
+    }
+
+    function continuePlayback(): void {
+      activeRun = {
+        originMs: clock.getMonotonicMs() - pausedPositionMs,
+        silence: emitClip(request, pausedPositionMs),
+      };
+      if (!request.isLooping) {
+        activeRun.cancelFinish = clock.startTimeout(() => {
+          pausePlayback();
+          request.onEvent('finished');
+        }, durationMs - pausedPositionMs);
+      }
+      device.setState({ playbackTitle: request.title });
+    }
+
+    const unsubscribe = subscribeToDeviceValue(device, 'isCallActive', (isCallActive) => {
+      if (!isCallActive || !activeRun) return;
+      pausePlayback();
+      request.onEvent('interrupted');
+    });
+    continuePlayback();
+
+    return {
+      getPositionMs,
+      resume: () => {
+        if (activeRun || device.getState().isCallActive) return;
+        continuePlayback();
+        request.onEvent('resumed');
+      },
+      stop: () => {
+        unsubscribe();
+        if (activeRun) pausePlayback();
+      },
+    };
+  }
+
+  return {
+    startPlayback: (request) =>
+      device.getState().isCallActive
+        ? Promise.reject(new Error('a call holds the audio device'))
+        : Promise.resolve(startPlayback(request)),
+  };
+}

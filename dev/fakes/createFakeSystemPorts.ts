@@ -1,0 +1,104 @@
+import type { HapticEffect } from '../../src/ports/Haptics';
+import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
+import type { Ports } from '../../src/ports/Ports';
+import type { SettingsPage } from '../../src/ports/SystemApps';
+import {
+  type FakeDevice,
+  type FakeDeviceState,
+  setFakePermission,
+  subscribeToDeviceValue,
+} from './fakeDevice';
+
+/** A request to the system that leaves no state. No fake dials. */
+export type FakeSystemEvent =
+  | { type: 'announcement'; text: string }
+  | { type: 'dialer'; phoneNumber: string }
+  | { type: 'haptic'; effect: HapticEffect }
+  | { type: 'settings'; page: SettingsPage };
+
+type SystemPorts = Pick<
+  Ports,
+  | 'appLifecycle'
+  | 'battery'
+  | 'clipboard'
+  | 'display'
+  | 'haptics'
+  | 'notifier'
+  | 'permissions'
+  | 'screenReader'
+  | 'systemApps'
+  | 'systemPreferences'
+  | 'systemVolume'
+>;
+
+function createFakePermissions(device: FakeDevice): Ports['permissions'] {
+  function getStatus(name: PermissionName): PermissionStatus {
+    const { platform, permissions } = device.getState();
+    const isAndroidOnly = name === 'nearby' || name === 'notifications';
+    return platform === 'ios' && isAndroidOnly ? 'granted' : permissions[name];
+  }
+
+  return {
+    getStatus: (name) => Promise.resolve(getStatus(name)),
+    requestPermission: (name) => {
+      if (getStatus(name) === 'undetermined')
+        setFakePermission(device, name, device.getState().permissionAnswer);
+      return Promise.resolve(getStatus(name));
+    },
+  };
+}
+
+export function createFakeSystemPorts(
+  device: FakeDevice,
+  onEvent: (event: FakeSystemEvent) => void,
+): SystemPorts {
+  function updateDevice(changes: Partial<FakeDeviceState>): Promise<void> {
+    device.setState(changes);
+    return Promise.resolve();
+  }
+
+  function reportEvent(event: FakeSystemEvent): Promise<void> {
+    onEvent(event);
+    return Promise.resolve();
+  }
+
+  return {
+    appLifecycle: {
+      getStatus: () => device.getState().appStatus,
+      subscribe: (listener) => subscribeToDeviceValue(device, 'appStatus', listener),
+    },
+    battery: {
+      readBattery: () => {
+        const { batteryPercent, isCharging } = device.getState();
+        return Promise.resolve({ levelPercent: batteryPercent, isCharging });
+      },
+    },
+    clipboard: { copyText: (clipboardText) => updateDevice({ clipboardText }) },
+    display: {
+      maximizeBrightness: () => updateDevice({ brightness: 'maximum' }),
+      minimizeBrightness: () => updateDevice({ brightness: 'minimum' }),
+      restoreBrightness: () => updateDevice({ brightness: 'system' }),
+      setKeepAwake: (isKeptAwake) => updateDevice({ isKeptAwake }),
+    },
+    haptics: { playEffect: (effect) => reportEvent({ type: 'haptic', effect }) },
+    notifier: {
+      postNotification: ({ title }) => updateDevice({ notificationTitle: title }),
+      dismissNotification: () => updateDevice({ notificationTitle: null }),
+    },
+    permissions: createFakePermissions(device),
+    screenReader: { announceText: (text) => onEvent({ type: 'announcement', text }) },
+    systemApps: {
+      openDialer: (phoneNumber) => reportEvent({ type: 'dialer', phoneNumber }),
+      openSettings: (page) => reportEvent({ type: 'settings', page }),
+    },
+    systemPreferences: {
+      getPreferences: () => device.getState().preferences,
+      subscribe: (listener) => subscribeToDeviceValue(device, 'preferences', listener),
+    },
+    systemVolume: {
+      readVolume: () =>
+        Promise.resolve({ route: device.getState().audioRoute, volume: device.getState().volume }),
+      setVolume: (volume) => updateDevice(device.getState().canSetVolume ? { volume } : {}),
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import { createInstance, type i18n as I18n } from 'i18next';
+import { en } from './en';
+
+const RESOURCES = { en: { translation: en } };
+const DEFAULT_LANGUAGE = 'en';
+
+/** Returns the first of the user's languages that the app supports. */
+export function selectLanguage(languageTags: readonly string[]): string {
+  const languages = languageTags.map((tag) => tag.split('-')[0] ?? '');
+  return languages.find((language) => language in RESOURCES) ?? DEFAULT_LANGUAGE;
+}
+
+export function createI18n(language: string): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: RESOURCES,
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would corrupt names such as "Tom & Jo".
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,41 @@
+import { acoustic } from './acoustic';
+import { beacon } from './beacon';
+import { billing } from './billing';
+import { call } from './call';
+import { common } from './common';
+import { cpr } from './cpr';
+import { home } from './home';
+import { inbox } from './inbox';
+import { light } from './light';
+import { location } from './location';
+import { marquee } from './marquee';
+import { mesh } from './mesh';
+import { message } from './message';
+import { notice } from './notice';
+import { qr } from './qr';
+import { readiness } from './readiness';
+import { send } from './send';
+import { settings } from './settings';
+import { sounds } from './sounds';
+
+export const en = {
+  acoustic,
+  beacon,
+  billing,
+  call,
+  common,
+  cpr,
+  home,
+  inbox,
+  light,
+  location,
+  marquee,
+  mesh,
+  message,
+  notice,
+  qr,
+  readiness,
+  send,
+  settings,
+  sounds,
+} as const;

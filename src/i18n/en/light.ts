@@ -1,0 +1,1 @@
+export const light = {} as const;

@@ -1,0 +1,52 @@
+import type { Ports } from '../ports/Ports';
+
+/** `awake` only prevents sleep. `bright` and `dim` also override brightness; `bright` takes precedence. */
+export type DisplayLockLevel = 'awake' | 'bright' | 'dim';
+
+/** Calling it more than once has no further effect. */
+export type ReleaseLock = () => void;
+
+export interface DisplayService {
+  acquireLock: (level: DisplayLockLevel) => ReleaseLock;
+}
+
+export function createDisplayService({
+  appLifecycle,
+  display,
+  logger,
+}: Pick<Ports, 'appLifecycle' | 'display' | 'logger'>): DisplayService {
+  const locks = new Set<{ level: DisplayLockLevel }>();
+  let lastCall = Promise.resolve();
+
+  /** Device calls run in sequence, so that a slow override cannot overtake its restoration. */
+  function enqueueCall(operation: string, call: () => Promise<void>): void {
+    lastCall = lastCall.then(call).catch((error: unknown) => logger.logError(operation, error));
+  }
+
+  function applyBrightness(): Promise<void> {
+    // On iOS an override changes the whole device, so it must not outlast the foreground.
+    if (appLifecycle.getStatus() !== 'active') return display.restoreBrightness();
+    const levels = [...locks].map((lock) => lock.level);
+    if (levels.includes('bright')) return display.maximizeBrightness();
+    if (levels.includes('dim')) return display.minimizeBrightness();
+    return display.restoreBrightness();
+  }
+
+  function applyLocks(): void {
+    enqueueCall('applyBrightness', applyBrightness);
+    enqueueCall('setKeepAwake', () => display.setKeepAwake(locks.size > 0));
+  }
+
+  appLifecycle.subscribe(applyLocks);
+
+  return {
+    acquireLock: (level) => {
+      const lock = { level };
+      locks.add(lock);
+      applyLocks();
+      return () => {
+        if (locks.delete(lock)) applyLocks();
+      };
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../ports/Clock';
+import type { Database } from '../ports/Database';
+import { readSettings, type Settings, writeSettings } from '../storage/settingsRepository';
+import type { ErrorReporter } from './createErrorReporter';
+
+/** Increment when the notice's meaning changes: every user must then acknowledge it again. */
+const NOTICE_VERSION = 1;
+
+export interface SettingsService {
+  store: StoreApi<Settings>;
+  /** The change applies to this launch even if it cannot be written. */
+  updateSettings: (changes: Partial<Settings>) => void;
+  acknowledgeNotice: () => void;
+  reloadFromDatabase: () => void;
+}
+
+interface Dependencies {
+  clock: Clock;
+  database: Database;
+  errorReporter: ErrorReporter;
+}
+
+export function isNoticeAcknowledged(settings: Settings): boolean {
+  return settings.safetyAckAt !== null && settings.noticeVersion === NOTICE_VERSION;
+}
+
+export function createSettingsService({ clock, database, errorReporter }: Dependencies): SettingsService {
+  const store = createStore(() => readSettings(database));
+
+  function updateSettings(changes: Partial<Settings>): void {
+    store.setState(changes);
+    errorReporter.tryWrite('updateSettings', () => writeSettings(database, store.getState()));
+  }
+
+  return {
+    store,
+    updateSettings,
+    acknowledgeNotice: () =>
+      updateSettings({ safetyAckAt: clock.getTimeMs(), noticeVersion: NOTICE_VERSION }),
+    reloadFromDatabase: () => store.setState(readSettings(database)),
+  };
+}

@@ -1,0 +1,68 @@
+import type { Database } from '../ports/Database';
+
+export interface Settings {
+  safetyAckAt: number | null;
+  /** The version of the notice that the user acknowledged, or 0. */
+  noticeVersion: number;
+  /** Null selects the default accent. */
+  accentHex: string | null;
+  /** Null selects the default of the device's region. */
+  emergencyNumber: string | null;
+  senderTag: string;
+  meshEnabled: boolean;
+  locationIncluded: boolean;
+  /** Tile ids in the user's order. Empty selects the default order. */
+  homeLayout: readonly string[];
+  hiddenTileIds: readonly string[];
+}
+
+interface SettingsRow extends Omit<
+  Settings,
+  'meshEnabled' | 'locationIncluded' | 'homeLayout' | 'hiddenTileIds'
+> {
+  meshEnabled: number;
+  locationIncluded: number;
+  homeLayout: string;
+  hiddenTileIds: string;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  safetyAckAt: null,
+  noticeVersion: 0,
+  accentHex: null,
+  emergencyNumber: null,
+  senderTag: '',
+  meshEnabled: true,
+  locationIncluded: true,
+  homeLayout: [],
+  hiddenTileIds: [],
+};
+
+const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, senderTag, meshEnabled,
+  locationIncluded, homeLayout, hiddenTileIds`;
+
+export function readSettings(database: Database): Settings {
+  const [row] = database.getRows<SettingsRow>(`SELECT ${COLUMNS} FROM Settings`);
+  if (!row) return DEFAULT_SETTINGS;
+  return {
+    ...row,
+    meshEnabled: row.meshEnabled === 1,
+    locationIncluded: row.locationIncluded === 1,
+    homeLayout: JSON.parse(row.homeLayout) as string[],
+    hiddenTileIds: JSON.parse(row.hiddenTileIds) as string[],
+  };
+}
+
+export function writeSettings(database: Database, settings: Settings): void {
+  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
+    settings.safetyAckAt,
+    settings.noticeVersion,
+    settings.accentHex,
+    settings.emergencyNumber,
+    settings.senderTag,
+    Number(settings.meshEnabled),
+    Number(settings.locationIncluded),
+    JSON.stringify(settings.homeLayout),
+    JSON.stringify(settings.hiddenTileIds),
+  ]);
+}
