@@ -1,0 +1,14 @@
+import { TorchModule } from '../../modules/torch';
+import type { Torch } from '../ports/Torch';
+
+export function createTorch(): Torch {
+  return {
+    hasTorch: () => TorchModule.hasTorch(),
+    playPattern: (durationsMs, elapsedMs) => TorchModule.playPattern(durationsMs, elapsedMs),
+    stopPattern: () => TorchModule.stopPattern(),
+    subscribeToFailure: (listener) => {
+      const subscription = TorchModule.addListener('onTorchFailed', () => listener());
+      return () => subscription.remove();
+    },
+  };
+}
