@@ -1,6 +1,7 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioOutput } from './AudioOutput';
 import type { Battery } from './Battery';
+import type { BillingClient } from './BillingClient';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatabaseProvider } from './Database';
@@ -28,6 +29,7 @@ export interface Ports {
   appLifecycle: AppLifecycle;
   audioOutput: AudioOutput;
   battery: Battery;
+  billingClient: BillingClient;
   clipboard: Clipboard;
   clock: Clock;
   databaseProvider: DatabaseProvider;

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import type { StoreApi } from 'zustand/vanilla';
 import { createFakeAudioOutput } from '../../dev/fakes/createFakeAudioOutput';
+import { createFakeBillingAccount, createFakeBillingClient } from '../../dev/fakes/createFakeBillingClient';
 import { createFakeDatabaseProvider } from '../../dev/fakes/createFakeDatabaseProvider';
 import { createFakeLocationSource } from '../../dev/fakes/createFakeLocationSource';
 import { createFakeMeshBus, type FakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
@@ -37,6 +39,18 @@ function createProcessClock(signal: AbortSignal, offsetMs: number): Clock {
   };
 }
 
+/** Returns a view of `store` whose listeners are removed once `signal` is aborted. */
+function createProcessStore<State>(signal: AbortSignal, store: StoreApi<State>): StoreApi<State> {
+  return {
+    ...store,
+    subscribe: (listener) => {
+      const unsubscribe = store.subscribe(listener);
+      signal.addEventListener('abort', unsubscribe);
+      return unsubscribe;
+    },
+  };
+}
+
 /** One phone's fake hardware, on Jest's fake timers. The device state and the database outlive `createPorts`. */
 export function createTestHardware(options: TestHardwareOptions = {}) {
   const {
@@ -55,6 +69,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     phoneId,
     bus,
     device,
+    billingAccount: createFakeBillingAccount(),
     databaseFile: new sqlJs.Database(),
     systemEvents: [] as FakeSystemEvent[],
     playbackRequests: [] as PlaybackRequest[],
@@ -75,14 +90,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     const { signal } = appProcess;
     device.setState(IDLE_DEVICE_OUTPUTS);
     const clock = createProcessClock(signal, clockOffsetMs);
-    const processDevice: typeof device = {
-      ...device,
-      subscribe: (listener) => {
-        const unsubscribe = device.subscribe(listener);
-        signal.addEventListener('abort', unsubscribe);
-        return unsubscribe;
-      },
-    };
+    const processDevice = createProcessStore(signal, device);
 
     return {
       ...createFakeSystemPorts(processDevice, (event) => hardware.systemEvents.push(event)),
@@ -90,6 +98,11 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
       audioOutput: createFakeAudioOutput(processDevice, clock, (request) => {
         hardware.playbackRequests.push(request);
         return () => undefined;
+      }),
+      billingClient: createFakeBillingClient({
+        account: createProcessStore(signal, hardware.billingAccount),
+        clock,
+        isOffline: () => device.getState().isAirplaneModeOn,
       }),
       clock,
       databaseProvider: createFakeDatabaseProvider({ sqlJs, file: hardware.databaseFile, device }),

@@ -1,0 +1,25 @@
+export type BillingActivity = 'idle' | 'loading' | 'purchasing' | 'restoring';
+
+export type BillingOutcome =
+  | 'purchased'
+  | 'restored'
+  /** The user tried to buy what the account already owns. Pro is now unlocked. */
+  | 'already-owned'
+  /** Pro is unlocked for this launch. The write is retried, and its success replaces this outcome. */
+  | 'write-failed'
+  | 'pending'
+  | 'cancelled'
+  | 'nothing-to-restore'
+  | 'not-for-sale'
+  | 'unreachable'
+  /** A price or a purchase that arrives later replaces this outcome. */
+  | 'timed-out'
+  | 'failed';
+
+export interface BillingState {
+  isPro: boolean;
+  /** Null until the store has answered. */
+  displayPrice: string | null;
+  activity: BillingActivity;
+  outcome: BillingOutcome | null;
+}
