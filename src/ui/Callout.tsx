@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title?: string;
+  text: string;
+  isWarning?: boolean;
+  icon?: LucideIcon;
+  /** The next step. */
+  action?: { label: string; onPress: () => void };
+}
+
+/** A note or a warning within a screen's content. */
+export function Callout({ title, text, isWarning = false, icon, action }: Props): ReactNode {
+  return (
+    <Card>
+      <Row gap="md" align="start">
+        <Icon icon={icon ?? (isWarning ? TriangleAlert : Info)} tone={isWarning ? 'accent' : 'secondary'} />
+        <Column isFlexible>
+          {title !== undefined && <Text weight="bold">{title}</Text>}
+          <Text variant="detail" tone={isWarning && title === undefined ? 'primary' : 'secondary'}>
+            {text}
+          </Text>
+          {action && (
+            <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+              <Text variant="label" tone="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginBottom: -spacing.md },
+});

@@ -1,0 +1,105 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text, textVariantStyles } from './Text';
+import { useTheme } from './theme';
+import { colors, fontFamilies, radii, sizes, spacing, textVariants } from './tokens';
+
+interface Props extends Pick<
+  TextInputProps,
+  'autoCapitalize' | 'autoFocus' | 'inputMode' | 'multiline' | 'onBlur' | 'placeholder'
+> {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onSubmit?: () => void;
+  /** Such as "12/16". The field itself never truncates. */
+  counter?: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+export function Field({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  counter,
+  hint,
+  error,
+  onBlur,
+  ...inputProps
+}: Props): ReactNode {
+  const { accentColor } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm" justify="between">
+        <Text variant="label" tone="secondary">
+          {label}
+        </Text>
+        {counter !== undefined && (
+          <Text variant="caption" tone={error === undefined ? 'secondary' : 'accent'}>
+            {counter}
+          </Text>
+        )}
+      </Row>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={textVariants.body.maxFontScale}
+        placeholderTextColor={colors.secondaryText}
+        selectionColor={accentColor}
+        style={[
+          textVariantStyles.body,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          (isFocused || error !== undefined) && { borderColor: accentColor },
+        ]}
+      />
+      {error !== undefined && (
+        <View role="alert" style={styles.error}>
+          <Icon icon={CircleAlert} size="small" tone="accent" />
+          <Text variant="detail">{error}</Text>
+        </View>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="detail" tone="secondary">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: sizes.rescueTarget - spacing.xs,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fontFamilies.regular,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

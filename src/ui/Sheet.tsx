@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from './layout';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+import { colors, radii, sizes, spacing } from './tokens';
+
+interface Props {
+  title: string;
+  body?: string;
+  children?: ReactNode;
+  /** Pinned buttons. One of them must close the sheet. */
+  actions: ReactNode;
+  /** Called for a tap outside, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+}
+
+/**
+ * A modal bottom sheet, open while it is mounted. It closes without an animation, so an action can
+ * navigate or open another sheet immediately.
+ */
+export function Sheet({ title, body, children, actions, onClose }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <SlideIn>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
+              <Column gap="sm">
+                <Text variant="headline" isHeading>
+                  {title}
+                </Text>
+                {body !== undefined && <Text tone="secondary">{body}</Text>}
+              </Column>
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xl },
+  actions: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from './Card';
+import { RowContent, type RowContentProps } from './RowContent';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
+  /** Makes the text a button. */
+  action?: { label: string; onPress: () => void };
+  /** A second control, such as an `IconButton`. */
+  accessory?: ReactNode;
+  isHighlighted?: boolean;
+}
+
+/** A short report above a screen's actions. */
+export function Toast({ icon, title, detail, action, accessory, isHighlighted = true }: Props): ReactNode {
+  const { isTextLarge } = useTheme();
+  const cardStyle = useCardStyle(isHighlighted);
+  const actionText = action && !accessory && (
+    <Text variant="label" tone="accent">
+      {action.label}
+    </Text>
+  );
+  // At a large text size the detail would leave no room for the screen. A screen reader still gets it.
+  const content = (
+    <RowContent
+      icon={icon}
+      title={title}
+      maxTitleLineCount={2}
+      detail={isTextLarge ? undefined : detail}
+      trailing={actionText}
+    />
+  );
+
+  return (
+    <SlideIn>
+      <View style={[cardStyle, styles.toast]}>
+        {action ? (
+          <Touchable label={[title, detail, action.label]} onPress={action.onPress} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
+      </View>
+    </SlideIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs + 2 },
+  content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  accessory: { marginRight: -spacing.xs - 1 },
+});

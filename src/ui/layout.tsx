@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme';
+import { type Spacing, spacing } from './tokens';
+
+const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end', stretch: 'stretch' } as const;
+const JUSTIFICATIONS = {
+  start: 'flex-start',
+  center: 'center',
+  end: 'flex-end',
+  between: 'space-between',
+} as const;
+
+interface StackProps {
+  children?: ReactNode;
+  gap?: Spacing;
+  align?: keyof typeof ALIGNMENTS;
+  justify?: keyof typeof JUSTIFICATIONS;
+  /** Takes the free space along the parent's axis. */
+  isFlexible?: boolean;
+}
+
+export function Column({
+  children,
+  gap = 'none',
+  align = 'stretch',
+  justify = 'start',
+  isFlexible = false,
+}: StackProps): ReactNode {
+  const layout = {
+    gap: spacing[gap],
+    alignItems: ALIGNMENTS[align],
+    justifyContent: JUSTIFICATIONS[justify],
+  };
+  return <View style={[layout, isFlexible && styles.flexible]}>{children}</View>;
+}
+
+export function Row({
+  children,
+  gap = 'none',
+  align = 'center',
+  justify = 'start',
+  isFlexible = false,
+  isWrapping = false,
+}: StackProps & { isWrapping?: boolean }): ReactNode {
+  const layout = {
+    gap: spacing[gap],
+    alignItems: ALIGNMENTS[align],
+    justifyContent: JUSTIFICATIONS[justify],
+  };
+  return (
+    <View style={[styles.row, layout, isFlexible && styles.flexible, isWrapping && styles.wrapping]}>
+      {children}
+    </View>
+  );
+}
+
+/** Two children of equal width and height. They stack at a large text size. */
+export function Pair({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const { isTextLarge } = useTheme();
+  const cellStyle = isTextLarge ? undefined : styles.half;
+  return (
+    <View style={[styles.pair, !isTextLarge && styles.row]}>
+      <View style={cellStyle}>{first}</View>
+      <View style={cellStyle}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  pair: { gap: spacing.sm },
+  half: { flex: 1 },
+});

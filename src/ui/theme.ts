@@ -1,0 +1,30 @@
+import { createContext, useContext } from 'react';
+import { colors } from './tokens';
+
+export interface Theme {
+  accentColor: string;
+  /** The system text size is large enough that side-by-side content must stack. */
+  isTextLarge: boolean;
+  isMotionReduced: boolean;
+  playHaptic: (effect: 'selection' | 'success') => void;
+}
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) throw new Error('useTheme must be called inside ThemeContext');
+  return theme;
+}
+
+export type Tone = 'primary' | 'secondary' | 'accent' | 'onFill';
+
+export function useToneColor(tone: Tone): string {
+  const { accentColor } = useTheme();
+  return {
+    primary: colors.text,
+    secondary: colors.secondaryText,
+    accent: accentColor,
+    onFill: colors.onFill,
+  }[tone];
+}

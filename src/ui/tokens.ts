@@ -1,0 +1,60 @@
+export const colors = {
+  background: '#000000',
+  surface: '#0C0C0E',
+  pressedSurface: '#1F1F23',
+  border: '#2E2E33',
+  divider: '#1F1F23',
+  text: '#F4F4F5',
+  secondaryText: '#A1A1AA',
+  outline: '#71717A',
+  inactiveSignal: '#52525B',
+  defaultAccent: '#FF6A1A',
+  /** Text and icons on the accent or on a selected segment. */
+  onFill: '#000000',
+  white: '#FFFFFF',
+  scrim: '#000000CC',
+} as const;
+
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export type Spacing = keyof typeof spacing;
+
+export const radii = { badge: 6, control: 10, card: 14, sheet: 20 } as const;
+
+export const sizes = {
+  screenMargin: spacing.lg,
+  touchTarget: 48,
+  rescueTarget: 60,
+  iconStrokeWidth: 1.75,
+} as const;
+
+export const motionDurationsMs = { press: 120, transition: 200 } as const;
+
+export const fontFamilies = {
+  regular: 'JetBrainsMono-Regular',
+  bold: 'JetBrainsMono-Bold',
+  extraBold: 'JetBrainsMono-ExtraBold',
+} as const;
+
+export type FontWeight = keyof typeof fontFamilies;
+
+/** The advance width of every Latin glyph, as a fraction of the font size. */
+export const GLYPH_WIDTH_RATIO = 0.6;
+
+/** Reading text scales to 200%. Text that is large already scales less, so that its words still fit a line. */
+export const textVariants = {
+  label: { fontSize: 12, lineHeight: 16, maxFontScale: 2, letterSpacing: 1, weight: 'bold' },
+  caption: { fontSize: 12, lineHeight: 17, maxFontScale: 2, letterSpacing: 0, weight: 'regular' },
+  detail: { fontSize: 13, lineHeight: 19, maxFontScale: 2, letterSpacing: 0, weight: 'regular' },
+  compact: { fontSize: 14, lineHeight: 20, maxFontScale: 2, letterSpacing: 0, weight: 'bold' },
+  body: { fontSize: 15, lineHeight: 22, maxFontScale: 2, letterSpacing: 0, weight: 'regular' },
+  action: { fontSize: 16, lineHeight: 21, maxFontScale: 1.5, letterSpacing: 0.6, weight: 'bold' },
+  title: { fontSize: 18, lineHeight: 24, maxFontScale: 1.7, letterSpacing: 0, weight: 'bold' },
+  headline: { fontSize: 22, lineHeight: 28, maxFontScale: 1.5, letterSpacing: 0, weight: 'bold' },
+  largeHeadline: { fontSize: 32, lineHeight: 40, maxFontScale: 1.15, letterSpacing: 0, weight: 'bold' },
+  value: { fontSize: 44, lineHeight: 52, maxFontScale: 1, letterSpacing: 0, weight: 'extraBold' },
+  display: { fontSize: 64, lineHeight: 76, maxFontScale: 1, letterSpacing: 0, weight: 'extraBold' },
+  hero: { fontSize: 128, lineHeight: 148, maxFontScale: 1, letterSpacing: 0, weight: 'extraBold' },
+} as const;
+
+export type TextVariant = keyof typeof textVariants;
