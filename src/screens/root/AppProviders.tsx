@@ -1,0 +1,44 @@
+import { type ReactNode, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import type { Services } from '../../services/createServices';
+import { type Theme, ThemeContext } from '../../ui/theme';
+import { colors } from '../../ui/tokens';
+import { ServicesContext } from '../shared/useServices';
+
+const LARGE_FONT_SCALE = 1.3;
+
+function useAppTheme({ errorReporter, localization, ports, settings }: Services): Theme {
+  const accentColor = useStore(settings.store, (state) => state.accentHex) ?? colors.defaultAccent;
+  const isTextLarge = useStore(localization.store, (state) => state.fontScale >= LARGE_FONT_SCALE);
+  const isMotionReduced = useStore(localization.store, (state) => state.isMotionReduced);
+
+  return useMemo(
+    () => ({
+      accentColor,
+      isTextLarge,
+      isMotionReduced,
+      playHaptic: (effect) => errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect)),
+    }),
+    [accentColor, errorReporter, isMotionReduced, isTextLarge, ports],
+  );
+}
+
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
+  const theme = useAppTheme(services);
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.localization.i18n}>
+        <ThemeContext value={theme}>
+          <GestureHandlerRootView style={styles.root}>{children}</GestureHandlerRootView>
+        </ThemeContext>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});
