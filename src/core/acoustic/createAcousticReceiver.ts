@@ -1,0 +1,60 @@
+import { createBasicReceiver } from './basic/createBasicReceiver';
+import { BLOCK_DURATION_MS, createDownconverter, type Downconverter } from './createDownconverter';
+import { createLevelMeter } from './createLevelMeter';
+import { createTransmissionTracker, type TransmissionEvent } from './createTransmissionTracker';
+import { createLongRangeReceiver } from './longRange/createLongRangeReceiver';
+
+/** Progress is rounded to this many steps, which bounds the rate of events. */
+const PROGRESS_STEP_COUNT = 50;
+
+export type ReceiverEvent =
+  /** Ten times a second. `level` is from 0 to 1 on a decibel scale. */
+  | { type: 'level'; level: number }
+  /** On each change. `ratio` is from 0 to 1, or null when no frame is in progress. */
+  | { type: 'progress'; ratio: number | null }
+  | TransmissionEvent;
+
+export interface AcousticReceiver {
+  /** Takes mono samples at any level. The length and the rate may change between calls. */
+  pushSamples: (samples: Float32Array, sampleRateHz: number) => void;
+}
+
+/** Listens for both frame formats. All time is counted in samples, and events fire inside `pushSamples`. */
+export function createAcousticReceiver(listener: (event: ReceiverEvent) => void): AcousticReceiver {
+  const levelMeter = createLevelMeter((level) => listener({ type: 'level', level }));
+  const tracker = createTransmissionTracker(listener);
+  const longRangeReceiver = createLongRangeReceiver();
+  const basicReceiver = createBasicReceiver();
+  let downconverter: Downconverter | undefined;
+  let nowMs = 0;
+  let reportedRatio: number | null = null;
+
+  function reportProgress(): void {
+    const basicProgress = tracker.isBasicFrameRedundant(nowMs) ? null : basicReceiver.getProgress();
+    const progress = longRangeReceiver.getProgress() ?? basicProgress;
+    const ratio = progress === null ? null : Math.round(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+    if (ratio === reportedRatio) return;
+    reportedRatio = ratio;
+    listener({ type: 'progress', ratio });
+  }
+
+  function handleBlock(block: Float64Array): void {
+    nowMs += BLOCK_DURATION_MS;
+    const longRangeResult = longRangeReceiver.pushBlock(block);
+    const basicResult = basicReceiver.pushBlock(block);
+    reportProgress();
+    if (longRangeResult) tracker.handleLongRangeResult(longRangeResult, nowMs);
+    if (basicResult) tracker.handleBasicResult(basicResult, nowMs);
+    if (reportedRatio === null) tracker.checkTimeout(nowMs);
+  }
+
+  return {
+    pushSamples: (samples, sampleRateHz) => {
+      if (downconverter?.sampleRateHz !== sampleRateHz) {
+        downconverter = createDownconverter(sampleRateHz, handleBlock);
+      }
+      levelMeter.pushSamples(samples, sampleRateHz);
+      downconverter.pushSamples(samples);
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { FrameReceiver, LongRangeFrameResult } from '../FrameReceiver';
+import {
+  createFrameDecoder,
+  getFrameSymbolCount,
+  type DecoderStatus,
+  type FrameDecoder,
+} from './createFrameDecoder';
+import { createSpectrogram } from './createSpectrogram';
+import { createSyncDetector } from './createSyncDetector';
+import { createDopplerGrids } from './dopplerGrid';
+import { SYMBOL_DURATION_MS } from './longRangeFrame';
+import { scoreWithEcho, scoreWithoutEcho } from './roomModels';
+
+const MAX_DECODER_COUNT = 5;
+/** The score at which a frame counts as detected, so that it shows progress and can fail. */
+const DETECTION_SCORE = 26;
+
+export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
+  const spectrogram = createSpectrogram();
+  const grids = createDopplerGrids();
+  const syncDetectors = [
+    createSyncDetector({ spectrogram, grids, roomModel: scoreWithoutEcho, candidateCount: 3 }),
+    createSyncDetector({ spectrogram, grids, roomModel: scoreWithEcho, candidateCount: 2 }),
+  ];
+  let decoders: FrameDecoder[] = [];
+  /** The status of the decoder with the highest peak score, once a frame is detected. */
+  let detectedStatus: DecoderStatus | null = null;
+
+  function advanceDecoders(newestRow: number): void {
+    for (const detectSync of syncDetectors) {
+      decoders.push(...detectSync(newestRow).map((candidate) => createFrameDecoder(spectrogram, candidate)));
+    }
+    for (const { advance, status } of decoders) {
+      advance(newestRow);
+      if (status.peakScore > (detectedStatus?.peakScore ?? DETECTION_SCORE)) detectedStatus = status;
+    }
+  }
+
+  function pushBlock(block: Float64Array): LongRangeFrameResult | null {
+    advanceDecoders(spectrogram.pushBlock(block));
+
+    const text = decoders.find(({ status }) => status.text !== null)?.status.text;
+    if (text) {
+      decoders = [];
+      detectedStatus = null;
+      return { type: 'decoded', text };
+    }
+
+    decoders = decoders
+      .filter(({ status }) => !status.isFinished)
+      .sort((first, second) => second.status.score - first.status.score)
+      .slice(0, MAX_DECODER_COUNT);
+    if (!detectedStatus || decoders.some(({ status }) => status.peakScore > DETECTION_SCORE)) return null;
+
+    const { textLength, symbolCount } = detectedStatus;
+    const remainingMs = (getFrameSymbolCount(detectedStatus) - symbolCount) * SYMBOL_DURATION_MS;
+    detectedStatus = null;
+    return { type: 'failed', textLength, remainingMs };
+  }
+
+  function getProgress(): number | null {
+    return detectedStatus && Math.min(1, detectedStatus.symbolCount / getFrameSymbolCount(detectedStatus));
+  }
+
+  return { pushBlock, getProgress };
+}

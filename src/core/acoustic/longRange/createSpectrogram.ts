@@ -1,0 +1,47 @@
+import { createNoiseNormalizer } from './createNoiseNormalizer';
+import { COLUMN_COUNT, createSpectrumAnalyzer } from './createSpectrumAnalyzer';
+
+/** A power of two that covers the sync tones, their echo context and the detection delay. */
+const ROW_COUNT = 128;
+
+/** Above this signal-to-noise energy the likelihood grows as a power, so that no cell dominates a frame. */
+const KNEE_ENERGY = 9;
+const ENERGY_WEIGHT = 0.8;
+const LOG_LIKELIHOOD_OFFSET = -2;
+const TAIL_EXPONENT = 2;
+/** Allows for a tone that the room has cancelled. */
+const MIN_LIKELIHOOD = 0.08;
+
+/** The recent rows. Each cell holds the likelihood ratio of a tone to noise alone. */
+export interface Spectrogram {
+  /** Appends the row that ends with `block`, and returns its index. */
+  pushBlock: (block: Float64Array) => number;
+  getRow: (rowIndex: number) => Float32Array;
+}
+
+function getToneLikelihood(energy: number): number {
+  if (energy <= KNEE_ENERGY) return MIN_LIKELIHOOD + Math.exp(ENERGY_WEIGHT * energy + LOG_LIKELIHOOD_OFFSET);
+  return getToneLikelihood(KNEE_ENERGY) * (1 + Math.min(energy - KNEE_ENERGY, 1e6) / 2.5) ** TAIL_EXPONENT;
+}
+
+export function createSpectrogram(): Spectrogram {
+  const analyzeSpectrum = createSpectrumAnalyzer();
+  const normalizeNoise = createNoiseNormalizer();
+  const rows: Float32Array[] = [];
+  let rowCount = 0;
+
+  function getRow(rowIndex: number): Float32Array {
+    return (rows[rowIndex & (ROW_COUNT - 1)] ??= new Float32Array(COLUMN_COUNT).fill(MIN_LIKELIHOOD));
+  }
+
+  function pushBlock(block: Float64Array): number {
+    const energies = analyzeSpectrum(block);
+    normalizeNoise(energies);
+    const row = getRow(rowCount);
+    for (let column = 0; column < row.length; column++)
+      row[column] = getToneLikelihood(energies[column] ?? 0);
+    return rowCount++;
+  }
+
+  return { pushBlock, getRow };
+}
