@@ -1,4 +1,5 @@
 import { areCoordinatesValid } from '../geo/location';
+import { appendLocationSuffix } from './locationSuffix';
 import type { InboxEntry, IncomingMessage } from './message';
 import { isSafeText } from './templates';
 import { sanitizeText } from './text';
@@ -33,12 +34,22 @@ function decideNewEntry(message: IncomingMessage, { isSeen, nowMs }: InboxContex
   return { outcome: 'created', entry };
 }
 
+/** Compares locations at the five decimals that a code carries. A scan without a location keeps the entry's. */
+function isScanUnchanged(scan: IncomingMessage, entry: InboxEntry): boolean {
+  const scannedText = appendLocationSuffix(scan.text, scan.location ?? entry.location);
+  return (
+    scan.senderTag === entry.senderTag && scannedText === appendLocationSuffix(entry.text, entry.location)
+  );
+}
+
 function decideRevision(message: IncomingMessage, entry: InboxEntry): InboxDecision {
   const isNewerRevision = message.sequence > entry.sequence;
   if (isSafeText(message.text)) {
     if (!isNewerRevision) return { outcome: 'duplicate' };
     return { outcome: 'marked-safe', entry: { ...entry, sequence: message.sequence, isSafe: true } };
   }
+
+  if (message.channel === 'qr' && isScanUnchanged(message, entry)) return { outcome: 'duplicate' };
 
   const isUnsignedRepeat = message.channel !== 'mesh' && entry.sequence === 0;
   if (!isNewerRevision && !isUnsignedRepeat) return { outcome: 'duplicate' };

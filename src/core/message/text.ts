@@ -2,9 +2,13 @@ export const MAX_TEXT_LENGTH = 140;
 export const MAX_SENDER_TAG_LENGTH = 16;
 
 const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
-const CONTROL_AND_BIDI_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
+const LINE_BREAK = /\r\n|[\v\f\r\u0085\u2028\u2029]/g;
+/** Excludes the line feed and the tab. */
+const CONTROL_AND_BIDI_CHARACTERS = /(?![\n\t])[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 /** With the `u` flag this range matches only unpaired surrogates, which UTF-8 cannot encode. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
+const FULL_AND_HALF_WIDTH_FORMS = /[\uFF00-\uFFEF]+/g;
 
 export type TextError =
   | { reason: 'empty' }
@@ -17,13 +21,18 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Returns single-line text without control or bidirectional-override characters. */
-export function sanitizeText(text: string): string {
+/** Removes control and bidirectional-override characters, but keeps tabs, and line breaks as `\n`. */
+export function sanitizeMultilineText(text: string): string {
   return text
-    .replace(LINE_BREAKS_AND_TABS, ' ')
+    .replace(LINE_BREAK, '\n')
     .replace(CONTROL_AND_BIDI_CHARACTERS, '')
     .replace(LONE_SURROGATES, '\uFFFD')
     .trim();
+}
+
+/** Returns single-line text without control or bidirectional-override characters. */
+export function sanitizeText(text: string): string {
+  return sanitizeMultilineText(text.replace(LINE_BREAKS_AND_TABS, ' '));
 }
 
 /** Returns the canonical form of typed text: sanitised and in NFC. */
@@ -31,22 +40,32 @@ export function normalizeText(input: string): string {
   return sanitizeText(input).normalize('NFC');
 }
 
-/** Accepts typed text of 1 to `maxLength` code points after normalisation. */
-export function parseText(input: string, maxLength: number): ParsedText {
-  const text = normalizeText(input);
+function validateLength(text: string, maxLength: number): ParsedText {
+  if (BLANK_TEXT.test(text)) return { isValid: false, error: { reason: 'empty' } };
   const length = countCodePoints(text);
-  if (length === 0) return { isValid: false, error: { reason: 'empty' } };
   if (length > maxLength) return { isValid: false, error: { reason: 'too-long', length, maxLength } };
   return { isValid: true, text };
 }
 
-/** Accepts an empty tag. NFKC folds full-width forms; `|` is the QR field separator. */
+/** Accepts typed text of 1 to `maxLength` code points after normalisation. */
+export function parseText(input: string, maxLength: number): ParsedText {
+  return validateLength(normalizeText(input), maxLength);
+}
+
+/** As `parseText`, but keeps line breaks and tabs. */
+export function parseMultilineText(input: string, maxLength: number): ParsedText {
+  return validateLength(sanitizeMultilineText(input).normalize('NFC'), maxLength);
+}
+
+/** Accepts an empty tag. Refuses `|`, the QR field separator. */
 export function parseSenderTag(input: string): ParsedText {
-  const tag = sanitizeText(input.normalize('NFKC'))
+  // NFKC on the whole tag would also decompose Thai vowels and turn ´ into a space with an accent.
+  const tag = sanitizeText(input)
+    .replace(FULL_AND_HALF_WIDTH_FORMS, (forms) => forms.normalize('NFKC'))
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ');
-  if (tag === '') return { isValid: true, text: '' };
+  if (BLANK_TEXT.test(tag)) return { isValid: true, text: '' };
   if (tag.includes('|')) return { isValid: false, error: { reason: 'forbidden-character', character: '|' } };
   return parseText(tag, MAX_SENDER_TAG_LENGTH);
 }

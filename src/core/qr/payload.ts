@@ -1,0 +1,88 @@
+import { type } from 'arktype';
+import type { Coordinates } from '../geo/location';
+import { appendLocationSuffix, splitLocationSuffix } from '../message/locationSuffix';
+import { type IncomingMessage, MESSAGE_ID_PATTERN } from '../message/message';
+import { countCodePoints, MAX_SENDER_TAG_LENGTH, MAX_TEXT_LENGTH, sanitizeText } from '../message/text';
+import { createQrCodeSeries, type QrCode } from './qrCode';
+
+const PAYLOAD_PREFIX = 'SOS1';
+const PART_PREFIX = 'SOS1P';
+const SEPARATOR = '|';
+/** Replaces a separator in a forwarded tag, which the mesh allows. */
+const SEPARATOR_SUBSTITUTE = '¦';
+
+export interface QrMessage {
+  id: string;
+  senderTag: string | null;
+  /** Unix seconds. */
+  ts: number;
+  text: string;
+  location: Coordinates | null;
+}
+
+export interface QrPart {
+  messageId: string;
+  /** From 1 to `partCount`. */
+  partNumber: number;
+  partCount: number;
+  chunk: string;
+}
+
+// The length constraints of arktype count UTF-16 units, and the limits count code points.
+const payloadSchema = type({
+  id: MESSAGE_ID_PATTERN,
+  tag: type('string').narrow((tag) => countCodePoints(tag) <= MAX_SENDER_TAG_LENGTH),
+  ts: /^-?\d{1,16}$/,
+  text: type('string').narrow(
+    (text) => sanitizeText(text) !== '' && countCodePoints(text) <= MAX_TEXT_LENGTH,
+  ),
+});
+
+const partSchema = type({ id: MESSAGE_ID_PATTERN, numbering: /^[1-9]\/[1-9]$/, chunk: 'string > 0' });
+
+/** Returns `SOS1|id|tag|ts|text`, with the location as a suffix of the text. */
+export function encodePayload({ id, senderTag, ts, text, location }: QrMessage): string {
+  const tag = (senderTag ?? '').replaceAll(SEPARATOR, SEPARATOR_SUBSTITUTE);
+  return [PAYLOAD_PREFIX, id, tag, Math.floor(ts), appendLocationSuffix(text, location)].join(SEPARATOR);
+}
+
+/** Returns the carousel's codes: the payload, or its parts `SOS1P|id|1/2|chunk`. */
+export function createMessageCodes(message: QrMessage): QrCode[] {
+  return createQrCodeSeries(encodePayload(message), (numbering) =>
+    [PART_PREFIX, message.id, numbering, ''].join(SEPARATOR),
+  );
+}
+
+/** Returns null unless `content` is a valid payload. */
+export function decodePayload(content: string): IncomingMessage | null {
+  const [prefix, id, tag, ts, ...textSegments] = content.split(SEPARATOR);
+  if (prefix !== PAYLOAD_PREFIX) return null;
+
+  const { text, coordinates } = splitLocationSuffix(textSegments.join(SEPARATOR));
+  const fields = { id, tag, ts, text };
+  if (!payloadSchema.allows(fields)) return null;
+  return {
+    id: fields.id,
+    text,
+    channel: 'qr',
+    senderTag: fields.tag === '' ? null : fields.tag,
+    hops: 0,
+    sequence: 0,
+    ts: Number(fields.ts),
+    sentAt: null,
+    location: coordinates && { ...coordinates, accuracyMeters: null, locatedAt: null },
+  };
+}
+
+/** Returns null unless `content` is a valid part. */
+export function decodePart(content: string): QrPart | null {
+  const [prefix, id, numbering, ...chunkSegments] = content.split(SEPARATOR);
+  const fields = { id, numbering, chunk: chunkSegments.join(SEPARATOR) };
+  if (prefix !== PART_PREFIX || !partSchema.allows(fields)) return null;
+
+  const partNumber = Number(fields.numbering[0]);
+  const partCount = Number(fields.numbering[2]);
+  return partNumber <= partCount
+    ? { messageId: fields.id, partNumber, partCount, chunk: fields.chunk }
+    : null;
+}

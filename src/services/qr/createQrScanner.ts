@@ -1,0 +1,125 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { InboxDecision } from '../../core/message/inboxRule';
+import type { IncomingMessage } from '../../core/message/message';
+import { sanitizeMultilineText, sanitizeText } from '../../core/message/text';
+import { createPartAssembler, PART_TIMEOUT_MS, type PartProgress } from '../../core/qr/createPartAssembler';
+import { decodePart, decodePayload, type QrPart } from '../../core/qr/payload';
+import { SECOND_MS } from '../../core/time';
+import type { CancelTimer } from '../../ports/Clock';
+import type { BaseServices } from '../createBaseServices';
+
+/** Content counts as a new scan after this long out of view. It is also the retry interval of a failed save. */
+const REPEAT_WINDOW_MS = 5 * SECOND_MS;
+
+export type ScanResult =
+  | { outcome: 'saved' | 'already-in-inbox'; entryId: string }
+  | { outcome: 'own-message' }
+  /** `text` is sanitised, and is for display only. */
+  | { outcome: 'plain-text'; text: string }
+  /** `message` lets the screen show an SOS that the inbox could not store. */
+  | { outcome: 'save-failed'; message: IncomingMessage };
+
+export interface QrScannerState {
+  /** The incomplete message whose part was scanned last. */
+  progress: PartProgress | null;
+  result: ScanResult | null;
+}
+
+export interface QrScanner {
+  store: StoreApi<QrScannerState>;
+  /** Takes every camera event. A repeat causes no write and no store update. */
+  handleScan: (content: string) => void;
+  /** Clears `result`. A code that stays in view does not raise it again. */
+  dismissResult: () => void;
+  /** Discards the result and every held part. */
+  resetScanner: () => void;
+}
+
+function convertToResult({ outcome }: InboxDecision, entryId: string): ScanResult {
+  if (outcome === 'own-message') return { outcome };
+  return { outcome: outcome === 'duplicate' ? 'already-in-inbox' : 'saved', entryId };
+}
+
+function isSameProgress(progress: PartProgress, previousProgress: PartProgress | null): boolean {
+  return JSON.stringify(progress) === JSON.stringify(previousProgress);
+}
+
+export function createQrScanner({ errorReporter, inbox, ports: { clock } }: BaseServices): QrScanner {
+  const store = createStore<QrScannerState>(() => ({ progress: null, result: null }));
+  const assembler = createPartAssembler();
+  /** By content. Several codes can be in view at once. */
+  const recentScans = new Map<string, { expiresAtMs: number; hasFailed: boolean }>();
+  let cancelPartTimeout: CancelTimer | undefined;
+
+  function saveMessage(message: IncomingMessage): ScanResult {
+    const senderTag = message.senderTag && sanitizeText(message.senderTag);
+    let result: ScanResult = {
+      outcome: 'save-failed',
+      message: { ...message, text: sanitizeText(message.text), senderTag },
+    };
+    errorReporter.tryWrite('saveScannedMessage', () => {
+      result = convertToResult(inbox.receiveMessage(message), message.id);
+    });
+    return result;
+  }
+
+  /** `partMessageId` is the id in the headers of the parts that `content` was assembled from. */
+  function processContent(content: string, partMessageId?: string): ScanResult {
+    const message = decodePayload(content);
+    if (message && (partMessageId === undefined || partMessageId === message.id)) return saveMessage(message);
+    return { outcome: 'plain-text', text: sanitizeMultilineText(content) };
+  }
+
+  function handleContent(content: string, partMessageId?: string): void {
+    const nowMs = clock.getMonotonicMs();
+    for (const [recentContent, { expiresAtMs }] of recentScans) {
+      if (expiresAtMs <= nowMs) recentScans.delete(recentContent);
+    }
+
+    const expiresAtMs = nowMs + REPEAT_WINDOW_MS;
+    const recentScan = recentScans.get(content);
+    if (recentScan) {
+      if (!recentScan.hasFailed) recentScan.expiresAtMs = expiresAtMs;
+      return;
+    }
+
+    const result = processContent(content, partMessageId);
+    recentScans.set(content, { expiresAtMs, hasFailed: result.outcome === 'save-failed' });
+    store.setState({ result });
+  }
+
+  function discardParts(): void {
+    cancelPartTimeout?.();
+    assembler.clearParts();
+    if (store.getState().progress) store.setState({ progress: null });
+  }
+
+  function handlePart(part: QrPart): void {
+    cancelPartTimeout?.();
+    cancelPartTimeout = clock.startTimeout(discardParts, PART_TIMEOUT_MS);
+
+    const { progress } = store.getState();
+    const assembly = assembler.addPart(part, clock.getMonotonicMs());
+    if (assembly.isComplete) {
+      if (progress?.messageId === part.messageId) store.setState({ progress: null });
+      handleContent(assembly.payload, part.messageId);
+    } else if (!isSameProgress(assembly.progress, progress)) {
+      store.setState({ progress: assembly.progress, result: null });
+    }
+  }
+
+  return {
+    store,
+    handleScan: (content) => {
+      const part = decodePart(content);
+      if (part) handlePart(part);
+      else handleContent(content);
+    },
+    dismissResult: () => store.setState({ result: null }),
+    resetScanner: () => {
+      discardParts();
+      recentScans.clear();
+      store.setState({ result: null });
+    },
+  };
+}
