@@ -37,13 +37,16 @@ interface Options {
   /** The phone's database file. Passing the same one again simulates a restart. */
   file: SqlJsDatabase;
   device: FakeDevice;
+  /** Runs before each statement that changes rows of `file`. */
+  onWrite?: () => void;
 }
 
-export function createFakeDatabaseProvider({ sqlJs, file, device }: Options): DatabaseProvider {
+export function createFakeDatabaseProvider({ sqlJs, file, device, onWrite }: Options): DatabaseProvider {
   return {
     openFileDatabase: () =>
       wrapSqlJsDatabase(file, () => {
         if (device.getState().isDiskFull) throw new Error('database or disk is full');
+        onWrite?.();
       }),
     openMemoryDatabase: () => wrapSqlJsDatabase(new sqlJs.Database()),
   };

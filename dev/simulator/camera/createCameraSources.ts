@@ -1,0 +1,76 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { openChannel } from '../openChannel';
+import type { PhoneId } from '../phoneIds';
+import type { Peripherals } from '../sharedStores';
+import { loadImage } from './loadImage';
+import { rasterizeQrCode } from './rasterizeQrCode';
+
+export interface CameraSource {
+  /** Resolves with null while nothing is in view. */
+  captureFrame: () => Promise<ImageBitmapSource | null>;
+  close: () => void;
+}
+
+export type CameraSources = Record<Peripherals['cameraSource'], () => CameraSource>;
+
+type ScreenMessage = { type: 'request' } | { type: 'picture'; phoneId: PhoneId; url: string };
+
+function openWebcam(): CameraSource {
+  const video = document.createElement('video');
+  const stream = navigator.mediaDevices.getUserMedia({ video: true });
+  return {
+    captureFrame: async () => {
+      video.srcObject ??= await stream;
+      await video.play();
+      return video;
+    },
+    // `captureFrame` reports a refused stream.
+    close: () =>
+      void stream.then(
+        (openStream) => openStream.getTracks().forEach((track) => track.stop()),
+        () => undefined,
+      ),
+  };
+}
+
+/** Also starts to answer other phones' cameras with the code that this phone shows. */
+export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peripherals>): CameraSources {
+  const channel = openChannel<ScreenMessage>('screens');
+
+  async function sendPicture(): Promise<void> {
+    const url = await rasterizeQrCode();
+    if (url) channel.emit({ type: 'picture', phoneId, url });
+  }
+
+  function openOtherPhones(): CameraSource {
+    let urls: Partial<Record<PhoneId, string>> = {};
+    return {
+      // Returns an answer to the previous request. If two phones show a code, the first by id is in view.
+      captureFrame: async () => {
+        const url = urls.A ?? urls.B ?? urls.C;
+        urls = {};
+        channel.emit({ type: 'request' });
+        return url ? loadImage(url) : null;
+      },
+      close: channel.subscribe((message) => {
+        if (message.type === 'picture') urls[message.phoneId] = message.url;
+      }),
+    };
+  }
+
+  function openImage(): CameraSource {
+    return {
+      captureFrame: async () => {
+        const url = peripherals.getState().cameraImageUrl;
+        return url ? loadImage(url) : null;
+      },
+      close: () => undefined,
+    };
+  }
+
+  channel.subscribe(({ type }) => {
+    if (type === 'request') void sendPicture();
+  });
+
+  return { phones: openOtherPhones, image: openImage, webcam: openWebcam };
+}

@@ -1,0 +1,60 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { createSystemClock } from '../../../src/adapters/createSystemClock';
+import type { DatabaseProvider } from '../../../src/ports/Database';
+import type { Logger } from '../../../src/ports/Logger';
+import type { Ports } from '../../../src/ports/Ports';
+import { createFakeAudioOutput } from '../../fakes/createFakeAudioOutput';
+import { createFakeBillingClient } from '../../fakes/createFakeBillingClient';
+import { createFakeLocationSource } from '../../fakes/createFakeLocationSource';
+import type { FakeMeshBus } from '../../fakes/createFakeMeshBus';
+import { createFakeMeshTransport } from '../../fakes/createFakeMeshTransport';
+import { createFakeMicrophone } from '../../fakes/createFakeMicrophone';
+import { createFakeSystemPorts, type FakeSystemEvent } from '../../fakes/createFakeSystemPorts';
+import { createFakeTorch } from '../../fakes/createFakeTorch';
+import { createLoudspeaker } from '../audio/createLoudspeaker';
+import { createMicrophoneInput } from '../audio/createMicrophoneInput';
+import { createSimulatedCamera } from '../camera/createSimulatedCamera';
+import { getSharedMonotonicMs } from '../getSharedMonotonicMs';
+import type { PhoneId } from '../phoneIds';
+import type { Environment, PhoneStores } from '../sharedStores';
+import { createBroadcastRadio } from './createBroadcastRadio';
+
+interface Options {
+  phoneId: PhoneId;
+  stores: PhoneStores;
+  environment: StoreApi<Environment>;
+  bus: FakeMeshBus;
+  databaseProvider: DatabaseProvider;
+  onSystemEvent: (event: FakeSystemEvent) => void;
+}
+
+export function createSimulatedPorts(options: Options): Ports {
+  const { phoneId, stores, environment, bus, databaseProvider, onSystemEvent } = options;
+  const { device, billingAccount, peripherals } = stores;
+  const clock = createSystemClock();
+  const logger: Logger = {
+    // Expo covers the page with an overlay on console.error, which would hide the app's own error state.
+    logError: (operation, error) => console.warn(`Phone ${phoneId}: ${operation} failed`, error),
+  };
+
+  return {
+    ...createFakeSystemPorts(device, onSystemEvent),
+    platform: device.getState().platform,
+    audioOutput: createFakeAudioOutput(device, clock, createLoudspeaker(device, environment)),
+    billingClient: createFakeBillingClient({
+      account: billingAccount,
+      clock,
+      isOffline: () => device.getState().isAirplaneModeOn,
+    }),
+    clock,
+    databaseProvider,
+    locationSource: createFakeLocationSource(device, clock),
+    logger,
+    meshTransport: createFakeMeshTransport(device, createBroadcastRadio(phoneId, bus, environment)),
+    microphone: createFakeMicrophone(device, createMicrophoneInput({ environment, logger, peripherals })),
+    QrCamera: createSimulatedCamera(phoneId, stores),
+    randomSource: { getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) },
+    // The control panel draws the torch from another window.
+    torch: createFakeTorch(device, { ...clock, getMonotonicMs: getSharedMonotonicMs }),
+  };
+}

@@ -1,0 +1,106 @@
+import type { ComponentType } from 'react';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import { createSystemClock } from '../../../src/adapters/createSystemClock';
+import { AppRoot } from '../../../src/AppRoot';
+import type { Ports } from '../../../src/ports/Ports';
+import { createServices } from '../../../src/services/createServices';
+import {
+  deleteEntitlement,
+  hasProEntitlement,
+  writeEntitlement,
+} from '../../../src/storage/entitlementRepository';
+import { openStorage } from '../../../src/storage/openStorage';
+import { createFakeDatabaseProvider } from '../../fakes/createFakeDatabaseProvider';
+import { createFakeMeshBus } from '../../fakes/createFakeMeshBus';
+import type { FakeSystemEvent } from '../../fakes/createFakeSystemPorts';
+import { IDLE_DEVICE_OUTPUTS, subscribeToDeviceValue } from '../../fakes/fakeDevice';
+import { consumeLaunchOptions } from '../launchOptions';
+import { openCommandChannel } from '../phoneCommands';
+import type { PhoneId } from '../phoneIds';
+import { openEnvironmentStore, openPhoneStores } from '../sharedStores';
+import { createCommandHandler } from './createCommandHandler';
+import { createSimulatedPorts } from './createSimulatedPorts';
+import { emulateFontScale } from './emulateFontScale';
+import { openDatabaseFile } from './openDatabaseFile';
+import { patchHistory } from './patchHistory';
+import type { SimulatedPhone } from './SimulatedPhone';
+import { SystemBars } from './SystemBars';
+
+function setProStored({ clock, databaseProvider, logger }: Ports, isProStored: boolean): void {
+  const { database } = openStorage(databaseProvider, logger);
+  try {
+    if (!isProStored) deleteEntitlement(database);
+    else
+      writeEntitlement(database, {
+        transactionId: 'simulator',
+        verifiedAt: clock.getTimeMs(),
+        source: 'purchase',
+      });
+  } catch (error) {
+    logger.logError('setProStored', error);
+  }
+}
+
+/** Starts the real app on fake hardware in this window, and returns its root component. */
+export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
+  const sqlJs = await initSqlJs();
+  const launchOptions = consumeLaunchOptions(phoneId);
+  const environment = openEnvironmentStore();
+  const stores = openPhoneStores(phoneId);
+  const { device, billingAccount, peripherals } = stores;
+  device.setState({ ...IDLE_DEVICE_OUTPUTS, ...launchOptions.device });
+  billingAccount.setState({ ...launchOptions.billingAccount });
+  peripherals.setState({ lastSystemEvent: null, ...launchOptions.peripherals });
+
+  const bus = createFakeMeshBus(createSystemClock());
+  const file = openDatabaseFile(sqlJs, phoneId, reportEntitlement);
+  const systemEvents: FakeSystemEvent[] = [];
+  const ports = createSimulatedPorts({
+    phoneId,
+    stores,
+    environment,
+    bus,
+    databaseProvider: createFakeDatabaseProvider({
+      sqlJs,
+      file: file.connection,
+      device,
+      onWrite: file.scheduleSave,
+    }),
+    onSystemEvent: (event) => {
+      systemEvents.push(event);
+      if (event.type !== 'announcement') peripherals.setState({ lastSystemEvent: event });
+    },
+  });
+
+  if (launchOptions.isProStored !== undefined) setProStored(ports, launchOptions.isProStored);
+  const services = createServices(ports);
+  if (launchOptions.isNoticeAcknowledged) services.settings.acknowledgeNotice();
+
+  function reportEntitlement(): void {
+    peripherals.setState({ isProStored: hasProEntitlement(services.database) });
+  }
+
+  const runCommand = createCommandHandler(phoneId, bus, file);
+  openCommandChannel(phoneId).subscribe(runCommand);
+  subscribeToDeviceValue(device, 'platform', () => runCommand({ type: 'restart' }));
+  reportEntitlement();
+  patchHistory(phoneId);
+  emulateFontScale(device);
+  document.title = `Phone ${phoneId}`;
+  window.simulatedPhone = {
+    ...stores,
+    environment,
+    services,
+    systemEvents,
+    runCommand,
+  } satisfies SimulatedPhone;
+
+  return function Phone() {
+    return (
+      <>
+        <AppRoot services={services} />
+        <SystemBars device={device} />
+      </>
+    );
+  };
+}

@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const BASE_URL = 'http://localhost:8081';
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (executablePath) return executablePath;
+  throw new Error(`PATH must contain one of ${CHROMIUM_NAMES.join(', ')}, or CHROMIUM_PATH must be set`);
+}
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  // The first page load waits for Metro to build the bundle.
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: BASE_URL,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--autoplay-policy=no-user-gesture-required'],
+    },
+  },
+  projects: [
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      testMatch: '*.spec.ts',
+      use: { viewport: { width: 1440, height: 900 } },
+    },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      testMatch: '*.spec.ts',
+      use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: 'npm run dev',
+    url: `${BASE_URL}/status`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+});

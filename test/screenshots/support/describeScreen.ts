@@ -1,0 +1,61 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, type SinglePhoneSetup, test } from '../../e2e/support/fixtures';
+import type { Phone } from '../../e2e/support/Phone';
+import { DEFAULT_VARIANT, getSelectedVariants, type Variant } from './variants';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** Covers the safe-area measurement, layout callbacks and the app's longest transition. */
+const SETTLE_DURATION_MS = 350;
+
+interface ScreenContext {
+  /** Opens another phone in a window of its own, for example as a mesh peer. */
+  openPhone: (setup: SinglePhoneSetup) => Promise<Phone>;
+  /** Captures an intermediate state under its own name. */
+  captureState: (name: string) => Promise<void>;
+}
+
+async function applyVariant(phone: Phone, { width, height, ...preferences }: Variant) {
+  await phone.page.setViewportSize({ width, height });
+  await phone.setDevice({ preferences });
+}
+
+async function getAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`),
+  );
+}
+
+async function captureState(phone: Phone, name: string) {
+  const { page } = phone;
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  // A soft assertion, so that the pictures of a failing state are still written.
+  expect.soft(await getAccessibilityViolations(page), `accessibility violations in "${name}"`).toEqual([]);
+
+  for (const [variantName, variant] of getSelectedVariants()) {
+    await applyVariant(phone, variant);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+  }
+  await applyVariant(phone, DEFAULT_VARIANT);
+}
+
+/**
+ * Declares a test that opens a phone in English, lets `reachState` drive it, checks the result with axe
+ * and writes `screenshots/<variant>/<name>.png` for each variant.
+ */
+export function describeScreen(
+  name: string,
+  setup: SinglePhoneSetup = {},
+  reachState?: (phone: Phone, context: ScreenContext) => Promise<unknown>,
+) {
+  test(name, async ({ openPhone }) => {
+    const phone = await openPhone(setup);
+    await reachState?.(phone, { openPhone, captureState: (stateName) => captureState(phone, stateName) });
+    await captureState(phone, name);
+  });
+}
