@@ -1,0 +1,58 @@
+import type { Clock } from '../../ports/Clock';
+
+export interface ElapsedTimeTracker {
+  getElapsedMs: () => number;
+  setPlaying: (isPlaying: boolean) => void;
+}
+
+interface Dependencies {
+  clock: Clock;
+  getPositionMs: () => number | null;
+  loopDurationMs: number;
+  /** The period of the pattern. A loop holds a whole number of them. */
+  periodMs: number;
+  /** Whether time advances by the clock while nothing plays. */
+  hasClockFallback: boolean;
+}
+
+/** Returns the non-negative `valueMs + n * stepMs` that is nearest to `targetMs`. */
+function alignToTarget(valueMs: number, stepMs: number, targetMs: number): number {
+  const alignedMs = valueMs + Math.round((targetMs - valueMs) / stepMs) * stepMs;
+  return alignedMs < 0 ? alignedMs + stepMs : alignedMs;
+}
+
+/**
+ * Unwraps a looping playback position. The position gives the phase and the clock gives the number of
+ * loops, so the result is right however rarely it is read.
+ */
+export function createElapsedTimeTracker({
+  clock,
+  getPositionMs,
+  loopDurationMs,
+  periodMs,
+  hasClockFallback,
+}: Dependencies): ElapsedTimeTracker {
+  let isPlaying = false;
+  let elapsedMs = 0;
+  let updatedAtMonotonicMs = clock.getMonotonicMs();
+  /** Whole periods that passed without playback. */
+  let offsetMs = 0;
+
+  function getElapsedMs(): number {
+    const nowMs = clock.getMonotonicMs();
+    if (isPlaying || hasClockFallback) elapsedMs += nowMs - updatedAtMonotonicMs;
+    updatedAtMonotonicMs = nowMs;
+    const positionMs = isPlaying ? getPositionMs() : null;
+    if (positionMs !== null) elapsedMs = alignToTarget(positionMs + offsetMs, loopDurationMs, elapsedMs);
+    return elapsedMs;
+  }
+
+  function setPlaying(isNowPlaying: boolean): void {
+    const currentElapsedMs = getElapsedMs();
+    isPlaying = isNowPlaying;
+    const positionMs = isPlaying ? getPositionMs() : null;
+    if (positionMs !== null) offsetMs = alignToTarget(positionMs, periodMs, currentElapsedMs) - positionMs;
+  }
+
+  return { getElapsedMs, setPlaying };
+}

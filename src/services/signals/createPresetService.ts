@@ -1,0 +1,97 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseText, type TextError } from '../../core/message/text';
+import { resolveLightSettings } from '../../core/signal/light';
+import { parseMarqueeText } from '../../core/signal/marquee';
+import { type LightPreset, type MarqueePreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/presets';
+import { deleteLightPreset, insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
+import {
+  deleteMarqueePreset,
+  readMarqueePresets,
+  writeMarqueePreset,
+} from '../../storage/marqueePresetRepository';
+import type { BaseServices } from '../createBaseServices';
+
+const UUID_BYTE_COUNT = 16;
+
+/** Both lists are oldest first. */
+export interface PresetState {
+  lightPresets: readonly LightPreset[];
+  marqueePresets: readonly MarqueePreset[];
+}
+
+/** A toast has already reported `write-failed`. */
+export type PresetError = TextError | { reason: 'duplicate-name' | 'write-failed' };
+
+export type SavePresetResult = { isSaved: true; id: string } | { isSaved: false; error: PresetError };
+
+export interface PresetService {
+  store: StoreApi<PresetState>;
+  /** `name` is the typed text. Names that differ only in case are duplicates. */
+  saveLightPreset: (preset: Omit<LightPreset, 'id'>) => SavePresetResult;
+  /** `text` is the typed text. Saving an existing text updates its speed. */
+  saveMarqueePreset: (preset: Omit<MarqueePreset, 'id'>) => SavePresetResult;
+  /** Returns whether it succeeded. */
+  deleteLightPreset: (id: string) => boolean;
+  /** Returns whether it succeeded. */
+  deleteMarqueePreset: (id: string) => boolean;
+  reloadFromDatabase: () => void;
+}
+
+export function createPresetService({ database, errorReporter, ports }: BaseServices): PresetService {
+  const store = createStore(readState);
+
+  function readState(): PresetState {
+    return { lightPresets: readLightPresets(database), marqueePresets: readMarqueePresets(database) };
+  }
+
+  function reloadFromDatabase(): void {
+    store.setState(readState());
+  }
+
+  function createId(): string {
+    return createUuid({ random: ports.randomSource.getRandomBytes(UUID_BYTE_COUNT) });
+  }
+
+  function writePresets(operation: string, write: () => void): boolean {
+    if (!errorReporter.tryWrite(operation, write)) return false;
+    reloadFromDatabase();
+    return true;
+  }
+
+  function savePreset(id: string, write: () => void): SavePresetResult {
+    if (writePresets('savePreset', write)) return { isSaved: true, id };
+    return { isSaved: false, error: { reason: 'write-failed' } };
+  }
+
+  function saveLightPreset(preset: Omit<LightPreset, 'id'>): SavePresetResult {
+    const parsedName = parseText(preset.name, MAX_PRESET_NAME_LENGTH);
+    if (!parsedName.isValid) return { isSaved: false, error: parsedName.error };
+    const name = parsedName.text;
+    if (store.getState().lightPresets.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+      return { isSaved: false, error: { reason: 'duplicate-name' } };
+    }
+    const { colorHex, rateHz } = resolveLightSettings(preset);
+    const id = createId();
+    return savePreset(id, () =>
+      insertLightPreset(database, { id, name, colorHex, rateHz, mode: preset.mode }),
+    );
+  }
+
+  function saveMarqueePreset(preset: Omit<MarqueePreset, 'id'>): SavePresetResult {
+    const parsedText = parseMarqueeText(preset.text);
+    if (!parsedText.isValid) return { isSaved: false, error: parsedText.error };
+    const { text } = parsedText;
+    const id = store.getState().marqueePresets.find((other) => other.text === text)?.id ?? createId();
+    return savePreset(id, () => writeMarqueePreset(database, { id, text, speed: preset.speed }));
+  }
+
+  return {
+    store,
+    saveLightPreset,
+    saveMarqueePreset,
+    deleteLightPreset: (id) => writePresets('deleteLightPreset', () => deleteLightPreset(database, id)),
+    deleteMarqueePreset: (id) => writePresets('deleteMarqueePreset', () => deleteMarqueePreset(database, id)),
+    reloadFromDatabase,
+  };
+}

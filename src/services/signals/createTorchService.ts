@@ -1,0 +1,158 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Pattern } from '../../core/signal/pattern';
+import type { CancelTimer } from '../../ports/Clock';
+import type { BaseServices } from '../createBaseServices';
+import { createTaskQueue } from './createTaskQueue';
+
+const START_RETRY_DELAY_MS = 5000;
+const STOP_RETRY_DELAY_MS = 500;
+const MAX_STOP_ATTEMPT_COUNT = 3;
+
+export type TorchAvailability = 'unknown' | 'available' | 'no-flash' | 'camera-refused';
+
+/** `unavailable`: the store has the reason. `failed`: the platform refused or withdrew it; it is retried. */
+export type TorchStatus = 'running' | 'unavailable' | 'failed';
+
+export interface TorchClient {
+  pattern: Pattern;
+  /** The time at which the pattern's first period began. */
+  startedAtMonotonicMs: number;
+  /** Reports the result of the start and each later change, never synchronously. */
+  onStatus: (status: TorchStatus) => void;
+  onTakeover: () => void;
+}
+
+export interface TorchLease {
+  /** Switches the torch off. Has no effect after a release or a takeover. No callback follows. */
+  release: () => void;
+}
+
+/** The one owner of the camera flash. It never shows a permission prompt. */
+export interface TorchService {
+  /** `unknown` until the first call of either method. */
+  store: StoreApi<{ availability: TorchAvailability }>;
+  refreshAvailability: () => Promise<TorchAvailability>;
+  /** Ends the previous lease and calls its `onTakeover`. */
+  acquireTorch: (client: TorchClient) => TorchLease;
+}
+
+interface Owner {
+  client: TorchClient;
+  status?: TorchStatus;
+}
+
+export function createTorchService({ ports, permissions, t, toasts }: BaseServices): TorchService {
+  const { appLifecycle, clock, logger, torch } = ports;
+  const store = createStore<{ availability: TorchAvailability }>(() => ({ availability: 'unknown' }));
+  const enqueueTask = createTaskQueue(logger);
+  let owner: Owner | null = null;
+  /** True from an attempt to start until a successful stop. */
+  let isStopNeeded = false;
+  let stopAttemptCount = 0;
+  let cancelRetry: CancelTimer | undefined;
+
+  async function refreshAvailability(): Promise<TorchAvailability> {
+    try {
+      const [hasTorch, cameraStatus] = await Promise.all([
+        torch.hasTorch(),
+        permissions.refreshPermission('camera'),
+      ]);
+      const availabilityWithTorch = cameraStatus === 'refused' ? 'camera-refused' : 'available';
+      store.setState({ availability: hasTorch ? availabilityWithTorch : 'no-flash' });
+    } catch (error) {
+      logger.logError('hasTorch', error);
+    }
+    return store.getState().availability;
+  }
+
+  function scheduleRetry(delayMs: number): void {
+    cancelRetry?.();
+    cancelRetry = clock.startTimeout(enqueueUpdate, delayMs);
+  }
+
+  function reportStatus(reportedOwner: Owner, status: TorchStatus): void {
+    if (owner !== reportedOwner) return;
+    if (status === 'failed') scheduleRetry(START_RETRY_DELAY_MS);
+    if (owner.status === status) return;
+    owner.status = status;
+    owner.client.onStatus(status);
+  }
+
+  async function stopPattern(): Promise<void> {
+    if (!isStopNeeded) return;
+    try {
+      await torch.stopPattern();
+      isStopNeeded = false;
+    } catch (error) {
+      logger.logError('stopTorchPattern', error);
+      stopAttemptCount += 1;
+      if (stopAttemptCount < MAX_STOP_ATTEMPT_COUNT) return scheduleRetry(STOP_RETRY_DELAY_MS);
+      toasts.showToast({
+        tone: 'error',
+        title: t('light.torchStopFailed'),
+        detail: t('light.torchStopFailedDetail'),
+      });
+    }
+  }
+
+  async function playPattern({ client, status }: Owner): Promise<TorchStatus> {
+    isStopNeeded = true;
+    stopAttemptCount = 0;
+    try {
+      await torch.playPattern(client.pattern, clock.getMonotonicMs() - client.startedAtMonotonicMs);
+      return 'running';
+    } catch (error) {
+      if (status !== 'failed') logger.logError('playTorchPattern', error);
+      // The previous owner's pattern may still be running.
+      await stopPattern();
+      return 'failed';
+    }
+  }
+
+  /** Brings the hardware to the state that the current owner, or the lack of one, asks for. */
+  async function updateTorch(): Promise<void> {
+    cancelRetry?.();
+    if (!owner) return stopPattern();
+    const startingOwner = owner;
+    const availability = await refreshAvailability();
+    if (owner !== startingOwner) return;
+    if (availability === 'no-flash' || availability === 'camera-refused') {
+      await stopPattern();
+      reportStatus(startingOwner, 'unavailable');
+      return;
+    }
+    reportStatus(startingOwner, await playPattern(startingOwner));
+  }
+
+  function enqueueUpdate(): void {
+    enqueueTask('updateTorch', updateTorch);
+  }
+
+  function acquireTorch(client: TorchClient): TorchLease {
+    const previousOwner = owner;
+    const nextOwner: Owner = { client };
+    owner = nextOwner;
+    previousOwner?.client.onTakeover();
+    enqueueUpdate();
+    return {
+      release: () => {
+        if (owner !== nextOwner) return;
+        owner = null;
+        enqueueUpdate();
+      },
+    };
+  }
+
+  torch.subscribeToFailure(() => {
+    if (owner) reportStatus(owner, 'failed');
+  });
+
+  // In the background iOS switches the torch off, and the user may change the camera permission.
+  appLifecycle.subscribe((appStatus) => {
+    if (appStatus !== 'active') return;
+    if (owner) enqueueUpdate();
+    else if (store.getState().availability !== 'unknown') void refreshAvailability();
+  });
+
+  return { store, refreshAvailability, acquireTorch };
+}

@@ -1,0 +1,120 @@
+import type { AudioClip, Playback, PlaybackEvent } from '../../ports/AudioOutput';
+import type { CancelTimer } from '../../ports/Clock';
+import type { Ports } from '../../ports/Ports';
+import type { EnqueueTask } from './createTaskQueue';
+
+const RESUME_INTERVAL_MS = 1000;
+const RESTART_DELAY_MS = 2000;
+
+/**
+ * `interrupted`: paused by a call, another app or a route change; it continues from its position.
+ * `unavailable`: the player failed or could not start, as during a call; it restarts from position 0.
+ * Both are retried until playback is stopped.
+ */
+export type PlaybackStatus = 'starting' | 'playing' | 'interrupted' | 'unavailable';
+
+interface RecoveringPlaybackRequest {
+  clip: AudioClip;
+  isLooping: boolean;
+  title: string;
+  /** Reports each change from the initial `starting`, never synchronously. */
+  onStatus: (status: PlaybackStatus) => void;
+  onFinished: () => void;
+}
+
+export interface RecoveringPlayback {
+  /** Null while there is no player or it cannot be read. */
+  getPositionMs: () => number | null;
+  stop: () => void;
+}
+
+export function startRecoveringPlayback(
+  { audioOutput, clock, logger }: Pick<Ports, 'audioOutput' | 'clock' | 'logger'>,
+  enqueueTask: EnqueueTask,
+  { clip, isLooping, title, onStatus, onFinished }: RecoveringPlaybackRequest,
+): RecoveringPlayback {
+  let status: PlaybackStatus | 'stopped' = 'starting';
+  let playback: Playback | null = null;
+  let cancelRecovery: CancelTimer | undefined;
+
+  function isStopped(): boolean {
+    return status === 'stopped';
+  }
+
+  function setStatus(nextStatus: PlaybackStatus): void {
+    if (isStopped()) return;
+    cancelRecovery?.();
+    if (nextStatus === 'interrupted') cancelRecovery = clock.startInterval(resumePlayer, RESUME_INTERVAL_MS);
+    if (nextStatus === 'unavailable') cancelRecovery = clock.startTimeout(enqueueStart, RESTART_DELAY_MS);
+    if (nextStatus === status) return;
+    status = nextStatus;
+    onStatus(nextStatus);
+  }
+
+  function releasePlayer(): void {
+    const releasedPlayback = playback;
+    playback = null;
+    try {
+      releasedPlayback?.stop();
+    } catch (error) {
+      logger.logError('stopPlayback', error);
+    }
+  }
+
+  function handleFailure(operation: string, error: unknown): void {
+    // A call fails every retry until it ends, so only the first failure in a row is logged.
+    if (status !== 'unavailable') logger.logError(operation, error);
+    releasePlayer();
+    setStatus('unavailable');
+  }
+
+  function resumePlayer(): void {
+    try {
+      playback?.resume();
+    } catch (error) {
+      handleFailure('resumePlayback', error);
+    }
+  }
+
+  function handleEvent(event: PlaybackEvent): void {
+    if (isStopped()) return;
+    if (event === 'interrupted') setStatus('interrupted');
+    if (event === 'resumed') setStatus('playing');
+    if (event === 'finished') onFinished();
+    if (event === 'failed') handleFailure('playback', new Error('the player reported the event "failed"'));
+  }
+
+  async function startPlayer(): Promise<void> {
+    if (isStopped()) return;
+    try {
+      playback = await audioOutput.startPlayback({ clip, isLooping, title, onEvent: handleEvent });
+    } catch (error) {
+      handleFailure('startPlayback', error);
+      return;
+    }
+    if (isStopped()) releasePlayer();
+    else if (status !== 'interrupted') setStatus('playing');
+  }
+
+  function enqueueStart(): void {
+    enqueueTask('startPlayback', startPlayer);
+  }
+
+  enqueueStart();
+
+  return {
+    getPositionMs: () => {
+      try {
+        return playback?.getPositionMs() ?? null;
+      } catch (error) {
+        handleFailure('getPlaybackPosition', error);
+        return null;
+      }
+    },
+    stop: () => {
+      status = 'stopped';
+      cancelRecovery?.();
+      releasePlayer();
+    },
+  };
+}
