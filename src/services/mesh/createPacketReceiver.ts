@@ -1,0 +1,72 @@
+import { createRateLimiter } from '../../core/mesh/createRateLimiter';
+import { getSequence, getVersion, type Packet, type StoredPacket } from '../../core/mesh/packet';
+import { convertToMessage } from '../../core/mesh/packetMessage';
+import { isImprovement, mergePacket } from '../../core/mesh/relayRules';
+import { isSameRevision, verifyPacket } from '../../core/mesh/signature';
+import { runTransaction } from '../../storage/runTransaction';
+import { createTaskQueue } from './createTaskQueue';
+import type { MeshContext } from './MeshContext';
+
+export interface PacketReceiver {
+  /**
+   * Calls `onAccepted`, with the best copy known, once the packet is safely recorded. It is not called for
+   * a packet that is over the rate limit, has a bad signature or could not be written.
+   */
+  receivePacket: (peerId: string, packet: Packet, onAccepted: (bestCopy: Packet) => void) => void;
+  discardPendingPackets: () => void;
+}
+
+type ReceiveReply = (packet: Packet, replyTo: string, writePacket: () => void) => void;
+
+export function createPacketReceiver(context: MeshContext, receiveReply: ReceiveReply): PacketReceiver {
+  const { database, inbox, packetStore, steadyClock } = context;
+  const rateLimiter = createRateLimiter();
+  const queue = createTaskQueue(context.ports.clock);
+
+  function deliverMessage({ packet, createdAtMs }: StoredPacket, writePacket?: () => void): void {
+    inbox.receiveMessage(convertToMessage(packet, steadyClock.convertToWallMs(createdAtMs)), writePacket);
+  }
+
+  /** Returns the best copy after recording `packet`, or undefined if it was rejected. */
+  function recordPacket(packet: Packet): Packet | undefined {
+    const held = packetStore.getPacket(packet.id);
+    // Another peer may have delivered it while it waited in the queue.
+    if (held && !isImprovement(getVersion(packet), getVersion(held.packet))) return held.packet;
+    const isVerified = (held && isSameRevision(packet, held.packet)) || verifyPacket(packet);
+    if (!isVerified) return undefined;
+
+    const merged = mergePacket(packet, held, steadyClock.getTimeMs());
+    const isNewRevision = !held || getSequence(packet) > getSequence(held.packet);
+    const isSaved = packetStore.saveReceivedPacket(merged, (writePacket) => {
+      if (!isNewRevision) runTransaction(database, writePacket);
+      else if (packet.replyTo === undefined) deliverMessage({ ...merged, packet }, writePacket);
+      else receiveReply(packet, packet.replyTo, writePacket);
+    });
+    return isSaved ? merged.packet : undefined;
+  }
+
+  // A scan restores a deleted entry from the unsigned code, which may be older than the revision held here.
+  inbox.subscribeToDecisions((decision) => {
+    if (decision.outcome !== 'created' || decision.entry.channel !== 'qr') return;
+    const held = packetStore.getPacket(decision.entry.id);
+    if (!held || getSequence(held.packet) === 0) return;
+    context.errorReporter.tryWrite('applyHeldRevision', () => deliverMessage(held));
+  });
+
+  return {
+    receivePacket: (peerId, packet, onAccepted) => {
+      const { id, origin } = packet;
+      const held = packetStore.getPacket(id);
+      if (held && !isImprovement(getVersion(packet), getVersion(held.packet))) {
+        onAccepted(held.packet);
+        return;
+      }
+      if (!held && !rateLimiter.tryAdmit({ id, origin, peerId, timeMs: steadyClock.getTimeMs() })) return;
+      queue.enqueueTask(peerId, () => {
+        const bestCopy = recordPacket(packet);
+        if (bestCopy) onAccepted(bestCopy);
+      });
+    },
+    discardPendingPackets: queue.clearTasks,
+  };
+}

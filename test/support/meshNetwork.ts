@@ -1,0 +1,100 @@
+import { createFakeMeshBus, type FakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
+import { createSystemClock } from '../../src/adapters/createSystemClock';
+import type { Packet, SummaryEntry } from '../../src/core/mesh/packet';
+import { createBaseServices } from '../../src/services/createBaseServices';
+import type { BroadcastRequest } from '../../src/services/mesh/BroadcastService';
+import { createMeshServices } from '../../src/services/mesh/createMeshServices';
+import { createTestHardware, type TestHardware, type TestHardwareOptions } from './createTestHardware';
+import { encodeJson } from './meshPackets';
+
+export function advanceSeconds(seconds: number) {
+  return jest.advanceTimersByTimeAsync(seconds * 1000);
+}
+
+/** Starts the app's services on `hardware`, after killing its previous process. */
+export function launchPhone(hardware: TestHardware) {
+  const base = createBaseServices(hardware.createPorts());
+  const services = createMeshServices(base);
+  base.inbox.loadNextPage();
+
+  return {
+    ...base,
+    ...services,
+    hardware,
+    getEntries: () => base.inbox.store.getState().entries,
+    getBroadcastState: services.broadcast.store.getState,
+    getMeshState: services.mesh.store.getState,
+    countRows: (table: string) => base.database.getRows(`SELECT 1 FROM ${table}`).length,
+    /** Returns the id of the new message. */
+    sendMessage: (request: Partial<BroadcastRequest> = {}) => {
+      const defaults = { text: 'Injured', senderTag: 'Trail2', isLocationShared: true, locationFix: null };
+      services.broadcast.startBroadcast({ ...defaults, ...request });
+      return services.broadcast.store.getState().activeBroadcast!.id;
+    },
+  };
+}
+
+export type MeshPhone = ReturnType<typeof launchPhone>;
+
+export async function restartPhone(phone: MeshPhone) {
+  const restartedPhone = launchPhone(phone.hardware);
+  await advanceSeconds(0);
+  return restartedPhone;
+}
+
+/** A radio without an app: it sends only what the test tells it to. */
+function createScriptedPeer(bus: FakeMeshBus, peerId: string, phoneId: string) {
+  const radio = bus.createRadio(peerId);
+  radio.setPresence('ios');
+  bus.setInRange(peerId, phoneId, true);
+  return {
+    sendBytes: (bytes: Uint8Array) => radio.sendFrame(phoneId, bytes),
+    sendPacket: (packet: Packet) => radio.sendFrame(phoneId, encodeJson(packet)),
+    sendSummary: (summary: SummaryEntry[]) => radio.sendFrame(phoneId, encodeJson({ v: 1, summary })),
+  };
+}
+
+/** Phones that run the production services on one fake radio medium. */
+export function createMeshNetwork() {
+  const bus = createFakeMeshBus(createSystemClock());
+  const sentFrames: { senderId: string; receiverId: string; value: Packet | { summary: SummaryEntry[] } }[] =
+    [];
+  bus.subscribeToSentFrames(({ senderId, receiverId, bytes }) => {
+    try {
+      sentFrames.push({ senderId, receiverId, value: JSON.parse(new TextDecoder().decode(bytes)) });
+    } catch {
+      // A scripted peer sent bytes that are not JSON.
+    }
+  });
+
+  const getFrames = (senderId: string, receiverId: string) =>
+    sentFrames
+      .filter((frame) => frame.senderId === senderId && frame.receiverId === receiverId)
+      .map(({ value }) => value);
+
+  async function addPhone(phoneId: string, options: TestHardwareOptions = {}) {
+    const phone = launchPhone(createTestHardware({ phoneId, bus, ...options }));
+    phone.settings.acknowledgeNotice();
+    await advanceSeconds(0);
+    return phone;
+  }
+
+  return {
+    bus,
+    sentFrames,
+    addPhone,
+    /** Each phone is in range of its neighbours in `phoneIds` only. */
+    addChain: async (...phoneIds: string[]) => {
+      const phones: MeshPhone[] = [];
+      for (const phoneId of phoneIds) phones.push(await addPhone(phoneId));
+      phoneIds.slice(1).forEach((phoneId, index) => bus.setInRange(phoneIds[index], phoneId, true));
+      await advanceSeconds(1);
+      return phones;
+    },
+    addScriptedPeer: (peerId: string, phoneId: string) => createScriptedPeer(bus, peerId, phoneId),
+    getPackets: (senderId: string, receiverId: string) =>
+      getFrames(senderId, receiverId).flatMap((value) => ('summary' in value ? [] : [value])),
+    getSummaries: (senderId: string, receiverId: string) =>
+      getFrames(senderId, receiverId).flatMap((value) => ('summary' in value ? [value.summary] : [])),
+  };
+}
