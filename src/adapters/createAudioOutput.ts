@@ -1,0 +1,34 @@
+import { type AudioMode, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { AudioOutput, Playback, PlaybackRequest } from '../ports/AudioOutput';
+import type { Logger } from '../ports/Logger';
+import { createClipFileCache } from './createClipFileCache';
+import { startAudioPlayer } from './startAudioPlayer';
+
+const PLAYBACK_MODE: Partial<AudioMode> = {
+  allowsRecording: false,
+  // Only with this value does iOS leave the microphone's quieter measurement mode. The lock screen needs it too.
+  interruptionMode: 'doNotMix',
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  shouldRouteThroughEarpiece: false,
+};
+
+export function createAudioOutput(logger: Logger): AudioOutput {
+  const clipFileCache = createClipFileCache(logger);
+
+  async function startPlayback(request: PlaybackRequest): Promise<Playback> {
+    // Set every time, because the microphone switches iOS to a record-only session.
+    await setAudioModeAsync(PLAYBACK_MODE);
+    const { uri, deleteFile } = clipFileCache.writeClip(request.clip);
+    try {
+      // By default iOS deactivates the session 100 ms after a pause, which can silence the next player.
+      const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+      return startAudioPlayer({ player, request, logger, onRelease: deleteFile });
+    } catch (error) {
+      deleteFile();
+      throw error;
+    }
+  }
+
+  return { startPlayback };
+}

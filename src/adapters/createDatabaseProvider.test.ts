@@ -1,0 +1,57 @@
+import { requireOptionalNativeModule } from 'expo';
+import { openDatabaseSync } from 'expo-sqlite';
+import { createDatabaseProvider } from './createDatabaseProvider';
+
+jest.mock('expo', () => {
+  const nativeModule = { excludeDirectory: jest.fn() };
+  return { requireOptionalNativeModule: () => nativeModule };
+});
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/Documents/SQLite',
+  openDatabaseSync: jest.fn(),
+}));
+
+const { excludeDirectory } = requireOptionalNativeModule('BackupExclusion');
+const connection = { getAllSync: jest.fn(), runSync: jest.fn() };
+const logger = { logError: jest.fn() };
+const provider = createDatabaseProvider(logger);
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  openDatabaseSync.mockReturnValue(connection);
+});
+
+it('excludes the database directory from backups', () => {
+  provider.openFileDatabase();
+
+  expect(excludeDirectory).toHaveBeenCalledWith('/Documents/SQLite');
+});
+
+it('logs a failed exclusion and still opens the file', () => {
+  excludeDirectory.mockImplementation(() => {
+    throw new Error('read-only');
+  });
+
+  provider.openFileDatabase();
+
+  expect(logger.logError).toHaveBeenCalledWith('excludeFromBackup', new Error('read-only'));
+  expect(openDatabaseSync).toHaveBeenCalledWith('beacon.db');
+});
+
+it('opens a separate in-memory database', () => {
+  provider.openMemoryDatabase();
+
+  expect(openDatabaseSync).toHaveBeenCalledWith(':memory:', { useNewConnection: true });
+});
+
+it('binds the parameters of a statement', () => {
+  provider.openFileDatabase().run('DELETE FROM SavedQr WHERE id = ?', ["'; --"]);
+
+  expect(connection.runSync).toHaveBeenCalledWith('DELETE FROM SavedQr WHERE id = ?', ["'; --"]);
+});
+
+it('returns the rows of a query', () => {
+  connection.getAllSync.mockReturnValue([{ id: 'first' }]);
+
+  expect(provider.openFileDatabase().getRows('SELECT id FROM SavedQr')).toEqual([{ id: 'first' }]);
+});

@@ -1,0 +1,55 @@
+import { Platform } from 'react-native';
+import type { Ports } from '../ports/Ports';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createAudioOutput } from './createAudioOutput';
+import { createBattery } from './createBattery';
+import { createBillingClient } from './createBillingClient';
+import { createClipboard } from './createClipboard';
+import { createDatabaseProvider } from './createDatabaseProvider';
+import { createDisplay } from './createDisplay';
+import { createHaptics } from './createHaptics';
+import { createLocationSource } from './createLocationSource';
+import { createLogger } from './createLogger';
+import { createMeshTransport } from './createMeshTransport';
+import { createMicrophone } from './createMicrophone';
+import { createNotifier } from './createNotifier';
+import { createPermissions } from './createPermissions';
+import { createRandomSource } from './createRandomSource';
+import { createScreenReader } from './createScreenReader';
+import { createSystemApps } from './createSystemApps';
+import { createSystemClock } from './createSystemClock';
+import { createSystemPreferences } from './createSystemPreferences';
+import { createSystemVolume } from './createSystemVolume';
+import { createTorch } from './createTorch';
+import { DeviceQrCamera } from './DeviceQrCamera';
+
+export function createDevicePorts(): Ports {
+  const clock = createSystemClock();
+  const logger = createLogger();
+
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    appLifecycle: createAppLifecycle(),
+    audioOutput: createAudioOutput(logger),
+    battery: createBattery(),
+    billingClient: createBillingClient(clock),
+    clipboard: createClipboard(),
+    clock,
+    databaseProvider: createDatabaseProvider(logger),
+    display: createDisplay(),
+    haptics: createHaptics(),
+    locationSource: createLocationSource(logger),
+    logger,
+    meshTransport: createMeshTransport(),
+    microphone: createMicrophone({ clock, logger }),
+    notifier: createNotifier(),
+    permissions: createPermissions(),
+    QrCamera: DeviceQrCamera,
+    randomSource: createRandomSource(),
+    screenReader: createScreenReader(),
+    systemApps: createSystemApps(),
+    systemPreferences: createSystemPreferences(logger),
+    systemVolume: createSystemVolume(),
+    torch: createTorch(),
+  };
+}

@@ -1,0 +1,70 @@
+import { AudioModule } from 'expo-audio';
+import type { Microphone, MicrophoneCapture, SampleListener } from '../ports/Microphone';
+import type { Ports } from '../ports/Ports';
+
+/** A low rate keeps decoding cheap. The device may choose another one, which each buffer states. */
+const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: 'float32' };
+
+/** Buffers normally arrive every 100 ms. The stream reports no interruption; it only stops delivering. */
+const STALL_CHECK_INTERVAL_MS = 500;
+const STALL_CHECK_COUNT = 2;
+
+export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): Microphone {
+  async function startCapture(listener: SampleListener): Promise<MicrophoneCapture> {
+    const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
+    let checksSinceLastBuffer = 0;
+    let isRestarting = false;
+    let isStopped = false;
+
+    const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) => {
+      checksSinceLastBuffer = 0;
+      listener(new Float32Array(data), sampleRate);
+    });
+
+    function releaseStream(): void {
+      stream.stop();
+      stream.release();
+    }
+
+    async function restartStream(): Promise<void> {
+      isRestarting = true;
+      try {
+        stream.stop();
+        await stream.start();
+      } finally {
+        isRestarting = false;
+        checksSinceLastBuffer = 0;
+        if (isStopped) releaseStream();
+      }
+    }
+
+    function checkForStall(): void {
+      checksSinceLastBuffer += 1;
+      if (isRestarting || checksSinceLastBuffer < STALL_CHECK_COUNT) return;
+      // It fails for as long as a call holds the microphone. The next stall tries again.
+      restartStream().catch((error: unknown) => logger.logError('restartMicrophone', error));
+    }
+
+    try {
+      await stream.start();
+    } catch (error) {
+      subscription.remove();
+      releaseStream();
+      throw error;
+    }
+    const cancelStallChecks = clock.startInterval(checkForStall, STALL_CHECK_INTERVAL_MS);
+
+    return {
+      stop: () => {
+        if (isStopped) return;
+        isStopped = true;
+        cancelStallChecks();
+        subscription.remove();
+        // The native stream ignores `stop` while it is starting, so `restartStream` releases it afterwards.
+        if (!isRestarting) releaseStream();
+      },
+    };
+  }
+
+  return { startCapture };
+}

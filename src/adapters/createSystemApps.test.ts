@@ -1,0 +1,48 @@
+import { Linking, Platform } from 'react-native';
+import { createSystemApps } from './createSystemApps';
+
+const systemApps = createSystemApps();
+
+beforeEach(() => {
+  for (const method of ['openURL', 'openSettings', 'sendIntent']) {
+    jest.spyOn(Linking, method).mockReset().mockResolvedValue(undefined);
+  }
+});
+
+describe('openDialer', () => {
+  it('opens a tel URL', async () => {
+    await systemApps.openDialer('+15555550100');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+15555550100');
+  });
+
+  it.each(['', '*#06#', '555;1', '555 0100'])('rejects %p', async (phoneNumber) => {
+    await expect(systemApps.openDialer(phoneNumber)).rejects.toThrow(RangeError);
+    expect(Linking.openURL).not.toHaveBeenCalled();
+  });
+
+  it('rejects on a device that cannot make calls', async () => {
+    Linking.openURL.mockRejectedValue(new Error('no dialer'));
+
+    await expect(systemApps.openDialer('5550100')).rejects.toThrow('no dialer');
+  });
+});
+
+describe('openSettings', () => {
+  it("opens the app's page", async () => {
+    await systemApps.openSettings('app');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['bluetooth', 'android.settings.BLUETOOTH_SETTINGS'],
+    ['location', 'android.settings.LOCATION_SOURCE_SETTINGS'],
+  ])("opens the %s page on Android and the app's page on iOS", async (page, action) => {
+    await systemApps.openSettings(page);
+
+    expect([Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls]).toEqual(
+      { android: [[[action]], []], ios: [[], [[]]] }[Platform.OS],
+    );
+  });
+});
