@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Posts the first input channel in buffers of `processorOptions.sampleCount` samples. */
 class MicrophoneProcessor extends AudioWorkletProcessor {
   constructor({ processorOptions }) {

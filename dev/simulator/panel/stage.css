@@ -88,6 +88,7 @@
   position: relative;
   aspect-ratio: 390 / 844;
   overflow: clip;
+  isolation: isolate;
   border-radius: calc(var(--screen-width) * 0.115);
   background: var(--background);
   box-shadow: 0 0 0 2px #3f3f46;
