@@ -86,7 +86,10 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
     } catch (error) {
       logger.logError('stopTorchPattern', error);
       stopAttemptCount += 1;
-      if (stopAttemptCount < MAX_STOP_ATTEMPT_COUNT) return scheduleRetry(STOP_RETRY_DELAY_MS);
+      if (stopAttemptCount < MAX_STOP_ATTEMPT_COUNT) {
+        scheduleRetry(STOP_RETRY_DELAY_MS);
+        return;
+      }
       toasts.showToast({
         tone: 'error',
         title: t('light.torchStopFailed'),

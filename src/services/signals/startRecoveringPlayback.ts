@@ -36,6 +36,7 @@ export function startRecoveringPlayback(
   let status: PlaybackStatus | 'stopped' = 'starting';
   let playback: Playback | null = null;
   let cancelRecovery: CancelTimer | undefined;
+  let failureCount = 0;
 
   function isStopped(): boolean {
     return status === 'stopped';
@@ -64,6 +65,7 @@ export function startRecoveringPlayback(
   function handleFailure(operation: string, error: unknown): void {
     // A call fails every retry until it ends, so only the first failure in a row is logged.
     if (status !== 'unavailable') logger.logError(operation, error);
+    failureCount += 1;
     releasePlayer();
     setStatus('unavailable');
   }
@@ -86,13 +88,15 @@ export function startRecoveringPlayback(
 
   async function startPlayer(): Promise<void> {
     if (isStopped()) return;
+    const previousFailureCount = failureCount;
     try {
       playback = await audioOutput.startPlayback({ clip, isLooping, title, onEvent: handleEvent });
     } catch (error) {
       handleFailure('startPlayback', error);
       return;
     }
-    if (isStopped()) releasePlayer();
+    // A stop or an event may have come before the promise resolved.
+    if (isStopped() || failureCount !== previousFailureCount) releasePlayer();
     else if (status !== 'interrupted') setStatus('playing');
   }
 

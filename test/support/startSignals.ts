@@ -1,0 +1,33 @@
+import type { Ports } from '../../src/ports/Ports';
+import { createBaseServices } from '../../src/services/createBaseServices';
+import { createSignalServices } from '../../src/services/signals/createSignalServices';
+import { createTestHardware } from './createTestHardware';
+
+/** Launches the signal services. A test may replace a method of `ports` to inject a delay or a failure. */
+export function startSignals(hardware = createTestHardware(), ports: Ports = hardware.createPorts()) {
+  const base = createBaseServices(ports);
+  return {
+    ...createSignalServices(base),
+    base,
+    ports,
+    hardware,
+    device: hardware.device,
+    getAnnouncements: () =>
+      hardware.systemEvents.flatMap((event) => (event.type === 'announcement' ? [event.text] : [])),
+  };
+}
+
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Returns `call` with a delay before it takes effect. */
+export function addLatency<Arguments extends unknown[], Result>(
+  call: (...parameters: Arguments) => Promise<Result>,
+  latencyMs: number,
+) {
+  return async (...parameters: Arguments) => {
+    await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    return call(...parameters);
+  };
+}
