@@ -4,7 +4,11 @@ export type EmergencyService =
 /** The first number of the first service is the region's default. */
 export type NumbersByService = Partial<Record<EmergencyService, readonly string[]>>;
 
-/** Each key is a space-separated list of the ISO 3166-1 alpha-2 codes that share the numbers. */
+/**
+ * Each key is a space-separated list of the ISO 3166-1 alpha-2 codes that share the numbers. A test checks every
+ * number against Google's libphonenumber, which does not record the service. A region whose current numbers it
+ * cannot confirm is absent.
+ */
 export const REGION_TABLE: Record<string, NumbersByService> = {
   'AC AI AS AW BM BZ CA CR CW DO EC FJ FM GD GU JO KY LR MH MP MX PA PH PR PW PY SV TO TV US UY VE VI': {
     general: ['911'],

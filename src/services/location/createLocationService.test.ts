@@ -1,0 +1,227 @@
+import { setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { createTestHardware } from '../../../test/support/createTestHardware';
+import { createBaseServices } from '../createBaseServices';
+import { createLocationService } from './createLocationService';
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+function createService({ permission = 'granted', ...inputs } = {}) {
+  const { device, createPorts, loggedErrors } = createTestHardware(inputs);
+  setFakePermission(device, 'location', permission);
+  const ports = createPorts();
+  const spies = {
+    watchLocation: jest.spyOn(ports.locationSource, 'watchLocation'),
+    watchHeading: jest.spyOn(ports.locationSource, 'watchHeading'),
+    getLastKnownFix: jest.spyOn(ports.locationSource, 'getLastKnownFix'),
+  };
+  const service = createLocationService(createBaseServices(ports));
+  const isGpsRunning = () => device.getState().isGpsRunning;
+  return { ...service, device, loggedErrors, spies, isGpsRunning, getState: service.store.getState };
+}
+
+async function createTrackingService(options) {
+  const service = createService(options);
+  const stopTracking = service.startTracking();
+  await advanceTime(1000);
+  return { ...service, stopTracking };
+}
+
+describe('loadLastKnownFix', () => {
+  it('loads the fix without starting the receiver', async () => {
+    const { loadLastKnownFix, getState, spies } = createService();
+
+    await loadLastKnownFix();
+
+    expect(getState()).toMatchObject({ status: 'idle', fix: { lat: 46.55832 } });
+    expect(spies.watchLocation).not.toHaveBeenCalled();
+  });
+
+  it('does not replace a newer fix', async () => {
+    const { loadLastKnownFix, getState, spies } = await createTrackingService();
+    spies.getLastKnownFix.mockResolvedValue({ ...getState().fix, lat: 1, timeMs: 0 });
+
+    await loadLastKnownFix();
+
+    expect(getState().fix.lat).toBe(46.55832);
+  });
+
+  it('discards its result after clearFix', async () => {
+    const { loadLastKnownFix, clearFix, getState } = createService();
+    await loadLastKnownFix();
+    const loading = loadLastKnownFix();
+
+    clearFix();
+    await loading;
+
+    expect(getState().fix).toBeNull();
+  });
+});
+
+describe('startTracking', () => {
+  it.each([
+    ['located', {}],
+    ['searching', { location: null }],
+    ['switched-off', { isLocationOn: false }],
+    ['refused', { permission: 'refused' }],
+    ['undetermined', { permission: 'undetermined' }],
+  ])('reports %s for %j', async (status, options) => {
+    const { getState } = await createTrackingService(options);
+
+    expect(getState().status).toBe(status);
+  });
+
+  it('follows movement', async () => {
+    const { device, getState } = await createTrackingService();
+
+    device.setState({ location: { lat: 1, lon: 2, accuracyMeters: 5, altitudeMeters: null } });
+    await advanceTime(1000);
+
+    expect(getState().fix).toMatchObject({ lat: 1, lon: 2 });
+  });
+
+  it('keeps running for a second caller when the first stops twice', async () => {
+    const { startTracking, stopTracking, isGpsRunning } = await createTrackingService();
+    startTracking();
+
+    stopTracking();
+    stopTracking();
+
+    expect(isGpsRunning()).toBe(true);
+  });
+
+  it('stops the receiver with the last caller', async () => {
+    const { stopTracking, isGpsRunning } = await createTrackingService();
+
+    stopTracking();
+
+    expect(isGpsRunning()).toBe(false);
+  });
+
+  it('stops a watch that opens after its caller stopped', async () => {
+    const { loadLastKnownFix, startTracking, isGpsRunning } = createService();
+    await loadLastKnownFix();
+
+    startTracking()();
+    await advanceTime();
+
+    expect(isGpsRunning()).toBe(false);
+  });
+
+  it('opens one watch when a stop and a start race the first start', async () => {
+    const { loadLastKnownFix, startTracking, spies } = createService();
+    await loadLastKnownFix();
+
+    startTracking()();
+    startTracking();
+    await advanceTime();
+
+    expect(spies.watchLocation).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts once the permission is granted', async () => {
+    const { requestPermission, getState } = await createTrackingService({ permission: 'undetermined' });
+
+    await requestPermission();
+    await advanceTime(1000);
+
+    expect(getState().status).toBe('located');
+  });
+
+  it('starts once location is switched on', async () => {
+    const { device, getState } = await createTrackingService({ isLocationOn: false });
+
+    device.setState({ isLocationOn: true });
+    await advanceTime(4000);
+
+    expect(getState().status).toBe('located');
+  });
+
+  it('keeps the fix when location is switched off', async () => {
+    const { device, getState } = await createTrackingService();
+
+    device.setState({ isLocationOn: false });
+    await advanceTime(3000);
+
+    expect(getState()).toMatchObject({ status: 'switched-off', fix: { lat: 46.55832 } });
+  });
+
+  it('drops the fix when the permission is refused in the system settings', async () => {
+    const { device, getState } = await createTrackingService();
+
+    device.setState({ appStatus: 'background' });
+    setFakePermission(device, 'location', 'refused');
+    device.setState({ appStatus: 'active' });
+    await advanceTime();
+
+    expect(getState()).toEqual({ status: 'refused', fix: null });
+  });
+
+  it('reports a watch that cannot start', async () => {
+    const { startTracking, getState, spies } = createService();
+    spies.watchLocation.mockRejectedValue(new Error('provider unavailable'));
+
+    startTracking();
+    await advanceTime();
+
+    expect(getState().status).toBe('failed');
+  });
+
+  it('retries a watch that failed to start', async () => {
+    const { startTracking, getState, spies } = createService();
+    spies.watchLocation.mockRejectedValueOnce(new Error('provider unavailable'));
+
+    startTracking();
+    await advanceTime(4000);
+
+    expect(getState().status).toBe('located');
+  });
+});
+
+describe('watchHeading', () => {
+  it('serves a late listener from the same platform watch', async () => {
+    const { watchHeading, spies } = createService({ headingDegrees: 48 });
+    const lateListener = jest.fn();
+    watchHeading(jest.fn());
+    await advanceTime();
+
+    watchHeading(lateListener);
+
+    expect(lateListener.mock.calls).toEqual([[48]]);
+    expect(spies.watchHeading).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the platform watch with the last listener', async () => {
+    const { watchHeading, spies } = createService();
+    const stopPlatformWatch = jest.fn();
+    spies.watchHeading.mockResolvedValue(stopPlatformWatch);
+    const stopFunctions = [watchHeading(jest.fn()), watchHeading(jest.fn())];
+    await advanceTime();
+
+    stopFunctions.forEach((stop) => stop());
+
+    expect(stopPlatformWatch).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts once the permission is granted', async () => {
+    const { watchHeading, requestPermission } = createService({
+      permission: 'undetermined',
+      headingDegrees: 48,
+    });
+    const listener = jest.fn();
+    watchHeading(listener);
+
+    await requestPermission();
+
+    expect(listener.mock.calls).toEqual([[48]]);
+  });
+
+  it('logs a missing compass', async () => {
+    const { watchHeading, spies, loggedErrors } = createService();
+    spies.watchHeading.mockRejectedValue(new Error('no magnetometer'));
+
+    watchHeading(jest.fn());
+    await advanceTime();
+
+    expect(loggedErrors).toMatchObject([{ operation: 'watchHeading' }]);
+  });
+});
