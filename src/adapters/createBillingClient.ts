@@ -89,7 +89,10 @@ export function createBillingClient(clock: Clock): BillingClient {
       request: { apple: { sku: PRO_PRODUCT_ID }, google: { skus: [PRO_PRODUCT_ID] } },
     });
     const storePurchase = [result ?? []].flat().find(isProPurchase);
-    if (storePurchase) return resolve(registerPurchase(storePurchase));
+    if (storePurchase) {
+      resolve(registerPurchase(storePurchase));
+      return;
+    }
     clock.startTimeout(
       () => reject(createBillingError(Iap.ErrorCode.ServiceTimeout, 'requestPurchase reported no outcome')),
       ERROR_EVENT_TIMEOUT_MS,

@@ -23,8 +23,10 @@ export function createHaptics(): Haptics {
           return notificationAsync(NotificationFeedbackType.Success);
         case 'error':
           return notificationAsync(NotificationFeedbackType.Error);
-        case 'alert':
-          return Vibration.vibrate(ALERT_PATTERN_MS);
+        case 'alert': {
+          Vibration.vibrate(ALERT_PATTERN_MS);
+          return;
+        }
       }
     },
   };

@@ -68,8 +68,14 @@ export function createBillingService(base: BaseServices): BillingService {
     const startedAt = readRecoveryValue(database, 'purchaseStartedAt');
     if (startedAt === null || isTransactionInProgress()) return;
     const result = await billingClient.fetchPurchase();
-    if (!result.isOk) return errorReporter.logError('resumePurchase', result.cause);
-    if (result.value) return receivePurchase(result.value);
+    if (!result.isOk) {
+      errorReporter.logError('resumePurchase', result.cause);
+      return;
+    }
+    if (result.value) {
+      receivePurchase(result.value);
+      return;
+    }
 
     const isUnchanged = readRecoveryValue(database, 'purchaseStartedAt') === startedAt;
     const hasExpired = Math.abs(clock.getTimeMs() - startedAt) > APPROVAL_WINDOW_MS;
