@@ -1,0 +1,25 @@
+import { AppRegistry, Platform } from 'react-native';
+import { registerMeshHeadlessTask } from './registerMeshHeadlessTask';
+
+function getRegistrations(platform) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  registerMeshHeadlessTask();
+  return registerHeadlessTask.mock.calls;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('registers a task on Android that never settles', async () => {
+  const [[, provideTask]] = getRegistrations('android');
+  const onSettled = jest.fn();
+
+  provideTask()({}).then(onSettled, onSettled);
+  await jest.runAllTimersAsync();
+
+  expect(onSettled).not.toHaveBeenCalled();
+});
+
+it('registers no task on iOS', () => {
+  expect(getRegistrations('ios')).toEqual([]);
+});
