@@ -1,0 +1,109 @@
+import type { ExpoConfig } from 'expo/config';
+import englishLocale from './assets/locales/en.json';
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'app.sosbeacon';
+const BLACK = '#000000';
+const LANGUAGES = ['en', 'ja', 'es'];
+const purposeStrings = englishLocale.ios;
+
+const config: ExpoConfig = {
+  name: 'SOS Beacon',
+  slug: 'offline-sos-beacon',
+  version: packageJson.version,
+  scheme: 'sosbeacon',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BLACK,
+  primaryColor: '#FF6A1A',
+  icon: './assets/images/icon.png',
+  // The Japanese and Spanish purpose strings are machine-translated.
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`])),
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // Cryptography is used for signatures only, which is exempt from export documentation.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Equals `meshServiceType` in the nearby-mesh module.
+      NSBonjourServices: ['_sos-beacon._tcp'],
+      NSLocalNetworkUsageDescription: purposeStrings.NSLocalNetworkUsageDescription,
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        // The torch and mesh modules measure intervals on the monotonic clock.
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+        },
+      ],
+    },
+  },
+
+  // The mesh and torch modules declare their permissions and foreground services in their own manifests.
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BLACK,
+      foregroundImage: './assets/images/adaptive-icon.png',
+      // Android tints the alpha channel, so the foreground serves as the themed icon too.
+      monochromeImage: './assets/images/adaptive-icon.png',
+    },
+    // Added by the project template and by libraries, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+
+  plugins: [
+    'expo-router',
+    'expo-iap',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-audio',
+      { microphonePermission: purposeStrings.NSMicrophoneUsageDescription, enableBackgroundPlayback: true },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: purposeStrings.NSCameraUsageDescription,
+        // `false` would delete the purpose string that expo-audio needs.
+        microphonePermission: purposeStrings.NSMicrophoneUsageDescription,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but the App Store requires the string because expo-location links Core Motion.
+        motionUsagePermission: purposeStrings.NSMotionUsageDescription,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    [
+      'expo-font',
+      {
+        // Android names a family after the file and iOS after the PostScript name. The two are equal here.
+        fonts: [
+          './assets/fonts/JetBrainsMono-Regular.ttf',
+          './assets/fonts/JetBrainsMono-Bold.ttf',
+          './assets/fonts/JetBrainsMono-ExtraBold.ttf',
+        ],
+      },
+    ],
+    ['expo-splash-screen', { backgroundColor: BLACK, image: './assets/images/splash.png', imageWidth: 160 }],
+    './plugins/withAndroidPrivacy',
+    './plugins/withOptionalHardware',
+  ],
+};
+
+export default config;

@@ -1,0 +1,93 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { findCaptures } from './findCaptures';
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Concatenates the files of a module whose names end with `suffix`. */
+function readSource(moduleName, suffix) {
+  const directory = path.join(PROJECT_DIRECTORY, 'modules', moduleName);
+  return readdirSync(directory, { recursive: true })
+    .filter((fileName) => fileName.endsWith(suffix))
+    .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'))
+    .join('\n');
+}
+
+function sortNames(names) {
+  return [...new Set(names)].sort();
+}
+
+/** Returns the methods that the binding declares for `platform`: untagged, or tagged `@platform` with it. */
+function getBindingMethods(binding, platform) {
+  const methods = [...binding.matchAll(/(?:@platform (\w+)\s+\*\/\n)? {2}(\w+)\(.*\): (Promise)?.*;/g)];
+  return methods
+    .filter(([, taggedPlatform = platform]) => taggedPlatform === platform)
+    .map(([, , name, promise]) => ({ name, isAsync: promise !== undefined }));
+}
+
+describe.each([
+  ['backup-exclusion', 'ios', '.swift'],
+  ['nearby-mesh', 'ios', '.swift'],
+  ['nearby-mesh', 'android', '.kt'],
+  ['system-volume', 'ios', '.swift'],
+  ['system-volume', 'android', '.kt'],
+  ['torch', 'ios', '.swift'],
+  ['torch', 'android', '.kt'],
+])('%s on %s', (moduleName, platform, extension) => {
+  const binding = readSource(moduleName, 'index.ts');
+  const source = readSource(moduleName, `Module${extension}`);
+  const bindingEventNames = sortNames(findCaptures(binding, /^ {2}(on\w+): \(/gm));
+
+  it('has the module name that the binding requires', () => {
+    const [bindingName] = findCaptures(binding, /NativeModule<\w+>\('(\w+)'\)/g);
+
+    expect(findCaptures(source, /\bName\("(\w+)"\)/g)).toEqual([bindingName]);
+  });
+
+  it('defines the functions of the binding, with the same synchrony', () => {
+    const functions = [...source.matchAll(/\b(Async)?Function(?:<.+>)?\("(\w+)"\)/g)].map(
+      ([, prefix, name]) => ({
+        name,
+        isAsync: prefix !== undefined,
+      }),
+    );
+
+    expect(functions).not.toEqual([]);
+    expect(functions).toEqual(getBindingMethods(binding, platform));
+  });
+
+  it('declares the events of the binding', () => {
+    const declarations = findCaptures(source, /\bEvents\((.+)\)/g).join();
+
+    expect(sortNames(findCaptures(declarations, /"(\w+)"/g))).toEqual(bindingEventNames);
+  });
+
+  it('sends the events of the binding', () => {
+    expect(sortNames(findCaptures(source, /sendEvent\("(\w+)"/g))).toEqual(bindingEventNames);
+  });
+});
+
+describe('nearby-mesh status values', () => {
+  const [statusType] = findCaptures(readSource('nearby-mesh', 'index.ts'), /type MeshStatus =([^;]+);/g);
+  const bindingStatuses = findCaptures(statusType, /'([\w-]+)'/g);
+
+  it('are those of the binding on Android', () => {
+    expect(findCaptures(readSource('nearby-mesh', 'MeshEvent.kt'), /"([\w-]+)"/g)).toEqual(bindingStatuses);
+  });
+
+  it('are a subset of those of the binding on iOS', () => {
+    const statuses = findCaptures(readSource('nearby-mesh', 'MeshEvent.swift'), /"([\w-]+)"/g);
+
+    expect(statuses).toEqual(['stopped', 'running', 'permission-refused']);
+    expect(bindingStatuses).toEqual(expect.arrayContaining(statuses));
+  });
+});
+
+it('starts the Headless JS task under the key that JS registers', () => {
+  const adapter = readFileSync(`${PROJECT_DIRECTORY}/src/adapters/registerMeshHeadlessTask.ts`, 'utf8');
+  const [registeredKey] = findCaptures(adapter, /HEADLESS_TASK_KEY = '(\w+)'/g);
+
+  expect(readSource('nearby-mesh', 'BackgroundExecution.kt')).toContain(
+    `HEADLESS_TASK_KEY = "${registeredKey}"`,
+  );
+});

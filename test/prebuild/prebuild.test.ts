@@ -1,0 +1,176 @@
+import { findCaptures } from './findCaptures';
+import { prebuildProject } from './prebuildProject';
+
+const FONT_FILES = ['JetBrainsMono-Regular.ttf', 'JetBrainsMono-Bold.ttf', 'JetBrainsMono-ExtraBold.ttf'];
+const PURPOSE_STRING_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
+];
+
+let project;
+
+beforeAll(() => {
+  project = prebuildProject();
+});
+
+afterAll(() => project?.remove());
+
+describe('Android', () => {
+  function readManifest(sourceSet) {
+    return project.readFile(`android/app/src/${sourceSet}/AndroidManifest.xml`);
+  }
+
+  function readManifests(buildType) {
+    return [readManifest(buildType), readManifest('main'), ...project.libraryManifests].join('\n');
+  }
+
+  /** Applies the manifest merger's rule: the union of all declarations, less those marked for removal. */
+  function getPermissions(buildType) {
+    const elements = findCaptures(readManifests(buildType), /<uses-permission([^>]*)>/g);
+    const getName = (element) => element.match(/android:name="(?:android\.permission\.)?([^"]+)"/)[1];
+    const removedNames = elements.filter((element) => element.includes('tools:node="remove"')).map(getName);
+    return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
+  }
+
+  it('links the local modules', () => {
+    expect(project.androidModuleNames).toEqual(
+      expect.arrayContaining(['nearby-mesh', 'system-volume', 'torch']),
+    );
+  });
+
+  it('requests exactly the documented permissions in a release build', () => {
+    expect(getPermissions('release')).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_WIFI_STATE',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_ADVERTISE',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'CAMERA',
+      'CHANGE_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
+      'MODIFY_AUDIO_SETTINGS',
+      'NEARBY_WIFI_DEVICES',
+      'POST_NOTIFICATIONS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'com.android.vending.BILLING',
+    ]);
+  });
+
+  it('removes INTERNET in the release manifest, whichever library adds it', () => {
+    expect(readManifest('release')).toContain('"android.permission.INTERNET" tools:node="remove"');
+  });
+
+  it('keeps INTERNET in a development build', () => {
+    expect(getPermissions('debug')).toContain('INTERNET');
+  });
+
+  it('declares foreground services for sound, the mesh and the torch', () => {
+    expect(findCaptures(readManifests('release'), /foregroundServiceType="(\w+)"/g)).toEqual(
+      expect.arrayContaining(['mediaPlayback', 'connectedDevice', 'specialUse']),
+    );
+  });
+
+  it('disables backup', () => {
+    expect(readManifest('main')).toContain('android:allowBackup="false"');
+  });
+
+  it.each(['cloud-backup', 'device-transfer'])('excludes every storage domain from %s', (section) => {
+    const [resource] = findCaptures(readManifest('main'), /android:dataExtractionRules="@([^"]+)"/g);
+    const rules = project.readFile(`android/app/src/main/res/${resource}.xml`);
+    const [sectionRules] = findCaptures(rules, new RegExp(`<${section}>(.*)</${section}>`, 'gs'));
+
+    expect(findCaptures(sectionRules, /<exclude domain="(\w+)" path="\."/g)).toEqual([
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+      'external',
+    ]);
+  });
+
+  it.each(['bluetooth', 'camera', 'location', 'microphone', 'wifi'])(
+    'does not require %s hardware',
+    (name) => {
+      expect(readManifest('main')).toContain(`"android.hardware.${name}" android:required="false"`);
+    },
+  );
+
+  it.each(['splashscreen_background', 'activityBackground'])('sets %s to black', (name) => {
+    expect(project.readFile('android/app/src/main/res/values/colors.xml')).toContain(`"${name}">#000000<`);
+  });
+
+  it.each(FONT_FILES)('embeds %s', (fileName) => {
+    expect(project.hasFile(`android/app/src/main/assets/fonts/${fileName}`)).toBe(true);
+  });
+});
+
+describe('iOS', () => {
+  function readInfoPlist() {
+    return project.readFile('ios/SOSBeacon/Info.plist');
+  }
+
+  /** Returns the strings under `key`, whose value is a string or an array of strings. */
+  function getPlistStrings(key) {
+    const [value] = findCaptures(
+      readInfoPlist(),
+      new RegExp(`<key>${key}</key>(.*?)(?:<key>|</dict>)`, 'gs'),
+    );
+    return findCaptures(value, /<string>(.*?)<\/string>/g);
+  }
+
+  it('links the local modules', () => {
+    expect(project.appleModuleNames).toEqual(
+      expect.arrayContaining(['backup-exclusion', 'nearby-mesh', 'system-volume', 'torch']),
+    );
+  });
+
+  it('has exactly the documented purpose strings', () => {
+    expect(findCaptures(readInfoPlist(), /<key>(\w+UsageDescription)<\/key>/g)).toEqual(PURPOSE_STRING_KEYS);
+  });
+
+  it.each(PURPOSE_STRING_KEYS)('replaces the library default of %s', (key) => {
+    const englishStrings = JSON.parse(project.readFile('assets/locales/en.json')).ios;
+
+    expect(getPlistStrings(key)).toEqual([englishStrings[key]]);
+  });
+
+  it.each(['en', 'ja', 'es'])('localises every purpose string in %s', (language) => {
+    const strings = project.readFile(`ios/SOSBeacon/Supporting/${language}.lproj/InfoPlist.strings`);
+
+    expect(findCaptures(strings, /^(\w+) = ".+";$/gm)).toEqual(PURPOSE_STRING_KEYS);
+  });
+
+  it('lists the Bonjour service type that the mesh module uses', () => {
+    const source = project.readFile('modules/nearby-mesh/ios/MeshNetwork.swift');
+    const [serviceType] = findCaptures(source, /meshServiceType = "(.+)"/g);
+
+    expect(getPlistStrings('NSBonjourServices')).toContain(serviceType);
+  });
+
+  it('declares audio as the only background mode', () => {
+    expect(getPlistStrings('UIBackgroundModes')).toEqual(['audio']);
+  });
+
+  it('has no entitlements', () => {
+    expect(project.readFile('ios/SOSBeacon/SOSBeacon.entitlements')).not.toContain('<key>');
+  });
+
+  it('adopts the scene life cycle', () => {
+    expect(getPlistStrings('UISceneDelegateClassName')).toEqual(['EXExpoAppSceneDelegate']);
+  });
+
+  it('embeds the fonts', () => {
+    expect(getPlistStrings('UIAppFonts')).toEqual(FONT_FILES);
+  });
+});
