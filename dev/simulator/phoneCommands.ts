@@ -7,6 +7,8 @@ export type PhoneCommand =
   | { type: 'restart'; launchOptions?: LaunchOptions }
   | { type: 'reinstall' }
   | { type: 'goBack' }
+  /** Sent by a launching window, because two windows of one phone would overwrite each other's database. */
+  | { type: 'close' }
   | { type: 'injectFrame'; bytes: Uint8Array };
 
 export function openCommandChannel(phoneId: PhoneId): Emitter<PhoneCommand> {

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AudioClip } from '../../../src/ports/AudioOutput';
 import type { FakeLoudspeaker } from '../../fakes/createFakeAudioOutput';
@@ -56,7 +57,7 @@ export function createLoudspeaker(device: FakeDevice, environment: StoreApi<Envi
     const startedAtMs = performance.now();
     const { audioRoute, volume } = device.getState();
     const sound: Sound = {
-      id: crypto.randomUUID(),
+      id: createUuid(),
       clip: environment.getState().isByteCorrupted ? corruptClip(clip) : clip,
       isLooping,
       gain: volume,

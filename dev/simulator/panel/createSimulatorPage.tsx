@@ -9,7 +9,10 @@ import './stage.css';
 import './panel.css';
 
 function connectToPhone(id: PhoneId): PhoneConnection {
-  return { id, ...openPhoneStores(id), sendCommand: openCommandChannel(id).emit };
+  const stores = openPhoneStores(id);
+  // The object URL of a chosen image expired with the previous page.
+  stores.peripherals.setState({ cameraImageUrl: null });
+  return { id, ...stores, sendCommand: openCommandChannel(id).emit };
 }
 
 export function createSimulatorPage(): ComponentType {

@@ -173,14 +173,15 @@
 
 .phone-selector {
   position: sticky;
-  top: 0;
+  top: 8px;
   z-index: 1;
   gap: 0;
-  margin-top: 4px;
+  margin-top: 8px;
   padding: 3px;
   border: 1px solid var(--border);
   border-radius: 12px;
   background: var(--background);
+  box-shadow: 0 -4px 0 10px var(--surface);
 }
 
 .panel .phone-selector button {

@@ -48,6 +48,8 @@ export function createBroadcastRadio(
         break;
       case 'presence':
         proxyRadios.get(message.phoneId)?.setPresence(message.platform);
+        // This phone's previous window announced its absence while closing.
+        if (message.phoneId === phoneId && !message.platform && presence) announcePresence(presence);
         break;
       case 'frame':
         if (message.frame.receiverId === phoneId) bus.injectFrame(message.frame);

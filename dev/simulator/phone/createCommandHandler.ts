@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { FakeMeshBus } from '../../fakes/createFakeMeshBus';
 import { DEFAULT_DEVICE_INPUTS } from '../../fakes/fakeDevice';
 import { getLaunchOptionsKey, type LaunchOptions } from '../launchOptions';
@@ -27,8 +28,11 @@ export function createCommandHandler(
         file.deleteFile();
         restartApp({ device: { permissions: DEFAULT_DEVICE_INPUTS.permissions } });
         break;
+      case 'close':
+        location.replace(getPhonePath(phoneId, '/closed.html'));
+        break;
       case 'goBack':
-        history.back();
+        if (router.canGoBack()) router.back();
         break;
       case 'injectFrame':
         bus.injectFrame({ senderId: INJECTED_FRAME_SENDER_ID, receiverId: phoneId, bytes: command.bytes });

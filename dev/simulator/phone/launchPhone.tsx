@@ -43,6 +43,8 @@ function setProStored({ clock, databaseProvider, logger }: Ports, isProStored: b
 
 /** Starts the real app on fake hardware in this window, and returns its root component. */
 export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
+  const commands = openCommandChannel(phoneId);
+  commands.emit({ type: 'close' });
   const sqlJs = await initSqlJs();
   const launchOptions = consumeLaunchOptions(phoneId);
   const environment = openEnvironmentStore();
@@ -81,7 +83,7 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
   }
 
   const runCommand = createCommandHandler(phoneId, bus, file);
-  openCommandChannel(phoneId).subscribe(runCommand);
+  commands.subscribe(runCommand);
   subscribeToDeviceValue(device, 'platform', () => runCommand({ type: 'restart' }));
   reportEntitlement();
   patchHistory(phoneId);

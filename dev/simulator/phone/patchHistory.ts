@@ -1,4 +1,4 @@
-import { getPhonePath, type PhoneId } from '../phoneIds';
+import { getPhonePath, PHONE_PARAMETER, type PhoneId } from '../phoneIds';
 
 interface HistoryEntry {
   state: unknown;
@@ -12,6 +12,17 @@ function keepPhoneParameter(phoneId: PhoneId): void {
     history[method] = (state: unknown, title, url) =>
       writeState(state, title, getPhonePath(phoneId, url ?? location.href));
   }
+}
+
+/** On `popstate`, the router restores a saved stack only if the URL equals the one that it wrote. */
+function hidePhoneParameterOnPopState(): void {
+  const replaceState = history.replaceState.bind(history);
+  addEventListener('popstate', () => {
+    const url = new URL(location.href);
+    url.searchParams.delete(PHONE_PARAMETER);
+    replaceState(history.state, '', url);
+    setTimeout(() => history.replaceState(history.state, '', location.href));
+  });
 }
 
 /** Iframes share one session history, so a real `go(-1)` could navigate another phone. */
@@ -41,6 +52,7 @@ function keepHistoryInMemory(): void {
 }
 
 export function patchHistory(phoneId: PhoneId): void {
+  hidePhoneParameterOnPopState();
   keepPhoneParameter(phoneId);
   if (window !== window.top) keepHistoryInMemory();
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { useStore } from 'zustand';
 import { Section, Select, Toggle } from '../controls';
 import { DeviceToggle } from '../DeviceToggle';
@@ -32,7 +33,7 @@ export function RadioSection({ phone }: PhoneProps): ReactNode {
 function createExampleFrame(): string {
   return JSON.stringify({
     v: 1,
-    id: crypto.randomUUID(),
+    id: createUuid(),
     origin: 'injector',
     tag: 'Trail2',
     text: 'Injured',

@@ -1,0 +1,232 @@
+import type { Page } from '@playwright/test';
+import { createAcousticReceiver, type ReceiverEvent } from '../../src/core/acoustic/createAcousticReceiver';
+import { encodeTransmission, getTransmissionDurationMs } from '../../src/core/acoustic/encodeTransmission';
+import { createTestWithMicrophoneInput } from './support/createTestWithMicrophoneInput';
+import { expect, test } from './support/fixtures';
+import { type Phone, waitForLaunch } from './support/Phone';
+
+const NOTICE_BUTTON = { name: 'I understand' };
+const SENDER_TEXT = 'SOS';
+const LISTENER_SETUP = { device: { permissions: { microphone: 'granted' } } } as const;
+
+async function openSection(page: Page, phoneId: string, title: string) {
+  await page.getByRole('button', { name: `Phone ${phoneId}`, exact: true }).click();
+  await page.locator('summary', { hasText: title }).click();
+}
+
+function getPath(phone: Phone) {
+  return phone.frame.evaluate(() => location.pathname + location.search);
+}
+
+/** Starts the phone's transport, and returns a function that reads the texts that it has received. */
+async function startTransport(phone: Phone) {
+  const texts = await phone.frame.evaluateHandle(async () => {
+    const { meshTransport } = window.simulatedPhone!.services.ports;
+    const receivedTexts: string[] = [];
+    meshTransport.subscribe((event) => {
+      if (event.type === 'payloadReceived') receivedTexts.push(new TextDecoder().decode(event.bytes));
+    });
+    await meshTransport.startMesh({ title: '', body: '', channelName: '' });
+    return receivedTexts;
+  });
+  return () => texts.jsonValue();
+}
+
+function broadcastText(phone: Phone, text: string) {
+  return phone.evaluate(
+    ({ services }, value) => services.ports.meshTransport.broadcastFrame(new TextEncoder().encode(value)),
+    text,
+  );
+}
+
+/** Broadcasts until the link is up and the frame arrives. */
+async function expectDelivery(sender: Phone, text: string, getReceivedTexts: () => Promise<string[]>) {
+  await expect(async () => {
+    await broadcastText(sender, text);
+    expect(await getReceivedTexts()).toContain(text);
+  }).toPass({ timeout: 15_000 });
+}
+
+/** Feeds the phone's microphone to the real decoder, and returns a function that reads its results. */
+async function startDecoding(phone: Phone) {
+  const results: ReceiverEvent[] = [];
+  const receiver = createAcousticReceiver((event) => {
+    if (event.type === 'message' || event.type === 'failure') results.push(event);
+  });
+  const buffers = await phone.frame.evaluateHandle(async () => {
+    const queue: [Float32Array, number][] = [];
+    await window.simulatedPhone!.services.ports.microphone.startCapture((...buffer) => queue.push(buffer));
+    return queue;
+  });
+  return async () => {
+    for (const buffer of await buffers.evaluate((queue) => queue.splice(0))) receiver.pushSamples(...buffer);
+    return results[0];
+  };
+}
+
+function playTransmission(phone: Phone) {
+  return phone.evaluate(async ({ services }, clip) => {
+    await services.ports.audioOutput.startPlayback({
+      clip,
+      isLooping: false,
+      title: 'SOS',
+      onEvent: () => undefined,
+    });
+  }, encodeTransmission(SENDER_TEXT));
+}
+
+test.describe('storage', () => {
+  test('keeps each phone’s own database across a reload', async ({ openThreePhones, page }) => {
+    const { B } = await openThreePhones({ all: { isNoticeAcknowledged: false } });
+    await B.getByRole('button', NOTICE_BUTTON).click();
+
+    await page.reload();
+
+    const getNoticeButton = (title: string) =>
+      page.getByTitle(title).contentFrame().getByRole('button', NOTICE_BUTTON);
+    await expect(getNoticeButton('Phone A')).toBeVisible({ timeout: 60_000 });
+    await expect(
+      page.getByTitle('Phone B').contentFrame().getByRole('heading', { name: 'SOS Beacon' }),
+    ).toBeVisible();
+    await expect(getNoticeButton('Phone B')).toBeHidden();
+  });
+
+  test('erases the database but not the store account on a reinstall', async ({ openPhone }) => {
+    const phone = await openPhone({ isPro: true });
+
+    await phone.reinstallApp();
+
+    await expect(phone.getByRole('button', NOTICE_BUTTON)).toBeVisible();
+    expect(await phone.evaluate(({ peripherals }) => peripherals.getState().isProStored)).toBe(false);
+    expect(await phone.getBillingAccount()).toMatchObject({ purchaseState: 'owned' });
+  });
+});
+
+test.describe('navigation', () => {
+  test('closes a phone’s previous window', async ({ openPhone }) => {
+    const previous = await openPhone();
+
+    await openPhone();
+
+    await expect(previous.getByText('This phone is open in another window.')).toBeVisible();
+  });
+
+  test('keeps the phone’s identity across a redirect and a reload', async ({ openPhone, page }) => {
+    const phone = await openPhone({ phoneId: 'B', isNoticeAcknowledged: false });
+    await phone.getByRole('button', NOTICE_BUTTON).click();
+
+    await page.reload();
+    await waitForLaunch(phone.frame);
+
+    expect(await getPath(phone)).toBe('/?phone=B');
+  });
+
+  test('goes back on one phone only', async ({ openThreePhones }) => {
+    const { A, B } = await openThreePhones();
+    await A.frame.evaluate(() => history.pushState({}, '', '/first'));
+    await B.frame.evaluate(() => history.pushState({}, '', '/second'));
+
+    await A.frame.evaluate(() => history.go(-1));
+
+    await expect.poll(() => getPath(A)).toBe('/?phone=A');
+    expect(await getPath(B)).toBe('/second?phone=B');
+  });
+});
+
+test.describe('mesh', () => {
+  test('delivers a frame to linked phones only', async ({ openThreePhones }) => {
+    const { A, B, C } = await openThreePhones();
+    await startTransport(A);
+    const getTextsOfB = await startTransport(B);
+    const getTextsOfC = await startTransport(C);
+
+    await expectDelivery(A, 'from A', getTextsOfB);
+    await expectDelivery(B, 'from B', getTextsOfC);
+
+    expect(await getTextsOfC()).not.toContain('from A');
+  });
+
+  test('links phones in separate windows again after a restart', async ({ openPhone }) => {
+    const sender = await openPhone();
+    const receiver = await openPhone({ phoneId: 'B' });
+    await startTransport(sender);
+
+    await receiver.restartApp();
+
+    await expectDelivery(sender, 'from A', await startTransport(receiver));
+  });
+});
+
+test.describe('control panel', () => {
+  test('changes the selected phone only', async ({ openThreePhones, page }) => {
+    const { A, B } = await openThreePhones();
+
+    await openSection(page, 'B', 'Battery');
+    await page.getByLabel('Battery level').fill('7');
+
+    await expect.poll(B.getDevice).toMatchObject({ batteryPercent: 7 });
+    expect(await A.getDevice()).toMatchObject({ batteryPercent: 80 });
+  });
+
+  test('injects a raw frame', async ({ openThreePhones, page }) => {
+    const { C } = await openThreePhones();
+    const getTexts = await startTransport(C);
+
+    await openSection(page, 'C', 'Inject a mesh frame');
+    await page.getByLabel('Raw frame').fill('{"v":');
+    await page.getByRole('button', { name: 'Inject' }).click();
+
+    await expect.poll(getTexts).toContain('{"v":');
+  });
+
+  test('blinks the torch in its pattern', async ({ openThreePhones, page }) => {
+    const { A } = await openThreePhones();
+    const outputs = page.getByRole('region', { name: 'Hardware of phone A' });
+
+    await A.evaluate(({ services }) => services.ports.torch.playPattern([700, 700], 0));
+
+    await expect(outputs.getByRole('img', { name: 'Torch on' })).toBeVisible();
+    await expect(outputs.getByRole('img', { name: 'Torch off' })).toBeVisible();
+  });
+});
+
+test('scales text up to the cap of its variant', async ({ openPhone }) => {
+  const phone = await openPhone({ isNoticeAcknowledged: false });
+
+  await phone.setDevice({ preferences: { fontScale: 2 } });
+
+  await expect(phone.getByText(NOTICE_BUTTON.name)).toHaveCSS('font-size', '24px');
+});
+
+test.describe('audio', () => {
+  const timeout = getTransmissionDurationMs(SENDER_TEXT) + 20_000;
+
+  test('carries one phone’s playback to another’s microphone', async ({ openPhone }) => {
+    const sender = await openPhone();
+    const getResult = await startDecoding(await openPhone({ phoneId: 'B', ...LISTENER_SETUP }));
+
+    await playTransmission(sender);
+
+    await expect.poll(getResult, { timeout }).toEqual({ type: 'message', text: 'SOS' });
+  });
+
+  test('makes a transmission undecodable when a byte is corrupted', async ({ openPhone }) => {
+    const sender = await openPhone();
+    const getResult = await startDecoding(await openPhone({ phoneId: 'B', ...LISTENER_SETUP }));
+    await sender.setEnvironment({ isByteCorrupted: true });
+
+    await playTransmission(sender);
+
+    await expect.poll(getResult, { timeout }).toEqual({ type: 'failure' });
+  });
+
+  const testWithMicrophoneInput = createTestWithMicrophoneInput(encodeTransmission(SENDER_TEXT));
+
+  testWithMicrophoneInput('captures the computer’s microphone', async ({ openPhone }) => {
+    const phone = await openPhone({ ...LISTENER_SETUP, peripherals: { microphoneSource: 'computer' } });
+
+    const getResult = await startDecoding(phone);
+
+    await expect.poll(getResult, { timeout }).toEqual({ type: 'message', text: 'SOS' });
+  });
+});
