@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { encodeWav } from '../../../src/core/encodeWav';
-import { test as baseTest } from './fixtures';
 import type { AudioClip } from '../../../src/ports/AudioOutput';
+import { test as baseTest } from './fixtures';
 
 /**
  * Returns a `test` whose Chromium has a fake microphone that loops `clip`. A phone hears it with
