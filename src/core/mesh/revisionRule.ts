@@ -1,4 +1,4 @@
-import { getDistance } from 'geolib';
+import { getDistanceMeters } from '../geo/direction';
 import type { MessageLocation } from '../message/message';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import type { StoredPacket } from './packet';
@@ -28,5 +28,7 @@ export function isRevisionDue(
   const sentLocation = readPacketLocation(current.packet, current.createdAtMs);
   if (!sentLocation) return true;
   if (!isFreshAt(sentLocation, current.createdAtMs) && isFreshAt(location, nowMs)) return true;
-  return ageMs >= MIN_MOVEMENT_INTERVAL_MS && getDistance(sentLocation, location) >= MIN_MOVEMENT_METERS;
+  return (
+    ageMs >= MIN_MOVEMENT_INTERVAL_MS && getDistanceMeters(sentLocation, location) >= MIN_MOVEMENT_METERS
+  );
 }

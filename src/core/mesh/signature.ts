@@ -9,6 +9,10 @@ export const SECRET_KEY_BYTE_COUNT = 32;
 
 const UNSIGNED_FIELDS = ['ttl', 'hops', 'ageSeconds', 'signature'];
 
+// The first signature or verification builds a table of this window size in one synchronous call.
+// Compared with the default of 6, it halves that delay and costs each later call about 1 ms without a JIT.
+ed25519.Point.BASE.precompute(4);
+
 function deriveMessageId(publicKey: Uint8Array): string {
   return createMessageId(sha256(publicKey).slice(0, MESSAGE_ID_BYTE_COUNT));
 }

@@ -83,7 +83,7 @@ export function createBroadcastService(
       minSequence: packet && isSafeText(packet.text) ? getSequence(packet) : 1,
       onBeforeRepeat: () => ownMessages.reviseIfDue(id, latestLocation),
       onFirstAcknowledgement: () => ownMessages.markAcknowledged(id),
-      onProgress: publishState,
+      onProgress: updateOwnBroadcast,
     });
     publishState();
   }
@@ -96,6 +96,14 @@ export function createBroadcastService(
     interruptedId = undefined;
     latestLocation = null;
     if (id !== undefined) ownMessages.markStopped(id);
+  }
+
+  /** "Safe" has no key and so no hourly revision: its broadcast ends when it expires. */
+  function updateOwnBroadcast(): void {
+    const stored = ownRepeater && packetStore.getOwnPacket(ownRepeater.id);
+    if (stored && isSafeText(stored.packet.text) && isExpired(stored, steadyClock.getTimeMs()))
+      endOwnBroadcast();
+    publishState();
   }
 
   function sendSafe(senderTag: string | null): void {

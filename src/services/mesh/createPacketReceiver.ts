@@ -3,9 +3,13 @@ import { getSequence, getVersion, type Packet, type StoredPacket } from '../../c
 import { convertToMessage } from '../../core/mesh/packetMessage';
 import { isImprovement, mergePacket } from '../../core/mesh/relayRules';
 import { isSameRevision, verifyPacket } from '../../core/mesh/signature';
+import { MINUTE_MS } from '../../core/time';
 import { runTransaction } from '../../storage/runTransaction';
+import { markPacketSeen } from '../../storage/seenPacketRepository';
 import { createTaskQueue } from './createTaskQueue';
 import type { MeshContext } from './MeshContext';
+
+const SEEN_WRITE_DELAY_MS = MINUTE_MS;
 
 export interface PacketReceiver {
   /**
@@ -19,12 +23,29 @@ export interface PacketReceiver {
 type ReceiveReply = (packet: Packet, replyTo: string, writePacket: () => void) => void;
 
 export function createPacketReceiver(context: MeshContext, receiveReply: ReceiveReply): PacketReceiver {
-  const { database, inbox, packetStore, steadyClock } = context;
+  const { database, errorReporter, inbox, packetStore, steadyClock } = context;
+  const { clock } = context.ports;
   const rateLimiter = createRateLimiter();
-  const queue = createTaskQueue(context.ports.clock);
+  const queue = createTaskQueue(clock);
+  const duplicateIds = new Set<string>();
 
   function deliverMessage({ packet, createdAtMs }: StoredPacket, writePacket?: () => void): void {
     inbox.receiveMessage(convertToMessage(packet, steadyClock.convertToWallMs(createdAtMs)), writePacket);
+  }
+
+  /** Batches the update of "last seen", so that a duplicate costs no database write. */
+  function refreshSeenId({ packet }: StoredPacket): void {
+    if (packet.replyTo !== undefined) return;
+    if (duplicateIds.size === 0) clock.startTimeout(writeDuplicateIds, SEEN_WRITE_DELAY_MS);
+    duplicateIds.add(packet.id);
+  }
+
+  function writeDuplicateIds(): void {
+    const ids = [...duplicateIds];
+    duplicateIds.clear();
+    errorReporter.tryWrite('writeDuplicateIds', () =>
+      runTransaction(database, () => ids.forEach((id) => markPacketSeen(database, id, clock.getTimeMs()))),
+    );
   }
 
   /** Returns the best copy after recording `packet`, or undefined if it was rejected. */
@@ -50,7 +71,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     if (decision.outcome !== 'created' || decision.entry.channel !== 'qr') return;
     const held = packetStore.getPacket(decision.entry.id);
     if (!held || getSequence(held.packet) === 0) return;
-    context.errorReporter.tryWrite('applyHeldRevision', () => deliverMessage(held));
+    errorReporter.tryWrite('applyHeldRevision', () => deliverMessage(held));
   });
 
   return {
@@ -58,6 +79,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
       const { id, origin } = packet;
       const held = packetStore.getPacket(id);
       if (held && !isImprovement(getVersion(packet), getVersion(held.packet))) {
+        refreshSeenId(held);
         onAccepted(held.packet);
         return;
       }

@@ -1,0 +1,54 @@
+import type { SqlJsStatic } from 'sql.js';
+import type { Ports } from '../../src/ports/Ports';
+import { type BaseServices, createBaseServices } from '../../src/services/createBaseServices';
+import { createMeshServices, type MeshServices } from '../../src/services/mesh/createMeshServices';
+import { createFakeAudioOutput } from '../fakes/createFakeAudioOutput';
+import { createFakeBillingAccount, createFakeBillingClient } from '../fakes/createFakeBillingClient';
+import { createFakeDatabaseProvider } from '../fakes/createFakeDatabaseProvider';
+import { createFakeLocationSource } from '../fakes/createFakeLocationSource';
+import { createFakeMicrophone } from '../fakes/createFakeMicrophone';
+import { createFakeSystemPorts } from '../fakes/createFakeSystemPorts';
+import { createFakeTorch } from '../fakes/createFakeTorch';
+import { createFakeDevice } from '../fakes/fakeDevice';
+
+export interface SimulatedPhone extends BaseServices, MeshServices {
+  closeDatabase: () => void;
+}
+
+function doNothing(): void {
+  // A simulated phone has no speaker, microphone or user.
+}
+
+/** Starts the app's services with the mesh on. Any error that they log ends the simulation. */
+export function createSimulatedPhone(
+  sqlJs: SqlJsStatic,
+  ports: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
+): SimulatedPhone {
+  const device = createFakeDevice();
+  const file = new sqlJs.Database();
+  const base = createBaseServices({
+    ...createFakeSystemPorts(device, doNothing),
+    platform: device.getState().platform,
+    audioOutput: createFakeAudioOutput(device, ports.clock, () => doNothing),
+    billingClient: createFakeBillingClient({
+      account: createFakeBillingAccount(),
+      clock: ports.clock,
+      isOffline: () => true,
+    }),
+    databaseProvider: createFakeDatabaseProvider({ sqlJs, file, device }),
+    locationSource: createFakeLocationSource(device, ports.clock),
+    logger: {
+      logError: (operation, error) => {
+        throw new Error(`${operation} failed`, { cause: error });
+      },
+    },
+    microphone: createFakeMicrophone(device, () => doNothing),
+    QrCamera: () => null,
+    torch: createFakeTorch(device, ports.clock),
+    ...ports,
+  });
+  // A write-ahead log grows to 4 MB, which a thousand phones cannot afford in one process.
+  base.database.execute('PRAGMA journal_mode = MEMORY');
+  base.settings.acknowledgeNotice();
+  return { ...base, ...createMeshServices(base), closeDatabase: () => file.close() };
+}

@@ -1,0 +1,57 @@
+import { setImmediate } from 'node:timers/promises';
+import initSqlJs from 'sql.js';
+import { TEMPLATE_TEXTS } from '../../src/core/message/templates';
+import { SECOND_MS } from '../../src/core/time';
+import { createSeededRandom } from './createSeededRandom';
+import { createSimulatedClock } from './createSimulatedClock';
+import { createSimulatedMedium } from './createSimulatedMedium';
+import { createSimulatedPhone } from './createSimulatedPhone';
+import type { Delivery, SimulationResult, Trace } from './trace';
+
+/** Every message carries a tag and a location, so that its size is realistic. */
+const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 8, altitudeMeters: null };
+
+/** Runs the production services, each on its own SQLite database, on every phone of `trace`. */
+export async function simulateTrace(trace: Trace, seed = 1): Promise<SimulationResult> {
+  const sqlJs = await initSqlJs();
+  const clock = createSimulatedClock();
+  const random = createSeededRandom(seed);
+  const { transports, traffic } = createSimulatedMedium(trace, clock, random);
+  const phones = transports.map((meshTransport) =>
+    createSimulatedPhone(sqlJs, { clock, meshTransport, randomSource: random }),
+  );
+  const messageIndicesById = new Map<string, number>();
+  const deliveries: Delivery[] = [];
+
+  for (const [phoneIndex, { inbox }] of phones.entries()) {
+    inbox.subscribeToDecisions((decision) => {
+      const messageIndex =
+        decision.outcome === 'created' ? messageIndicesById.get(decision.entry.id) : undefined;
+      if (messageIndex !== undefined)
+        deliveries.push([messageIndex, phoneIndex, clock.getMonotonicMs() / SECOND_MS]);
+    });
+  }
+
+  function sendMessage(messageIndex: number, phoneIndex: number): void {
+    const broadcast = phones[phoneIndex]?.broadcast;
+    broadcast?.startBroadcast({
+      text: TEMPLATE_TEXTS.sos,
+      senderTag: `Phone ${phoneIndex}`,
+      isLocationShared: true,
+      locationFix: { ...LOCATION, timeMs: clock.getTimeMs() },
+    });
+    const id = broadcast?.store.getState().activeBroadcast?.id;
+    if (id === undefined) throw new Error(`phoneIndex ${phoneIndex} did not start a broadcast`);
+    messageIndicesById.set(id, messageIndex);
+  }
+
+  for (const [messageIndex, [phoneIndex, sendSeconds]] of trace.messages.entries()) {
+    clock.startTimeout(() => sendMessage(messageIndex, phoneIndex), sendSeconds * SECOND_MS);
+  }
+
+  // The radios start asynchronously.
+  await setImmediate();
+  clock.runUntil(trace.durationSeconds * SECOND_MS);
+  for (const phone of phones) phone.closeDatabase();
+  return { deliveries, ...traffic };
+}
