@@ -4,13 +4,15 @@ import { COLUMN_COUNT, createSpectrumAnalyzer } from './createSpectrumAnalyzer';
 /** A power of two that covers the sync tones, their echo context and the detection delay. */
 const ROW_COUNT = 128;
 
-/** Above this signal-to-noise energy the likelihood grows as a power, so that no cell dominates a frame. */
-const KNEE_ENERGY = 9;
+/** The log-likelihood of a weak tone is close to linear in the normalised energy. */
 const ENERGY_WEIGHT = 0.8;
 const LOG_LIKELIHOOD_OFFSET = -2;
-const TAIL_EXPONENT = 2;
+/** Above this energy the likelihood grows only quadratically, so that no interfering tone dominates. */
+const KNEE_ENERGY = 9;
 /** Allows for a tone that the room has cancelled. */
 const MIN_LIKELIHOOD = 0.08;
+/** Keeps the product of the sync tones' likelihoods finite. */
+const MAX_LIKELIHOOD = 1e12;
 
 /** The recent rows. Each cell holds the likelihood ratio of a tone to noise alone. */
 export interface Spectrogram {
@@ -21,7 +23,8 @@ export interface Spectrogram {
 
 function getToneLikelihood(energy: number): number {
   if (energy <= KNEE_ENERGY) return MIN_LIKELIHOOD + Math.exp(ENERGY_WEIGHT * energy + LOG_LIKELIHOOD_OFFSET);
-  return getToneLikelihood(KNEE_ENERGY) * (1 + Math.min(energy - KNEE_ENERGY, 1e6) / 2.5) ** TAIL_EXPONENT;
+  const growth = 1 + (ENERGY_WEIGHT * (energy - KNEE_ENERGY)) / 2;
+  return Math.min(getToneLikelihood(KNEE_ENERGY) * growth * growth, MAX_LIKELIHOOD);
 }
 
 export function createSpectrogram(): Spectrogram {
