@@ -42,7 +42,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 60_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

@@ -1,0 +1,34 @@
+import { createFakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
+import { createSystemClock } from '../../src/adapters/createSystemClock';
+import { createServices } from '../../src/services/createServices';
+import { createTestHardware, type TestHardwareOptions } from './createTestHardware';
+
+export interface TestPhoneOptions extends TestHardwareOptions {
+  isNoticeAcknowledged?: boolean;
+}
+
+/** The app's real services on fake hardware. */
+export function createTestPhone({ isNoticeAcknowledged = true, ...options }: TestPhoneOptions = {}) {
+  const hardware = createTestHardware(options);
+  const phone = {
+    hardware,
+    device: hardware.device,
+    services: createServices(hardware.createPorts()),
+    /** Kills the app, as a crash does, and launches it again. */
+    restartApp: () => {
+      phone.services = createServices(hardware.createPorts());
+    },
+  };
+  if (isNoticeAcknowledged) phone.services.settings.acknowledgeNotice();
+  return phone;
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+/** Returns phones A, B, C, … of which each is in range of its neighbours only. */
+export function createPhoneChain(phoneCount: number, options: TestPhoneOptions = {}) {
+  const bus = createFakeMeshBus(createSystemClock());
+  const phoneIds = Array.from({ length: phoneCount }, (_, index) => String.fromCharCode(65 + index));
+  phoneIds.slice(1).forEach((phoneId, index) => bus.setInRange(phoneIds[index], phoneId, true));
+  return phoneIds.map((phoneId) => createTestPhone({ ...options, phoneId, bus }));
+}
