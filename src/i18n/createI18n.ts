@@ -6,10 +6,21 @@ import { en } from './en';
 const RESOURCES = { en: { translation: en } };
 const DEFAULT_LANGUAGE = 'en';
 
-/** Returns the first of the user's languages that the app supports. */
-export function selectLanguage(languageTags: readonly string[]): string {
-  const languages = languageTags.map((tag) => tag.split('-')[0] ?? '');
-  return languages.find((language) => language in RESOURCES) ?? DEFAULT_LANGUAGE;
+interface Locale {
+  /** Selects the texts. */
+  language: string;
+  /** Selects the number and date formats. */
+  languageTag: string;
+}
+
+/** Returns the first of the user's languages that the app has texts for. */
+export function selectLocale(languageTags: readonly string[]): Locale {
+  const locales = languageTags.map((languageTag) => ({
+    language: languageTag.split('-')[0] ?? '',
+    languageTag,
+  }));
+  const supportedLocale = locales.find(({ language }) => language in RESOURCES);
+  return supportedLocale ?? { language: DEFAULT_LANGUAGE, languageTag: languageTags[0] ?? DEFAULT_LANGUAGE };
 }
 
 export function createI18n(language: string): I18n {

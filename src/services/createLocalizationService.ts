@@ -1,12 +1,17 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createI18n, selectLanguage } from '../i18n/createI18n';
+import { createFormatter, type Formatter } from '../i18n/createFormatter';
+import { createI18n, selectLocale } from '../i18n/createI18n';
 import type { Translate } from '../i18n/Translate';
 import type { Ports } from '../ports/Ports';
 import type { Preferences } from '../ports/SystemPreferences';
 
+export interface LocalizationState extends Preferences {
+  formatter: Formatter;
+}
+
 export interface LocalizationService {
-  store: StoreApi<Preferences>;
+  store: StoreApi<LocalizationState>;
   i18n: I18n;
   /** Always translates into the current language. */
   t: Translate;
@@ -16,14 +21,21 @@ export function createLocalizationService({
   systemPreferences,
   logger,
 }: Pick<Ports, 'systemPreferences' | 'logger'>): LocalizationService {
-  const store = createStore(() => systemPreferences.getPreferences());
-  const i18n = createI18n(selectLanguage(store.getState().languageTags));
+  const initialPreferences = systemPreferences.getPreferences();
+  const i18n = createI18n(selectLocale(initialPreferences.languageTags).language);
+  const store = createStore(() => createState(initialPreferences));
+
+  function createState(preferences: Preferences): LocalizationState {
+    const { languageTag } = selectLocale(preferences.languageTags);
+    return { ...preferences, formatter: createFormatter(i18n.t, languageTag, preferences.isMetric) };
+  }
 
   systemPreferences.subscribe((preferences) => {
-    store.setState(preferences);
-    const language = selectLanguage(preferences.languageTags);
-    if (language === i18n.language) return;
-    i18n.changeLanguage(language).catch((error: unknown) => logger.logError('changeLanguage', error));
+    const { language } = selectLocale(preferences.languageTags);
+    if (language !== i18n.language) {
+      i18n.changeLanguage(language).catch((error: unknown) => logger.logError('changeLanguage', error));
+    }
+    store.setState(createState(preferences));
   });
 
   return { store, i18n, t: i18n.t };

@@ -1,9 +1,48 @@
 import type { Ports } from '../ports/Ports';
+import { type BillingService, createBillingService } from './billing/createBillingService';
+import { type AcousticListener, createAcousticListener } from './createAcousticListener';
 import { type BaseServices, createBaseServices } from './createBaseServices';
+import { type BeaconService, createBeaconService } from './createBeaconService';
+import { type AlertService, createAlertService } from './inbox/createAlertService';
+import { createLocationService, type LocationService } from './location/createLocationService';
+import { createMeshServices, type MeshServices } from './mesh/createMeshServices';
+import { createQrServices, type QrServices } from './qr/createQrServices';
+import { createSendingServices, type SendingServices } from './sending/createSendingServices';
+import { createSignalServices, type SignalServices } from './signals/createSignalServices';
 
-export type Services = BaseServices;
+export interface Services extends BaseServices, MeshServices, QrServices, SendingServices, SignalServices {
+  acousticListener: AcousticListener;
+  alerts: AlertService;
+  beacon: BeaconService;
+  billing: BillingService;
+  location: LocationService;
+}
 
 /** Creates the app's long-lived state and behaviour. It lives outside React, so it outlives the screens. */
 export function createServices(ports: Ports): Services {
-  return createBaseServices(ports);
+  const base = createBaseServices(ports);
+  const signalServices = createSignalServices(base);
+  const meshServices = createMeshServices(base);
+  const location = createLocationService(base);
+  const { audio } = signalServices;
+  const { broadcast, replies } = meshServices;
+  const sendingServices = createSendingServices(base, { audio, broadcast, location });
+
+  return {
+    ...base,
+    ...signalServices,
+    ...meshServices,
+    ...sendingServices,
+    ...createQrServices(base),
+    acousticListener: createAcousticListener(base, audio),
+    alerts: createAlertService(base, replies),
+    beacon: createBeaconService(base, {
+      ...signalServices,
+      broadcast,
+      location,
+      sender: sendingServices.sender,
+    }),
+    billing: createBillingService(base),
+    location,
+  };
 }

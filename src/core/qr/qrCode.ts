@@ -3,6 +3,9 @@ import { countUtf8Bytes, splitIntoChunks } from './utf8';
 /** The size limit of a message's code and of each numbered part, header included. */
 export const MAX_CODE_BYTE_COUNT = 300;
 
+/** How long the carousel shows each code. */
+export const CODE_DISPLAY_MS = 2000;
+
 const QUIET_ZONE_MODULE_COUNT = 4;
 
 // Symbol geometry and encoding modes of ISO/IEC 18004.

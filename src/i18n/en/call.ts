@@ -1,1 +1,26 @@
-export const call = {} as const;
+export const call = {
+  call: 'Call {{phoneNumber}}',
+  callNow: 'Call {{phoneNumber}} now',
+  confirm: {
+    general: 'Call emergency services?',
+    police: 'Call the police?',
+    ambulance: 'Call an ambulance?',
+    fire: 'Call the fire service?',
+    'ambulance-fire': 'Call ambulance and fire?',
+    mountain: 'Call mountain rescue?',
+    sea: 'Call sea rescue?',
+  },
+  advice: 'Try even without signal. An emergency call can use any carrier’s network.',
+  otherNumbers: 'Other numbers in your region',
+  services: {
+    general: 'All emergencies',
+    police: 'Police',
+    ambulance: 'Ambulance',
+    fire: 'Fire',
+    'ambulance-fire': 'Ambulance and fire',
+    mountain: 'Mountain rescue',
+    sea: 'Sea rescue',
+  },
+  failed: 'This device cannot call',
+  failedDetail: 'Dial {{phoneNumber}} on another phone.',
+} as const;

@@ -1,4 +1,5 @@
 import { acoustic } from './acoustic';
+import { alerts } from './alerts';
 import { beacon } from './beacon';
 import { billing } from './billing';
 import { call } from './call';
@@ -14,12 +15,14 @@ import { message } from './message';
 import { notice } from './notice';
 import { qr } from './qr';
 import { readiness } from './readiness';
+import { receive } from './receive';
 import { send } from './send';
 import { settings } from './settings';
 import { sounds } from './sounds';
 
 export const en = {
   acoustic,
+  alerts,
   beacon,
   billing,
   call,
@@ -35,6 +38,7 @@ export const en = {
   notice,
   qr,
   readiness,
+  receive,
   send,
   settings,
   sounds,

@@ -1,1 +1,4 @@
-export const send = {} as const;
+export const send = {
+  broadcasting: 'Sending to nearby phones',
+  forwarding: 'Passing on a message',
+} as const;

@@ -1,0 +1,44 @@
+import { convertToDistanceUnit, convertToSmallUnit, type Length } from '../core/geo/length';
+import type { Translate } from './Translate';
+
+/** Formats in the user's locale and units. Coordinates never pass through it: they keep their decimal point. */
+export interface Formatter {
+  formatNumber: (value: number) => string;
+  /** Such as `340 m` or `1.2 km`. */
+  formatDistance: (meters: number) => string;
+  /** Whole metres or feet, for an altitude or an accuracy. */
+  formatShortLength: (meters: number) => string;
+  formatTime: (timeMs: number) => string;
+  formatDateTime: (timeMs: number) => string;
+}
+
+export function createFormatter(t: Translate, locale: string, isMetric: boolean): Formatter {
+  // Each Intl object is created on first use, because construction is slow on Android.
+  let numberFormat: Intl.NumberFormat | undefined;
+  let timeFormat: Intl.DateTimeFormat | undefined;
+  let dateTimeFormat: Intl.DateTimeFormat | undefined;
+  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
+
+  function formatNumber(value: number): string {
+    numberFormat ??= new Intl.NumberFormat(locale);
+    return numberFormat.format(value);
+  }
+
+  function formatLength({ value, unit }: Length): string {
+    return t(`common.length.${unit}`, { value: formatNumber(value) });
+  }
+
+  return {
+    formatNumber,
+    formatDistance: (meters) => formatLength(convertToDistanceUnit(meters, isMetric)),
+    formatShortLength: (meters) => formatLength(convertToSmallUnit(meters, isMetric)),
+    formatTime: (timeMs) => {
+      timeFormat ??= new Intl.DateTimeFormat(locale, timeOptions);
+      return timeFormat.format(timeMs);
+    },
+    formatDateTime: (timeMs) => {
+      dateTimeFormat ??= new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', ...timeOptions });
+      return dateTimeFormat.format(timeMs);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { MessageAlert } from '../core/message/MessageAlert';
+import { joinDetails } from './joinDetails';
+import type { Translate } from './Translate';
+import { translateMessageText } from './translateMessageText';
+
+export function describeReply(t: Translate, senderTag: string | null): string {
+  return senderTag === null ? t('alerts.anonymousReply') : t('alerts.reply', { name: senderTag });
+}
+
+/** The words of the banner, the notification and the screen-reader announcement. */
+export function describeAlert(t: Translate, alert: MessageAlert): { title: string; detail: string } {
+  const { senderTag } = alert;
+  switch (alert.type) {
+    case 'help': {
+      const text = translateMessageText(t, alert.text);
+      return alert.messageCount === 1
+        ? { title: text, detail: joinDetails(senderTag, t('alerts.saved')) }
+        : {
+            title: t('alerts.severalMessages', { count: alert.messageCount }),
+            detail: joinDetails(text, senderTag),
+          };
+    }
+    case 'safe':
+      return {
+        title: senderTag === null ? t('alerts.anonymousSafe') : t('alerts.safe', { name: senderTag }),
+        detail: t('alerts.saved'),
+      };
+    case 'reply':
+      return { title: describeReply(t, senderTag), detail: t('alerts.keepSignalling') };
+  }
+}

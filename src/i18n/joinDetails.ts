@@ -1,0 +1,4 @@
+/** Joins the parts of a detail line, skipping the absent ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

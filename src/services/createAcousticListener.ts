@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseAcousticText } from '../core/acoustic/acousticText';
+import { createAcousticReceiver, type ReceiverEvent } from '../core/acoustic/createAcousticReceiver';
+import { createMessageId, MESSAGE_ID_BYTE_COUNT } from '../core/message/message';
+import { MINUTE_MS } from '../core/time';
+import type { BaseServices } from './createBaseServices';
+import type { AudioService } from './signals/createAudioService';
+
+/** The same text within this time of its last reception belongs to the same entry. */
+const REPEAT_WINDOW_MS = MINUTE_MS;
+
+export type ListeningOutcome =
+  | { type: 'decode-failed' }
+  | { type: 'repeated' }
+  /** The inbox could not store `text`, so the screen shows it. */
+  | { type: 'save-failed'; text: string };
+
+export interface AcousticListenerState {
+  status: 'stopped' | 'starting' | 'listening' | 'permission-refused' | 'failed';
+  /** From 0 to 1, or null when no frame is arriving. */
+  progress: number | null;
+  /** Null after a message that made a new entry: the alert reports that. */
+  outcome: ListeningOutcome | null;
+}
+
+export interface AcousticListener {
+  store: StoreApi<AcousticListenerState>;
+  /** The input level from 0 to 1, ten times a second. Separate, so that it causes no store update. */
+  levelStore: StoreApi<{ level: number }>;
+  /** Requests the microphone permission, and takes the audio device from any sound. */
+  startListening: () => Promise<void>;
+  stopListening: () => void;
+}
+
+const STOPPED_STATE: AcousticListenerState = { status: 'stopped', progress: null, outcome: null };
+
+export function createAcousticListener(base: BaseServices, audio: AudioService): AcousticListener {
+  const { display, errorReporter, inbox, permissions, t } = base;
+  const { clock, haptics, randomSource, screenReader } = base.ports;
+  const store = createStore(() => STOPPED_STATE);
+  const levelStore = createStore(() => ({ level: 0 }));
+  const recentEntries = new Map<string, { id: string; receivedAtMs: number }>();
+  let releaseDevices: (() => void) | null = null;
+
+  function getEntryId(receivedText: string): string {
+    const nowMs = clock.getMonotonicMs();
+    for (const [text, { receivedAtMs }] of recentEntries) {
+      if (nowMs - receivedAtMs > REPEAT_WINDOW_MS) recentEntries.delete(text);
+    }
+    const id =
+      recentEntries.get(receivedText)?.id ??
+      createMessageId(randomSource.getRandomBytes(MESSAGE_ID_BYTE_COUNT));
+    recentEntries.set(receivedText, { id, receivedAtMs: nowMs });
+    return id;
+  }
+
+  function saveMessage(receivedText: string): void {
+    const { text, coordinates } = parseAcousticText(receivedText);
+    const isSaved = errorReporter.tryWrite('saveAcousticMessage', () => {
+      const { outcome } = inbox.receiveMessage({
+        id: getEntryId(receivedText),
+        text,
+        channel: 'acoustic',
+        senderTag: null,
+        hops: 0,
+        sequence: 0,
+        ts: null,
+        sentAt: clock.getTimeMs(),
+        location: coordinates && { ...coordinates, accuracyMeters: null, locatedAt: null },
+      });
+      store.setState({ outcome: outcome === 'created' ? null : { type: 'repeated' } });
+    });
+    if (!isSaved) store.setState({ outcome: { type: 'save-failed', text: receivedText } });
+  }
+
+  function handleEvent(event: ReceiverEvent): void {
+    switch (event.type) {
+      case 'level':
+        { levelStore.setState({ level: event.level }); return; }
+      case 'progress':
+        { store.setState({ progress: event.ratio }); return; }
+      case 'message':
+        { saveMessage(event.text); return; }
+      case 'failure':
+        errorReporter.logRejection('playHaptic', haptics.playEffect('error'));
+        screenReader.announceText(t('acoustic.decodeFailed'));
+        { store.setState({ outcome: { type: 'decode-failed' } }); return; }
+    }
+  }
+
+  function endListening(status: AcousticListenerState['status']): void {
+    releaseDevices?.();
+    releaseDevices = null;
+    store.setState({ ...STOPPED_STATE, status });
+  }
+
+  function openMicrophone(): void {
+    const releaseLock = display.acquireLock('awake');
+    const lease = audio.acquireMicrophone({
+      onSamples: createAcousticReceiver(handleEvent).pushSamples,
+      onStarted: () => store.setState({ status: 'listening' }),
+      onFailure: () => endListening('failed'),
+      onTakeover: () => endListening('stopped'),
+    });
+    releaseDevices = () => {
+      lease.release();
+      releaseLock();
+    };
+  }
+
+  async function startListening(): Promise<void> {
+    endListening('starting');
+    const permission = await permissions.requestPermission('microphone');
+    // A stop or another start may have come while the prompt was open.
+    if (store.getState().status !== 'starting' || releaseDevices) return;
+    if (permission === 'granted') openMicrophone();
+    else endListening('permission-refused');
+  }
+
+  return { store, levelStore, startListening, stopListening: () => endListening('stopped') };
+}

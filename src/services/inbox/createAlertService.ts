@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { InboxDecision } from '../../core/message/inboxRule';
+import type { MessageAlert } from '../../core/message/MessageAlert';
+import { describeAlert } from '../../i18n/describeAlert';
+import type { BaseServices } from '../createBaseServices';
+import type { ReplyEvent, ReplyService } from '../mesh/createReplyService';
+
+/** Alerts within this time of the previous vibration and announcement cause no further one. */
+const COALESCING_WINDOW_MS = 3000;
+
+export interface AlertService {
+  /** An alert stays until the user opens or dismisses it, because they may not be looking at the phone. */
+  store: StoreApi<{ alert: MessageAlert | null }>;
+  dismissAlert: () => void;
+}
+
+export function createAlertService(base: BaseServices, replies: ReplyService): AlertService {
+  const { errorReporter, inbox, t } = base;
+  const { appLifecycle, clock, haptics, notifier, screenReader } = base.ports;
+  const store = createStore<{ alert: MessageAlert | null }>(() => ({ alert: null }));
+  let lastSignalAtMs = -Infinity;
+
+  function raiseAlert(alert: MessageAlert): void {
+    store.setState({ alert });
+    const { title, detail } = describeAlert(t, alert);
+    if (appLifecycle.getStatus() === 'background') {
+      const text = { title, body: detail, channelName: t('alerts.channelName') };
+      errorReporter.logRejection('postNotification', notifier.postNotification(text));
+    }
+
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs - lastSignalAtMs < COALESCING_WINDOW_MS) return;
+    lastSignalAtMs = nowMs;
+    errorReporter.logRejection('playHaptic', haptics.playEffect(alert.type === 'safe' ? 'success' : 'alert'));
+    screenReader.announceText(`${title}. ${detail}`);
+  }
+
+  function handleDecision(decision: InboxDecision): void {
+    if (decision.outcome !== 'created' && decision.outcome !== 'marked-safe') return;
+    const { id: entryId, text, senderTag, isSafe } = decision.entry;
+    const { alert } = store.getState();
+    const pendingHelpAlert = alert?.type === 'help' ? alert : null;
+
+    if (!isSafe) {
+      raiseAlert({
+        type: 'help',
+        entryId,
+        text,
+        senderTag,
+        messageCount: (pendingHelpAlert?.messageCount ?? 0) + 1,
+      });
+      return;
+    }
+    // "Safe" must not replace the alert of somebody else's call for help.
+    const isOnlyPendingSender = pendingHelpAlert?.entryId === entryId && pendingHelpAlert.messageCount === 1;
+    if (!pendingHelpAlert || isOnlyPendingSender) raiseAlert({ type: 'safe', entryId, senderTag });
+  }
+
+  function handleReply({ reply, isToOwnMessage }: ReplyEvent): void {
+    if (isToOwnMessage) raiseAlert({ type: 'reply', senderTag: reply.senderTag });
+  }
+
+  inbox.subscribeToDecisions(handleDecision);
+  replies.subscribeToReplies(handleReply);
+  appLifecycle.subscribe((appStatus) => {
+    if (appStatus === 'active')
+      errorReporter.logRejection('dismissNotification', notifier.dismissNotification());
+  });
+
+  return { store, dismissAlert: () => store.setState({ alert: null }) };
+}

@@ -1,0 +1,124 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { encodeTransmission, getTransmissionDurationMs } from '../../core/acoustic/encodeTransmission';
+import { SECOND_MS } from '../../core/time';
+import type { AudioClip } from '../../ports/AudioOutput';
+import type { BaseServices } from '../createBaseServices';
+import type { AudioService, PlaybackLease } from '../signals/createAudioService';
+import { type SentRecord, startSentRecord } from './startSentRecord';
+
+/** The volume rises shortly after playback starts. */
+const LEADING_SILENCE_MS = 400;
+const TRAILING_SILENCE_MS = 2000;
+const POLL_INTERVAL_MS = 100;
+
+export interface AcousticMessage {
+  /** The exact text that is transmitted. */
+  text: string;
+  isForwarded: boolean;
+}
+
+export interface AcousticSenderState {
+  /** The message that is playing or was played last. */
+  message: AcousticMessage | null;
+  isPlaying: boolean;
+  isRepeating: boolean;
+  /** From 0 to 1 within the current transmission. */
+  progress: number;
+  completedCount: number;
+}
+
+export interface AcousticSender {
+  store: StoreApi<AcousticSenderState>;
+  /** `message.text` must come from `composeAcousticText`. */
+  startSending: (message: AcousticMessage) => void;
+  stopSending: () => void;
+  setRepeating: (isRepeating: boolean) => void;
+  resetState: () => void;
+}
+
+const IDLE_STATE: AcousticSenderState = {
+  message: null,
+  isPlaying: false,
+  isRepeating: false,
+  progress: 0,
+  completedCount: 0,
+};
+
+function createPaddedClip(text: string): AudioClip {
+  const { samples, sampleRateHz } = encodeTransmission(text);
+  const samplesPerMs = sampleRateHz / SECOND_MS;
+  const paddedSamples = new Int16Array(
+    samples.length + (LEADING_SILENCE_MS + TRAILING_SILENCE_MS) * samplesPerMs,
+  );
+  paddedSamples.set(samples, LEADING_SILENCE_MS * samplesPerMs);
+  return { samples: paddedSamples, sampleRateHz };
+}
+
+export function createAcousticSender(base: BaseServices, audio: AudioService): AcousticSender {
+  const { errorReporter, t } = base;
+  const { clock, haptics, screenReader } = base.ports;
+  const store = createStore(() => IDLE_STATE);
+  let playback: { lease: PlaybackLease; cancelPolling: () => void; sentRecord: SentRecord | null } | null =
+    null;
+
+  function stopSending(): void {
+    if (!playback) return;
+    playback.cancelPolling();
+    playback.lease.release();
+    playback.sentRecord?.finishRecord('stopped');
+    playback = null;
+    store.setState({ isPlaying: false });
+    screenReader.announceText(t('acoustic.announcements.stopped'));
+  }
+
+  function updateProgress(durationMs: number): void {
+    const positionMs = playback?.lease.getPositionMs() ?? 0;
+    const progress = Math.min(1, Math.max(0, (positionMs - LEADING_SILENCE_MS) / durationMs));
+    const previousState = store.getState();
+    if (progress === previousState.progress) return;
+    store.setState({ progress });
+    if (progress < 1) return;
+
+    playback?.sentRecord?.finishRecord('sent');
+    store.setState({ completedCount: previousState.completedCount + 1 });
+    errorReporter.logRejection('playHaptic', haptics.playEffect('success'));
+  }
+
+  function pollPlayback(durationMs: number): void {
+    const { progress, isRepeating } = store.getState();
+    // Stopping one poll after the end lets the loudspeaker's buffer drain.
+    if (progress === 1 && !isRepeating) stopSending();
+    else updateProgress(durationMs);
+  }
+
+  function startSending(message: AcousticMessage): void {
+    stopSending();
+    // The clip always loops, because a locked phone cannot start a new playback for each repeat.
+    const lease = audio.acquirePlayback({
+      clip: createPaddedClip(message.text),
+      isLooping: true,
+      title: t('acoustic.playingTitle'),
+      isVolumeRaised: true,
+      onTakeover: stopSending,
+    });
+    const durationMs = getTransmissionDurationMs(message.text);
+    playback = {
+      lease,
+      cancelPolling: clock.startInterval(() => pollPlayback(durationMs), POLL_INTERVAL_MS),
+      sentRecord: message.isForwarded ? null : startSentRecord(base, 'acoustic', message.text),
+    };
+    store.setState({ message, isPlaying: true, progress: 0, completedCount: 0 });
+    screenReader.announceText(t('acoustic.playingTitle'));
+  }
+
+  return {
+    store,
+    startSending,
+    stopSending,
+    setRepeating: (isRepeating) => store.setState({ isRepeating }),
+    resetState: () => {
+      stopSending();
+      store.setState(IDLE_STATE);
+    },
+  };
+}
