@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { SlideIn } from './SlideIn';
@@ -14,13 +14,22 @@ interface Props {
   actions: ReactNode;
   /** Called for a tap outside, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** A tap outside then does not close the sheet, so that typed text is not lost by accident. */
+  hasUnsavedInput?: boolean;
 }
 
 /**
  * A modal bottom sheet, open while it is mounted. It closes without an animation, so an action can
  * navigate or open another sheet immediately.
  */
-export function Sheet({ title, body, children, actions, onClose }: Props): ReactNode {
+export function Sheet({
+  title,
+  body,
+  children,
+  actions,
+  onClose,
+  hasUnsavedInput = false,
+}: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -34,7 +43,12 @@ export function Sheet({ title, body, children, actions, onClose }: Props): React
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <SlideIn>
           <View
             onAccessibilityEscape={onClose}

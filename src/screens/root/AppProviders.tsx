@@ -10,8 +10,10 @@ import { ServicesContext } from '../shared/useServices';
 
 const LARGE_FONT_SCALE = 1.3;
 
-function useAppTheme({ errorReporter, localization, ports, settings }: Services): Theme {
-  const accentColor = useStore(settings.store, (state) => state.accentHex) ?? colors.defaultAccent;
+function useAppTheme({ billing, errorReporter, localization, ports, settings }: Services): Theme {
+  const isPro = useStore(billing.store, (state) => state.isPro);
+  const accentHex = useStore(settings.store, (state) => state.accentHex);
+  const accentColor = isPro && accentHex !== null ? accentHex : colors.defaultAccent;
   const isTextLarge = useStore(localization.store, (state) => state.fontScale >= LARGE_FONT_SCALE);
   const isMotionReduced = useStore(localization.store, (state) => state.isMotionReduced);
 

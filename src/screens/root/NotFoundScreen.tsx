@@ -1,7 +1,26 @@
-import { Redirect } from 'expo-router';
+import { router } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
 
-/** A link to an unknown route opens Home. */
 export function NotFoundScreen(): ReactNode {
-  return <Redirect href="/" />;
+  const { t } = useTranslation();
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="primary"
+          icon={House}
+          label={t('common.backToHome')}
+          onPress={() => router.dismissTo('/')}
+        />
+      }
+    >
+      <EmptyState icon={Unlink} title={t('common.notFoundTitle')} body={t('common.notFoundBody')} />
+    </Screen>
+  );
 }

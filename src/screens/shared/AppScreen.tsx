@@ -2,11 +2,10 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { type Activity, ActivityBars } from './ActivityBars';
+import { AlertOutlet } from './AlertOutlet';
 import { goBack } from './goBack';
 import { ToastOutlet } from './ToastOutlet';
-
-/** Something that continues across screens. */
-export type Activity = 'sound' | 'broadcast' | 'beacon';
 
 interface Props {
   title: string;
@@ -28,6 +27,7 @@ export function AppScreen({
   children,
   actions,
   hasOwnScroll,
+  ownActivity,
 }: Props): ReactNode {
   const isFocused = useIsFocused();
   return (
@@ -38,7 +38,13 @@ export function AppScreen({
       hasOwnScroll={hasOwnScroll}
       footer={
         <>
-          {isFocused && <ToastOutlet />}
+          {isFocused && (
+            <>
+              <ToastOutlet />
+              <AlertOutlet />
+              <ActivityBars ownActivity={ownActivity} />
+            </>
+          )}
           {actions}
         </>
       }
