@@ -1,1 +1,35 @@
-export const billing = {} as const;
+export const billing = {
+  title: 'Pro',
+  slogan: 'Rescue is free.',
+  sloganEnding: 'Pro makes it yours.',
+  features: {
+    freeText: 'Send your own words',
+    light: 'Light colour and rate',
+    tone: 'Any tone, any tempo',
+    deterrents: 'Bear bell and deterrent',
+    qrMaker: 'Offline QR maker',
+    marquee: 'Marquee text and presets',
+    layout: 'Your own layout and colour',
+  },
+  terms: 'Pay once. No subscription and no account.',
+  buy: 'Buy Pro',
+  buyForPrice: 'Buy Pro · {{price}}',
+  restore: 'Restore purchases',
+  waiting: 'Waiting for the store',
+  unlocked: 'Pro is unlocked',
+  unlockOutcomes: {
+    purchased: 'Thank you. It works offline too.',
+    restored: 'Your purchase was restored.',
+    'already-owned': 'You already own it, so you were not charged again.',
+    'write-failed': 'It is not saved yet. Free some storage and the app tries again.',
+  },
+  otherOutcomes: {
+    pending: 'Your payment is waiting for approval. Pro unlocks by itself once it goes through.',
+    cancelled: 'Cancelled. You were not charged.',
+    'nothing-to-restore': 'This store account has not bought Pro. Check that you use the account that did.',
+    'not-for-sale': 'The store does not offer Pro right now – rescue features remain free.',
+    unreachable: 'Store unreachable – rescue features remain free.',
+    'timed-out': 'The store did not answer in time – rescue features remain free.',
+    failed: 'That did not go through. Try again, or use Restore purchases if you were charged.',
+  },
+} as const;

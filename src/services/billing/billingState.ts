@@ -23,3 +23,10 @@ export interface BillingState {
   activity: BillingActivity;
   outcome: BillingOutcome | null;
 }
+
+const UNLOCK_OUTCOMES = ['purchased', 'restored', 'already-owned', 'write-failed'] as const;
+
+/** The service reports these outcomes with a toast, because they can arrive on any screen. */
+export function isUnlockOutcome(outcome: BillingOutcome): outcome is (typeof UNLOCK_OUTCOMES)[number] {
+  return UNLOCK_OUTCOMES.some((unlockOutcome) => unlockOutcome === outcome);
+}

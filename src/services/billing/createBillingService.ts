@@ -4,7 +4,12 @@ import type { Purchase } from '../../ports/BillingClient';
 import { hasProEntitlement } from '../../storage/entitlementRepository';
 import { deleteRecoveryValue, readRecoveryValue } from '../../storage/recoveryRepository';
 import type { BaseServices } from '../createBaseServices';
-import type { BillingActivity, BillingOutcome, BillingState } from './billingState';
+import {
+  type BillingActivity,
+  type BillingOutcome,
+  type BillingState,
+  isUnlockOutcome,
+} from './billingState';
 import { createBillingFlows } from './createBillingFlows';
 import { createEntitlementWriter } from './createEntitlementWriter';
 
@@ -22,7 +27,7 @@ export interface BillingService {
 }
 
 export function createBillingService(base: BaseServices): BillingService {
-  const { database, errorReporter } = base;
+  const { database, errorReporter, t, toasts } = base;
   const { appLifecycle, billingClient, clock } = base.ports;
   const store = createStore<BillingState>(() => ({
     isPro: hasProEntitlement(database),
@@ -82,6 +87,14 @@ export function createBillingService(base: BaseServices): BillingService {
     if (isUnchanged && hasExpired) deleteRecoveryValue(database, 'purchaseStartedAt');
   }
 
+  store.subscribe(({ outcome }, previousState) => {
+    if (outcome === null || outcome === previousState.outcome || !isUnlockOutcome(outcome)) return;
+    toasts.showToast({
+      tone: outcome === 'write-failed' ? 'error' : 'success',
+      title: t('billing.unlocked'),
+      detail: t(`billing.unlockOutcomes.${outcome}`),
+    });
+  });
   billingClient.subscribe(receivePurchase);
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active') errorReporter.logRejection('resumePurchase', resumePurchase());

@@ -1,0 +1,61 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { AppScreen } from '../shared/AppScreen';
+import { goBack } from '../shared/goBack';
+import { useProGate } from '../shared/useProGate';
+import { useServices } from '../shared/useServices';
+import { FeatureList } from './FeatureList';
+import { PurchaseActions } from './PurchaseActions';
+
+/** Returns to the screen that opened it as soon as pro is unlocked. The billing service shows the toast. */
+export function ProScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const { isPro } = useProGate();
+  const [wasProOnOpen] = useState(isPro);
+  const isFocused = useIsFocused();
+  const sloganVariant = useIsCompactHeight() ? 'title' : 'headline';
+
+  useEffect(() => {
+    if (!wasProOnOpen) void billing.loadProduct();
+  }, [billing, wasProOnOpen]);
+
+  useEffect(() => {
+    if (isPro && !wasProOnOpen && isFocused) goBack();
+  }, [isFocused, isPro, wasProOnOpen]);
+
+  return (
+    <AppScreen
+      title={t('billing.title')}
+      hasBackButton={false}
+      headerAccessory={<IconButton icon={X} label={t('common.close')} onPress={goBack} />}
+      actions={
+        wasProOnOpen ? (
+          <Button variant="primary" label={t('common.done')} onPress={goBack} />
+        ) : (
+          <PurchaseActions />
+        )
+      }
+    >
+      <Text variant={sloganVariant} isHeading>
+        {t('billing.slogan')}
+        {'\n'}
+        <Text variant={sloganVariant} tone="accent">
+          {t(wasProOnOpen ? 'billing.unlocked' : 'billing.sloganEnding')}
+        </Text>
+      </Text>
+      <FeatureList />
+      {!wasProOnOpen && (
+        <Text variant="detail" tone="secondary">
+          {t('billing.terms')}
+        </Text>
+      )}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../ui/Button';
+import { useTheme } from '../../ui/theme';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
+import { useServices } from '../shared/useServices';
+
+/** Offers no purchase until the store has stated its price. */
+function BuyButton(): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const { activity, displayPrice } = useStore(billing.store);
+  const isBusy = activity === 'loading' || activity === 'purchasing';
+  const idleLabel =
+    displayPrice === null ? t('common.tryAgain') : t('billing.buyForPrice', { price: displayPrice });
+
+  return (
+    <Button
+      variant="primary"
+      label={isBusy ? t('billing.waiting') : idleLabel}
+      isBusy={isBusy}
+      isDisabled={activity === 'restoring'}
+      onPress={() => void (displayPrice === null ? billing.loadProduct() : billing.purchasePro())}
+    />
+  );
+}
+
+export function PurchaseActions(): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const activity = useStore(billing.store, (state) => state.activity);
+  const { isTextLarge } = useTheme();
+  const isCompact = useIsCompactHeight() || isTextLarge;
+
+  return (
+    <>
+      <BillingOutcomeCallout />
+      <BuyButton />
+      <Button
+        variant={isCompact ? 'plain' : 'secondary'}
+        label={t('billing.restore')}
+        isBusy={activity === 'restoring'}
+        isDisabled={activity === 'purchasing'}
+        onPress={() => void billing.restorePurchases()}
+      />
+    </>
+  );
+}

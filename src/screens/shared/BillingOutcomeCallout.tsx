@@ -1,0 +1,28 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isUnlockOutcome } from '../../services/billing/billingState';
+import { Callout } from '../../ui/Callout';
+import { useServices } from './useServices';
+
+/** Shows and announces why the latest request to the store did not unlock pro. */
+export function BillingOutcomeCallout(): ReactNode {
+  const { t } = useTranslation();
+  const { billing, ports } = useServices();
+  const outcome = useStore(billing.store, (state) => state.outcome);
+  const text = outcome === null || isUnlockOutcome(outcome) ? null : t(`billing.otherOutcomes.${outcome}`);
+
+  useEffect(() => {
+    if (text !== null) ports.screenReader.announceText(text);
+  }, [ports, text]);
+
+  if (text === null) return null;
+  return (
+    <Callout
+      text={text}
+      isWarning={outcome !== 'cancelled'}
+      icon={outcome === 'pending' ? Hourglass : undefined}
+    />
+  );
+}
