@@ -1,4 +1,5 @@
 import type { SqlJsStatic } from 'sql.js';
+import type { Packet } from '../../src/core/mesh/packet';
 import type { Ports } from '../../src/ports/Ports';
 import { type BaseServices, createBaseServices } from '../../src/services/createBaseServices';
 import { createMeshServices, type MeshServices } from '../../src/services/mesh/createMeshServices';
@@ -23,6 +24,7 @@ function doNothing(): void {
 export function createSimulatedPhone(
   sqlJs: SqlJsStatic,
   ports: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
+  verifyPacket?: (packet: Packet) => boolean,
 ): SimulatedPhone {
   const device = createFakeDevice();
   const file = new sqlJs.Database();
@@ -50,5 +52,5 @@ export function createSimulatedPhone(
   // A write-ahead log grows to 4 MB, which a thousand phones cannot afford in one process.
   base.database.execute('PRAGMA journal_mode = MEMORY');
   base.settings.acknowledgeNotice();
-  return { ...base, ...createMeshServices(base), closeDatabase: () => file.close() };
+  return { ...base, ...createMeshServices(base, verifyPacket), closeDatabase: () => file.close() };
 }

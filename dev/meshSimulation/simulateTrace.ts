@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
+import type { Packet } from '../../src/core/mesh/packet';
+import { getSignedJson, verifyPacket } from '../../src/core/mesh/signature';
 import { TEMPLATE_TEXTS } from '../../src/core/message/templates';
 import { SECOND_MS } from '../../src/core/time';
 import { createSeededRandom } from './createSeededRandom';
@@ -11,14 +13,26 @@ import type { Delivery, SimulationResult, Trace } from './trace';
 /** Every message carries a tag and a location, so that its size is realistic. */
 const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 8, altitudeMeters: null };
 
+/** Every phone would reach the same result for the same signed bytes, and verification dominates the run time. */
+function createMemoizedVerifier(): (packet: Packet) => boolean {
+  const results = new Map<string, boolean>();
+  return (packet) => {
+    const key = JSON.stringify([packet.signature, getSignedJson(packet)]);
+    const isAuthentic = results.get(key) ?? verifyPacket(packet);
+    results.set(key, isAuthentic);
+    return isAuthentic;
+  };
+}
+
 /** Runs the production services, each on its own SQLite database, on every phone of `trace`. */
 export async function simulateTrace(trace: Trace, seed = 1): Promise<SimulationResult> {
   const sqlJs = await initSqlJs();
   const clock = createSimulatedClock();
   const random = createSeededRandom(seed);
   const { transports, traffic } = createSimulatedMedium(trace, clock, random);
+  const verifyPacketOnce = createMemoizedVerifier();
   const phones = transports.map((meshTransport) =>
-    createSimulatedPhone(sqlJs, { clock, meshTransport, randomSource: random }),
+    createSimulatedPhone(sqlJs, { clock, meshTransport, randomSource: random }, verifyPacketOnce),
   );
   const messageIndicesById = new Map<string, number>();
   const deliveries: Delivery[] = [];

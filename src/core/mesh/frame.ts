@@ -17,8 +17,7 @@ interface Validators {
   isSummary: (value: unknown) => value is { summary: SummaryEntry[] };
 }
 
-/** Built for the first frame, so that launch does not pay for compiling the schemas. */
-let validators: Validators | undefined;
+let compiledValidators: Validators | undefined;
 
 function createValidators(): Validators {
   const id = type('string').matching(MESSAGE_ID_PATTERN);
@@ -40,6 +39,12 @@ function createValidators(): Validators {
   });
   const summary = type({ v: '1', summary: type([id, sequence, 'number.integer >= 0']).array() });
   return { isPacket: packet.allows, isSummary: summary.allows };
+}
+
+/** Compiles the schemas on the first call, so that launch does not pay for it. */
+export function compileValidators(): Validators {
+  compiledValidators ??= createValidators();
+  return compiledValidators;
 }
 
 /** Returns undefined unless `bytes` is JSON in UTF-8. */
@@ -78,7 +83,7 @@ function clampRelayFields(packet: Packet): Packet {
 export function decodeFrame(bytes: Uint8Array): Frame {
   if (bytes.length > MAX_FRAME_BYTES) return { kind: 'malformed' };
   const value = parseJson(bytes);
-  validators ??= createValidators();
+  const validators = compileValidators();
   if (validators.isPacket(value)) {
     const isValid =
       bytes.length <= MAX_PACKET_BYTES && hasValidLengths(value) && hasConsistentSignatureFields(value);

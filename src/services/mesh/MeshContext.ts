@@ -1,3 +1,4 @@
+import type { Packet } from '../../core/mesh/packet';
 import type { BaseServices } from '../createBaseServices';
 import type { PacketStore } from './createPacketStore';
 import type { SteadyClock } from './createSteadyClock';
@@ -8,4 +9,5 @@ export interface MeshContext extends BaseServices {
   origin: string;
   packetStore: PacketStore;
   steadyClock: SteadyClock;
+  verifyPacket: (packet: Packet) => boolean;
 }

@@ -1,5 +1,5 @@
 import { createEmitter, type Emitter } from '../../core/createEmitter';
-import { decodeFrame, encodePacket } from '../../core/mesh/frame';
+import { compileValidators, decodeFrame, encodePacket } from '../../core/mesh/frame';
 import { createSummaryEntry, type Packet, type SummaryEntry } from '../../core/mesh/packet';
 import { createCopy, inferSenderVersion } from '../../core/mesh/relayRules';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
@@ -36,6 +36,8 @@ export function createMeshNode(context: MeshContext, receiver: PacketReceiver): 
     const sendFrame = (bytes: Uint8Array): void => meshTransport.sendFrame(peerId, bytes);
     for (const id of packetStore.pinnedIds) sendStoredPacket(id, sendFrame);
     links.set(peerId, createPeerLink({ clock, steadyClock, packetStore, sendFrame }));
+    // Otherwise the first frame would pay for this and for the first verification in one turn.
+    compileValidators();
   }
 
   function closeLink(peerId: string): void {

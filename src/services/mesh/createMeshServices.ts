@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { verifyPacket as verifySignedPacket } from '../../core/mesh/signature';
 import type { BaseServices } from '../createBaseServices';
 import type { BroadcastService } from './BroadcastService';
 import { createBroadcastService } from './createBroadcastService';
@@ -18,11 +19,12 @@ export interface MeshServices {
   replies: ReplyService;
 }
 
-export function createMeshServices(base: BaseServices): MeshServices {
+/** The simulator passes a memoised `verifyPacket`, which its phones share. */
+export function createMeshServices(base: BaseServices, verifyPacket = verifySignedPacket): MeshServices {
   const origin = bytesToHex(base.ports.randomSource.getRandomBytes(ORIGIN_BYTE_COUNT));
   const steadyClock = createSteadyClock(base);
   const packetStore = createPacketStore(base, steadyClock);
-  const context = { ...base, origin, packetStore, steadyClock };
+  const context = { ...base, origin, packetStore, steadyClock, verifyPacket };
 
   const replies = createReplyService(context);
   const receiver = createPacketReceiver(context, replies.receiveReply);

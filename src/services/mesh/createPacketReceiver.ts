@@ -2,7 +2,7 @@ import { createRateLimiter } from '../../core/mesh/createRateLimiter';
 import { getSequence, getVersion, type Packet, type StoredPacket } from '../../core/mesh/packet';
 import { convertToMessage } from '../../core/mesh/packetMessage';
 import { isImprovement, mergePacket } from '../../core/mesh/relayRules';
-import { isSameRevision, verifyPacket } from '../../core/mesh/signature';
+import { isSameRevision } from '../../core/mesh/signature';
 import { MINUTE_MS } from '../../core/time';
 import { runTransaction } from '../../storage/runTransaction';
 import { markPacketSeen } from '../../storage/seenPacketRepository';
@@ -53,7 +53,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     const held = packetStore.getPacket(packet.id);
     // Another peer may have delivered it while it waited in the queue.
     if (held && !isImprovement(getVersion(packet), getVersion(held.packet))) return held.packet;
-    const isVerified = (held && isSameRevision(packet, held.packet)) || verifyPacket(packet);
+    const isVerified = (held && isSameRevision(packet, held.packet)) || context.verifyPacket(packet);
     if (!isVerified) return undefined;
 
     const merged = mergePacket(packet, held, steadyClock.getTimeMs());
