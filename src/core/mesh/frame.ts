@@ -4,7 +4,7 @@ import { countCodePoints, MAX_SENDER_TAG_LENGTH, MAX_TEXT_LENGTH } from '../mess
 import { SECOND_MS } from '../time';
 import { getSequence, MAX_TTL, type Packet, PACKET_LIFETIME_MS, type SummaryEntry } from './packet';
 
-export const MAX_FRAME_BYTES = 8192;
+const MAX_FRAME_BYTES = 8192;
 export const MAX_PACKET_BYTES = 2048;
 /** An entry takes at most 82 bytes, so this many always fit in a frame. */
 export const SUMMARY_ENTRIES_PER_FRAME = 96;
