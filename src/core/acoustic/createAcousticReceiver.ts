@@ -1,5 +1,5 @@
 import { createBasicReceiver } from './basic/createBasicReceiver';
-import { BLOCK_DURATION_MS, createDownconverter, type Downconverter } from './createDownconverter';
+import { BLOCK_DURATION_MS, createDownconverter } from './createDownconverter';
 import { createLevelMeter } from './createLevelMeter';
 import { createTransmissionTracker, type TransmissionEvent } from './createTransmissionTracker';
 import { createLongRangeReceiver } from './longRange/createLongRangeReceiver';
@@ -15,7 +15,7 @@ export type ReceiverEvent =
   | TransmissionEvent;
 
 export interface AcousticReceiver {
-  /** Takes mono samples at any level. The length and the rate may change between calls. */
+  /** Takes mono samples at any level. The length and the rate, at least 8 kHz, may change between calls. */
   pushSamples: (samples: Float32Array, sampleRateHz: number) => void;
 }
 
@@ -25,7 +25,7 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
   const tracker = createTransmissionTracker(listener);
   const longRangeReceiver = createLongRangeReceiver();
   const basicReceiver = createBasicReceiver();
-  let downconverter: Downconverter | undefined;
+  const downconverter = createDownconverter(handleBlock);
   let nowMs = 0;
   let reportedRatio: number | null = null;
 
@@ -50,11 +50,8 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
 
   return {
     pushSamples: (samples, sampleRateHz) => {
-      if (downconverter?.sampleRateHz !== sampleRateHz) {
-        downconverter = createDownconverter(sampleRateHz, handleBlock);
-      }
+      downconverter.pushSamples(samples, sampleRateHz);
       levelMeter.pushSamples(samples, sampleRateHz);
-      downconverter.pushSamples(samples);
     },
   };
 }

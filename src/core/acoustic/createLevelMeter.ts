@@ -2,7 +2,7 @@ const REPORTS_PER_SECOND = 10;
 /** The RMS levels that read as 0 and 1. */
 const MIN_LEVEL_DBFS = -70;
 const MAX_LEVEL_DBFS = -10;
-/** A meter does not need every sample. The stride is prime, so that it does not lock to a tone's period. */
+/** A meter does not need every sample. */
 const SAMPLE_STRIDE = 7;
 
 export interface LevelMeter {
@@ -10,6 +10,7 @@ export interface LevelMeter {
 }
 
 function convertToLevel(meanSquare: number): number {
+  if (Number.isNaN(meanSquare)) return 0;
   const level = (10 * Math.log10(meanSquare) - MIN_LEVEL_DBFS) / (MAX_LEVEL_DBFS - MIN_LEVEL_DBFS);
   return Math.min(1, Math.max(0, level));
 }

@@ -24,6 +24,7 @@ function getBasicFrameDeadlineMs(longRangeEndMs: number, textLength: number): nu
 }
 
 export function createTransmissionTracker(onEvent: (event: TransmissionEvent) => void): TransmissionTracker {
+  let lastText = '';
   let lastDecodedAtMs = -Infinity;
   let redundantUntilMs = -Infinity;
   let failureDeadlineMs = Infinity;
@@ -31,6 +32,7 @@ export function createTransmissionTracker(onEvent: (event: TransmissionEvent) =>
   const isBasicFrameRedundant = (nowMs: number): boolean => nowMs <= redundantUntilMs;
 
   function reportMessage(text: string, nowMs: number): void {
+    lastText = text;
     lastDecodedAtMs = nowMs;
     failureDeadlineMs = Infinity;
     onEvent({ type: 'message', text });
@@ -53,7 +55,7 @@ export function createTransmissionTracker(onEvent: (event: TransmissionEvent) =>
     },
     handleBasicResult: (result, nowMs) => {
       if (result.type === 'failed') reportFailure(nowMs);
-      else if (isBasicFrameRedundant(nowMs)) lastDecodedAtMs = nowMs;
+      else if (isBasicFrameRedundant(nowMs) && result.text === lastText) lastDecodedAtMs = nowMs;
       else reportMessage(result.text, nowMs);
     },
     checkTimeout: (nowMs) => {

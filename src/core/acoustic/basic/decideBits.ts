@@ -1,8 +1,10 @@
 import { PREAMBLE_BITS } from './basicFrame';
 import { TICK_MASK, type ToneHistory } from './createToneHistory';
 
-/** Shape of the noise model. A lower value trusts a bit less when it fits neither tone, as in a noise burst. */
-const TAIL_EXPONENT = 10;
+/** The distance holds the noise of the silent filter, and the in-phase half of the other filter's. */
+const DISTANCE_PER_NOISE_ENERGY = 1.5;
+/** A bit's distance beyond this many times the frame's noise energy counts as a noise burst in that bit. */
+const BURST_THRESHOLD = 4;
 
 interface BitMagnitudes {
   zero: number;
@@ -44,14 +46,12 @@ export function decideBits(history: ToneHistory, bitTicks: readonly number[]): B
     };
   });
 
-  // The distance holds the noise of the silent filter, and the in-phase half of the other filter's.
-  const noiseEnergy = computeMean(decisions.map(({ distance }) => distance)) / 1.5;
-  const scale = TAIL_EXPONENT * noiseEnergy;
+  const noiseEnergy = computeMean(decisions.map(({ distance }) => distance)) / DISTANCE_PER_NOISE_ENERGY;
   const errorProbabilities = decisions
     .slice(PREAMBLE_BITS.length)
     .map(({ distance, alternativeDistance }) => {
-      const odds = ((scale + alternativeDistance) / (scale + distance)) ** TAIL_EXPONENT;
-      return 1 / (1 + odds);
+      const burstEnergy = Math.max(0, distance - BURST_THRESHOLD * noiseEnergy);
+      return 1 / (1 + Math.exp((alternativeDistance - distance) / (noiseEnergy + burstEnergy)));
     });
   return {
     bits: decisions.map(({ bit }) => bit),

@@ -9,7 +9,8 @@ import { LOOKAHEAD_ROW_COUNT } from './roomModels';
 const ERASURE_PROBABILITY = 0.01;
 /** The decoder gives up when its score falls this far below its peak, in nats. */
 const MAX_SCORE_DROP = 18;
-const MIN_SCORE = 0;
+/** The text length is trusted once a path has gained this much since the sync tones. */
+const MIN_LENGTH_SCORE_GAIN = 6;
 
 export interface DecoderStatus {
   isFinished: boolean;
@@ -17,13 +18,14 @@ export interface DecoderStatus {
   /** Evidence for a frame, in nats. Unrelated sound reaches a score of s with a probability near e^−s. */
   score: number;
   peakScore: number;
-  /** The length on the path that reached `peakScore`; the maximum until the length symbol has counted. */
+  /** The length on the path that reached `peakScore`, or the maximum while that is uncertain. */
   textLength: number;
   symbolCount: number;
 }
 
 /** Decodes one sync candidate, symbol by symbol. */
 export interface FrameDecoder {
+  startRow: number;
   status: Readonly<DecoderStatus>;
   /** Consumes every symbol that is complete at `newestRow`. */
   advance: (newestRow: number) => void;
@@ -40,6 +42,7 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
     symbolCount: 0,
   };
   const toneScores = new Float64Array(TONE_COUNT);
+  let syncScore = 0;
   let paths: Path[] = [];
 
   const getNextRow = (): number => Math.round(startRow + status.symbolCount * grid.rowsPerSymbol);
@@ -58,9 +61,15 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
   }
 
   function consumeSyncSymbol(syncTone: number): void {
-    status.score += toneScores[syncTone] ?? 0;
-    status.peakScore = status.score;
-    paths = [createRootPath(status.score)];
+    syncScore += toneScores[syncTone] ?? 0;
+    status.score = syncScore;
+    status.peakScore = syncScore;
+    paths = [createRootPath(syncScore)];
+  }
+
+  function recordPeak({ score, textLength }: Path): void {
+    status.peakScore = score;
+    if (score - syncScore >= MIN_LENGTH_SCORE_GAIN) status.textLength = textLength;
   }
 
   function consumeValueSymbol(valueIndex: number): void {
@@ -69,14 +78,11 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
     status.score = -Infinity;
     for (const path of extendedPaths) {
       status.score = Math.max(status.score, path.score);
-      if (path.score > status.peakScore) {
-        status.peakScore = path.score;
-        status.textLength = path.textLength;
-      }
+      if (path.score > status.peakScore) recordPeak(path);
       if (isPathComplete(path, valueIndex + 1)) status.text ??= decodePath(path);
       else paths.push(path);
     }
-    const isHopeless = status.score < Math.max(MIN_SCORE, status.peakScore - MAX_SCORE_DROP);
+    const isHopeless = status.score < Math.max(0, status.peakScore - MAX_SCORE_DROP);
     status.isFinished = status.text !== null || paths.length === 0 || isHopeless;
   }
 
@@ -90,7 +96,7 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
     }
   }
 
-  return { status, advance };
+  return { startRow, status, advance };
 }
 
 export function getFrameSymbolCount({ textLength }: DecoderStatus): number {

@@ -11,9 +11,27 @@ import { createDopplerGrids } from './dopplerGrid';
 import { SYMBOL_DURATION_MS } from './longRangeFrame';
 import { scoreWithEcho, scoreWithoutEcho } from './roomModels';
 
-const MAX_DECODER_COUNT = 5;
+const MAX_DECODER_COUNT = 4;
+/** Decoders that start within this many rows of each other compete for the same frame. */
+const SAME_FRAME_ROW_COUNT = 8;
+/** A decoder this far behind a competitor, in nats, is dropped. */
+const MAX_DECODER_DEFICIT = 12;
 /** The score at which a frame counts as detected, so that it shows progress and can fail. */
 const DETECTION_SCORE = 26;
+
+/** Returns the decoders that are worth their CPU time. */
+function selectDecoders(decoders: readonly FrameDecoder[]): FrameDecoder[] {
+  const isOutscored = ({ startRow, status }: FrameDecoder): boolean =>
+    decoders.some(
+      (other) =>
+        Math.abs(other.startRow - startRow) <= SAME_FRAME_ROW_COUNT &&
+        other.status.score > status.score + MAX_DECODER_DEFICIT,
+    );
+  return decoders
+    .filter((decoder) => !decoder.status.isFinished && !isOutscored(decoder))
+    .sort((first, second) => second.status.score - first.status.score)
+    .slice(0, MAX_DECODER_COUNT);
+}
 
 export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
   const spectrogram = createSpectrogram();
@@ -46,10 +64,7 @@ export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
       return { type: 'decoded', text };
     }
 
-    decoders = decoders
-      .filter(({ status }) => !status.isFinished)
-      .sort((first, second) => second.status.score - first.status.score)
-      .slice(0, MAX_DECODER_COUNT);
+    decoders = selectDecoders(decoders);
     if (!detectedStatus || decoders.some(({ status }) => status.peakScore > DETECTION_SCORE)) return null;
 
     const { textLength, symbolCount } = detectedStatus;

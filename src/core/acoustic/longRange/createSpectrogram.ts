@@ -8,7 +8,7 @@ const ROW_COUNT = 128;
 const ENERGY_WEIGHT = 0.8;
 const LOG_LIKELIHOOD_OFFSET = -2;
 /** Above this energy the likelihood grows only quadratically, so that no interfering tone dominates. */
-const KNEE_ENERGY = 9;
+const KNEE_ENERGY = 7;
 /** Allows for a tone that the room has cancelled. */
 const MIN_LIKELIHOOD = 0.08;
 /** Keeps the product of the sync tones' likelihoods finite. */

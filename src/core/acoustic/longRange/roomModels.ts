@@ -5,7 +5,7 @@ import { TONE_COUNT } from './longRangeFrame';
 const PAST_SYMBOL_OFFSETS = [-3, -2, -1];
 const FUTURE_SYMBOL_OFFSETS = [2, 1];
 /** Probability that an audible tone is still audible one symbol later. */
-const ECHO_PERSISTENCE = 0.75;
+const ECHO_PERSISTENCE = 0.6;
 const ONSET_PROBABILITY = 1 / TONE_COUNT;
 
 /** A model reads at most this many rows after the row that it scores. */
