@@ -1,4 +1,4 @@
-import type { Coordinates } from '../geo/location';
+import { areCoordinatesValid, type Coordinates } from '../geo/location';
 import { appendLocationSuffix, splitLocationSuffix } from '../message/locationSuffix';
 import { TEMPLATE_TEXTS } from '../message/templates';
 import { normalizeText, parseText, type TextError } from '../message/text';
@@ -15,7 +15,7 @@ export type ComposedAcousticText =
       isValid: true;
       /** The exact text to transmit. */
       text: string;
-      /** False when no coordinates were given, or when their suffix does not fit. */
+      /** False when no valid coordinates were given, or when their suffix does not fit. */
       hasLocation: boolean;
     }
   | { isValid: false; error: TextError };
@@ -43,7 +43,7 @@ export function composeAcousticText(input: string, coordinates: Coordinates | nu
 
   const parsed = parseText(text, MAX_ACOUSTIC_TEXT_LENGTH);
   if (!parsed.isValid) return parsed;
-  if (coordinates === null) return { ...parsed, hasLocation: false };
+  if (!coordinates || !areCoordinatesValid(coordinates)) return { ...parsed, hasLocation: false };
 
   const locatedText = appendLocationSuffix(text === SOS_TEXT ? SOS_TEXT_BEFORE_LOCATION : text, coordinates);
   if (locatedText.length > MAX_ACOUSTIC_TEXT_LENGTH) return { ...parsed, hasLocation: false };

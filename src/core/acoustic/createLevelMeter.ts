@@ -3,7 +3,7 @@ const REPORTS_PER_SECOND = 10;
 const MIN_LEVEL_DBFS = -70;
 const MAX_LEVEL_DBFS = -10;
 /** A meter does not need every sample. */
-const SAMPLE_STRIDE = 7;
+const SAMPLE_STRIDE = 5;
 
 export interface LevelMeter {
   pushSamples: (samples: Float32Array, sampleRateHz: number) => void;
@@ -22,7 +22,7 @@ export function createLevelMeter(onLevel: (level: number) => void): LevelMeter {
   let firstIndex = 0;
 
   function pushSamples(samples: Float32Array, sampleRateHz: number): void {
-    const squaresPerReport = Math.floor(sampleRateHz / REPORTS_PER_SECOND / SAMPLE_STRIDE);
+    const squaresPerReport = Math.round(sampleRateHz / REPORTS_PER_SECOND / SAMPLE_STRIDE);
     let index = firstIndex;
     for (; index < samples.length; index += SAMPLE_STRIDE) {
       const sample = samples[index] ?? 0;

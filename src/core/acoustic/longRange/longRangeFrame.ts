@@ -7,7 +7,7 @@ export const TONE_COUNT = 160;
 const LOWEST_TONE_HZ = 1500;
 const TONE_SPACING_HZ = 15.625;
 
-/** No two pairs of these tones have the same difference, and none is near a tone of the basic frame. */
+/** An irregular order that no sweep follows. None of the tones is near a tone of the basic frame. */
 export const SYNC_TONES: readonly number[] = [58, 111, 69, 147, 96, 9, 130, 31];
 export const INITIAL_STATE = 0;
 

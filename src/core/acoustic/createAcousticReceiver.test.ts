@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import { createRandom } from '../../../benchmarks/acoustic/channel/createRandom';
+import { createTrial } from '../../../benchmarks/acoustic/channel/createTrial';
+import { applyWalking, createSyntheticRoom } from '../../../benchmarks/acoustic/channel/propagation';
+import { createCorruptedTransmission } from '../../../dev/fakes/createCorruptedTransmission';
+import { renderSignal } from '../signal/soundSignal';
+import { createAcousticReceiver } from './createAcousticReceiver';
+import { encodeTransmission } from './encodeTransmission';
+
+const TEXT = 'HELP AT CAMP 2';
+const MESSAGE = { type: 'message', text: TEXT };
+const FAILURE = { type: 'failure' };
+
+function convertToFloat({ samples, sampleRateHz }, gain = 1) {
+  return { samples: new Float32Array(samples).map((sample) => (gain * sample) / 32768), sampleRateHz };
+}
+
+function createClip(frames, sampleRateHz = 16_000, text = TEXT) {
+  return convertToFloat(encodeTransmission(text, frames, sampleRateHz));
+}
+
+function sliceClip({ samples, sampleRateHz }, startSeconds, endSeconds = Infinity) {
+  return { samples: samples.slice(startSeconds * sampleRateHz, endSeconds * sampleRateHz), sampleRateHz };
+}
+
+function createSilence(seconds) {
+  return { samples: new Float32Array(seconds * 16_000), sampleRateHz: 16_000 };
+}
+
+/** Gaussian noise with a power of 1 in 300–8,000 Hz at 48 kHz. */
+function createNoise(sampleCount) {
+  const random = createRandom(1);
+  return new Float32Array(sampleCount).map(() => Math.sqrt(24_000 / 7700) * random.getGaussian());
+}
+
+function simulateChannel(frames, propagations, snrDb) {
+  const channel = { propagations, noise: createNoise(300_000) };
+  const trial = createTrial(createClip(frames, 48_000).samples, channel, 1);
+  return { samples: trial.record(snrDb), sampleRateHz: 48_000 };
+}
+
+function receiveEvents(clips, bufferLength = 1600) {
+  const events = [];
+  const receiver = createAcousticReceiver((event) => events.push(event));
+  for (const { samples, sampleRateHz } of [...clips, createSilence(0.5)]) {
+    for (let start = 0; start < samples.length; start += bufferLength) {
+      receiver.pushSamples(samples.subarray(start, start + bufferLength), sampleRateHz);
+    }
+  }
+  return events;
+}
+
+function receiveOutcomes(clips, bufferLength) {
+  return receiveEvents(clips, bufferLength).filter(({ type }) => type === 'message' || type === 'failure');
+}
+
+describe.each(['basic', 'long-range'])('%s frame', (frames) => {
+  it.each([16_000, 44_100, 48_000])('decodes at %i Hz', (sampleRateHz) => {
+    expect(receiveOutcomes([createClip(frames, sampleRateHz)])).toEqual([MESSAGE]);
+  });
+
+  it('decodes at −100 dBFS', () => {
+    expect(receiveOutcomes([convertToFloat(encodeTransmission(TEXT, frames), 1e-5)])).toEqual([MESSAGE]);
+  });
+
+  it('decodes across a change of sample rate', () => {
+    const clips = [
+      sliceClip(createClip(frames, 48_000), 0, 1.51),
+      sliceClip(createClip(frames, 16_000), 1.51),
+    ];
+
+    expect(receiveOutcomes(clips)).toEqual([MESSAGE]);
+  });
+
+  it('decodes any printable text', () => {
+    const property = fc.property(fc.string({ minLength: 1, maxLength: 32, size: 'max' }), (text) => {
+      expect(receiveOutcomes([createClip(frames, 16_000, text)])).toEqual([{ type: 'message', text }]);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 3 });
+  });
+
+  it('reports rising progress, then none', () => {
+    const ratios = receiveEvents([createClip(frames)])
+      .filter(({ type }) => type === 'progress')
+      .map(({ ratio }) => ratio);
+
+    expect(ratios.pop()).toBeNull();
+    expect(ratios).toEqual(ratios.toSorted((first, second) => first - second));
+    expect(ratios.at(-1)).toBeGreaterThan(0.95);
+  });
+
+  it('reports one failure when the sender stops halfway', () => {
+    expect(receiveOutcomes([sliceClip(createClip(frames), 0, 1.6), createSilence(6)])).toEqual([FAILURE]);
+  });
+});
+
+describe('input', () => {
+  it.each([7, 1_000_000])('decodes buffers of %i samples', (bufferLength) => {
+    expect(receiveOutcomes([createClip('long-range', 44_100)], bufferLength)).toEqual([MESSAGE]);
+  });
+
+  it('recovers from samples that are not finite', () => {
+    const invalidClip = { samples: Float32Array.of(NaN, Infinity), sampleRateHz: 16_000 };
+
+    expect(receiveOutcomes([invalidClip, createClip('long-range')])).toEqual([MESSAGE]);
+  });
+
+  it.each([0, 4000, NaN])('refuses a sample rate of %d', (sampleRateHz) => {
+    const receiver = createAcousticReceiver(() => {});
+
+    expect(() => receiver.pushSamples(new Float32Array(1), sampleRateHz)).toThrow(
+      'sampleRateHz must be at least 8000',
+    );
+  });
+
+  it('reports the level ten times a second on a decibel scale', () => {
+    const clip = { samples: new Float32Array(8000).fill(0.01), sampleRateHz: 16_000 };
+
+    const levels = receiveEvents([clip]).map(({ level }) => Number(level.toFixed(1)));
+
+    expect(levels).toEqual([0.5, 0.5, 0.5, 0.5, 0.5, 0, 0, 0, 0, 0]);
+  });
+});
+
+describe('transmissions', () => {
+  it('reports one message for each repetition', () => {
+    expect(receiveOutcomes([createClip('both'), createClip('both')])).toEqual([MESSAGE, MESSAGE]);
+  });
+
+  it('shows no progress for the basic frame of a decoded transmission', () => {
+    const events = receiveEvents([createClip('both')]).filter(({ type }) => type !== 'level');
+
+    expect(events.at(-1)).toEqual(MESSAGE);
+  });
+
+  it('falls back to the basic frame when the long-range frame is cut off', () => {
+    const clip = createClip('both');
+    clip.samples.fill(0, 0.7 * 16_000, 3.15 * 16_000);
+
+    expect(receiveOutcomes([clip])).toEqual([MESSAGE]);
+  });
+
+  it('reports a failure for a corrupted byte', () => {
+    expect(receiveOutcomes([convertToFloat(createCorruptedTransmission(TEXT))])).toEqual([FAILURE]);
+  });
+});
+
+describe('channels', () => {
+  it('decodes the long-range frame at −17 dB while walking', () => {
+    expect(receiveOutcomes([simulateChannel('long-range', [applyWalking], -17)])).toEqual([MESSAGE]);
+  });
+
+  it('decodes the long-range frame at −6 dB with 2 s of reverberation', () => {
+    expect(receiveOutcomes([simulateChannel('long-range', [createSyntheticRoom(2, 0.1)], -6)])).toEqual([
+      MESSAGE,
+    ]);
+  });
+
+  it('decodes the basic frame at −8 dB while walking', () => {
+    expect(receiveOutcomes([simulateChannel('basic', [applyWalking], -8)])).toEqual([MESSAGE]);
+  });
+
+  it('rejects a basic frame with uncertain bits although its CRC matches', () => {
+    const clip = createClip('basic');
+    for (let index = 1.5 * 16_000; index < 1.7 * 16_000; index++) clip.samples[index] *= 0.2;
+
+    expect(receiveOutcomes([clip])).toEqual([FAILURE]);
+  });
+
+  it('reports only the level in noise', () => {
+    const events = receiveEvents([{ samples: createNoise(160_000), sampleRateHz: 16_000 }]);
+
+    expect(events.filter(({ type }) => type !== 'level')).toEqual([]);
+  });
+
+  it.each(['rescue-whistle', 'personal-alarm', 'siren'])('reports only the level for the %s', (id) => {
+    const clip = sliceClip(convertToFloat(renderSignal({ kind: 'sound', id })), 0, 4);
+
+    expect(receiveEvents([clip]).filter(({ type }) => type !== 'level')).toEqual([]);
+  });
+});
