@@ -132,6 +132,13 @@ export function createBroadcastService(
     publishState();
   }
 
+  function setLocationShared(isLocationShared: boolean): void {
+    if (!ownRepeater) return;
+    latestLocation = null;
+    ownMessages.setLocationShared(ownRepeater.id, isLocationShared);
+    publishState();
+  }
+
   function resumeBroadcast(): void {
     const id = getState().interruptedBroadcast?.id;
     if (id === undefined) return;
@@ -180,6 +187,7 @@ export function createBroadcastService(
     store,
     startBroadcast,
     updateLocation,
+    setLocationShared,
     stopBroadcast: () => {
       if (ownRepeater) endOwnBroadcast();
       else stopForwarding();

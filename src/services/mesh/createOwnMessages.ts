@@ -41,6 +41,8 @@ export interface OwnMessages {
   createMessage: (draft: Draft) => string;
   /** Returns whether it issued a revision. Without `latestLocation` the previous location is kept. */
   reviseIfDue: (id: string, latestLocation: MessageLocation | null) => boolean;
+  /** Issues a revision without a location. When sharing is on, the next fix causes another. */
+  setLocationShared: (id: string, isLocationShared: boolean) => void;
   /** Issues the final revision of every open message. Returns the id to broadcast. */
   issueSafe: (tag: string | null) => string;
   markStopped: (id: string) => void;
@@ -90,6 +92,14 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     return packet.id;
   }
 
+  function reviseLocation(key: MessageKey, packet: Packet, location: MessageLocation | null): void {
+    const { text, tag, ts } = packet;
+    saveRevision(
+      signRevision(key.secretKey, { text, tag, ts, sequence: getSequence(packet) + 1 }, location),
+      key,
+    );
+  }
+
   function reviseIfDue(id: string, latestLocation: MessageLocation | null): boolean {
     const key = keys.get(id);
     const current = packetStore.getOwnPacket(id);
@@ -97,11 +107,19 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     const newLocation = key.isLocationShared ? latestLocation : null;
     if (!isRevisionDue(current, newLocation, steadyClock.getTimeMs())) return false;
 
-    const { text, tag, ts } = current.packet;
-    const location = newLocation ?? readPacketLocation(current.packet, current.createdAtMs);
-    const sequence = getSequence(current.packet) + 1;
-    saveRevision(signRevision(key.secretKey, { text, tag, ts, sequence }, location), key);
+    reviseLocation(
+      key,
+      current.packet,
+      newLocation ?? readPacketLocation(current.packet, current.createdAtMs),
+    );
     return true;
+  }
+
+  function setLocationShared(id: string, isLocationShared: boolean): void {
+    const key = keys.get(id);
+    const current = packetStore.getOwnPacket(id);
+    if (!key || !current || key.isLocationShared === isLocationShared) return;
+    reviseLocation({ ...key, isLocationShared }, current.packet, null);
   }
 
   function issueSafe(tag: string | null): string {
@@ -154,6 +172,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     getKeys: () => [...keys.values()],
     createMessage,
     reviseIfDue,
+    setLocationShared,
     issueSafe,
     markStopped,
     markAcknowledged: (id) =>

@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
 import type { Coordinates } from '../../core/geo/location';
@@ -19,6 +20,10 @@ export type SendResult = { isStarted: true } | { isStarted: false; error: TextEr
 
 /** Starts a message on a channel, with the user's name tag and, where it applies, location. */
 export interface Sender {
+  /** The composer's text, kept in memory so that leaving the screen does not lose it. */
+  draftStore: StoreApi<{ freeText: string }>;
+  /** Applies to later messages and to the running broadcast. */
+  setLocationIncluded: (isIncluded: boolean) => void;
   /** `text` is a template's wire text or the result of `parseText`. */
   sendMessage: (channel: Channel, text: string) => SendResult;
   /** Keeps the sender's id, tag and location as far as the channel carries them. `entry` must not be safe. */
@@ -124,5 +129,15 @@ export function createSendingServices(
     qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
   }
 
-  return { sender: { sendMessage, forwardMessage, selectDefaultQrMessage }, acousticSender, qrCarousel };
+  function setLocationIncluded(isIncluded: boolean): void {
+    settings.updateSettings({ locationIncluded: isIncluded });
+    broadcast.setLocationShared(isIncluded);
+  }
+
+  const draftStore = createStore(() => ({ freeText: '' }));
+  return {
+    sender: { draftStore, setLocationIncluded, sendMessage, forwardMessage, selectDefaultQrMessage },
+    acousticSender,
+    qrCarousel,
+  };
 }
