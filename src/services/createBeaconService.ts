@@ -51,6 +51,11 @@ export function isWhistlePlaying({ session }: { session: SoundSession | null }):
   return session !== null && ['rescue-whistle', 'alpine-distress'].includes(getSignalId(session.signal));
 }
 
+/** Whether the display itself is part of the signal: flashing, or dark to save battery. */
+export function needsFullScreen({ lightOutput, isPowerSavingEnabled }: BeaconSession): boolean {
+  return lightOutput === 'screen' || isPowerSavingEnabled;
+}
+
 /** Returns the user's own running call for help. */
 export function getDistressBroadcast({ activeBroadcast }: BroadcastState): ActiveBroadcast | null {
   if (!activeBroadcast || activeBroadcast.isForwarded || isSafeText(activeBroadcast.text)) return null;
@@ -77,7 +82,10 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
     torchLease = null;
     battery.resetEstimate();
     const { session } = store.getState();
-    if (!session || !isEnabled) { updateSession({ lightOutput: 'off' }); return; }
+    if (!session || !isEnabled) {
+      updateSession({ lightOutput: 'off' });
+      return;
+    }
 
     const pattern = session.isPowerSavingEnabled ? ALPINE_DISTRESS_PATTERN : MORSE_SOS_PATTERN;
     const startedAtMonotonicMs = clock.getMonotonicMs();

@@ -9,7 +9,7 @@ import { colors, fontFamilies, radii, sizes, spacing, textVariants } from './tok
 
 interface Props extends Pick<
   TextInputProps,
-  'autoCapitalize' | 'autoFocus' | 'inputMode' | 'multiline' | 'onBlur' | 'placeholder'
+  'autoCapitalize' | 'autoFocus' | 'inputMode' | 'multiline' | 'onBlur' | 'onFocus' | 'placeholder'
 > {
   label: string;
   value: string;
@@ -20,6 +20,8 @@ interface Props extends Pick<
   hint?: string;
   /** Replaces the hint. */
   error?: string;
+  /** Gives a multi-line field the height of one line until its text needs more. */
+  isCompact?: boolean;
 }
 
 export function Field({
@@ -30,7 +32,9 @@ export function Field({
   counter,
   hint,
   error,
+  isCompact = false,
   onBlur,
+  onFocus,
   ...inputProps
 }: Props): ReactNode {
   const { accentColor } = useTheme();
@@ -54,7 +58,10 @@ export function Field({
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
@@ -68,7 +75,7 @@ export function Field({
         style={[
           textVariantStyles.body,
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && !isCompact && styles.multiline,
           (isFocused || error !== undefined) && { borderColor: accentColor },
         ]}
       />

@@ -55,12 +55,18 @@ export function Row({
   );
 }
 
+interface PairProps {
+  children: [ReactNode, ReactNode];
+  /** For pinned buttons, which would take too much height if they stacked. */
+  isAlwaysSideBySide?: boolean;
+}
+
 /** Two children of equal width and height. They stack at a large text size. */
-export function Pair({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { isTextLarge } = useTheme();
-  const cellStyle = isTextLarge ? undefined : styles.half;
+export function Pair({ children: [first, second], isAlwaysSideBySide = false }: PairProps): ReactNode {
+  const isStacked = useTheme().isTextLarge && !isAlwaysSideBySide;
+  const cellStyle = isStacked ? undefined : styles.half;
   return (
-    <View style={[styles.pair, !isTextLarge && styles.row]}>
+    <View style={[styles.pair, !isStacked && styles.row]}>
       <View style={cellStyle}>{first}</View>
       <View style={cellStyle}>{second}</View>
     </View>

@@ -63,7 +63,12 @@ export function Tile({ id, detail: liveDetail, badge, isCompact }: Props): React
 
 const styles = StyleSheet.create({
   tile: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
-  compactTile: { minHeight: sizes.rescueTarget, gap: spacing.xs, padding: spacing.sm },
+  compactTile: {
+    minHeight: sizes.rescueTarget,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingVertical: spacing.sm - 1,
+  },
   rowTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.md },
   rowTexts: { flex: 1 },
   preview: { height: textVariants.caption.lineHeight, justifyContent: 'center' },

@@ -1,0 +1,68 @@
+import { router, useFocusEffect } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { Channel } from '../../core/message/message';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { AppScreen } from '../shared/AppScreen';
+import { CHANNEL_ICONS, CHANNELS, SENDING_ROUTES } from '../shared/channels';
+import { LocationSwitchRow } from '../shared/LocationSwitchRow';
+import { SenderTagRow } from '../shared/SenderTagRow';
+import { useServices } from '../shared/useServices';
+import { ChannelNotes } from './ChannelNotes';
+import { MessageChoices } from './MessageChoices';
+import { useComposer } from './useComposer';
+
+export function SendScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { location, sender } = useServices();
+  const [channel, setChannel] = useState<Channel>('mesh');
+  const composer = useComposer(channel);
+
+  useFocusEffect(location.startTracking);
+
+  function sendMessage(): void {
+    if (composer.text === null) { composer.revealError(); return; }
+    Keyboard.dismiss();
+    sender.sendMessage(channel, composer.text);
+    router.push(SENDING_ROUTES[channel]);
+  }
+
+  return (
+    <AppScreen
+      title={t('send.title')}
+      actions={
+        <Button
+          variant="primary"
+          icon={channel === 'mesh' ? Send : CHANNEL_ICONS[channel]}
+          label={t(`send.actions.${channel}`)}
+          isDisabled={composer.error !== undefined}
+          onPress={sendMessage}
+        />
+      }
+    >
+      <MessageChoices composer={composer} />
+      <Column>
+        <SenderTagRow hasIcon />
+        {composer.templateId !== 'safe' && <LocationSwitchRow />}
+      </Column>
+      <Section title={t('send.sendBy')}>
+        <SegmentedControl
+          label={t('send.sendBy')}
+          segments={CHANNELS.map((value) => ({
+            value,
+            label: t(`common.channels.${value}`),
+            icon: CHANNEL_ICONS[value],
+          }))}
+          value={channel}
+          onChange={setChannel}
+        />
+        <ChannelNotes channel={channel} text={composer.text} />
+      </Section>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { StatusDot } from '../../ui/StatusDot';
+import { Text } from '../../ui/Text';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { LabelledProgress } from '../shared/LabelledProgress';
+import { useServices } from '../shared/useServices';
+
+export function TransmissionCard({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation();
+  const { isPlaying, progress, completedCount } = useStore(useServices().acousticSender.store);
+  const isCompactHeight = useIsCompactHeight();
+  const idleStatus = completedCount > 0 ? 'finished' : 'stopped';
+
+  return (
+    <Card isFlexible isHighlighted={isPlaying}>
+      <Row gap="sm">
+        <StatusDot isActive={isPlaying} />
+        <Text variant="label" tone="secondary">
+          {t(`acoustic.statuses.${isPlaying ? 'playing' : idleStatus}`)}
+        </Text>
+      </Row>
+      <Column justify="center" gap="sm" isFlexible>
+        <Text variant={isCompactHeight ? 'headline' : 'largeHeadline'} align="center">
+          {text}
+        </Text>
+        <Text variant="detail" tone="secondary" align="center">
+          {t('acoustic.exactText')}
+        </Text>
+      </Column>
+      <LabelledProgress
+        label={
+          completedCount > 0 ? t('acoustic.playedCount', { count: completedCount }) : t('acoustic.progress')
+        }
+        progress={progress}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSafeText } from '../../core/message/templates';
+import { joinDetails } from '../../i18n/joinDetails';
+import { translateMessageText } from '../../i18n/translateMessageText';
+import type { ActiveBroadcast } from '../../services/mesh/BroadcastService';
+import { CardRow } from '../../ui/CardRow';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { MeshWarning } from '../shared/MeshWarning';
+import { ReplyCards } from '../shared/ReplyCards';
+import { getMessageIcon } from '../shared/templateIcons';
+import { useMeshStatus } from '../shared/useMeshStatus';
+import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
+import { DeliverySteps } from './DeliverySteps';
+import { RepeatCountdown } from './RepeatCountdown';
+
+export function BroadcastProgress({ broadcast }: { broadcast: ActiveBroadcast }): ReactNode {
+  const { t } = useTranslation();
+  const { id, text, senderTag, location, isForwarded, acknowledgedPeerCount, nextRepeatAtMs } = broadcast;
+  const mesh = useMeshStatus();
+  const isCompactHeight = useIsCompactHeight();
+  const isOwnCallForHelp = !isForwarded && !isSafeText(text);
+  const replies = useRepliesToOwnMessage(isOwnCallForHelp ? id : undefined);
+  const isAlone = acknowledgedPeerCount === 0 && mesh.status === 'searching';
+
+  return (
+    <>
+      <CardRow
+        icon={getMessageIcon(text)}
+        title={translateMessageText(t, text)}
+        detail={joinDetails(senderTag, t(location ? 'send.withPosition' : 'send.withoutPosition'))}
+      />
+      <MeshWarning />
+      <ReplyCards replies={replies} />
+      <Column align="center" justify="center" isFlexible>
+        <Text
+          variant={isCompactHeight ? 'display' : 'hero'}
+          tone={acknowledgedPeerCount > 0 ? 'accent' : 'secondary'}
+        >
+          {acknowledgedPeerCount}
+        </Text>
+        <Text variant={isCompactHeight ? 'title' : 'headline'} align="center">
+          {isAlone ? mesh.title : t('send.phonesReached', { count: acknowledgedPeerCount })}
+        </Text>
+        {isAlone && isOwnCallForHelp && (
+          <Text variant="detail" tone="secondary" align="center">
+            {t('send.useLightAndSound')}
+          </Text>
+        )}
+      </Column>
+      <DeliverySteps
+        acknowledgedPeerCount={acknowledgedPeerCount}
+        replyCount={isOwnCallForHelp ? replies.length : null}
+      />
+      {mesh.isRunning && <RepeatCountdown nextRepeatAtMs={nextRepeatAtMs} />}
+    </>
+  );
+}
