@@ -38,3 +38,10 @@ export function resolveTileLayout({
   const orderedIds = new Set([...homeLayout.filter(isTileId), ...TILE_IDS]);
   return [...orderedIds].map((id) => ({ id, isHidden: isTileHideable(id) && hiddenTileIds.includes(id) }));
 }
+
+/** Returns the order with `id` at `targetIndex`, which is clamped to the list. */
+export function moveTile(orderedIds: readonly TileId[], id: TileId, targetIndex: number): TileId[] {
+  const otherIds = orderedIds.filter((otherId) => otherId !== id);
+  otherIds.splice(Math.max(0, targetIndex), 0, id);
+  return otherIds;
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TileId } from '../../core/tileLayout';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { AppScreen } from '../shared/AppScreen';
+import { useProGate } from '../shared/useProGate';
+import { SortableTileGrid } from './SortableTileGrid';
+import { TileActions } from './TileActions';
+import { useLayoutEditor } from './useLayoutEditor';
+
+function UnlockedLayoutScreen(): ReactNode {
+  const { t } = useTranslation();
+  const editor = useLayoutEditor();
+  const [selectedId, setSelectedId] = useState<TileId | null>(null);
+  return (
+    <AppScreen
+      title={t('settings.layout.title')}
+      hasOwnScroll
+      headerAccessory={
+        <IconButton
+          icon={RotateCcw}
+          label={t('settings.layout.reset')}
+          isDisabled={editor.isDefaultLayout}
+          onPress={editor.resetLayout}
+        />
+      }
+      actions={selectedId && <TileActions id={selectedId} editor={editor} />}
+    >
+      <SortableTileGrid editor={editor} selectedId={selectedId} onSelect={setSelectedId} />
+    </AppScreen>
+  );
+}
+
+export function LayoutScreen(): ReactNode {
+  const { t } = useTranslation();
+  if (useProGate().isPro) return <UnlockedLayoutScreen />;
+  return (
+    <AppScreen
+      title={t('settings.layout.title')}
+      actions={<Button variant="primary" label={t('billing.buy')} onPress={() => router.navigate('/pro')} />}
+    >
+      <EmptyState
+        icon={LayoutGrid}
+        title={t('settings.layout.lockedTitle')}
+        body={t('settings.layout.lockedBody')}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import type { TileId } from '../../core/tileLayout';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/tokens';
+import { EditableTile } from './EditableTile';
+import type { LayoutEditor } from './useLayoutEditor';
+
+/** As on Home. */
+const COLUMN_COUNT = 3;
+const DRAGGED_TILE_SCALE = 1.05;
+
+interface Props {
+  editor: LayoutEditor;
+  selectedId: TileId | null;
+  onSelect: (id: TileId) => void;
+}
+
+export function SortableTileGrid({ editor, selectedId, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isMotionReduced, isTextLarge, playHaptic } = useTheme();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+
+  function dropTile({ data, toIndex }: SortableGridDragEndParams<TileId>): void {
+    const id = data[toIndex];
+    if (id === undefined) return;
+    editor.moveTileTo(id, toIndex);
+    onSelect(id);
+  }
+
+  return (
+    <Animated.ScrollView ref={scrollViewRef} indicatorStyle="white" contentContainerStyle={styles.content}>
+      <Text variant="detail" tone="secondary">
+        {t('settings.layout.hint')}
+      </Text>
+      <View role="radiogroup" aria-label={t('settings.layout.title')}>
+        <Sortable.Grid
+          data={editor.orderedIds}
+          columns={isTextLarge ? 1 : COLUMN_COUNT}
+          rowGap={spacing.sm}
+          columnGap={spacing.sm}
+          scrollableRef={scrollViewRef}
+          activeItemScale={isMotionReduced ? 1 : DRAGGED_TILE_SCALE}
+          onDragStart={() => playHaptic('selection')}
+          onDragEnd={dropTile}
+          renderItem={({ item: id }) => (
+            <EditableTile
+              id={id}
+              editor={editor}
+              isSelected={id === selectedId}
+              onSelect={() => onSelect(id)}
+            />
+          )}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+});

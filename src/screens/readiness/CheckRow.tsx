@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PermissionCheck, ReadinessCheck } from '../../services/readiness/getReadinessChecks';
+import { useAllowPermission } from '../shared/useAllowPermission';
+import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
+import { useMeshStatus } from '../shared/useMeshStatus';
+import { useOpenSettings } from '../shared/useOpenSettings';
+import { useServices } from '../shared/useServices';
+import { ActionRow, type RowAction } from './ActionRow';
+
+function usePermissionAction(): (check: PermissionCheck) => RowAction | undefined {
+  const { t } = useTranslation();
+  const { platform } = useServices().ports;
+  const allowPermission = useAllowPermission();
+  const openSettings = useOpenSettings();
+
+  return ({ id, state }) => {
+    if (state === 'undetermined') return { label: t('readiness.allow'), onPress: () => allowPermission(id) };
+    if (state === 'switched-off')
+      return { label: t('mesh.turnOnLocation'), onPress: () => openSettings('location') };
+    if (state !== 'refused') return undefined;
+    // iOS never repeats a prompt.
+    const onPress = platform === 'ios' ? () => openSettings('app') : () => allowPermission(id);
+    return { label: t('common.openSettings'), onPress };
+  };
+}
+
+function useCheckDescription(check: ReadinessCheck): { detail: string; action?: RowAction } {
+  const { t } = useTranslation();
+  const { platform } = useServices().ports;
+  const meshStatus = useMeshStatus();
+  const { primaryNumber } = useEmergencyNumbers();
+  const getPermissionAction = usePermissionAction();
+
+  if (check.id === 'mesh') {
+    if (check.isReady) return { detail: t(`readiness.meshRunning.${platform}`) };
+    return { detail: `${meshStatus.title}\n${meshStatus.body}`, action: meshStatus.action };
+  }
+  if (check.id === 'volume') {
+    return { detail: t(`readiness.volumeStates.${check.state}`, { percent: check.percent }) };
+  }
+  if (check.id === 'emergencyNumber') {
+    return {
+      detail: t(`readiness.numberStates.${check.state}`, { phoneNumber: primaryNumber }),
+      action: { label: t('readiness.change'), onPress: () => router.navigate('/settings/emergency-number') },
+    };
+  }
+  return {
+    detail: t(`readiness.permissionStates.${check.state}`, { purpose: t(`readiness.purposes.${check.id}`) }),
+    action: getPermissionAction(check),
+  };
+}
+
+export function CheckRow({ check }: { check: ReadinessCheck }): ReactNode {
+  const { t } = useTranslation();
+  const description = useCheckDescription(check);
+  return (
+    <ActionRow
+      {...description}
+      icon={check.isReady ? Check : CircleAlert}
+      iconTone={check.isReady ? 'secondary' : 'accent'}
+      title={t(`readiness.titles.${check.id}`)}
+      stateLabel={t(check.isReady ? 'readiness.ready' : 'readiness.notReady')}
+    />
+  );
+}

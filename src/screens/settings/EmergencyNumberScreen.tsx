@@ -1,0 +1,95 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { listRowStyles } from '../../ui/ListRow';
+import { RowContent } from '../../ui/RowContent';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { AppScreen } from '../shared/AppScreen';
+import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
+import { useServices } from '../shared/useServices';
+import { PhoneNumberSheet } from './PhoneNumberSheet';
+
+interface OptionProps {
+  title: string;
+  detail: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function NumberOption({ title, detail, isSelected, onPress }: OptionProps): ReactNode {
+  const mark = <Icon icon={isSelected ? CircleCheck : Circle} tone={isSelected ? 'accent' : 'secondary'} />;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={[title, detail]}
+      onPress={onPress}
+      style={listRowStyles.row}
+    >
+      <RowContent title={title} detail={detail} trailing={mark} />
+    </Touchable>
+  );
+}
+
+export function EmergencyNumberScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const { playHaptic } = useTheme();
+  const { primaryNumber, regionalNumbers } = useEmergencyNumbers();
+  const [isTyping, setIsTyping] = useState(false);
+  const isCustom = regionalNumbers.every(({ phoneNumber }) => phoneNumber !== primaryNumber);
+
+  function selectNumber(emergencyNumber: string | null): void {
+    setIsTyping(false);
+    playHaptic('selection');
+    settings.updateSettings({ emergencyNumber });
+  }
+
+  return (
+    <AppScreen title={t('settings.emergencyNumber.title')}>
+      <Text variant="detail" tone="secondary">
+        {t('settings.emergencyNumber.body')}
+      </Text>
+      <View role="radiogroup" aria-label={t('settings.emergencyNumber.title')}>
+        {regionalNumbers.map(({ phoneNumber, service }, index) => {
+          const isDefault = index === 0;
+          const serviceName = t(`call.services.${service}`);
+          return (
+            <NumberOption
+              key={phoneNumber}
+              title={phoneNumber}
+              detail={
+                isDefault
+                  ? t('settings.emergencyNumber.regionDefault', { service: serviceName })
+                  : serviceName
+              }
+              isSelected={phoneNumber === primaryNumber}
+              // The default is stored as null, so that it follows a change of region.
+              onPress={() => selectNumber(isDefault ? null : phoneNumber)}
+            />
+          );
+        })}
+        <NumberOption
+          title={isCustom ? primaryNumber : t('settings.emergencyNumber.custom')}
+          detail={t(
+            isCustom ? 'settings.emergencyNumber.customChosen' : 'settings.emergencyNumber.customDetail',
+          )}
+          isSelected={isCustom}
+          onPress={() => setIsTyping(true)}
+        />
+      </View>
+      {isTyping && (
+        <PhoneNumberSheet
+          initialInput={isCustom ? primaryNumber : ''}
+          onSave={selectNumber}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </AppScreen>
+  );
+}

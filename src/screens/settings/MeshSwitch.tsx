@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useServices } from '../shared/useServices';
+
+/** Asks for confirmation before it cuts a running broadcast off from the radio. */
+export function MeshSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { broadcast, settings } = useServices();
+  const isEnabled = useStore(settings.store, (state) => state.meshEnabled);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function setMeshEnabled(meshEnabled: boolean): void {
+    setIsConfirming(false);
+    settings.updateSettings({ meshEnabled });
+  }
+
+  function requestChange(meshEnabled: boolean): void {
+    if (!meshEnabled && broadcast.store.getState().activeBroadcast) setIsConfirming(true);
+    else setMeshEnabled(meshEnabled);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        title={t('settings.mesh.title')}
+        detail={t('mesh.platformLimit')}
+        isOn={isEnabled}
+        onChange={requestChange}
+      />
+      {isConfirming && (
+        <Sheet
+          title={t('settings.mesh.confirmTitle')}
+          body={t('settings.mesh.confirmBody')}
+          onClose={() => setIsConfirming(false)}
+          actions={
+            <>
+              <Button label={t('settings.mesh.turnOff')} onPress={() => setMeshEnabled(false)} />
+              <Button
+                variant="primary"
+                label={t('settings.mesh.keepOn')}
+                onPress={() => setIsConfirming(false)}
+              />
+            </>
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { compactDatabase, deleteUserRows } from '../storage/eraseDatabase';
+import type { Services } from './createServices';
+
+/** `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but the file may hold their bytes. */
+export type EraseOutcome = 'erased' | 'unchanged' | 'incomplete';
+
+function stopActivities(services: Services): void {
+  // First, because stopping a broadcast would otherwise write its key back into the database.
+  services.mesh.resetState();
+  services.beacon.stopBeacon();
+  services.beacon.dismissInterruptedBeacon();
+  services.light.stopLight();
+  services.sound.stopSound();
+  services.acousticSender.resetState();
+  services.acousticListener.stopListening();
+  services.qrCarousel.selectMessage(null);
+}
+
+function resetMemory(services: Services): void {
+  services.billing.reloadFromDatabase();
+  services.inbox.reloadFromDatabase();
+  services.presets.reloadFromDatabase();
+  services.savedQrCodes.reloadFromDatabase();
+  services.qrScanner.resetScanner();
+  services.location.clearFix();
+  services.light.store.setState({ isFlashWarningAcknowledged: false });
+  services.alerts.dismissAlert();
+  // The action of an undo toast holds a deleted item.
+  services.toasts.dismissToast();
+  services.errorReporter.logRejection('dismissNotification', services.ports.notifier.dismissNotification());
+}
+
+/** Synchronous, so that no packet can arrive between two steps. */
+export function eraseAllData(services: Services): EraseOutcome {
+  const { database, errorReporter, settings } = services;
+  try {
+    deleteUserRows(database);
+  } catch (error) {
+    errorReporter.logError('deleteUserRows', error);
+    return 'unchanged';
+  }
+
+  stopActivities(services);
+  resetMemory(services);
+  try {
+    compactDatabase(database);
+  } catch (error) {
+    errorReporter.logError('compactDatabase', error);
+    return 'incomplete';
+  }
+
+  // Last, because it stops the mesh and opens the notice, which would hide a failure from the user.
+  settings.reloadFromDatabase();
+  return 'erased';
+}

@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../createServices';
+import { HARDWARE_TESTS, type HardwareTestId, type HardwareTestResult } from './hardwareTests';
+
+interface HardwareTesterState {
+  runningId: HardwareTestId | null;
+  results: Partial<Record<HardwareTestId, HardwareTestResult>>;
+  /** The microphone's input level, from 0 to 1. */
+  level: number;
+}
+
+/** Runs one test at a time. A test ends by itself, and when the app leaves the screen. */
+export interface HardwareTester {
+  store: StoreApi<HardwareTesterState>;
+  startTest: (id: HardwareTestId) => Promise<void>;
+  /** Records no result. */
+  stopTest: () => void;
+}
+
+export function createHardwareTester(services: Services): HardwareTester {
+  const { errorReporter, permissions, t } = services;
+  const { appLifecycle, clock, haptics, screenReader } = services.ports;
+  const store = createStore<HardwareTesterState>(() => ({ runningId: null, results: {}, level: 0 }));
+  let releaseFunctions: (() => void)[] = [];
+  /** Incremented by each stop, which abandons a start that waits for the permission prompt. */
+  let stopCount = 0;
+
+  function stopTest(): void {
+    stopCount += 1;
+    releaseFunctions.forEach((release) => release());
+    releaseFunctions = [];
+    store.setState({ runningId: null, level: 0 });
+  }
+
+  function finishTest(id: HardwareTestId, result: HardwareTestResult): void {
+    stopTest();
+    store.setState(({ results }) => ({ results: { ...results, [id]: result } }));
+    screenReader.announceText(t(`readiness.tests.results.${result}`));
+  }
+
+  function runTest(id: HardwareTestId): void {
+    const { release, timeoutMs, getResultAtTimeout } = HARDWARE_TESTS[id].start(services, {
+      onResult: (result) => finishTest(id, result),
+      onLevel: (level) => store.setState({ level }),
+    });
+    releaseFunctions = [
+      release,
+      clock.startTimeout(() => finishTest(id, getResultAtTimeout()), timeoutMs),
+      appLifecycle.subscribe((appStatus) => {
+        if (appStatus === 'background') stopTest();
+      }),
+    ];
+    store.setState(({ results }) => ({ runningId: id, results: { ...results, [id]: undefined } }));
+    errorReporter.logRejection('playHaptic', haptics.playEffect('selection'));
+  }
+
+  async function startTest(id: HardwareTestId): Promise<void> {
+    stopTest();
+    const stopCountAtStart = stopCount;
+    const isPermitted = id !== 'microphone' || (await permissions.requestPermission(id)) === 'granted';
+    if (stopCount !== stopCountAtStart) return;
+
+    if (!isPermitted) finishTest(id, 'microphone-refused');
+    else if (HARDWARE_TESTS[id].isDeviceBusy(services)) finishTest(id, 'busy');
+    else runTest(id);
+  }
+
+  return { store, startTest, stopTest };
+}

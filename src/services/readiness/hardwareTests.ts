@@ -1,0 +1,114 @@
+import { createLevelMeter } from '../../core/acoustic/createLevelMeter';
+import { createTransientRenderer, SAMPLE_RATE_HZ } from '../../core/signal/synthesis';
+import { createPartialSum } from '../../core/signal/waveforms';
+import { SECOND_MS } from '../../core/time';
+import type { Services } from '../createServices';
+
+const TORCH_DURATION_MS = 2 * SECOND_MS;
+const CHIME_DURATION_MS = 1500;
+const SPEAKER_TIMEOUT_MS = 5 * SECOND_MS;
+const MICROPHONE_DURATION_MS = 5 * SECOND_MS;
+/** −52 dBFS: below speech at arm's length. */
+const MIN_AUDIBLE_LEVEL = 0.3;
+/** One fading note, which nobody takes for a distress signal and no acoustic receiver decodes. */
+const CHIME_PARTIALS = [
+  { frequencyHz: 660, amplitude: 1, decaySeconds: 0.35 },
+  { frequencyHz: 1320, amplitude: 0.4, decaySeconds: 0.2 },
+];
+
+export type HardwareTestId = 'torch' | 'speaker' | 'microphone';
+
+export type HardwareTestResult =
+  | 'lit'
+  | 'played'
+  | 'heard'
+  | 'silent'
+  | 'busy'
+  | 'no-flash'
+  | 'camera-refused'
+  | 'microphone-refused'
+  | 'failed';
+
+interface Callbacks {
+  /** Ends the test early. Never called synchronously. */
+  onResult: (result: HardwareTestResult) => void;
+  onLevel: (level: number) => void;
+}
+
+interface RunningTest {
+  release: () => void;
+  timeoutMs: number;
+  getResultAtTimeout: () => HardwareTestResult;
+}
+
+interface HardwareTest {
+  /** Whether starting would take the device from a signal. */
+  isDeviceBusy: (services: Services) => boolean;
+  start: (services: Services, callbacks: Callbacks) => RunningTest;
+}
+
+function isTorchBusy({ beacon, light }: Services): boolean {
+  const beaconOutput = beacon.store.getState().session?.lightOutput ?? 'off';
+  return beaconOutput !== 'off' || light.store.getState().session !== null;
+}
+
+function isAudioBusy({ acousticListener, audio }: Services): boolean {
+  const { status } = acousticListener.store.getState();
+  return audio.store.getState().playbackStatus !== null || status === 'starting' || status === 'listening';
+}
+
+function startTorchTest({ ports, torch }: Services, { onResult }: Callbacks): RunningTest {
+  let isLit = false;
+  const { release } = torch.acquireTorch({
+    pattern: [TORCH_DURATION_MS],
+    startedAtMonotonicMs: ports.clock.getMonotonicMs(),
+    onStatus: (status) => {
+      isLit = status === 'running';
+      if (isLit) return;
+      const { availability } = torch.store.getState();
+      onResult(availability === 'no-flash' || availability === 'camera-refused' ? availability : 'failed');
+    },
+    onTakeover: () => onResult('busy'),
+  });
+  return { release, timeoutMs: TORCH_DURATION_MS, getResultAtTimeout: () => (isLit ? 'lit' : 'failed') };
+}
+
+function startSpeakerTest({ audio, t }: Services, { onResult }: Callbacks): RunningTest {
+  const samples = createTransientRenderer(createPartialSum(CHIME_PARTIALS))(CHIME_DURATION_MS);
+  const { release } = audio.acquirePlayback({
+    clip: { samples, sampleRateHz: SAMPLE_RATE_HZ },
+    isLooping: false,
+    title: t('readiness.tests.running.speaker'),
+    isVolumeRaised: false,
+    onStatus: (status) => {
+      if (status === 'unavailable' || status === 'interrupted') onResult('failed');
+    },
+    onFinished: () => onResult('played'),
+    onTakeover: () => onResult('busy'),
+  });
+  return { release, timeoutMs: SPEAKER_TIMEOUT_MS, getResultAtTimeout: () => 'failed' };
+}
+
+function startMicrophoneTest({ audio }: Services, { onLevel, onResult }: Callbacks): RunningTest {
+  let peakLevel = 0;
+  const meter = createLevelMeter((level) => {
+    peakLevel = Math.max(peakLevel, level);
+    onLevel(level);
+  });
+  const { release } = audio.acquireMicrophone({
+    onSamples: meter.pushSamples,
+    onFailure: () => onResult('failed'),
+    onTakeover: () => onResult('busy'),
+  });
+  return {
+    release,
+    timeoutMs: MICROPHONE_DURATION_MS,
+    getResultAtTimeout: () => (peakLevel >= MIN_AUDIBLE_LEVEL ? 'heard' : 'silent'),
+  };
+}
+
+export const HARDWARE_TESTS: Record<HardwareTestId, HardwareTest> = {
+  torch: { isDeviceBusy: isTorchBusy, start: startTorchTest },
+  speaker: { isDeviceBusy: isAudioBusy, start: startSpeakerTest },
+  microphone: { isDeviceBusy: isAudioBusy, start: startMicrophoneTest },
+};
