@@ -45,6 +45,14 @@ export function readInboxEntry(database: Database, id: string): InboxEntry | und
   return row && convertToEntry(row);
 }
 
+export function readListedInboxEntry(database: Database, id: string): InboxEntry | undefined {
+  const [row] = database.getRows<InboxRow>(
+    `SELECT ${COLUMNS} FROM InboxMessage WHERE id = ? AND deleted = 0`,
+    [id],
+  );
+  return row && convertToEntry(row);
+}
+
 /** Returns entries that need help first, each group by descending arrival order. */
 export function readInboxEntries(database: Database, maxCount: number): InboxEntry[] {
   return database

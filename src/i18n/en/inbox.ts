@@ -1,1 +1,26 @@
-export const inbox = {} as const;
+export const inbox = {
+  title: 'Inbox',
+  newCount_one: '{{count}} new',
+  newCount_other: '{{count}} new',
+  manyNew: '{{limit}}+ new',
+  sections: { help: 'Needs help', earlier: 'Earlier' },
+  unread: 'Unread',
+  direct: 'direct',
+  hopCount_one: '{{count}} hop',
+  hopCount_other: '{{count}} hops',
+  distanceAndDirection: '{{distance}} {{direction}}',
+  hasPosition: 'Position included',
+  safeNow: 'Safe now',
+  comingCount_one: '{{count}} person is coming',
+  comingCount_other: '{{count}} people are coming',
+  ownReply: 'You said: I’m coming',
+  deleted: 'Message deleted',
+  emptyTitle: 'No messages received',
+  emptyBody: 'Messages from people nearby appear here.',
+  emptyBodySearching: 'Messages from people nearby appear here. Mesh is on, with no phones in range yet.',
+  emptyBodyConnected_one:
+    'Messages from people nearby appear here. Mesh is on, with {{count}} phone in range.',
+  emptyBodyConnected_other:
+    'Messages from people nearby appear here. Mesh is on, with {{count}} phones in range.',
+  listenOrScan: 'Listen or scan',
+} as const;

@@ -12,6 +12,7 @@ import {
   readInboxEntries,
   readInboxEntry,
   readLatestReceivedAt,
+  readListedInboxEntry,
   setEntryDeleted,
   writeInboxEntry,
 } from '../../storage/inboxRepository';
@@ -42,7 +43,10 @@ export interface InboxService {
   receiveMessage: (message: IncomingMessage, writeRelatedRows?: () => void) => InboxDecision;
   /** Reports each committed decision of `receiveMessage`. */
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
+  /** Returns undefined for a deleted entry too. */
   getEntry: (id: string) => InboxEntry | undefined;
+  /** Loads the first page. Lists share the pages, which are unloaded when every returned function has been called. */
+  openList: () => () => void;
   loadNextPage: () => void;
   unloadPages: () => void;
   markRead: (id: string) => void;
@@ -61,6 +65,7 @@ interface Dependencies {
 export function createInboxService({ clock, database, errorReporter }: Dependencies): InboxService {
   const decisions = createEmitter<InboxDecision>();
   let pageCount = 0;
+  let openListCount = 0;
   let cancelPurge: CancelTimer | undefined;
   const store = createStore(readState);
 
@@ -116,6 +121,26 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
     return writeAndReload('deleteEntry', () => setEntryDeleted(database, id, true));
   }
 
+  function loadNextPage(): void {
+    if (store.getState().entries.length < pageCount * PAGE_SIZE) return;
+    pageCount += 1;
+    reloadFromDatabase();
+  }
+
+  function unloadPages(): void {
+    pageCount = 0;
+    store.setState({ entries: [] });
+  }
+
+  function openList(): () => void {
+    openListCount += 1;
+    if (pageCount === 0) loadNextPage();
+    return () => {
+      openListCount -= 1;
+      if (openListCount === 0) unloadPages();
+    };
+  }
+
   function pruneSeenPackets(): void {
     errorReporter.tryWrite('pruneSeenPackets', () =>
       deletePacketsSeenBefore(database, clock.getTimeMs() - DAY_MS),
@@ -130,16 +155,10 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
     store,
     receiveMessage,
     subscribeToDecisions: decisions.subscribe,
-    getEntry: (id) => readInboxEntry(database, id),
-    loadNextPage: () => {
-      if (store.getState().entries.length < pageCount * PAGE_SIZE) return;
-      pageCount += 1;
-      reloadFromDatabase();
-    },
-    unloadPages: () => {
-      pageCount = 0;
-      store.setState({ entries: [] });
-    },
+    getEntry: (id) => readListedInboxEntry(database, id),
+    openList,
+    loadNextPage,
+    unloadPages,
     markRead: (id) => writeAndReload('markRead', () => markEntryRead(database, id)),
     deleteEntry,
     restoreEntry: (id) => writeAndReload('restoreEntry', () => setEntryDeleted(database, id, false)),

@@ -1,0 +1,37 @@
+import { type CompassPoint, getBearingDegrees, getCompassPoint, getDistanceMeters } from './direction';
+import type { Coordinates } from './location';
+
+/** The error that is assumed for a position of unknown accuracy: a typical fix under open sky. */
+const DEFAULT_ACCURACY_METERS = 10;
+/** A larger error does not make a distance "very close", however uncertain the bearing is. */
+const MAX_CLOSE_DISTANCE_METERS = 30;
+
+interface MeasuredCoordinates extends Coordinates {
+  accuracyMeters: number | null;
+}
+
+export interface RelativePosition {
+  distanceMeters: number;
+  bearingDegrees: number;
+  compassPoint: CompassPoint;
+  /** The distance is short and within the error of the two positions, so the bearing is noise. */
+  isVeryClose: boolean;
+}
+
+export function getRelativePosition(
+  origin: MeasuredCoordinates,
+  destination: MeasuredCoordinates,
+): RelativePosition {
+  const distanceMeters = getDistanceMeters(origin, destination);
+  const bearingDegrees = getBearingDegrees(origin, destination);
+  const errorMeters = Math.hypot(
+    origin.accuracyMeters ?? DEFAULT_ACCURACY_METERS,
+    destination.accuracyMeters ?? DEFAULT_ACCURACY_METERS,
+  );
+  return {
+    distanceMeters,
+    bearingDegrees,
+    compassPoint: getCompassPoint(bearingDegrees),
+    isVeryClose: distanceMeters <= Math.min(errorMeters, MAX_CLOSE_DISTANCE_METERS),
+  };
+}

@@ -1,0 +1,23 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/EmptyState';
+import { MeshWarning } from '../shared/MeshWarning';
+import { useMeshStatus } from '../shared/useMeshStatus';
+
+export function EmptyInbox(): ReactNode {
+  const { t } = useTranslation();
+  const { status, peerCount } = useMeshStatus();
+
+  function getBody(): string {
+    if (status === 'connected') return t('inbox.emptyBodyConnected', { count: peerCount });
+    return status === 'searching' ? t('inbox.emptyBodySearching') : t('inbox.emptyBody');
+  }
+
+  return (
+    <>
+      <EmptyState icon={Inbox} title={t('inbox.emptyTitle')} body={getBody()} />
+      <MeshWarning />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLayoutEffect, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from './theme';
+import { motionDurationsMs } from './tokens';
+
+const ACTIVATION_DISTANCE = 12;
+/** A released row settles by where its velocity would take it in this time. */
+const PROJECTION_SECONDS = 0.1;
+
+interface SwipeToReveal {
+  gesture: PanGesture;
+  /** From `-revealWidth` to 0. */
+  offsetX: SharedValue<number>;
+  /** True from the start of a swipe until the row has closed again. */
+  isRevealed: boolean;
+  closeRow: () => void;
+}
+
+/** Drags a row to the left on the UI thread. A list recycles rows, so the row resets when `itemId` changes. */
+export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToReveal {
+  const duration = useTheme().isMotionReduced ? 0 : motionDurationsMs.transition;
+  const offsetX = useSharedValue(0);
+  const startOffsetX = useSharedValue(0);
+  const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
+  if (revealedItemId !== null && revealedItemId !== itemId) setRevealedItemId(null);
+  const isRevealed = revealedItemId === itemId;
+
+  useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
+
+  const closeRow = (): void => {
+    'worklet';
+    offsetX.set(
+      withTiming(0, { duration }, (isFinished) => {
+        if (isFinished) scheduleOnRN(setRevealedItemId, null);
+      }),
+    );
+  };
+
+  const gesture = Gesture.Pan()
+    .withTestId(`swipe-${itemId}`)
+    // A closed row leaves a swipe to the right to the back gesture.
+    .activeOffsetX(isRevealed ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      startOffsetX.set(offsetX.get());
+      scheduleOnRN(setRevealedItemId, itemId);
+    })
+    .onUpdate(({ translationX }) => {
+      offsetX.set(clamp(startOffsetX.get() + translationX, -revealWidth, 0));
+    })
+    .onEnd(({ translationX, velocityX }) => {
+      const projectedOffsetX = startOffsetX.get() + translationX + velocityX * PROJECTION_SECONDS;
+      if (projectedOffsetX > -revealWidth / 2) closeRow();
+      else offsetX.set(withTiming(-revealWidth, { duration }));
+    });
+
+  return { gesture, offsetX, isRevealed, closeRow };
+}
