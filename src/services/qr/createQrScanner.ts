@@ -27,11 +27,13 @@ export interface QrScannerState {
 
 export interface QrScanner {
   store: StoreApi<QrScannerState>;
+  cameraStore: StoreApi<{ hasFailed: boolean }>;
+  handleCameraError: (error: unknown) => void;
   /** Takes every camera event. A repeat causes no write and no store update. */
   handleScan: (content: string) => void;
   /** Clears `result`. A code that stays in view does not raise it again. */
   dismissResult: () => void;
-  /** Discards the result and every held part. */
+  /** Discards the result, every held part and a camera failure. */
   resetScanner: () => void;
 }
 
@@ -46,6 +48,7 @@ function isSameProgress(progress: PartProgress, previousProgress: PartProgress |
 
 export function createQrScanner({ errorReporter, inbox, ports: { clock } }: BaseServices): QrScanner {
   const store = createStore<QrScannerState>(() => ({ progress: null, result: null }));
+  const cameraStore = createStore(() => ({ hasFailed: false }));
   const assembler = createPartAssembler();
   /** By content. Several codes can be in view at once. */
   const recentScans = new Map<string, { expiresAtMs: number; hasFailed: boolean }>();
@@ -110,6 +113,11 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
 
   return {
     store,
+    cameraStore,
+    handleCameraError: (error) => {
+      errorReporter.logError('openCamera', error);
+      cameraStore.setState({ hasFailed: true });
+    },
     handleScan: (content) => {
       const part = decodePart(content);
       if (part) handlePart(part);
@@ -119,6 +127,7 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
     resetScanner: () => {
       discardParts();
       recentScans.clear();
+      cameraStore.setState({ hasFailed: false });
       store.setState({ result: null });
     },
   };

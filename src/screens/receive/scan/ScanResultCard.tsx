@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
+import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
+import type { IncomingMessage } from '../../../core/message/message';
+import { translateMessageText } from '../../../i18n/translateMessageText';
+import type { ScanResult } from '../../../services/qr/createQrScanner';
+import { Card } from '../../../ui/Card';
+import { CardRow } from '../../../ui/CardRow';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { useServices } from '../../shared/useServices';
+
+function EntryCard({ entryId, detail }: { entryId: string; detail: string }): ReactNode {
+  const { t } = useTranslation();
+  const { alerts, inbox } = useServices();
+  const hasAlert = useStore(alerts.store, ({ alert }) => isAlertOnlyFor(alert, entryId));
+  const entry = inbox.getEntry(entryId);
+  if (!entry || hasAlert) return null;
+  return (
+    <CardRow
+      icon={Check}
+      title={translateMessageText(t, entry.text)}
+      maxTitleLineCount={2}
+      detail={detail}
+      onPress={() => router.navigate({ pathname: '/message', params: { id: entryId } })}
+    />
+  );
+}
+
+function UnsavedMessageCard({
+  message: { text, senderTag, location },
+}: {
+  message: IncomingMessage;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card isHighlighted>
+      <Section title={t('qr.scan.saveFailed')} gap="xs">
+        <Text variant="title">{translateMessageText(t, text)}</Text>
+        <Text tone="secondary">{senderTag ?? t('common.senderTag.none')}</Text>
+        {location && <Text weight="bold">{formatDecimalDegrees(location).text}</Text>}
+      </Section>
+    </Card>
+  );
+}
+
+export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
+  const { t } = useTranslation();
+  switch (result.outcome) {
+    case 'saved':
+      return <EntryCard entryId={result.entryId} detail={t('qr.scan.saved')} />;
+    case 'already-in-inbox':
+      return <EntryCard entryId={result.entryId} detail={t('qr.scan.alreadyInInbox')} />;
+    case 'own-message':
+      return (
+        <CardRow
+          icon={Info}
+          iconTone="secondary"
+          title={t('qr.scan.ownMessage')}
+          detail={t('qr.scan.ownMessageDetail')}
+        />
+      );
+    case 'save-failed':
+      return <UnsavedMessageCard message={result.message} />;
+    case 'plain-text':
+      return (
+        <Card>
+          <Section title={t('qr.scan.plainText')}>
+            <Text>{result.text === '' ? t('qr.scan.blankText') : result.text}</Text>
+          </Section>
+        </Card>
+      );
+  }
+}

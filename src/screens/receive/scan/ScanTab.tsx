@@ -1,0 +1,88 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Copy from 'lucide-react-native/icons/copy';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Pair } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useAllowPermission } from '../../shared/useAllowPermission';
+import { useCopyText } from '../../shared/useCopyText';
+import { useServices } from '../../shared/useServices';
+import { ScanProgress } from './ScanProgress';
+import { ScanResultCard } from './ScanResultCard';
+import { useScanBlocker } from './useScanBlocker';
+import { useScanSession } from './useScanSession';
+import { Viewfinder } from './Viewfinder';
+
+const BLOCKER_ICONS = {
+  undetermined: ScanQrCode,
+  refused: CameraOff,
+  'torch-in-use': Flashlight,
+  failed: CameraOff,
+};
+
+function ScanStatus(): ReactNode {
+  const { t } = useTranslation();
+  const { progress, result } = useStore(useServices().qrScanner.store);
+  if (result) return <ScanResultCard result={result} />;
+  if (progress) return <ScanProgress {...progress} />;
+  return <Text tone="secondary">{t('qr.scan.instruction')}</Text>;
+}
+
+export function ScanTab(): ReactNode {
+  const { t } = useTranslation();
+  const blocker = useScanBlocker();
+  useScanSession();
+
+  if (blocker === 'unknown') return null;
+  if (blocker !== null) {
+    return (
+      <EmptyState
+        icon={BLOCKER_ICONS[blocker]}
+        title={t(`qr.scan.blocked.${blocker}.title`)}
+        body={t(`qr.scan.blocked.${blocker}.body`)}
+      />
+    );
+  }
+  return (
+    <>
+      <Viewfinder />
+      <ScanStatus />
+    </>
+  );
+}
+
+function PlainTextActions(): ReactNode {
+  const { t } = useTranslation();
+  const { qrScanner } = useServices();
+  const result = useStore(qrScanner.store, (state) => state.result);
+  const copyText = useCopyText();
+  if (result?.outcome !== 'plain-text') return null;
+  return (
+    <Pair>
+      <Button icon={Copy} label={t('qr.scan.copy')} onPress={() => copyText(result.text)} />
+      <Button label={t('common.dismiss')} onPress={qrScanner.dismissResult} />
+    </Pair>
+  );
+}
+
+export function ScanActions(): ReactNode {
+  const { t } = useTranslation();
+  const { beacon, qrScanner } = useServices();
+  const allowPermission = useAllowPermission();
+  const blocker = useScanBlocker();
+  if (blocker === 'unknown') return null;
+  if (blocker === null) return <PlainTextActions />;
+
+  const action = {
+    undetermined: { label: t('qr.scan.allow'), onPress: () => allowPermission('camera') },
+    refused: { label: t('common.openSettings'), onPress: () => allowPermission('camera') },
+    'torch-in-use': { label: t('qr.scan.pauseLight'), onPress: () => beacon.setLightEnabled(false) },
+    failed: { label: t('common.tryAgain'), onPress: qrScanner.resetScanner },
+  }[blocker];
+  return <Button variant="primary" {...action} />;
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Badge } from '../../../ui/Badge';
+import { StatusDot } from '../../../ui/StatusDot';
+import { useTheme } from '../../../ui/theme';
+import { colors, radii, spacing } from '../../../ui/tokens';
+import { useServices } from '../../shared/useServices';
+
+const MIN_HEIGHT = 168;
+/** The four corners of a 100 × 100 square. */
+const CORNERS_PATH =
+  'M2 20V8a6 6 0 0 1 6-6H20M80 2H92a6 6 0 0 1 6 6V20M98 80V92a6 6 0 0 1-6 6H80M20 98H8a6 6 0 0 1-6-6V80';
+
+/** The camera is open only while the screen is focused. */
+export function Viewfinder(): ReactNode {
+  const { t } = useTranslation();
+  const { accentColor } = useTheme();
+  const { ports, qrScanner } = useServices();
+  const isFocused = useIsFocused();
+
+  return (
+    <View accessible role="img" aria-label={t('qr.scan.viewfinder')} style={styles.viewfinder}>
+      {isFocused && <ports.QrCamera onScan={qrScanner.handleScan} onError={qrScanner.handleCameraError} />}
+      <View style={styles.corners}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
+          <Path d={CORNERS_PATH} fill="none" stroke={accentColor} strokeWidth={1.5} strokeLinecap="round" />
+        </Svg>
+      </View>
+      <View style={styles.status}>
+        <Badge text={t('qr.scan.cameraOn')} tone="primary" leading={<StatusDot />} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flexGrow: 1,
+    minHeight: MIN_HEIGHT,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  corners: { position: 'absolute', inset: spacing.xxl + spacing.lg },
+  status: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    borderRadius: radii.badge,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,63 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
+import type { HapticEffect } from '../../../ports/Haptics';
+import type { Services } from '../../../services/createServices';
+import type { QrScannerState, ScanResult } from '../../../services/qr/createQrScanner';
+import { useServices } from '../../shared/useServices';
+
+const RESULT_FEEDBACK = {
+  saved: { effect: 'success', textKey: 'qr.scan.saved' },
+  'already-in-inbox': { effect: 'success', textKey: 'qr.scan.alreadyInInbox' },
+  'own-message': { effect: 'selection', textKey: 'qr.scan.ownMessage' },
+  'plain-text': { effect: 'selection', textKey: 'qr.scan.plainText' },
+  'save-failed': { effect: 'error', textKey: 'qr.scan.saveFailed' },
+} as const satisfies Record<ScanResult['outcome'], { effect: HapticEffect; textKey: string }>;
+
+/** Vibrates and speaks for each part and result. */
+function signalChange(
+  services: Services,
+  { progress, result }: QrScannerState,
+  previous: QrScannerState,
+): void {
+  const { alerts, errorReporter, ports, t } = services;
+
+  function playFeedback(effect: HapticEffect, text: string): void {
+    errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect));
+    ports.screenReader.announceText(text);
+  }
+
+  if (result && result !== previous.result) {
+    // The alert of a new entry has its own, longer vibration, which a second one would cut short.
+    if (result.outcome === 'saved' && isAlertOnlyFor(alerts.store.getState().alert, result.entryId)) return;
+    const { effect, textKey } = RESULT_FEEDBACK[result.outcome];
+    playFeedback(effect, t(textKey));
+  } else if (progress && progress !== previous.progress) {
+    const { partCount, scannedPartNumbers } = progress;
+    playFeedback('selection', t('qr.scan.progress', { scannedCount: scannedPartNumbers.length, partCount }));
+  }
+}
+
+/** Keeps the screen awake while the tab is in view. Leaving resets the scanner and resumes a paused beacon light. */
+export function useScanSession(): void {
+  const services = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      const { beacon, display, permissions, qrScanner } = services;
+      const getLightOutput = (): string | undefined => beacon.store.getState().session?.lightOutput;
+      const wasLightOn = getLightOutput() !== 'off';
+      const releaseLock = display.acquireLock('awake');
+      const unsubscribe = qrScanner.store.subscribe((state, previous) =>
+        signalChange(services, state, previous),
+      );
+      void permissions.refreshPermission('camera');
+
+      return () => {
+        unsubscribe();
+        releaseLock();
+        qrScanner.resetScanner();
+        if (wasLightOn && getLightOutput() === 'off') beacon.setLightEnabled(true);
+      };
+    }, [services]),
+  );
+}
