@@ -2,6 +2,7 @@ import { type AudioMode, createAudioPlayer, setAudioModeAsync } from 'expo-audio
 import type { AudioOutput, Playback, PlaybackRequest } from '../ports/AudioOutput';
 import type { Logger } from '../ports/Logger';
 import { createClipFileCache } from './createClipFileCache';
+import { isAndroidCallActive } from './isAndroidCallActive';
 import { startAudioPlayer } from './startAudioPlayer';
 
 const PLAYBACK_MODE: Partial<AudioMode> = {
@@ -19,6 +20,7 @@ export function createAudioOutput(logger: Logger): AudioOutput {
   async function startPlayback(request: PlaybackRequest): Promise<Playback> {
     // Set every time, because the microphone switches iOS to a record-only session.
     await setAudioModeAsync(PLAYBACK_MODE);
+    if (isAndroidCallActive()) throw new Error('playback cannot start while a call is active');
     const { uri, deleteFile } = clipFileCache.writeClip(request.clip);
     try {
       // By default iOS deactivates the session 100 ms after a pause, which can silence the next player.

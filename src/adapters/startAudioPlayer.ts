@@ -1,8 +1,8 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
-import { Platform } from 'react-native';
 import { SECOND_MS } from '../core/time';
 import type { Playback, PlaybackRequest } from '../ports/AudioOutput';
 import type { Logger } from '../ports/Logger';
+import { isAndroidCallActive } from './isAndroidCallActive';
 
 /** A player can report the pause at the end of a clip before it reports `didJustFinish`. */
 const END_TOLERANCE_SECONDS = 0.05;
@@ -62,11 +62,9 @@ export function startAudioPlayer({ player, request, logger, onRelease }: Options
   }
 
   function resumePlayback(): void {
-    // On Android `play` ignores a refused audio focus and would sound during a call. There the player
-    // continues by itself when the focus returns.
-    if (state !== 'interrupted' || Platform.OS === 'android') return;
+    if (state !== 'interrupted') return;
     try {
-      player.play();
+      if (!isAndroidCallActive()) player.play();
     } catch (error) {
       // iOS refuses every attempt until the call ends.
       if (!hasLoggedResumeFailure) logger.logError('resumePlayback', error);
