@@ -53,3 +53,8 @@ export function getCprPhase(mode: CprMode, elapsedMs: number): CprPhase {
     progress: breaths % 1,
   };
 }
+
+/** Returns the time until the next beat or breath. */
+export function getRemainingPhaseMs({ breathNumber, progress }: CprPhase): number {
+  return (1 - progress) * (breathNumber === null ? BEAT_INTERVAL_MS : BREATH_INTERVAL_MS);
+}

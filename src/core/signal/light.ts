@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time';
 import { MORSE_SOS_PATTERN } from './distressPatterns';
-import { clampToRange, type NumberRange } from './numberInput';
+import { clampToRange, listSteps, type NumberRange } from './numberInput';
 import type { Pattern } from './pattern';
 
 export const LIGHT_MODES = ['strobe', 'morse', 'steady', 'torch'] as const;
@@ -10,6 +10,16 @@ export type FlashingLightMode = Exclude<LightMode, 'torch'>;
 export const DEFAULT_LIGHT_COLOR_HEX = '#FFFFFF';
 export const LIGHT_RATE_RANGE_HZ: NumberRange = { min: 0.5, max: 15 };
 
+export const LIGHT_SWATCHES = [
+  { name: 'white', colorHex: DEFAULT_LIGHT_COLOR_HEX },
+  { name: 'amber', colorHex: '#FF9500' },
+  { name: 'yellow', colorHex: '#FFE600' },
+  { name: 'green', colorHex: '#2BFF6B' },
+  { name: 'blue', colorHex: '#33B5FF' },
+  { name: 'red', colorHex: '#FF2020' },
+] as const;
+
+const RATE_STEP_HZ = 0.5;
 const DEFAULT_STROBE_RATE_HZ = 10;
 const DEFAULT_STEADY_RATE_HZ = 1;
 const MAX_SATURATED_RED_RATE_HZ = 3;
@@ -51,6 +61,11 @@ export function isSaturatedRed(colorHex: string): boolean {
 
 export function getMaxRateHz(colorHex: string): number {
   return isSaturatedRed(colorHex) ? MAX_SATURATED_RED_RATE_HZ : LIGHT_RATE_RANGE_HZ.max;
+}
+
+/** Returns the rates that a slider offers for a colour. */
+export function listRatesHz(colorHex: string): number[] {
+  return listSteps(LIGHT_RATE_RANGE_HZ.min, getMaxRateHz(colorHex), RATE_STEP_HZ);
 }
 
 /** Fills in the defaults and limits the rate to what the colour allows. */

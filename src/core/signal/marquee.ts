@@ -10,6 +10,37 @@ export const MAX_MARQUEE_TEXT_LENGTH = 40;
 /** In multiples of the font size, so that the reading rate is the same on every phone. */
 const EMS_PER_SECOND: Record<MarqueeSpeed, number> = { 1: 0.5, 2: 0.8, 3: 1.2, 4: 1.8, 5: 2.7 };
 
+/** Text without accents or descenders, which can be larger than the height that it has. */
+const CAPITALS_ONLY = /^[A-PR-Z0-9 !?.:+-]+$/;
+const CAPITALS_FONT_SIZE_PER_HEIGHT = 1.2;
+const MIXED_FONT_SIZE_PER_HEIGHT = 0.82;
+const ASCII_WIDTH_EMS = 0.62;
+/** Covers full-width glyphs and emoji. */
+const NON_ASCII_WIDTH_EMS = 1.4;
+/** The smallest GPU texture limit among supported phones. A wider text view is drawn blank. */
+export const MAX_RASTER_WIDTH_PIXELS = 4096;
+/** Up to Android 8 the glyph cache drops larger glyphs. */
+const MAX_RASTER_FONT_SIZE_PIXELS = 480;
+
+/** The text is laid out at `fontSizePoints`, within the platforms' limits, and then enlarged by `scale`. */
+export function getMarqueeRaster(
+  text: string,
+  heightPoints: number,
+  pixelRatio: number,
+): { fontSizePoints: number; scale: number } {
+  const fontSizePerHeight = CAPITALS_ONLY.test(text)
+    ? CAPITALS_FONT_SIZE_PER_HEIGHT
+    : MIXED_FONT_SIZE_PER_HEIGHT;
+  const displayedSizePoints = heightPoints * fontSizePerHeight;
+  const widthEms = Array.from(text).reduce(
+    (sumEms, character) => sumEms + (character <= '~' ? ASCII_WIDTH_EMS : NON_ASCII_WIDTH_EMS),
+    0,
+  );
+  const maxSizePixels = Math.min(MAX_RASTER_FONT_SIZE_PIXELS, MAX_RASTER_WIDTH_PIXELS / widthEms);
+  const fontSizePoints = Math.min(displayedSizePoints, maxSizePixels / pixelRatio);
+  return { fontSizePoints, scale: displayedSizePoints / fontSizePoints };
+}
+
 export interface MarqueeLayout {
   speed: MarqueeSpeed;
   fontSizePoints: number;

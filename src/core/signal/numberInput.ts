@@ -24,6 +24,29 @@ export function clampToRange(value: number, { min, max }: NumberRange): number {
   return Math.min(Math.max(value, min), max);
 }
 
+/** Returns `first`, `first + step` and so on, up to and including `last`. */
+export function listSteps(first: number, last: number, step: number): number[] {
+  return Array.from({ length: Math.floor((last - first) / step) + 1 }, (_, index) => first + index * step);
+}
+
+/** The steps widen with the frequency, because pitch is heard on a logarithmic scale. */
+export function listFrequenciesHz(): number[] {
+  const { min, max } = TONE_FREQUENCY_RANGE_HZ;
+  return [...listSteps(min, 990, 10), ...listSteps(1000, 2950, 50), ...listSteps(3000, max, 100)];
+}
+
+export function listTemposBpm(): number[] {
+  return listSteps(METRONOME_TEMPO_RANGE_BPM.min, METRONOME_TEMPO_RANGE_BPM.max, 1);
+}
+
+/** Returns the neighbours of `value` in the ascending `steps`. Each is undefined at that end of the list. */
+export function getAdjacentSteps(
+  steps: readonly number[],
+  value: number,
+): { lower: number | undefined; higher: number | undefined } {
+  return { lower: steps.filter((step) => step < value).pop(), higher: steps.find((step) => step > value) };
+}
+
 /** NFKC folds full-width digits and units. */
 function normalizeInput(input: string): string {
   return input.normalize('NFKC').replace(/\s/g, '').toLowerCase();

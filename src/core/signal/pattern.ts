@@ -1,3 +1,8 @@
+import { clampToRange, type NumberRange } from './numberInput';
+
+const DRAWN_DURATION_MS = 3000;
+const DRAWN_PERIOD_COUNT_RANGE: NumberRange = { min: 2, max: 10 };
+
 /**
  * The timing of a repeating signal: durations in milliseconds that alternate on and off, starting with on.
  * A single duration is constant output. The functions here are worklets, so the UI thread can call them.
@@ -39,4 +44,10 @@ export function getPulses(pattern: Pattern): Pulse[] {
     startMs += durationMs;
   }
   return pulses;
+}
+
+/** Returns how many periods to draw, so that a pattern of one short pulse shows its rhythm. */
+export function getDrawnPeriodCount(pattern: Pattern): number {
+  if (pattern.length !== 2) return 1;
+  return clampToRange(Math.round(DRAWN_DURATION_MS / getPeriodMs(pattern)), DRAWN_PERIOD_COUNT_RANGE);
 }

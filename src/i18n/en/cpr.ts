@@ -1,1 +1,32 @@
-export const cpr = {} as const;
+export const cpr = {
+  title: 'CPR pacer',
+  modeLabel: 'Method',
+  modes: { 'hands-only': 'Hands only', '30:2': '30 : 2' },
+  when: 'Not responding and not breathing normally?',
+  steps: {
+    call: { title: 'Call first', detail: 'Use the speaker, and send someone for a defibrillator.' },
+    position: {
+      title: 'Hands on the centre of the chest',
+      detail: 'Lay them on their back. Keep your arms straight.',
+    },
+    'hands-only': {
+      title: 'Push hard on every beat',
+      detail: '5–6 cm deep for an adult. Do not stop until help takes over.',
+    },
+    '30:2': {
+      title: 'Push 30 times, then give 2 breaths',
+      detail: '5–6 cm deep for an adult. Give breaths if you are trained.',
+    },
+  },
+  push: {
+    title: 'Push hard on every beat',
+    detail: 'Centre of the chest, 5–6 cm deep for an adult. 100 a minute.',
+  },
+  breathe: {
+    title: 'Give 2 breaths',
+    detail: 'Tilt the head, pinch the nose and blow until the chest rises.',
+  },
+  keepGoing: 'Keep going',
+  round: 'Of 30 · round {{roundNumber}}',
+  breath: 'Breath {{breathNumber}} of 2',
+} as const;

@@ -21,7 +21,7 @@ export interface PresetState {
 }
 
 /** A toast has already reported `write-failed`. */
-export type PresetError = TextError | { reason: 'duplicate-name' | 'write-failed' };
+export type PresetError = TextError | { reason: 'duplicate-name' } | { reason: 'write-failed' };
 
 export type SavePresetResult = { isSaved: true; id: string } | { isSaved: false; error: PresetError };
 

@@ -2,6 +2,7 @@ import type { BaseServices } from '../createBaseServices';
 import { type AudioService, createAudioService } from './createAudioService';
 import { type BatteryService, createBatteryService } from './createBatteryService';
 import { createLightService, type LightService } from './createLightService';
+import { createMarqueeService, type MarqueeService } from './createMarqueeService';
 import { createPresetService, type PresetService } from './createPresetService';
 import { createSoundService, type SoundService } from './createSoundService';
 import { createTorchService, type TorchService } from './createTorchService';
@@ -11,6 +12,7 @@ export interface SignalServices {
   sound: SoundService;
   torch: TorchService;
   light: LightService;
+  marquee: MarqueeService;
   battery: BatteryService;
   presets: PresetService;
 }
@@ -23,6 +25,7 @@ export function createSignalServices(base: BaseServices): SignalServices {
     sound: createSoundService(base, audio),
     torch,
     light: createLightService(base, torch),
+    marquee: createMarqueeService(base),
     battery: createBatteryService(base.ports),
     presets: createPresetService(base),
   };

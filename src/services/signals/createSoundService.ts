@@ -40,14 +40,21 @@ export interface SoundService {
   getElapsedMs: () => number;
 }
 
-export function createSoundService({ ports, t }: BaseServices, audio: AudioService): SoundService {
-  const { clock, screenReader } = ports;
+export function createSoundService(
+  { errorReporter, ports, t }: BaseServices,
+  audio: AudioService,
+): SoundService {
+  const { clock, haptics, screenReader } = ports;
   const store = createStore<{ session: SoundSession | null }>(() => ({ session: null }));
   let loop: { lease: PlaybackLease; tracker: ElapsedTimeTracker } | null = null;
   let cancelAdjustment: CancelTimer | null = null;
 
   function getName(signal: SoundSignal): string {
     return t(`sounds.names.${getSignalId(signal)}`);
+  }
+
+  function playHaptic(): void {
+    errorReporter.logRejection('playHaptic', haptics.playEffect('beat'));
   }
 
   function publishStatus(status: PlaybackStatus): void {
@@ -101,6 +108,7 @@ export function createSoundService({ ports, t }: BaseServices, audio: AudioServi
       store.setState({
         session: { signal, status: 'starting', startedAtMonotonicMs: clock.getMonotonicMs() },
       });
+      playHaptic();
       return;
     }
     if (shallow(session.signal, signal)) return;
@@ -115,6 +123,7 @@ export function createSoundService({ ports, t }: BaseServices, audio: AudioServi
     if (!session) return;
     releaseLoop();
     store.setState({ session: null });
+    playHaptic();
     screenReader.announceText(t('sounds.announcements.stopped', { name: getName(session.signal) }));
   }
 

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Rect } from 'react-native-svg';
+import { CPR_BEATS_PER_ROUND } from '../../core/signal/cpr';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { colors } from '../../ui/tokens';
+
+const MIN_DIAMETER = 150;
+const MAX_DIAMETER = 340;
+const MIN_HERO_DIAMETER = 260;
+const MIN_INNER_CAPTION_DIAMETER = 190;
+const MAX_PULSE_OPACITY = 0.45;
+const TICK_ANGLE_DEGREES = 360 / CPR_BEATS_PER_ROUND;
+
+interface Props {
+  filledTickCount: number;
+  value: number;
+  caption: string;
+  /** The compressions pause for breaths. */
+  isPaused: boolean;
+  pulse: SharedValue<number>;
+}
+
+/** Takes the free height of the screen, and draws the largest ring that fits it. */
+export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: Props): ReactNode {
+  const { accentColor, isTextLarge } = useTheme();
+  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() * MAX_PULSE_OPACITY }));
+  const filledColor = isPaused ? colors.text : accentColor;
+  const isCaptionInside = !isTextLarge && diameter >= MIN_INNER_CAPTION_DIAMETER;
+  const captionText = (
+    <Text variant="label" align="center">
+      {caption}
+    </Text>
+  );
+
+  return (
+    <>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setDiameter(Math.min(layout.width, layout.height, MAX_DIAMETER))
+        }
+        style={styles.space}
+      >
+        <View style={[styles.ring, { width: diameter, height: diameter }]}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Animated.View style={[styles.pulse, { backgroundColor: accentColor }, pulseStyle]} />
+            <Svg width={diameter} height={diameter} viewBox="-50 -50 100 100">
+              {Array.from({ length: CPR_BEATS_PER_ROUND }, (_, index) => (
+                <Rect
+                  key={index}
+                  x={-1.5}
+                  y={-49.5}
+                  width={3}
+                  height={9}
+                  rx={0.8}
+                  transform={`rotate(${index * TICK_ANGLE_DEGREES})`}
+                  fill={index < filledTickCount ? filledColor : colors.border}
+                />
+              ))}
+            </Svg>
+          </View>
+          <Text variant={diameter >= MIN_HERO_DIAMETER ? 'hero' : 'display'}>{value}</Text>
+          {isCaptionInside && captionText}
+        </View>
+      </View>
+      {isTextLarge && captionText}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  space: { flexGrow: 1, minHeight: MIN_DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  // Absolute, so that the ring's size cannot feed back into the space that it is measured from.
+  ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  pulse: { position: 'absolute', top: '13%', left: '13%', width: '74%', height: '74%', borderRadius: '50%' },
+});

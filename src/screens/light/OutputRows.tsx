@@ -1,0 +1,52 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useOpenSettings } from '../shared/useOpenSettings';
+import type { LightSetup } from './useLightSetup';
+
+/** Switching one output off switches the other on, so that Start always gives light. */
+export function OutputRows({
+  output,
+  setOutput,
+  torchProblem,
+}: Pick<LightSetup, 'output' | 'setOutput' | 'torchProblem'>): ReactNode {
+  const { t } = useTranslation();
+  const openSettings = useOpenSettings();
+  const screenContent = { icon: Sun, title: t('light.screen.title'), detail: t('light.screen.detail') };
+
+  if (torchProblem) {
+    return (
+      <Column>
+        <ListRow {...screenContent} />
+        <ListRow
+          icon={FlashlightOff}
+          iconTone="secondary"
+          title={t('light.flash.title')}
+          detail={t(`light.flash.${torchProblem}`)}
+          onPress={torchProblem === 'camera-refused' ? () => openSettings('app') : undefined}
+        />
+      </Column>
+    );
+  }
+  return (
+    <Column>
+      <SwitchRow
+        {...screenContent}
+        isOn={output !== 'torch'}
+        onChange={(isOn) => setOutput(isOn ? 'both' : 'torch')}
+      />
+      <SwitchRow
+        icon={Flashlight}
+        title={t('light.flash.title')}
+        detail={t('light.flash.detail')}
+        isOn={output !== 'screen'}
+        onChange={(isOn) => setOutput(isOn ? 'both' : 'screen')}
+      />
+    </Column>
+  );
+}

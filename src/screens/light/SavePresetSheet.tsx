@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countCodePoints, normalizeText } from '../../core/message/text';
+import { type LightPreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/presets';
+import { describeTextError } from '../../i18n/describeTextError';
+import type { Translate } from '../../i18n/Translate';
+import type { PresetError } from '../../services/signals/createPresetService';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Pair } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { useServices } from '../shared/useServices';
+
+interface Props {
+  settings: Omit<LightPreset, 'id' | 'name'>;
+  onClose: () => void;
+}
+
+function describePresetError(t: Translate, error: PresetError): string {
+  switch (error.reason) {
+    case 'duplicate-name':
+      return t('light.presets.duplicateName');
+    // The toast that reports it is behind the sheet.
+    case 'write-failed':
+      return `${t('common.saveFailed')}\n${t('common.saveFailedDetail')}`;
+    case 'empty':
+    case 'too-long':
+    case 'forbidden-character':
+      return describeTextError(t, error);
+  }
+}
+
+export function SavePresetSheet({ settings, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { presets } = useServices();
+  const [name, setName] = useState('');
+  const [error, setError] = useState<PresetError>();
+
+  function changeName(nextName: string): void {
+    setName(nextName);
+    setError(undefined);
+  }
+
+  function savePreset(): void {
+    const result = presets.saveLightPreset({ ...settings, name });
+    if (result.isSaved) onClose();
+    else setError(result.error);
+  }
+
+  return (
+    <Sheet
+      title={t('light.presets.sheetTitle')}
+      onClose={onClose}
+      hasUnsavedInput={name !== ''}
+      actions={
+        <Pair>
+          <Button label={t('common.cancel')} onPress={onClose} />
+          <Button variant="primary" label={t('common.save')} onPress={savePreset} />
+        </Pair>
+      }
+    >
+      <Field
+        label={t('light.presets.name')}
+        value={name}
+        onChange={changeName}
+        onSubmit={savePreset}
+        autoFocus
+        counter={`${countCodePoints(normalizeText(name))}/${MAX_PRESET_NAME_LENGTH}`}
+        error={error && describePresetError(t, error)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isFlashingMode } from '../../core/signal/light';
+import { getDrawnPeriodCount } from '../../core/signal/pattern';
+import type { LightSession } from '../../services/signals/createLightService';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
+import { SignalPattern } from '../../ui/SignalPattern';
+import { ElapsedTime } from '../shared/ElapsedTime';
+import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+
+/** What the dark screen shows while only the camera flash gives light. */
+export function TorchStatus({ session }: { session: LightSession }): ReactNode {
+  const { t } = useTranslation();
+  const { mode, pattern, startedAtMonotonicMs } = session;
+  const isFlashing = isFlashingMode(mode);
+  const elapsedMs = useElapsedMsSince(isFlashing ? startedAtMonotonicMs : null);
+
+  return (
+    <Column isFlexible justify="center" align="center" gap="xl">
+      <Column>
+        <EmptyState icon={Flashlight} title={t('light.running.flashOn')} body={t('light.running.aim')} />
+      </Column>
+      {isFlashing && (
+        <SignalPattern pattern={pattern} periodCount={getDrawnPeriodCount(pattern)} elapsedMs={elapsedMs} />
+      )}
+      <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - startedAtMonotonicMs} />
+    </Column>
+  );
+}

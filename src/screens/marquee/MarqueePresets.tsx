@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Type from 'lucide-react-native/icons/type';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ListRow } from '../../ui/ListRow';
+import { PresetList } from '../shared/PresetList';
+import { useProGate } from '../shared/useProGate';
+import { useServices } from '../shared/useServices';
+import type { MarqueeSetup } from './useMarqueeSetup';
+
+export function MarqueePresets({
+  message,
+  speed,
+  applyPreset,
+  submitText,
+}: Pick<MarqueeSetup, 'message' | 'speed' | 'applyPreset' | 'submitText'>): ReactNode {
+  const { t } = useTranslation();
+  const { isPro, proBadge } = useProGate();
+  const { presets, toasts } = useServices();
+  const marqueePresets = useStore(presets.store, (state) => state.marqueePresets);
+
+  function savePreset(): void {
+    const text = submitText();
+    if (text === null || !presets.saveMarqueePreset({ text, speed }).isSaved) return;
+    toasts.showToast({ tone: 'success', title: t('marquee.presets.saved') });
+  }
+
+  if (!isPro) {
+    return (
+      <ListRow
+        icon={Type}
+        iconTone="secondary"
+        title={t('marquee.locked')}
+        badge={proBadge}
+        onPress={() => router.navigate('/pro')}
+      />
+    );
+  }
+  return (
+    <PresetList
+      presets={marqueePresets}
+      describePreset={(preset) => ({
+        title: preset.text,
+        detail: t('marquee.speedValue', { speed: preset.speed }),
+      })}
+      emptyText={t('marquee.presetsEmpty')}
+      onSelect={applyPreset}
+      onDelete={presets.deleteMarqueePreset}
+      onRestore={presets.saveMarqueePreset}
+      onSave={message === 'custom' ? savePreset : undefined}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { LongPressArea } from '../../ui/LongPressArea';
+import { ScrollingText } from '../../ui/ScrollingText';
+import { useTheme } from '../../ui/theme';
+import { FullScreen } from '../shared/FullScreen';
+import { StopHint } from '../shared/StopHint';
+import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { useServices } from '../shared/useServices';
+import { useSignalLifetime } from '../shared/useSignalLifetime';
+
+const HINT_HEIGHTS = { regular: 44, largeText: 60 };
+
+/** The app is locked to portrait, so the content is rotated onto the long axis of the display. */
+export function MarqueeSignalScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { marquee, ports } = useServices();
+  const { isTextLarge } = useTheme();
+  const frame = useSafeAreaFrame();
+  const session = useStore(marquee.store, (state) => state.session);
+  const [startedAtMonotonicMs] = useState(ports.clock.getMonotonicMs);
+  const elapsedMs = useElapsedMsSince(startedAtMonotonicMs);
+  useSignalLifetime(session !== null, marquee.stopMarquee);
+  if (!session) return null;
+
+  const width = Math.max(frame.width, frame.height);
+  const height = Math.min(frame.width, frame.height);
+  const textHeight = height - (isTextLarge ? HINT_HEIGHTS.largeText : HINT_HEIGHTS.regular);
+
+  return (
+    <FullScreen>
+      <LongPressArea
+        label={`${t('common.holdToStop')}, ${session.text}`}
+        onLongPress={marquee.stopMarquee}
+        style={styles.area}
+      >
+        {(progress) => (
+          <View style={[{ width, height }, frame.height > frame.width && styles.rotated]}>
+            <ScrollingText {...session} width={width} height={textHeight} elapsedMs={elapsedMs} />
+            <StopHint progress={progress} />
+          </View>
+        )}
+      </LongPressArea>
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  rotated: { transform: [{ rotate: '90deg' }] },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { ProgressFill } from '../../ui/ProgressFill';
+import { Text } from '../../ui/Text';
+import { colors, radii, spacing } from '../../ui/tokens';
+
+/** The hint of a full-screen `LongPressArea`. Its opaque ground keeps it legible on light and on dark. */
+export function StopHint({ progress }: { progress: SharedValue<number> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hint}>
+      <ProgressFill progress={progress} color={colors.inactiveSignal} />
+      <Text variant="label" align="center">
+        {t('common.holdToStop')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Music from 'lucide-react-native/icons/music';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Text } from '../../ui/Text';
+import { AppScreen } from '../shared/AppScreen';
+import { PlaybackWarning } from '../shared/PlaybackWarning';
+import { useProGate } from '../shared/useProGate';
+import { useServices } from '../shared/useServices';
+import { PRACTICE_KINDS } from './practiceKinds';
+import { usePracticeSound } from './usePracticeSound';
+import { ValueControls } from './ValueControls';
+import { ValueDisplay } from './ValueDisplay';
+import { ValueSheet } from './ValueSheet';
+
+function LockedToneScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppScreen
+      title={t('sounds.practice.title')}
+      actions={
+        <Button
+          variant="primary"
+          label={t('sounds.practice.seePro')}
+          onPress={() => router.navigate('/pro')}
+        />
+      }
+    >
+      <EmptyState
+        icon={Music}
+        title={t('sounds.practice.lockedTitle')}
+        body={t('sounds.practice.lockedBody')}
+      />
+    </AppScreen>
+  );
+}
+
+export function ToneScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { sound } = useServices();
+  const { isPro } = useProGate();
+  const { kind, value, isPlaying, setKind, setValue, startPlaying } = usePracticeSound();
+  const [isTyping, setIsTyping] = useState(false);
+  if (!isPro) return <LockedToneScreen />;
+
+  return (
+    <AppScreen
+      title={t('sounds.practice.title')}
+      ownActivity={isPlaying ? 'sound' : undefined}
+      actions={
+        <Button
+          variant="primary"
+          icon={isPlaying ? Square : Play}
+          label={t(isPlaying ? 'common.stop' : 'sounds.play')}
+          onPress={isPlaying ? sound.stopSound : startPlaying}
+        />
+      }
+    >
+      <SegmentedControl
+        label={t('sounds.practice.kindLabel')}
+        segments={PRACTICE_KINDS.map((option) => ({ value: option, label: t(`sounds.names.${option}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      {isPlaying && <PlaybackWarning isVolumeChosenByUser />}
+      <ValueDisplay kind={kind} value={value} isPlaying={isPlaying} />
+      <Column>
+        <ValueControls kind={kind} value={value} onChange={setValue} />
+        <Button
+          variant="plain"
+          icon={Keyboard}
+          label={t('sounds.practice.typeValue')}
+          onPress={() => setIsTyping(true)}
+        />
+      </Column>
+      <Text variant="detail" tone="secondary" align="center">
+        {t(`sounds.practice.${kind}.hint`)}
+      </Text>
+      {isTyping && <ValueSheet kind={kind} onSubmit={setValue} onClose={() => setIsTyping(false)} />}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getSignalPattern } from '../../core/signal/soundSignal';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { SignalPattern } from '../../ui/SignalPattern';
+import { StatusDot } from '../../ui/StatusDot';
+import { Text } from '../../ui/Text';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useFormatter } from '../shared/useFormatter';
+import { usePlaybackElapsedMs } from '../shared/usePlaybackElapsedMs';
+import { useServices } from '../shared/useServices';
+import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
+
+const DRAWN_BEAT_COUNT = 4;
+
+interface Props {
+  kind: PracticeKind;
+  value: number;
+  isPlaying: boolean;
+}
+
+export function ValueDisplay({ kind, value, isPlaying }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const isCompactHeight = useIsCompactHeight();
+  const sessionStatus = useStore(useServices().sound.store, (state) => state.session?.status);
+  const status = isPlaying && sessionStatus ? sessionStatus : 'stopped';
+  const elapsedMs = usePlaybackElapsedMs();
+  const isMetronome = kind === 'metronome';
+
+  return (
+    <Card isFlexible isHighlighted={isPlaying}>
+      <Row gap="sm">
+        <StatusDot isActive={status === 'playing'} />
+        <Text variant="label" tone={isPlaying ? 'accent' : 'secondary'}>
+          {t(`sounds.statuses.${status}`)}
+        </Text>
+      </Row>
+      <Column isFlexible align="center" justify="center">
+        <Text variant={isCompactHeight ? 'value' : 'display'}>{formatNumber(value)}</Text>
+        <Text variant="title" tone="secondary">
+          {t(`sounds.practice.${kind}.unit`)}
+        </Text>
+      </Column>
+      <SignalPattern
+        pattern={getSignalPattern(PRACTICE_DEFINITIONS[kind].createSignal(value))}
+        periodCount={isMetronome ? DRAWN_BEAT_COUNT : 1}
+        size={isCompactHeight ? 'medium' : 'large'}
+        isMuted={!isPlaying}
+        elapsedMs={isPlaying && isMetronome ? elapsedMs : undefined}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NumberError } from '../../core/signal/numberInput';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Pair } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { useFormatter } from '../shared/useFormatter';
+import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
+
+interface Props {
+  kind: PracticeKind;
+  onSubmit: (value: number) => void;
+  onClose: () => void;
+}
+
+export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const [input, setInput] = useState('');
+  const [error, setError] = useState<NumberError>();
+  const { range, parseValue } = PRACTICE_DEFINITIONS[kind];
+  const limits = {
+    min: formatNumber(range.min),
+    max: formatNumber(range.max),
+    unit: t(`sounds.practice.${kind}.unit`),
+  };
+
+  function submitValue(): void {
+    const parsed = parseValue(input);
+    if (!parsed.isValid) return setError(parsed.error);
+    onSubmit(parsed.value);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('sounds.practice.typeValue')}
+      onClose={onClose}
+      hasUnsavedInput={input !== ''}
+      actions={
+        <Pair>
+          <Button label={t('common.cancel')} onPress={onClose} />
+          <Button variant="primary" label={t('sounds.practice.set')} onPress={submitValue} />
+        </Pair>
+      }
+    >
+      <Field
+        autoFocus
+        inputMode="numeric"
+        label={t(`sounds.practice.${kind}.label`)}
+        value={input}
+        onChange={setInput}
+        onSubmit={submitValue}
+        hint={t('sounds.practice.range', limits)}
+        error={error && t(`sounds.practice.errors.${error.reason}`, limits)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MarqueeSpeed } from '../../core/signal/marquee';
+import type { BaseServices } from '../createBaseServices';
+import type { ReleaseLock } from '../createDisplayService';
+
+export interface MarqueeSession {
+  text: string;
+  speed: MarqueeSpeed;
+}
+
+export interface MarqueeService {
+  store: StoreApi<{ session: MarqueeSession | null }>;
+  /** Replaces the current session. The display stays awake at maximum brightness until `stopMarquee`. */
+  startMarquee: (session: MarqueeSession) => void;
+  stopMarquee: () => void;
+}
+
+export function createMarqueeService({ display, ports, t }: BaseServices): MarqueeService {
+  const store = createStore<{ session: MarqueeSession | null }>(() => ({ session: null }));
+  let releaseLock: ReleaseLock | null = null;
+
+  function startMarquee(session: MarqueeSession): void {
+    releaseLock ??= display.acquireLock('bright');
+    store.setState({ session });
+    ports.screenReader.announceText(t('marquee.announcements.started', { text: session.text }));
+  }
+
+  function stopMarquee(): void {
+    if (!releaseLock) return;
+    releaseLock();
+    releaseLock = null;
+    store.setState({ session: null });
+    ports.screenReader.announceText(t('marquee.announcements.stopped'));
+  }
+
+  return { store, startMarquee, stopMarquee };
+}
