@@ -1,4 +1,4 @@
-import { type ParsedText, parseMultilineText } from '../message/text';
+import { countCodePoints, type ParsedText, parseMultilineText } from '../message/text';
 import { createQrCodeSeries, type QrCode } from './qrCode';
 import { countUtf8Bytes } from './utf8';
 
@@ -16,6 +16,13 @@ export interface SavedQrCode {
 
 export function parseMakerText(input: string): ParsedText {
   return parseMultilineText(input, MAX_MAKER_TEXT_LENGTH);
+}
+
+/** Returns the length that the limit applies to. */
+export function countMakerTextLength(input: string): number {
+  const parsed = parseMakerText(input);
+  if (parsed.isValid) return countCodePoints(parsed.text);
+  return parsed.error.reason === 'too-long' ? parsed.error.length : 0;
 }
 
 /** Returns whether `text` should be shown as numbered parts by default, because its one code is hard to scan. */

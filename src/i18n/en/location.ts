@@ -2,7 +2,7 @@ export const location = {
   title: 'Position',
   live: 'Live',
   formats: { decimal: 'Decimal degrees', minutes: 'Degrees and minutes', mgrs: 'MGRS grid' },
-  copyFormat: 'Copy {{format}}',
+  copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Could not copy',
   accuracy: 'Accuracy',

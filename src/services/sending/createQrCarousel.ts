@@ -10,6 +10,8 @@ import type { SentRecord } from './startSentRecord';
 /** A smaller movement is within GPS noise, and would change the code while a camera is reading it. */
 const MIN_MOVEMENT_METERS = 50;
 
+const LONGEST_COORDINATES = { lat: -90, lon: -180 };
+
 export interface CarouselSelection {
   message: QrMessage;
   /** Whether this user's fixes go into the message. */
@@ -31,6 +33,11 @@ export interface QrCarousel {
   startShowing: () => () => void;
 }
 
+/** A scanner could join parts of two versions, so only a message that is one code with any location changes. */
+export function canUpdateLocation({ isLocationShared, message }: CarouselSelection): boolean {
+  return isLocationShared && createMessageCodes({ ...message, location: LONGEST_COORDINATES }).length === 1;
+}
+
 export function createQrCarousel(
   { display, ports: { clock } }: BaseServices,
   location: LocationService,
@@ -45,14 +52,12 @@ export function createQrCarousel(
   function updateLocation(): void {
     const { selection } = store.getState();
     const coordinates = getFreshCoordinates(location.store.getState().fix, clock.getTimeMs());
-    if (!selection || !coordinates) return;
+    if (!selection || !coordinates || !canUpdateLocation(selection)) return;
     const shownCoordinates = selection.message.location;
     if (shownCoordinates && getDistanceMeters(shownCoordinates, coordinates) < MIN_MOVEMENT_METERS) return;
 
     const message = { ...selection.message, location: coordinates };
-    const codes = createMessageCodes(message);
-    // A scanner could join parts of two versions, so a message of several parts never changes.
-    if (codes.length === 1) store.setState({ selection: { ...selection, message }, codes });
+    store.setState({ selection: { ...selection, message }, codes: createMessageCodes(message) });
   }
 
   function startShowing(): () => void {
@@ -61,7 +66,7 @@ export function createQrCarousel(
       display.acquireLock('bright'),
       clock.startTimeout(() => selection?.sentRecord?.finishRecord('sent'), codes.length * CODE_DISPLAY_MS),
     ];
-    if (selection?.isLocationShared) {
+    if (selection && canUpdateLocation(selection)) {
       stopFunctions.push(location.store.subscribe(updateLocation), location.startTracking());
     }
     return () => stopFunctions.forEach((stop) => stop());

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDecimalDegrees, formatDegreesAndMinutes, formatMgrs } from '../../core/geo/coordinateFormats';
+import type { LocationFix } from '../../core/geo/location';
+import { formatAge } from '../../i18n/formatTime';
+import { DetailRow } from '../../ui/DetailRow';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useClockValue } from '../shared/useClockValue';
+import { useFormatter } from '../shared/useFormatter';
+import { CoordinateCard } from './CoordinateCard';
+
+export function FixDetails({ fix }: { fix: LocationFix }): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortLength } = useFormatter();
+  const age = useClockValue((clock) => formatAge(t, clock.getTimeMs() - fix.timeMs));
+  const { accuracyMeters, altitudeMeters } = fix;
+  const mgrs = formatMgrs(fix);
+
+  return (
+    <>
+      <Column>
+        <CoordinateCard format="decimal" coordinates={formatDecimalDegrees(fix)} />
+        <DetailRow
+          label={t('location.accuracy')}
+          value={accuracyMeters === null ? t('location.unknown') : `±${formatShortLength(accuracyMeters)}`}
+        />
+        <DetailRow
+          label={t('location.altitude')}
+          value={altitudeMeters === null ? t('location.unknown') : formatShortLength(altitudeMeters)}
+        />
+        <DetailRow label={t('location.age')} value={age} />
+      </Column>
+      <CoordinateCard format="minutes" coordinates={formatDegreesAndMinutes(fix)} />
+      {mgrs && <CoordinateCard format="mgrs" coordinates={mgrs} />}
+      <Text variant="detail" tone="secondary">
+        {t('location.advice')}
+      </Text>
+    </>
+  );
+}

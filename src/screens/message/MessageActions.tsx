@@ -1,0 +1,64 @@
+import Check from 'lucide-react-native/icons/check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Forward from 'lucide-react-native/icons/forward';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InboxEntry } from '../../core/message/message';
+import { Button } from '../../ui/Button';
+import { Pair } from '../../ui/layout';
+import { useTheme } from '../../ui/theme';
+import { Toast } from '../../ui/Toast';
+import { CallButton } from '../shared/CallButton';
+import { useMeshStatus } from '../shared/useMeshStatus';
+import { useReplies } from '../shared/useReplies';
+import { useServices } from '../shared/useServices';
+import { ForwardSheet } from './ForwardSheet';
+
+/** A reply is not acknowledged by the sender, so this says only whether it can leave the phone. */
+function ReplyStatus(): ReactNode {
+  const { t } = useTranslation();
+  const { status, isRunning, title, action } = useMeshStatus();
+  if (status === 'connected') {
+    return <Toast icon={Check} title={t('message.replySent')} detail={t('message.replySentDetail')} />;
+  }
+  const detail = isRunning ? t('message.replyWaitingDetail') : title;
+  return <Toast icon={Hourglass} title={t('message.replyWaiting')} detail={detail} action={action} />;
+}
+
+function ReplyButton({ messageId }: { messageId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { playHaptic } = useTheme();
+  const { ports, replies, settings } = useServices();
+  const hasReplied = useReplies(messageId).some(({ isOwn }) => isOwn);
+
+  function sendReply(): void {
+    const { senderTag } = settings.store.getState();
+    replies.sendReply(messageId, senderTag === '' ? null : senderTag);
+    playHaptic('success');
+    ports.screenReader.announceText(t('inbox.ownReply'));
+  }
+
+  if (hasReplied) return <ReplyStatus />;
+  return <Button variant="primary" icon={Footprints} label={t('message.sendReply')} onPress={sendReply} />;
+}
+
+export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const [isForwardSheetOpen, setIsForwardSheetOpen] = useState(false);
+  if (entry.isSafe) return <CallButton />;
+  return (
+    <>
+      <Pair>
+        <Button
+          icon={Forward}
+          label={t('message.forward.title')}
+          onPress={() => setIsForwardSheetOpen(true)}
+        />
+        <CallButton />
+      </Pair>
+      {entry.sequence > 0 && <ReplyButton messageId={entry.id} />}
+      {isForwardSheetOpen && <ForwardSheet entry={entry} onClose={() => setIsForwardSheetOpen(false)} />}
+    </>
+  );
+}

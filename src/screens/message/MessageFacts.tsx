@@ -1,0 +1,61 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
+import type { InboxEntry, MessageLocation } from '../../core/message/message';
+import { SECOND_MS } from '../../core/time';
+import { formatAge } from '../../i18n/formatTime';
+import { joinDetails } from '../../i18n/joinDetails';
+import { DetailRow } from '../../ui/DetailRow';
+import { Column } from '../../ui/layout';
+import { describeChannel } from '../shared/describeEntry';
+import { useClockValue } from '../shared/useClockValue';
+import { useCopyText } from '../shared/useCopyText';
+import { useFormatter } from '../shared/useFormatter';
+
+function PositionRows({ location }: { location: MessageLocation }): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortLength } = useFormatter();
+  const copyText = useCopyText();
+  const { accuracyMeters, locatedAt } = location;
+  const age = useClockValue((clock) =>
+    locatedAt === null ? t('message.unknownAge') : formatAge(t, clock.getTimeMs() - locatedAt),
+  );
+  const accuracy = accuracyMeters === null ? t('location.unknown') : `±${formatShortLength(accuracyMeters)}`;
+  const { text } = formatDecimalDegrees(location);
+
+  return (
+    <>
+      <DetailRow
+        label={t('message.position')}
+        value={text}
+        action={{ label: t('location.copy'), icon: Copy, onPress: () => copyText(text) }}
+      />
+      <DetailRow label={t('location.accuracy')} value={joinDetails(accuracy, age)} />
+    </>
+  );
+}
+
+/** `ts` is a fallback: the sender's clock may be wrong, and its value may be outside the range of a date. */
+function SentRow({ entry: { sentAt, ts } }: { entry: InboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  if (sentAt !== null) return <DetailRow label={t('message.sent')} value={formatDateTime(sentAt)} />;
+
+  const senderTimeMs = ts === null ? NaN : new Date(ts * SECOND_MS).getTime();
+  if (Number.isNaN(senderTimeMs)) return null;
+  return <DetailRow label={t('message.sentBySenderClock')} value={formatDateTime(senderTimeMs)} />;
+}
+
+export function MessageFacts({ entry }: { entry: InboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  return (
+    <Column>
+      {entry.location && <PositionRows location={entry.location} />}
+      <DetailRow label={t('message.cameBy')} value={describeChannel(t, entry)} />
+      <SentRow entry={entry} />
+      <DetailRow label={t('message.received')} value={formatDateTime(entry.receivedAt)} />
+    </Column>
+  );
+}

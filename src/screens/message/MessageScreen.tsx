@@ -1,0 +1,69 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isAlertOnlyFor } from '../../core/message/isAlertOnlyFor';
+import type { InboxEntry } from '../../core/message/message';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { AppScreen } from '../shared/AppScreen';
+import { goBack } from '../shared/goBack';
+import { useDeleteEntry } from '../shared/useDeleteEntry';
+import { useServices } from '../shared/useServices';
+import { MessageActions } from './MessageActions';
+import { MessageContent } from './MessageContent';
+
+function MissingMessage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppScreen
+      title={t('message.title')}
+      actions={
+        <Button icon={Inbox} label={t('message.openInbox')} onPress={() => router.dismissTo('/inbox')} />
+      }
+    >
+      <EmptyState icon={MessageSquareOff} title={t('message.missingTitle')} body={t('message.missingBody')} />
+    </AppScreen>
+  );
+}
+
+function Message({ entry }: { entry: InboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { alerts, inbox } = useServices();
+  const deleteEntry = useDeleteEntry();
+  const { id, isRead } = entry;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isRead) inbox.markRead(id);
+      if (isAlertOnlyFor(alerts.store.getState().alert, id)) alerts.dismissAlert();
+    }, [alerts, id, inbox, isRead]),
+  );
+
+  function deleteMessage(): void {
+    if (deleteEntry(id)) goBack();
+  }
+
+  return (
+    <AppScreen
+      title={t('message.title')}
+      headerAccessory={<IconButton icon={Trash} label={t('message.delete')} onPress={deleteMessage} />}
+      actions={<MessageActions entry={entry} />}
+    >
+      <MessageContent entry={entry} />
+    </AppScreen>
+  );
+}
+
+export function MessageScreen(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const { inbox } = useServices();
+  // Each write to the inbox updates its store, and may have changed this entry.
+  useStore(inbox.store);
+  const entry = typeof id === 'string' ? inbox.getEntry(id) : undefined;
+  return entry ? <Message key={entry.id} entry={entry} /> : <MissingMessage />;
+}

@@ -1,0 +1,35 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeReply } from '../../i18n/describeAlert';
+import { formatAge } from '../../i18n/formatTime';
+import type { Reply } from '../../services/mesh/createReplyService';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { useClockValue } from '../shared/useClockValue';
+import { useReplies } from '../shared/useReplies';
+
+function ReplyRow({ reply: { isOwn, receivedAt, senderTag } }: { reply: Reply }): ReactNode {
+  const { t } = useTranslation();
+  const age = useClockValue((clock) => formatAge(t, clock.getTimeMs() - receivedAt));
+  return (
+    <ListRow
+      icon={Footprints}
+      title={isOwn ? t('inbox.ownReply') : describeReply(t, senderTag)}
+      detail={age}
+    />
+  );
+}
+
+export function ReplyList({ messageId }: { messageId: string }): ReactNode {
+  const { t } = useTranslation();
+  const replies = useReplies(messageId);
+  if (replies.length === 0) return null;
+  return (
+    <Section title={t('message.replies')} gap="none">
+      {replies.map((reply) => (
+        <ReplyRow key={reply.id} reply={reply} />
+      ))}
+    </Section>
+  );
+}

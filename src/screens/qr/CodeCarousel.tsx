@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QrCode } from '../../core/qr/qrCode';
+import { joinDetails } from '../../i18n/joinDetails';
+import { Column } from '../../ui/layout';
+import { PartIndicator } from './PartIndicator';
+import { QrCodeImage } from './QrCodeImage';
+import { useCarouselStep } from './useCarouselStep';
+
+interface Props {
+  codes: readonly QrCode[];
+  size: number;
+  /** What the codes say, for a screen reader. */
+  text: string;
+}
+
+export function CodeCarousel({ codes, size, text }: Props): ReactNode {
+  const { t } = useTranslation();
+  const partCount = codes.length;
+  const step = useCarouselStep(partCount);
+  const partIndex = step % partCount;
+  const getPartLabel = (index: number): string => t('qr.part', { partNumber: index + 1, partCount });
+  // A part mounts on its first turn, so that the first one appears without waiting for the others to encode.
+  const mountedCodes = codes.slice(0, step + 1);
+
+  return (
+    <Column gap="md">
+      <Column align="center">
+        {mountedCodes.map((code, index) => (
+          <QrCodeImage
+            key={index}
+            code={code}
+            size={size}
+            label={joinDetails(t('qr.codeLabel', { text }), partCount > 1 && getPartLabel(index))}
+            isVisible={index === partIndex}
+          />
+        ))}
+      </Column>
+      {partCount > 1 && (
+        <PartIndicator
+          key={step}
+          partIndex={partIndex}
+          partCount={partCount}
+          label={getPartLabel(partIndex)}
+        />
+      )}
+    </Column>
+  );
+}

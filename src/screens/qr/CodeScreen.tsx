@@ -1,0 +1,55 @@
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { QrCode } from '../../core/qr/qrCode';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { StatusDot } from '../../ui/StatusDot';
+import { sizes, spacing } from '../../ui/tokens';
+import { AppScreen } from '../shared/AppScreen';
+import { goBack } from '../shared/goBack';
+import { CodeCarousel } from './CodeCarousel';
+
+/** Below this width the densest part has modules under 2 points wide, so the code scrolls instead. */
+const MIN_CODE_SIZE = 160;
+
+interface Props extends Pick<ComponentProps<typeof AppScreen>, 'actions' | 'children'> {
+  codes: readonly QrCode[];
+  text: string;
+}
+
+/** Shows codes as large as they fit whole, also when toasts and activity bars take height. */
+export function CodeScreen({ codes, text, actions, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(height);
+  const size = Math.floor(Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight)));
+
+  return (
+    <AppScreen
+      title={t('qr.title')}
+      headerAccessory={<Badge text={t('qr.showing')} tone="primary" leading={<StatusDot />} />}
+      hasOwnScroll
+      actions={
+        <>
+          {actions}
+          <Button label={t('common.done')} onPress={goBack} />
+        </>
+      }
+    >
+      <ScrollView
+        indicatorStyle="white"
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        contentContainerStyle={styles.content}
+      >
+        <CodeCarousel key={codes.length} codes={codes} size={size} text={text} />
+        {children}
+      </ScrollView>
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+
+/** Asks before the back button or gesture closes a screen that has unsaved text. */
+export function DiscardGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+
+  const closeSheet = (): void => setBlockedAction(null);
+  const discardText = (): void => {
+    closeSheet();
+    navigation.dispatch(blockedAction);
+  };
+  return (
+    <Sheet
+      title={t('qr.maker.discardTitle')}
+      body={t('qr.maker.discardBody')}
+      onClose={closeSheet}
+      actions={
+        <>
+          <Button label={t('qr.maker.discard')} onPress={discardText} />
+          <Button variant="primary" label={t('qr.maker.keepEditing')} onPress={closeSheet} />
+        </>
+      }
+    />
+  );
+}

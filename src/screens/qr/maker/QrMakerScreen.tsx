@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { AppScreen } from '../../shared/AppScreen';
+import { useProGate } from '../../shared/useProGate';
+import { useServices } from '../../shared/useServices';
+import { CodeEditor } from './CodeEditor';
+import { SavedCodeScreen } from './SavedCodeScreen';
+
+function LockedMaker(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppScreen
+      title={t('qr.maker.title')}
+      actions={
+        <Button variant="primary" label={t('qr.maker.unlock')} onPress={() => router.navigate('/pro')} />
+      }
+    >
+      <EmptyState icon={QrCode} title={t('qr.maker.lockedTitle')} body={t('qr.maker.lockedBody')} />
+    </AppScreen>
+  );
+}
+
+/** Shows the saved code that the `id` parameter names, and otherwise the editor. */
+export function QrMakerScreen(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const { isPro } = useProGate();
+  const codes = useStore(useServices().savedQrCodes.store, (state) => state.codes);
+  if (!isPro) return <LockedMaker />;
+
+  const code = codes.find((savedCode) => savedCode.id === id);
+  return code ? <SavedCodeScreen key={code.id} code={code} /> : <CodeEditor codes={codes} />;
+}

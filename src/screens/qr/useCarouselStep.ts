@@ -1,0 +1,17 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { CODE_DISPLAY_MS } from '../../core/qr/qrCode';
+import { useServices } from '../shared/useServices';
+
+/** Returns how often the carousel has advanced. It stands still with one code and on a hidden screen. */
+export function useCarouselStep(codeCount: number): number {
+  const { clock } = useServices().ports;
+  const [step, setStep] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      if (codeCount <= 1) return undefined;
+      return clock.startInterval(() => setStep((previousStep) => previousStep + 1), CODE_DISPLAY_MS);
+    }, [clock, codeCount]),
+  );
+  return step;
+}
