@@ -10,6 +10,7 @@ function stopActivities(services: Services): void {
   services.beacon.stopBeacon();
   services.beacon.dismissInterruptedBeacon();
   services.light.stopLight();
+  services.marquee.stopMarquee();
   services.sound.stopSound();
   services.acousticSender.resetState();
   services.acousticListener.stopListening();
@@ -22,6 +23,7 @@ function resetMemory(services: Services): void {
   services.presets.reloadFromDatabase();
   services.savedQrCodes.reloadFromDatabase();
   services.qrScanner.resetScanner();
+  services.sender.draftStore.setState(services.sender.draftStore.getInitialState());
   services.location.clearFix();
   services.light.store.setState({ isFlashWarningAcknowledged: false });
   services.alerts.dismissAlert();
