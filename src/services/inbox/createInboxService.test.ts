@@ -125,3 +125,24 @@ describe('deleteEntry', () => {
     expect(getIds()).toEqual(['first']);
   });
 });
+
+describe('openList', () => {
+  it('keeps the pages while another list is open', () => {
+    const { inbox, getIds } = createInbox();
+    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
+    inbox.openList();
+
+    inbox.openList()();
+
+    expect(getIds()).toEqual(['first']);
+  });
+
+  it('unloads the pages when the last list closes', () => {
+    const { inbox, getIds } = createInbox();
+    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
+
+    inbox.openList()();
+
+    expect(getIds()).toEqual([]);
+  });
+});

@@ -15,18 +15,19 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useServices } from '../../shared/useServices';
 
-function EntryCard({ entryId, detail }: { entryId: string; detail: string }): ReactNode {
+function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const { alerts, inbox } = useServices();
   const hasAlert = useStore(alerts.store, ({ alert }) => isAlertOnlyFor(alert, entryId));
   const entry = inbox.getEntry(entryId);
-  if (!entry || hasAlert) return null;
+  // The alert of a new entry says the same.
+  if (!entry || (isNew && hasAlert)) return null;
   return (
     <CardRow
       icon={Check}
       title={translateMessageText(t, entry.text)}
       maxTitleLineCount={2}
-      detail={detail}
+      detail={t(isNew ? 'qr.scan.saved' : 'qr.scan.alreadyInInbox')}
       onPress={() => router.navigate({ pathname: '/message', params: { id: entryId } })}
     />
   );
@@ -53,9 +54,8 @@ export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
   const { t } = useTranslation();
   switch (result.outcome) {
     case 'saved':
-      return <EntryCard entryId={result.entryId} detail={t('qr.scan.saved')} />;
     case 'already-in-inbox':
-      return <EntryCard entryId={result.entryId} detail={t('qr.scan.alreadyInInbox')} />;
+      return <EntryCard entryId={result.entryId} isNew={result.outcome === 'saved'} />;
     case 'own-message':
       return (
         <CardRow

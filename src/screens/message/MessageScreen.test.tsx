@@ -1,0 +1,224 @@
+import { screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
+import {
+  advanceTime,
+  applyChange,
+  createPhone,
+  createPhones,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
+
+const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAt: null };
+const LOCATED = { location: SENDER_LOCATION };
+
+/** The phone is on the free tier, and cannot reach the store. */
+function renderMessage(fields = {}, { isLocationAllowed = true, ...options } = {}) {
+  const phone = createPhone(options);
+  phone.hardware.billingAccount.setState({ isReachable: false });
+  if (isLocationAllowed) setFakePermission(phone.device, 'location', 'granted');
+  phone.services.inbox.receiveMessage(createIncomingMessage(fields));
+  return renderApp('/message?id=message-1', phone);
+}
+
+/** Renders the second of two linked phones, on a signed message from the first. */
+async function renderBroadcast() {
+  const [origin, receiver] = createPhones(2);
+  origin.services.sender.sendMessage('mesh', 'Injured');
+  await advanceTime(2000);
+  const { id } = origin.services.broadcast.store.getState().activeBroadcast!;
+  await renderApp(`/message?id=${id}`, receiver);
+  return { origin, receiver, id };
+}
+
+const getRotation = (testID) =>
+  parseFloat(
+    getAnimatedStyle(screen.getByTestId(testID, { includeHiddenElements: true })).transform[0].rotate,
+  );
+
+describe('opening', () => {
+  it('marks the message read', async () => {
+    const { services } = await renderMessage();
+
+    expect(services.inbox.store.getState().unreadCount).toBe(0);
+  });
+
+  it('dismisses the alert of this message', async () => {
+    const { services } = await renderMessage();
+
+    expect(services.alerts.store.getState().alert).toBeNull();
+  });
+
+  it('keeps an alert that also reports another message', async () => {
+    const phone = createPhone();
+    for (const id of ['other', 'latest']) phone.services.inbox.receiveMessage(createIncomingMessage({ id }));
+
+    await renderApp('/message?id=latest', phone);
+
+    expect(screen.getByText('2 new calls for help')).toBeOnTheScreen();
+  });
+
+  it.each(['/message', '/message?id=unknown'])('explains %s', async (route) => {
+    await renderApp(route);
+
+    expect(screen.getByText('This message is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('the compass', () => {
+  it('shows distance and bearing', async () => {
+    await renderMessage(LOCATED);
+
+    expect(screen.getByText('340 m')).toBeOnTheScreen();
+    expect(screen.getByText('north-east · 048°')).toBeOnTheScreen();
+    expect(getRotation('compass-arrow')).toBeCloseTo(48, 0);
+  });
+
+  it('turns across north by the shorter way', async () => {
+    const { device } = await renderMessage(LOCATED, { headingDegrees: 10 });
+
+    await applyChange(() => device.setState({ headingDegrees: 350 }));
+    await advanceTime(500);
+
+    expect(getRotation('compass-dial')).toBe(10);
+  });
+
+  it('is north-up without a heading', async () => {
+    await renderMessage(LOCATED, { headingDegrees: null });
+
+    expect(screen.getByText('No compass reading. North is at the top.')).toBeOnTheScreen();
+    expect(getRotation('compass-dial')).toBe(0);
+  });
+
+  it('gives no direction within the error of the positions', async () => {
+    await renderMessage({ location: { ...SENDER_LOCATION, lat: 46.55835, lon: 7.83521 } });
+
+    expect(screen.getByText('Very close')).toBeOnTheScreen();
+    expect(screen.queryByTestId('compass-arrow')).toBeNull();
+  });
+
+  it('appears once location is allowed', async () => {
+    await renderMessage(LOCATED, { isLocationAllowed: false });
+
+    await pressControl('Allow location');
+
+    expect(screen.getByText('340 m')).toBeOnTheScreen();
+  });
+
+  it('stops the GPS receiver under another screen', async () => {
+    const { device } = await renderMessage(LOCATED);
+    expect(device.getState().isGpsRunning).toBe(true);
+
+    await pressControl('Pass on');
+    await pressControl('QR');
+
+    expect(device.getState().isGpsRunning).toBe(false);
+  });
+
+  it('gives way to an explanation without the position of the sender', async () => {
+    await renderMessage();
+
+    expect(screen.getByText('No position in this message')).toBeOnTheScreen();
+  });
+});
+
+describe('the facts', () => {
+  it('include the accuracy and age of the position', async () => {
+    await renderMessage({ location: { ...SENDER_LOCATION, locatedAt: Date.now() - 60_000 } });
+
+    expect(screen.getByText('±12 m · 1 min ago')).toBeOnTheScreen();
+  });
+
+  it('copy the position', async () => {
+    const { device } = await renderMessage(LOCATED);
+
+    await pressControl('Position');
+
+    expect(device.getState().clipboardText).toBe('46.56037 N 7.83851 E');
+  });
+
+  it('attribute a time without sentAt to the clock of the sender', async () => {
+    await renderMessage({ sentAt: null });
+
+    expect(screen.getByText('Sent, by their clock')).toBeOnTheScreen();
+  });
+
+  it('omit a ts outside the range of a date', async () => {
+    await renderMessage({ ts: 9_999_999_999_999_998 });
+
+    expect(screen.getByText('Received')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Sent/)).toBeNull();
+  });
+});
+
+describe('replying', () => {
+  it('reaches the sender with the tag of the user', async () => {
+    const { origin, receiver, id } = await renderBroadcast();
+    await applyChange(() => receiver.services.settings.updateSettings({ senderTag: 'Ridge' }));
+
+    await pressControl('I’m coming');
+    await advanceTime(2000);
+
+    expect(origin.services.replies.getReplies(id)).toMatchObject([{ senderTag: 'Ridge' }]);
+    expect(screen.getByText('Reply on its way')).toBeOnTheScreen();
+  });
+
+  it('says that the reply waits while no phone is in range', async () => {
+    await renderMessage({ sequence: 1 });
+
+    await pressControl('I’m coming');
+
+    expect(screen.getByText('Reply waiting')).toBeOnTheScreen();
+  });
+
+  it('is not offered for an unsigned message', async () => {
+    await renderMessage({ channel: 'qr' });
+
+    expect(screen.queryByText('I’m coming')).toBeNull();
+    expect(screen.getByText(/will get no updates/)).toBeOnTheScreen();
+  });
+});
+
+describe('passing on', () => {
+  it('plays the message as sound', async () => {
+    const { services } = await renderMessage();
+    await pressControl('Pass on');
+
+    await pressControl('Acoustic');
+
+    expect(services.acousticSender.store.getState().isPlaying).toBe(true);
+  });
+
+  it.each([
+    [{ text: '滑落' }, /Sound cannot carry the character 滑/],
+    [{ text: 'x'.repeat(33) }, /Too long for sound, which carries 32 characters/],
+    [{ text: 'HELP AT THE NORTH GATE', ...LOCATED }, /The position does not fit/],
+  ])('explains the limit of sound for %j', async (fields, expectedText) => {
+    await renderMessage(fields);
+
+    await pressControl('Pass on');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('ends when the sender is safe', async () => {
+    const { origin } = await renderBroadcast();
+
+    origin.services.broadcast.sendSafe(null);
+    await advanceTime(2000);
+
+    expect(screen.getByText('Safe now')).toBeOnTheScreen();
+    expect(screen.queryByText('Pass on')).toBeNull();
+  });
+});
+
+it('deletes the message and offers Undo', async () => {
+  const { services } = await renderMessage();
+
+  await pressControl('Delete message');
+
+  expect(services.inbox.getEntry('message-1')).toBeUndefined();
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+});

@@ -1,0 +1,117 @@
+import type { Phone } from '../e2e/support/Phone';
+import { describeScreen } from './support/describeScreen';
+
+const MINUTE_MS = 60_000;
+const LOCATION_ALLOWED = { permissions: { location: 'granted' } } as const;
+const LONG_TEXT =
+  'Two of us are below the north ridge. One has a broken ankle and cannot walk. We have water for a day and an orange tarp out on the rocks.';
+
+const createLocation = (lat: number, lon: number) => ({
+  lat,
+  lon,
+  accuracyMeters: 12,
+  locatedAt: Date.now() - MINUTE_MS,
+});
+
+async function fillInbox(phone: Phone) {
+  const sentAt = Date.now() - 4 * MINUTE_MS;
+  await phone.receiveMessage({
+    id: 'safe',
+    text: 'Lost',
+    senderTag: 'Ridge',
+    sequence: 1,
+    sentAt: sentAt - 180 * MINUTE_MS,
+  });
+  await phone.receiveMessage({ id: 'safe', text: 'Safe', sequence: 2 });
+  await phone.receiveMessage({
+    id: 'long',
+    text: LONG_TEXT,
+    senderTag: 'Tent7',
+    channel: 'qr',
+    ts: Math.floor(sentAt / 1000),
+    location: { lat: 46.5584, lon: 7.8195, accuracyMeters: null, locatedAt: null },
+  });
+  await phone.receiveMessage({
+    id: 'sound',
+    text: 'HELP AT CAMP 2',
+    senderTag: null,
+    channel: 'acoustic',
+    ts: null,
+  });
+  await phone.receiveMessage({
+    id: 'injured',
+    hops: 2,
+    sequence: 1,
+    sentAt,
+    location: createLocation(46.56037, 7.83851),
+  });
+  await phone.evaluate(({ services }) => {
+    services.inbox.markRead('long');
+    services.alerts.dismissAlert();
+  });
+}
+
+const pressButton = (phone: Phone, name: RegExp | string) =>
+  phone.getByRole('button', { name }).last().click();
+
+describeScreen(
+  'inbox-deleted',
+  { route: '/inbox', device: LOCATION_ALLOWED },
+  async (phone, { captureState }) => {
+    await phone.getByText('No messages received').waitFor();
+    await captureState('inbox-empty');
+
+    await phone.evaluate(({ services }) => services.settings.updateSettings({ meshEnabled: false }));
+    await captureState('inbox-empty-mesh-off');
+
+    await fillInbox(phone);
+    await captureState('inbox');
+
+    const { x, y } = (await phone.getByText('HELP AT CAMP 2').boundingBox())!;
+    await phone.page.mouse.move(x + 200, y + 10);
+    await phone.page.mouse.down();
+    await phone.page.mouse.move(x + 40, y + 10, { steps: 8 });
+    await phone.page.mouse.up();
+    await captureState('inbox-swiped');
+
+    await pressButton(phone, 'Delete');
+  },
+);
+
+describeScreen('message-safe', { route: '/inbox' }, async (phone, { captureState }) => {
+  await fillInbox(phone);
+  await pressButton(phone, /^Injured/);
+  await captureState('message-location-needed');
+
+  await pressButton(phone, 'Allow location');
+  await phone.getByText('340 m', { exact: true }).waitFor();
+  await captureState('message');
+
+  await phone.setDevice({
+    headingDegrees: 320,
+    location: { lat: 46.56035, lon: 7.83845, accuracyMeters: 8, altitudeMeters: 2061 },
+  });
+  await pressButton(phone, 'I’m coming');
+  await phone.getByText('Too close for a direction').waitFor();
+  await captureState('message-replied-very-close');
+
+  await phone.goBack();
+  await phone.setDevice({ headingDegrees: null });
+  await pressButton(phone, /^Two of us/);
+  await captureState('message-long-no-compass');
+
+  await pressButton(phone, 'Pass on');
+  await captureState('message-pass-on');
+
+  await pressButton(phone, 'Cancel');
+  await phone.goBack();
+  await pressButton(phone, /^HELP AT CAMP 2/);
+  await captureState('message-no-position');
+
+  await phone.goBack();
+  await pressButton(phone, /^Lost/);
+});
+
+describeScreen('message-missing', { route: '/message' }, (phone) =>
+  phone.getByText('This message is gone').waitFor(),
+);

@@ -1,0 +1,49 @@
+import { describeScreen } from './support/describeScreen';
+
+describeScreen(
+  'location-refused',
+  { route: '/location', device: { location: null } },
+  async (phone, { captureState }) => {
+    await phone.getByText('Find your position').waitFor();
+    await captureState('location-not-yet-allowed');
+
+    await phone.getByRole('button', { name: 'Allow location' }).click();
+    await phone.getByText('Searching for satellites').waitFor();
+    await captureState('location-searching');
+
+    await phone.setDevice({
+      location: { lat: 46.55832, lon: 7.83521, accuracyMeters: 8, altitudeMeters: 2061 },
+    });
+    await phone.getByText('46.55832 N').waitFor();
+    await captureState('location');
+
+    await phone.setDevice({
+      location: { lat: -43.59512, lon: -170.14184, accuracyMeters: 1800, altitudeMeters: null },
+    });
+    await phone.getByText('Your position is approximate').waitFor();
+    await captureState('location-approximate');
+
+    await phone.setDevice({ location: null });
+    await phone.evaluate(({ services }) =>
+      services.location.store.setState({
+        fix: {
+          lat: 46.55832,
+          lon: 7.83521,
+          accuracyMeters: 8,
+          altitudeMeters: 2061,
+          timeMs: Date.now() - 1_500_000,
+        },
+      }),
+    );
+    await captureState('location-stale');
+
+    await phone.evaluate(({ services }) => services.location.clearFix());
+    await phone.setDevice({ isLocationOn: false });
+    await phone.getByText('Location is switched off').waitFor();
+    await captureState('location-switched-off');
+
+    await phone.setDevice({ permissions: { location: 'refused' } });
+    await phone.evaluate(({ services }) => services.permissions.refreshPermission('location'));
+    await phone.getByText('Location is not allowed').waitFor();
+  },
+);
