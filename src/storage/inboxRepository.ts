@@ -54,13 +54,27 @@ export function readListedInboxEntry(database: Database, id: string): InboxEntry
 }
 
 /** Returns entries that need help first, each group by descending arrival order. */
-export function readInboxEntries(database: Database, maxCount: number): InboxEntry[] {
+export function readInboxEntries(database: Database, maxCount: number, offset = 0): InboxEntry[] {
   return database
     .getRows<InboxRow>(
-      `SELECT ${COLUMNS} FROM InboxMessage WHERE deleted = 0 ORDER BY safe, arrivalIndex DESC LIMIT ?`,
-      [maxCount],
+      `SELECT ${COLUMNS} FROM InboxMessage WHERE deleted = 0 ORDER BY safe, arrivalIndex DESC LIMIT ? OFFSET ?`,
+      [maxCount, offset],
     )
     .map(convertToEntry);
+}
+
+/** Returns the index of `entry` in the order of `readInboxEntries`, or `maxIndex` if that is lower. */
+export function readEntryIndex(database: Database, entry: InboxEntry, maxIndex: number): number {
+  const [row] = database.getRows<{ entryCount: number }>(
+    `SELECT COUNT(*) AS entryCount FROM (
+       SELECT 1 FROM InboxMessage WHERE deleted = 0 AND safe < ?1
+       UNION ALL
+       SELECT 1 FROM InboxMessage WHERE deleted = 0 AND safe = ?1
+         AND arrivalIndex > (SELECT arrivalIndex FROM InboxMessage WHERE id = ?2)
+       LIMIT ?3)`,
+    [Number(entry.isSafe), entry.id, maxIndex],
+  );
+  return row?.entryCount ?? 0;
 }
 
 export function readLatestReceivedAt(database: Database): number | null {

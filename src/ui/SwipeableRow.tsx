@@ -25,7 +25,7 @@ export function SwipeableRow({ itemId, label, onPress, onDelete, children }: Pro
   const { t } = useTranslation();
   const { accentColor, isTextLarge, playHaptic } = useTheme();
   const actionWidth = isTextLarge ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH;
-  const { gesture, offsetX, isRevealed, closeRow } = useSwipeToReveal(itemId, actionWidth);
+  const { gesture, offsetX, isRevealed } = useSwipeToReveal(itemId, actionWidth);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   function deleteItem(): void {
@@ -51,7 +51,9 @@ export function SwipeableRow({ itemId, label, onPress, onDelete, children }: Pro
         <Animated.View style={[styles.content, animatedStyle]}>
           <Touchable
             label={label}
-            onPress={isRevealed ? closeRow : onPress}
+            onPress={() => {
+              if (!isRevealed) onPress();
+            }}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) => {
               if (nativeEvent.actionName === 'delete') deleteItem();

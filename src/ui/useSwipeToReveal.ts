@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from './theme';
@@ -10,15 +10,17 @@ const ACTIVATION_DISTANCE = 12;
 const PROJECTION_SECONDS = 0.1;
 
 interface SwipeToReveal {
-  gesture: PanGesture;
+  gesture: ComposedGesture;
   /** From `-revealWidth` to 0. */
   offsetX: SharedValue<number>;
   /** True from the start of a swipe until the row has closed again. */
   isRevealed: boolean;
-  closeRow: () => void;
 }
 
-/** Drags a row to the left on the UI thread. A list recycles rows, so the row resets when `itemId` changes. */
+/**
+ * Drags a row to the left on the UI thread, and closes it on a tap. A list recycles rows, so the row
+ * resets when `itemId` changes.
+ */
 export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToReveal {
   const duration = useTheme().isMotionReduced ? 0 : motionDurationsMs.transition;
   const offsetX = useSharedValue(0);
@@ -38,7 +40,7 @@ export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToRe
     );
   };
 
-  const gesture = Gesture.Pan()
+  const swipe = Gesture.Pan()
     .withTestId(`swipe-${itemId}`)
     // A closed row leaves a swipe to the right to the back gesture.
     .activeOffsetX(isRevealed ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE)
@@ -56,5 +58,7 @@ export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToRe
       else offsetX.set(withTiming(-revealWidth, { duration }));
     });
 
-  return { gesture, offsetX, isRevealed, closeRow };
+  const tap = Gesture.Tap().enabled(isRevealed).maxDistance(ACTIVATION_DISTANCE).onStart(closeRow);
+
+  return { gesture: Gesture.Race(swipe, tap), offsetX, isRevealed };
 }

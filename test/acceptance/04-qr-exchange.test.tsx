@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setFakePermission } from '../../dev/fakes/fakeDevice';
 import type { TestPhone } from '../support/createTestPhone';
+import { getInboxEntries } from '../support/phoneQueries';
 import { getVisibleCodeContent } from '../support/qrCodes';
 import {
   advanceTime,
@@ -20,13 +21,6 @@ function preparePhone(phone: TestPhone, senderTag = '') {
   setFakePermission(phone.device, 'camera', 'granted');
   setFakePermission(phone.device, 'location', 'granted');
   return phone;
-}
-
-function getEntries({ services: { inbox } }: TestPhone) {
-  const closeList = inbox.openList();
-  const { entries } = inbox.store.getState();
-  closeList();
-  return entries;
 }
 
 async function scanCode(phone: TestPhone, content: string) {
@@ -66,7 +60,7 @@ it('carries an SOS across platforms by mesh, QR and mesh with its id, tag and lo
   await pressControl('Mesh');
   await advanceTime(2000);
 
-  expect(getEntries(destination)).toMatchObject([
+  expect(getInboxEntries(destination)).toMatchObject([
     { id, text: 'Injured', senderTag: 'Trail2', channel: 'mesh', location: { lat: 46.55832, lon: 7.83521 } },
   ]);
 });
@@ -78,7 +72,7 @@ it('keeps one entry for a message that arrives by mesh and by QR', async () => {
 
   await scanCode(preparePhone(receiver), getVisibleCodeContent());
 
-  expect(getEntries(receiver)).toMatchObject([{ id }]);
+  expect(getInboxEntries(receiver)).toMatchObject([{ id }]);
 });
 
 describe('a running broadcast', () => {
@@ -94,7 +88,7 @@ describe('a running broadcast', () => {
     origin.device.setState({ location: FIX });
     await advanceTime(3000);
 
-    expect(getEntries(receiver)).toMatchObject([{ location: { lat: 46.55832, lon: 7.83521 } }]);
+    expect(getInboxEntries(receiver)).toMatchObject([{ location: { lat: 46.55832, lon: 7.83521 } }]);
   });
 
   it('follows later movement', async () => {
@@ -105,6 +99,6 @@ describe('a running broadcast', () => {
     origin.device.setState({ location: { ...FIX, lat: 46.56 } });
     await advanceTime(63_000);
 
-    expect(getEntries(receiver)).toMatchObject([{ location: { lat: 46.56, lon: 7.83521 } }]);
+    expect(getInboxEntries(receiver)).toMatchObject([{ location: { lat: 46.56, lon: 7.83521 } }]);
   });
 });

@@ -27,8 +27,8 @@ test('an iPhone scans the SOS that an Android phone shows', async ({ openPhone }
 
   await expect(iphone.getByRole('heading', { name: 'SOS – need help' })).toBeVisible();
   await expect(iphone.getByText('Trail2 · just now')).toBeVisible();
-  await expect(iphone.getByText('QR', { exact: true })).toBeVisible();
-  await expect(iphone.getByText('46.55832 N 7.83521 E')).toBeVisible();
+  await expect(iphone.getByRole('main').getByText('QR', { exact: true })).toBeVisible();
+  await expect(iphone.getByRole('button', { name: 'Position, 46.55832 N 7.83521 E' })).toBeVisible();
 });
 
 for (const [script, sample] of [

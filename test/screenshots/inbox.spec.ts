@@ -1,5 +1,7 @@
 import type { Phone } from '../e2e/support/Phone';
+import { swipeLeft } from '../e2e/support/swipeLeft';
 import { describeScreen } from './support/describeScreen';
+import { pressButton } from './support/pressButton';
 
 const MINUTE_MS = 60_000;
 const LOCATION_ALLOWED = { permissions: { location: 'granted' } } as const;
@@ -51,9 +53,6 @@ async function fillInbox(phone: Phone) {
   });
 }
 
-const pressButton = (phone: Phone, name: RegExp | string) =>
-  phone.getByRole('button', { name }).last().click();
-
 describeScreen(
   'inbox-deleted',
   { route: '/inbox', device: LOCATION_ALLOWED },
@@ -67,11 +66,7 @@ describeScreen(
     await fillInbox(phone);
     await captureState('inbox');
 
-    const { x, y } = (await phone.getByText('HELP AT CAMP 2').boundingBox())!;
-    await phone.page.mouse.move(x + 200, y + 10);
-    await phone.page.mouse.down();
-    await phone.page.mouse.move(x + 40, y + 10, { steps: 8 });
-    await phone.page.mouse.up();
+    await swipeLeft(phone.getByText('HELP AT CAMP 2'));
     await captureState('inbox-swiped');
 
     await pressButton(phone, 'Delete');

@@ -4,17 +4,17 @@ describeScreen(
   'location-refused',
   { route: '/location', device: { location: null } },
   async (phone, { captureState }) => {
-    await phone.getByText('Find your position').waitFor();
+    await phone.getByRole('heading', { name: 'Find your position' }).waitFor();
     await captureState('location-not-yet-allowed');
 
     await phone.getByRole('button', { name: 'Allow location' }).click();
-    await phone.getByText('Searching for satellites').waitFor();
+    await phone.getByRole('heading', { name: 'Searching for satellites' }).waitFor();
     await captureState('location-searching');
 
     await phone.setDevice({
       location: { lat: 46.55832, lon: 7.83521, accuracyMeters: 8, altitudeMeters: 2061 },
     });
-    await phone.getByText('46.55832 N').waitFor();
+    await phone.getByText('46.55832 N', { exact: true }).waitFor();
     await captureState('location');
 
     await phone.setDevice({
@@ -39,11 +39,11 @@ describeScreen(
 
     await phone.evaluate(({ services }) => services.location.clearFix());
     await phone.setDevice({ isLocationOn: false });
-    await phone.getByText('Location is switched off').waitFor();
+    await phone.getByRole('heading', { name: 'Location is switched off' }).waitFor();
     await captureState('location-switched-off');
 
     await phone.setDevice({ permissions: { location: 'refused' } });
     await phone.evaluate(({ services }) => services.permissions.refreshPermission('location'));
-    await phone.getByText('Location is not allowed').waitFor();
+    await phone.getByRole('heading', { name: 'Location is not allowed' }).waitFor();
   },
 );

@@ -1,10 +1,9 @@
 import type { Phone } from '../e2e/support/Phone';
 import { describeScreen } from './support/describeScreen';
+import { pressButton } from './support/pressButton';
 
 const JAPANESE_TEXT = '登山道から滑落して動けません。救助をお願いします。'.repeat(5);
 
-const pressButton = (phone: Phone, name: RegExp | string) =>
-  phone.getByRole('button', { name }).last().click();
 const scanContent = (phone: Phone, content: string) =>
   phone.evaluate(({ services }, value) => services.qrScanner.handleScan(value), content);
 

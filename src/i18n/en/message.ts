@@ -12,7 +12,7 @@ export const message = {
   noPositionBody: 'Look for a flashing light and listen for a whistle.',
   needsOwnPosition: 'With your own position, this screen shows the distance and the way to the sender.',
   position: 'Position',
-  unknownAge: 'age unknown',
+  accuracyAndAge: 'Accuracy and age',
   cameBy: 'Came by',
   sent: 'Sent',
   sentBySenderClock: 'Sent, by their clock',

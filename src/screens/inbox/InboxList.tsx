@@ -8,56 +8,51 @@ import { sizes, spacing } from '../../ui/tokens';
 import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
 
-type SectionId = 'help' | 'earlier';
-type ListItem = SectionId | InboxEntry;
+interface SectionItem {
+  sectionId: 'help' | 'earlier';
+  isFirst: boolean;
+}
+
+type ListItem = SectionItem | InboxEntry;
 
 /** Keeps a scrolled list still when a message arrives, but shows the message if the list is at its top. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.rescueTarget };
 
-function createSection(id: SectionId, entries: InboxEntry[]): ListItem[] {
-  return entries.length === 0 ? [] : [id, ...entries];
+function createItems(entries: readonly InboxEntry[]): ListItem[] {
+  const helpEntries = entries.filter(({ isSafe }) => !isSafe);
+  const safeEntries = entries.filter(({ isSafe }) => isSafe);
+  const createSection = (section: SectionItem, sectionEntries: InboxEntry[]): ListItem[] =>
+    sectionEntries.length === 0 ? [] : [section, ...sectionEntries];
+  return [
+    ...createSection({ sectionId: 'help', isFirst: true }, helpEntries),
+    ...createSection({ sectionId: 'earlier', isFirst: helpEntries.length === 0 }, safeEntries),
+  ];
 }
 
-function SectionTitle({ id, isFirst }: { id: SectionId; isFirst: boolean }): ReactNode {
+function SectionTitle({ sectionId, isFirst }: SectionItem): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[styles.sectionTitle, !isFirst && styles.laterSectionTitle]}>
-      <Section title={t(`inbox.sections.${id}`)} />
+      <Section title={t(`inbox.sections.${sectionId}`)} />
     </View>
   );
 }
 
-function renderItem({ item, index }: ListRenderItemInfo<ListItem>): ReactElement {
-  return typeof item === 'string' ? (
-    <SectionTitle id={item} isFirst={index === 0} />
-  ) : (
-    <InboxRow entry={item} />
-  );
+function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+  return 'sectionId' in item ? <SectionTitle {...item} /> : <InboxRow entry={item} />;
 }
 
 function getItemKey(item: ListItem): string {
-  return typeof item === 'string' ? `section:${item}` : item.id;
+  return 'sectionId' in item ? `section:${item.sectionId}` : item.id;
 }
 
 function getItemType(item: ListItem): string {
-  return typeof item === 'string' ? 'section' : 'entry';
+  return 'sectionId' in item ? 'section' : 'entry';
 }
 
 export function InboxList({ entries }: { entries: readonly InboxEntry[] }): ReactNode {
   const { inbox } = useServices();
-  const items = useMemo(
-    () => [
-      ...createSection(
-        'help',
-        entries.filter(({ isSafe }) => !isSafe),
-      ),
-      ...createSection(
-        'earlier',
-        entries.filter(({ isSafe }) => isSafe),
-      ),
-    ],
-    [entries],
-  );
+  const items = useMemo(() => createItems(entries), [entries]);
 
   return (
     <FlashList

@@ -51,7 +51,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const deleteEntry = useDeleteEntry();
   const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getTimeMs()));
   const statusLines = useStatusLines(entry);
-  const { id, isRead, isSafe } = entry;
+  const { id, isRead } = entry;
   const text = translateMessageText(t, entry.text);
   const origin = joinDetails(entry.senderTag ?? t('common.senderTag.none'), describeChannel(t, entry));
 
@@ -64,12 +64,12 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
     >
       <Row gap="md" align="start">
         <Icon
-          icon={isSafe ? CircleCheck : CHANNEL_ICONS[entry.channel]}
+          icon={isSafeText(entry.text) ? CircleCheck : CHANNEL_ICONS[entry.channel]}
           tone={isRead ? 'secondary' : 'accent'}
         />
         <View style={styles.texts}>
           <Row gap="sm" justify="between">
-            <Text weight={isRead ? 'regular' : 'bold'} maxLineCount={2}>
+            <Text variant="title" weight={isRead ? 'regular' : 'bold'} maxLineCount={2}>
               {text}
             </Text>
             {!isRead && <StatusDot />}

@@ -59,7 +59,7 @@ export function CompassDial({ size, dialDegrees, arrowDegrees, hasArrow, childre
           />
           <Path d={CARDINAL_TICKS_PATH} stroke={colors.text} strokeWidth={1.6} strokeLinecap="round" />
           <SvgText
-            y={-76}
+            transform="translate(0 -76)"
             textAnchor="middle"
             fontSize={10}
             fontFamily={fontFamilies.bold}
@@ -67,7 +67,7 @@ export function CompassDial({ size, dialDegrees, arrowDegrees, hasArrow, childre
           >
             {t('message.northLetter')}
           </SvgText>
-          {!hasArrow && <Circle r={70} fill="none" stroke={accentColor} strokeWidth={2} />}
+          {!hasArrow && <Circle r={66} fill="none" stroke={accentColor} strokeWidth={2} />}
         </Svg>
         {hasArrow && (
           <RotatingLayer testID="compass-arrow" degrees={arrowDegrees}>

@@ -19,9 +19,10 @@ function PositionRows({ location }: { location: MessageLocation }): ReactNode {
   const copyText = useCopyText();
   const { accuracyMeters, locatedAt } = location;
   const age = useClockValue((clock) =>
-    locatedAt === null ? t('message.unknownAge') : formatAge(t, clock.getTimeMs() - locatedAt),
+    locatedAt === null ? null : formatAge(t, clock.getTimeMs() - locatedAt),
   );
   const accuracy = accuracyMeters === null ? t('location.unknown') : `±${formatShortLength(accuracyMeters)}`;
+  const isQualityUnknown = accuracyMeters === null && age === null;
   const { text } = formatDecimalDegrees(location);
 
   return (
@@ -31,7 +32,10 @@ function PositionRows({ location }: { location: MessageLocation }): ReactNode {
         value={text}
         action={{ label: t('location.copy'), icon: Copy, onPress: () => copyText(text) }}
       />
-      <DetailRow label={t('location.accuracy')} value={joinDetails(accuracy, age)} />
+      <DetailRow
+        label={t(isQualityUnknown ? 'message.accuracyAndAge' : 'location.accuracy')}
+        value={joinDetails(accuracy, age)}
+      />
     </>
   );
 }

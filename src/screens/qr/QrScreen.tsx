@@ -42,6 +42,7 @@ export function QrScreen(): ReactNode {
     <CodeScreen codes={codes} text={text} actions={isMakerPinned && <MakerButton />}>
       <MessageHeading
         align="center"
+        maxLineCount={2}
         text={text}
         detail={joinDetails(
           isForwarded && t('qr.forwarded'),
@@ -49,7 +50,9 @@ export function QrScreen(): ReactNode {
         )}
       />
       <PositionStatus selection={selection} />
-      <Text align="center">{t(codes.length > 1 ? 'qr.instructionForParts' : 'qr.instruction')}</Text>
+      <Text variant="detail" align="center">
+        {t(codes.length > 1 ? 'qr.instructionForParts' : 'qr.instruction')}
+      </Text>
       {!isMakerPinned && <MakerButton />}
     </CodeScreen>
   );

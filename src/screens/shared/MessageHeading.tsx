@@ -17,13 +17,14 @@ interface Props {
   text: string;
   detail: string;
   align?: 'left' | 'center';
+  maxLineCount?: number;
 }
 
-/** A message's whole text, as large as its length allows. */
-export function MessageHeading({ text, detail, align }: Props): ReactNode {
+/** A message's text, as large as its length allows. */
+export function MessageHeading({ text, detail, align, maxLineCount }: Props): ReactNode {
   return (
     <Column gap="xs">
-      <Text variant={getTextVariant(text)} align={align} isHeading>
+      <Text variant={getTextVariant(text)} align={align} maxLineCount={maxLineCount} isHeading>
         {text}
       </Text>
       <Text tone="secondary" align={align}>

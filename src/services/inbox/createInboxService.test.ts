@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import { createTestHardware } from '../../../test/support/createTestHardware';
+import { readInboxEntries } from '../../storage/inboxRepository';
 import { createBaseServices } from '../createBaseServices';
 
 function createInbox(hardware = createTestHardware()) {
@@ -145,4 +147,32 @@ describe('openList', () => {
 
     expect(getIds()).toEqual([]);
   });
+});
+
+it('keeps the loaded page equal to the start of the stored list through any writes', () => {
+  const write = fc.tuple(fc.constantFrom('receive', 'markSafe', 'markRead', 'delete', 'restore'), fc.nat(44));
+
+  fc.assert(
+    fc.property(fc.array(write, { minLength: 30 }), (writes) => {
+      const { database, inbox } = createBaseServices(createTestHardware().createPorts());
+      for (let index = 0; index < 35; index++)
+        inbox.receiveMessage(createIncomingMessage({ id: `id-${index}` }));
+      inbox.openList();
+      const operations = {
+        receive: (id, sequence) => inbox.receiveMessage(createIncomingMessage({ id, sequence })),
+        markSafe: (id, sequence) =>
+          inbox.receiveMessage(createIncomingMessage({ id, sequence, text: 'Safe' })),
+        markRead: inbox.markRead,
+        delete: inbox.deleteEntry,
+        restore: inbox.restoreEntry,
+      };
+
+      writes.forEach(([operation, idIndex], writeIndex) =>
+        operations[operation](`id-${idIndex}`, writeIndex + 1),
+      );
+
+      expect(inbox.store.getState().entries).toEqual(readInboxEntries(database, 30));
+    }),
+    { seed: 1, numRuns: 20 },
+  );
 });

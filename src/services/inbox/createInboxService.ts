@@ -9,7 +9,6 @@ import {
   countUnreadEntries,
   markEntryRead,
   purgeDeletedEntries,
-  readInboxEntries,
   readInboxEntry,
   readLatestReceivedAt,
   readListedInboxEntry,
@@ -21,9 +20,9 @@ import { deletePacketsSeenBefore, isPacketSeen, markPacketSeen } from '../../sto
 import { readSentMessage } from '../../storage/sentMessageRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { TOAST_DURATION_MS } from '../createToastService';
+import { createInboxPages } from './createInboxPages';
 
 export const MAX_UNREAD_COUNT = 100;
-const PAGE_SIZE = 30;
 
 export interface InboxState {
   /** The pages that `loadNextPage` requested. */
@@ -48,7 +47,6 @@ export interface InboxService {
   /** Loads the first page. Lists share the pages, which are unloaded when every returned function has been called. */
   openList: () => () => void;
   loadNextPage: () => void;
-  unloadPages: () => void;
   markRead: (id: string) => void;
   /** Returns whether it succeeded. `restoreEntry` undoes it for as long as a toast is shown. */
   deleteEntry: (id: string) => boolean;
@@ -64,26 +62,27 @@ interface Dependencies {
 
 export function createInboxService({ clock, database, errorReporter }: Dependencies): InboxService {
   const decisions = createEmitter<InboxDecision>();
-  let pageCount = 0;
+  const pages = createInboxPages(database);
   let openListCount = 0;
   let cancelPurge: CancelTimer | undefined;
   const store = createStore(readState);
 
   function readState(): InboxState {
     return {
-      entries: pageCount === 0 ? [] : readInboxEntries(database, pageCount * PAGE_SIZE),
+      entries: pages.getEntries(),
       unreadCount: countUnreadEntries(database, MAX_UNREAD_COUNT),
       latestReceivedAt: readLatestReceivedAt(database),
     };
   }
 
-  function reloadFromDatabase(): void {
+  function publishEntry(id: string): void {
+    pages.reloadEntry(id);
     store.setState(readState());
   }
 
-  function writeAndReload(operation: string, write: () => void): boolean {
+  function writeEntry(operation: string, id: string, write: () => void): boolean {
     const isWritten = errorReporter.tryWrite(operation, write);
-    reloadFromDatabase();
+    if (isWritten) publishEntry(id);
     return isWritten;
   }
 
@@ -106,7 +105,7 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
       writeRelatedRows?.();
       return writeMessage(message);
     });
-    reloadFromDatabase();
+    publishEntry(message.id);
     decisions.emit(decision);
     return decision;
   }
@@ -118,26 +117,22 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
   function deleteEntry(id: string): boolean {
     cancelPurge?.();
     cancelPurge = clock.startTimeout(purgeEntries, TOAST_DURATION_MS);
-    return writeAndReload('deleteEntry', () => setEntryDeleted(database, id, true));
+    return writeEntry('deleteEntry', id, () => setEntryDeleted(database, id, true));
   }
 
   function loadNextPage(): void {
-    if (store.getState().entries.length < pageCount * PAGE_SIZE) return;
-    pageCount += 1;
-    reloadFromDatabase();
-  }
-
-  function unloadPages(): void {
-    pageCount = 0;
-    store.setState({ entries: [] });
+    pages.loadNextPage();
+    store.setState({ entries: pages.getEntries() });
   }
 
   function openList(): () => void {
     openListCount += 1;
-    if (pageCount === 0) loadNextPage();
+    if (!pages.hasPages()) loadNextPage();
     return () => {
       openListCount -= 1;
-      if (openListCount === 0) unloadPages();
+      if (openListCount > 0) return;
+      pages.unloadPages();
+      store.setState({ entries: pages.getEntries() });
     };
   }
 
@@ -158,10 +153,12 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
     getEntry: (id) => readListedInboxEntry(database, id),
     openList,
     loadNextPage,
-    unloadPages,
-    markRead: (id) => writeAndReload('markRead', () => markEntryRead(database, id)),
+    markRead: (id) => writeEntry('markRead', id, () => markEntryRead(database, id)),
     deleteEntry,
-    restoreEntry: (id) => writeAndReload('restoreEntry', () => setEntryDeleted(database, id, false)),
-    reloadFromDatabase,
+    restoreEntry: (id) => writeEntry('restoreEntry', id, () => setEntryDeleted(database, id, false)),
+    reloadFromDatabase: () => {
+      pages.reloadPages();
+      store.setState(readState());
+    },
   };
 }

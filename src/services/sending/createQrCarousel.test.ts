@@ -1,11 +1,13 @@
 import { setFakePermission } from '../../../dev/fakes/fakeDevice';
 import { createTestPhone } from '../../../test/support/createTestPhone';
+import { getSentStatuses } from '../../../test/support/phoneQueries';
 
 const FIX = { lat: 46.55832, lon: 7.83521, accuracyMeters: 8, altitudeMeters: null };
 const TWO_PART_TEXT = '救'.repeat(140);
 
 function showMessage(text = 'Injured') {
-  const { device, services } = createTestPhone({ location: null });
+  const phone = createTestPhone({ location: null });
+  const { device, services } = phone;
   setFakePermission(device, 'location', 'granted');
   services.sender.sendMessage('qr', text);
   return {
@@ -13,7 +15,7 @@ function showMessage(text = 'Injured') {
     services,
     stopShowing: services.qrCarousel.startShowing(),
     getContents: () => services.qrCarousel.store.getState().codes.map(({ content }) => content),
-    getSentStatuses: () => services.database.getRows('SELECT status FROM SentMessage'),
+    getStatuses: () => getSentStatuses(phone),
     moveTo: async (changes = {}) => {
       device.setState({ location: { ...FIX, ...changes } });
       await jest.advanceTimersByTimeAsync(1000);
@@ -68,20 +70,20 @@ describe('the location', () => {
 
 describe('the sent record', () => {
   it('is sent once every part was shown', async () => {
-    const { getSentStatuses } = showMessage(TWO_PART_TEXT);
+    const { getStatuses } = showMessage(TWO_PART_TEXT);
 
     await jest.advanceTimersByTimeAsync(4000);
 
-    expect(getSentStatuses()).toEqual([{ status: 'sent' }]);
+    expect(getStatuses()).toEqual(['sent']);
   });
 
   it('is stopped when the selection is cleared before the last part', async () => {
-    const { getSentStatuses, services } = showMessage(TWO_PART_TEXT);
+    const { getStatuses, services } = showMessage(TWO_PART_TEXT);
     await jest.advanceTimersByTimeAsync(1900);
 
     services.qrCarousel.selectMessage(null);
 
-    expect(getSentStatuses()).toEqual([{ status: 'stopped' }]);
+    expect(getStatuses()).toEqual(['stopped']);
   });
 });
 

@@ -52,7 +52,7 @@ export function CodeEditor({ codes }: { codes: readonly SavedQrCode[] }): ReactN
       <Field
         multiline
         label={t('qr.maker.fieldLabel')}
-        placeholder={t('qr.maker.placeholder')}
+        hint={t('qr.maker.hint')}
         value={input}
         onChange={changeInput}
         counter={`${countMakerTextLength(input)}/${MAX_MAKER_TEXT_LENGTH}`}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setFakePermission } from '../../../../dev/fakes/fakeDevice';
 import { createIncomingMessage } from '../../../../test/support/createIncomingMessage';
+import { getSystemEvents } from '../../../../test/support/phoneQueries';
 import { applyChange, createPhone, pressControl, renderApp } from '../../../../test/support/renderApp';
 
 const PAYLOAD = 'SOS1|a1|Trail2|1718000000|Injured @46.56037,7.83851';
@@ -17,8 +18,7 @@ async function renderScanTab(phone = createScanningPhone()) {
   return {
     ...phone,
     scanCode: (content) => applyChange(() => phone.hardware.showCodeToCamera(content)),
-    getHaptics: () =>
-      phone.hardware.systemEvents.flatMap((event) => (event.type === 'haptic' ? [event.effect] : [])),
+    getHaptics: () => getSystemEvents(phone, 'haptic').map(({ effect }) => effect),
   };
 }
 
@@ -82,6 +82,15 @@ describe('a running beacon', () => {
     await pressControl('Pause light and scan');
 
     expect(device.getState()).toMatchObject({ isCameraOpen: true, torchPattern: null });
+  });
+
+  it('gets the torch back in the background', async () => {
+    const { device } = await renderWithBeacon();
+    await pressControl('Pause light and scan');
+
+    await applyChange(() => device.setState({ appStatus: 'background' }));
+
+    expect(device.getState().torchPattern).not.toBeNull();
   });
 
   it('gets the torch back when the user leaves the tab', async () => {

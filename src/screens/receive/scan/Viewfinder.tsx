@@ -17,7 +17,7 @@ const CORNERS_PATH =
 /** The camera is open only while the screen is focused. */
 export function Viewfinder(): ReactNode {
   const { t } = useTranslation();
-  const { accentColor } = useTheme();
+  const { accentColor, isTextLarge } = useTheme();
   const { ports, qrScanner } = useServices();
   const isFocused = useIsFocused();
 
@@ -29,9 +29,11 @@ export function Viewfinder(): ReactNode {
           <Path d={CORNERS_PATH} fill="none" stroke={accentColor} strokeWidth={1.5} strokeLinecap="round" />
         </Svg>
       </View>
-      <View style={styles.status}>
-        <Badge text={t('qr.scan.cameraOn')} tone="primary" leading={<StatusDot />} />
-      </View>
+      {!isTextLarge && (
+        <View style={styles.status}>
+          <Badge text={t('qr.scan.cameraOn')} tone="primary" leading={<StatusDot />} />
+        </View>
+      )}
     </View>
   );
 }

@@ -38,26 +38,38 @@ function signalChange(
   }
 }
 
-/** Keeps the screen awake while the tab is in view. Leaving resets the scanner and resumes a paused beacon light. */
+/** Turns a paused beacon light on again in the background, and when the returned function is called. */
+function guardBeaconLight({ beacon, ports }: Services): () => void {
+  const isLightOff = (): boolean => beacon.store.getState().session?.lightOutput === 'off';
+  const wasLightOff = isLightOff();
+
+  function resumeLight(): void {
+    if (!wasLightOff && isLightOff()) beacon.setLightEnabled(true);
+  }
+
+  const unsubscribe = ports.appLifecycle.subscribe((appStatus) => {
+    if (appStatus === 'background') resumeLight();
+  });
+  return () => {
+    unsubscribe();
+    resumeLight();
+  };
+}
+
+/** Keeps the screen awake while the tab is in view, and resets the scanner on leaving. */
 export function useScanSession(): void {
   const services = useServices();
   useFocusEffect(
     useCallback(() => {
-      const { beacon, display, permissions, qrScanner } = services;
-      const getLightOutput = (): string | undefined => beacon.store.getState().session?.lightOutput;
-      const wasLightOn = getLightOutput() !== 'off';
-      const releaseLock = display.acquireLock('awake');
-      const unsubscribe = qrScanner.store.subscribe((state, previous) =>
-        signalChange(services, state, previous),
-      );
+      const { display, permissions, qrScanner } = services;
       void permissions.refreshPermission('camera');
-
-      return () => {
-        unsubscribe();
-        releaseLock();
-        qrScanner.resetScanner();
-        if (wasLightOn && getLightOutput() === 'off') beacon.setLightEnabled(true);
-      };
+      const stopFunctions = [
+        display.acquireLock('awake'),
+        qrScanner.store.subscribe((state, previousState) => signalChange(services, state, previousState)),
+        guardBeaconLight(services),
+        qrScanner.resetScanner,
+      ];
+      return () => stopFunctions.forEach((stop) => stop());
     }, [services]),
   );
 }
