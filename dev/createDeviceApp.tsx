@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import { createDevicePorts } from '../src/adapters/createDevicePorts';
+import { registerMeshHeadlessTask } from '../src/adapters/registerMeshHeadlessTask';
 import { AppRoot } from '../src/AppRoot';
 import { createServices } from '../src/services/createServices';
 import { createFakeBillingAccount, createFakeBillingClient } from './fakes/createFakeBillingClient';
 
 /** The app on a phone's real adapters, except that purchases need no store account. */
 export function createDeviceApp(): ComponentType {
+  registerMeshHeadlessTask();
   const ports = createDevicePorts();
   const billingClient = createFakeBillingClient({
     account: createFakeBillingAccount(),

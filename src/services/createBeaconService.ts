@@ -112,7 +112,7 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   function setBroadcastEnabled(isEnabled: boolean): void {
     const state = broadcast.store.getState();
     if (isEnabled === (getDistressBroadcast(state) !== null)) return;
-    if (!isEnabled) broadcast.stopBroadcast();
+    if (!isEnabled) broadcast.pauseBroadcast();
     else if (state.interruptedBroadcast) broadcast.resumeBroadcast();
     else sender.sendMessage('mesh', TEMPLATE_TEXTS.sos);
   }
@@ -164,6 +164,7 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   }
 
   function clearState(): void {
+    broadcast.dismissInterruptedBroadcast();
     store.setState({ session: null, interruptedStartedAt: null });
     errorReporter.tryWrite('stopBeacon', () => deleteRecoveryValue(database, 'beaconStartedAt'));
   }

@@ -28,14 +28,15 @@ export function Button({
   isBusy = false,
   isDisabled = false,
 }: Props): ReactNode {
-  const { accentColor } = useTheme();
-  const tone = variant === 'primary' ? 'onFill' : 'primary';
+  const { accentColor, isTextLarge } = useTheme();
+  const appearance = isDisabled && variant === 'primary' ? 'secondary' : variant;
+  const tone = appearance === 'primary' ? 'onFill' : 'primary';
   const toneColor = useToneColor(tone);
   const variantStyle = {
     primary: { backgroundColor: accentColor },
     secondary: buttonStyles.outlined,
     plain: buttonStyles.plain,
-  }[variant];
+  }[appearance];
 
   return (
     <Touchable
@@ -46,7 +47,7 @@ export function Button({
       style={[buttonStyles.button, variantStyle]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={toneColor} />}
-      {icon && !isBusy && <Icon icon={icon} tone={tone} />}
+      {icon && !isBusy && !isTextLarge && <Icon icon={icon} tone={tone} />}
       <Text variant="action" tone={tone} align="center">
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPhone, pressControl, renderApp } from '../support/renderApp';
+import { createPhone, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 const queryHomeHeading = () => screen.queryByRole('heading', { name: 'SOS Beacon' });
 
@@ -28,8 +28,7 @@ it('does not show the notice again after a restart', async () => {
   const phone = await renderApp('/', createPhone({ isNoticeAcknowledged: false }));
   await pressControl('I understand');
 
-  phone.restartApp();
-  await renderApp('/', phone);
+  await relaunchApp(phone);
 
   expect(queryHomeHeading()).toBeOnTheScreen();
 });
@@ -38,8 +37,7 @@ it('shows the notice again when the acknowledged version is older', async () => 
   const phone = createPhone();
   phone.hardware.databaseFile.run('UPDATE Settings SET noticeVersion = noticeVersion - 1');
 
-  phone.restartApp();
-  await renderApp('/', phone);
+  await relaunchApp(phone);
 
   expect(screen.getByText('Call for help first')).toBeOnTheScreen();
 });

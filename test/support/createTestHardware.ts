@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import type { StoreApi } from 'zustand/vanilla';
 import { createFakeAudioOutput } from '../../dev/fakes/createFakeAudioOutput';
 import { createFakeBillingAccount, createFakeBillingClient } from '../../dev/fakes/createFakeBillingClient';
@@ -88,6 +89,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     appProcess.abort();
     appProcess = new AbortController();
     const { signal } = appProcess;
+    setMaxListeners(Infinity, signal);
     device.setState(IDLE_DEVICE_OUTPUTS);
     const clock = createProcessClock(signal, clockOffsetMs);
     const processDevice = createProcessStore(signal, device);

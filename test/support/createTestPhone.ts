@@ -1,14 +1,20 @@
 import { createFakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createServices } from '../../src/services/createServices';
+import { writeEntitlement } from '../../src/storage/entitlementRepository';
 import { createTestHardware, type TestHardwareOptions } from './createTestHardware';
 
 export interface TestPhoneOptions extends TestHardwareOptions {
   isNoticeAcknowledged?: boolean;
+  isPro?: boolean;
 }
 
 /** The app's real services on fake hardware. */
-export function createTestPhone({ isNoticeAcknowledged = true, ...options }: TestPhoneOptions = {}) {
+export function createTestPhone({
+  isNoticeAcknowledged = true,
+  isPro = false,
+  ...options
+}: TestPhoneOptions = {}) {
   const hardware = createTestHardware(options);
   const phone = {
     hardware,
@@ -20,6 +26,10 @@ export function createTestPhone({ isNoticeAcknowledged = true, ...options }: Tes
     },
   };
   if (isNoticeAcknowledged) phone.services.settings.acknowledgeNotice();
+  if (isPro) {
+    writeEntitlement(phone.services.database, { transactionId: 'test', verifiedAt: 0, source: 'purchase' });
+    phone.services.billing.reloadFromDatabase();
+  }
   return phone;
 }
 

@@ -42,6 +42,13 @@ export async function renderApp(route = '/', phone: TestPhone = createPhone()) {
   return phone;
 }
 
+/** Kills the rendered app, as a crash does, and launches it again. */
+export async function relaunchApp(phone: TestPhone, route = '/') {
+  if (!screen.isDetached) screen.unmount();
+  phone.restartApp();
+  return renderApp(route, phone);
+}
+
 type ControlRole = 'button' | 'radio' | 'switch' | 'tab';
 
 /** Returns the control whose accessible name is `name`, or starts with it and a comma. */

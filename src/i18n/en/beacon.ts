@@ -2,7 +2,7 @@ export const beacon = {
   title: 'Beacon on',
   offTitle: 'Beacon off',
   sos: 'SOS',
-  callAdvice: 'Try calling first. An emergency call can connect without signal from your own carrier.',
+  callAdvice: 'Try calling first. It may connect without your own carrier’s signal.',
   off: 'Off',
   light: 'Light',
   lightDetails: {

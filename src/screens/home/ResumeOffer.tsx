@@ -16,7 +16,9 @@ export function ResumeOffer(): ReactNode {
   const { beacon, broadcast } = useServices();
   const isBeaconInterrupted = useStore(beacon.store, (state) => state.interruptedStartedAt !== null);
   const interruptedText = useStore(broadcast.store, (state) => state.interruptedBroadcast?.text);
-  if (!isBeaconInterrupted && interruptedText === undefined) return null;
+  // A running beacon has its own switch for a paused broadcast.
+  const isBeaconOn = useStore(beacon.store, (state) => state.session !== null);
+  if (isBeaconOn || (!isBeaconInterrupted && interruptedText === undefined)) return null;
 
   function resumeSending(): void {
     if (isBeaconInterrupted) beacon.startBeacon();
@@ -25,8 +27,8 @@ export function ResumeOffer(): ReactNode {
   }
 
   function dismissOffer(): void {
-    beacon.dismissInterruptedBeacon();
-    broadcast.dismissInterruptedBroadcast();
+    if (isBeaconInterrupted) beacon.dismissInterruptedBeacon();
+    else broadcast.dismissInterruptedBroadcast();
   }
 
   return (

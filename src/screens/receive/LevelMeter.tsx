@@ -7,6 +7,8 @@ import { useServices } from '../shared/useServices';
 
 const BAR_COUNT = 32;
 const MIN_BAR_SCALE = 0.04;
+/** The level is in decibels. This curve keeps background noise low, so that a message stands out. */
+const LEVEL_EXPONENT = 3;
 
 interface Sample {
   level: number;
@@ -22,7 +24,7 @@ function Bar({ index, history }: { index: number; history: SharedValue<Sample[]>
     const sample = history.get()[index];
     return {
       backgroundColor: sample?.isInFrame ? accentColor : idleColor,
-      transform: [{ scaleY: Math.max(MIN_BAR_SCALE, sample?.level ?? 0) }],
+      transform: [{ scaleY: Math.max(MIN_BAR_SCALE, (sample?.level ?? 0) ** LEVEL_EXPONENT) }],
     };
   });
   return <Animated.View style={[styles.bar, animatedStyle]} />;
@@ -54,6 +56,13 @@ export function LevelMeter(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexGrow: 1, minHeight: 72, flexDirection: 'row', justifyContent: 'space-between' },
+  meter: {
+    flexGrow: 1,
+    minHeight: 72,
+    maxHeight: 220,
+    marginVertical: 'auto',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   bar: { width: 5, borderRadius: 2 },
 });

@@ -13,7 +13,9 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { errorReporter } = useServices();
 
-  useEffect(() => errorReporter.logError('renderScreen', error), [error, errorReporter]);
+  useEffect(() => {
+    errorReporter.logError('renderScreen', error);
+  }, [error, errorReporter]);
 
   function returnHome(): void {
     router.replace('/');

@@ -1,10 +1,61 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { createPhone, pressControl, renderApp } from '../../../test/support/renderApp';
+
+const getHomeHeading = () => screen.getByRole('heading', { name: 'SOS Beacon' });
+
+function createPhoneWithBrokenCamera() {
+  const phone = createPhone();
+  phone.services.ports.QrCamera = () => {
+    throw new Error('the camera view failed to render');
+  };
+  return phone;
+}
 
 it('leads from an unknown link back to Home', async () => {
   await renderApp('/no-such-route');
 
   await pressControl('Back to Home');
 
-  expect(screen.getByRole('heading', { name: 'SOS Beacon' })).toBeOnTheScreen();
+  expect(getHomeHeading()).toBeOnTheScreen();
+});
+
+it('puts Home below a deep-linked screen', async () => {
+  await renderApp('/send');
+
+  await pressControl('Back');
+
+  expect(getHomeHeading()).toBeOnTheScreen();
+});
+
+describe('a screen that throws', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.restoreAllMocks());
+
+  async function openBrokenScreen(phone = createPhoneWithBrokenCamera()) {
+    await phone.services.permissions.requestPermission('camera');
+    return renderApp('/receive?tab=qr', phone);
+  }
+
+  it('is replaced by an explanation', async () => {
+    await openBrokenScreen();
+
+    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  });
+
+  it('leads back to Home', async () => {
+    await openBrokenScreen();
+
+    await pressControl('Back to Home');
+
+    expect(getHomeHeading()).toBeOnTheScreen();
+  });
+
+  it('does not end a running broadcast', async () => {
+    const phone = createPhoneWithBrokenCamera();
+    phone.services.sender.sendMessage('mesh', 'Injured');
+
+    await openBrokenScreen(phone);
+
+    expect(phone.services.broadcast.store.getState().activeBroadcast).not.toBeNull();
+  });
 });

@@ -61,20 +61,22 @@ export function MessageChoices({ composer }: { composer: Composer }): ReactNode 
   }
 
   return (
-    <Section title={t('send.message')}>
-      <View role="radiogroup" aria-label={t('send.message')}>
-        <Column gap="sm">
-          <Pair>
-            {renderTemplate('sos')}
-            {renderTemplate('injured')}
-          </Pair>
-          <Pair>
-            {renderTemplate('lost')}
-            {renderTemplate('safe')}
-          </Pair>
-        </Column>
-      </View>
+    <>
+      <Section title={t('send.message')}>
+        <View role="radiogroup" aria-label={t('send.message')}>
+          <Column gap="sm">
+            <Pair>
+              {renderTemplate('sos')}
+              {renderTemplate('injured')}
+            </Pair>
+            <Pair>
+              {renderTemplate('lost')}
+              {renderTemplate('safe')}
+            </Pair>
+          </Column>
+        </View>
+      </Section>
       <FreeTextInput composer={composer} />
-    </Section>
+    </>
   );
 }

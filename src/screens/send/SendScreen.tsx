@@ -26,7 +26,10 @@ export function SendScreen(): ReactNode {
   useFocusEffect(location.startTracking);
 
   function sendMessage(): void {
-    if (composer.text === null) { composer.revealError(); return; }
+    if (composer.text === null) {
+      composer.revealError();
+      return;
+    }
     Keyboard.dismiss();
     sender.sendMessage(channel, composer.text);
     router.push(SENDING_ROUTES[channel]);

@@ -5,14 +5,14 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { StatusDot } from '../../ui/StatusDot';
 import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTheme } from '../../ui/theme';
 import { LabelledProgress } from '../shared/LabelledProgress';
 import { useServices } from '../shared/useServices';
 
 export function TransmissionCard({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const { isPlaying, progress, completedCount } = useStore(useServices().acousticSender.store);
-  const isCompactHeight = useIsCompactHeight();
+  const { isTextLarge } = useTheme();
   const idleStatus = completedCount > 0 ? 'finished' : 'stopped';
 
   return (
@@ -24,7 +24,7 @@ export function TransmissionCard({ text }: { text: string }): ReactNode {
         </Text>
       </Row>
       <Column justify="center" gap="sm" isFlexible>
-        <Text variant={isCompactHeight ? 'headline' : 'largeHeadline'} align="center">
+        <Text variant={isTextLarge ? 'title' : 'headline'} align="center">
           {text}
         </Text>
         <Text variant="detail" tone="secondary" align="center">

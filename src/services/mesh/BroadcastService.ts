@@ -25,7 +25,7 @@ export interface BroadcastState {
   activeBroadcast: ActiveBroadcast | null;
   /** The message that is being forwarded. It runs alongside the user's own. */
   forwardedBroadcast: ActiveBroadcast | null;
-  /** The broadcast that was running when the previous launch ended. */
+  /** The broadcast that is paused, or was running when the previous launch ended. */
   interruptedBroadcast: OutgoingMessage | null;
   /** The user's messages that "Safe" would close, running or not, oldest first. */
   openMessages: readonly OutgoingMessage[];
@@ -50,6 +50,8 @@ export interface BroadcastService {
   stopBroadcast: () => void;
   /** Closes every open message, and broadcasts "Safe" until stopped. It keeps spreading afterwards. */
   sendSafe: (senderTag: string | null) => void;
+  /** Turns the user's running broadcast into `interruptedBroadcast`. */
+  pauseBroadcast: () => void;
   resumeBroadcast: () => void;
   dismissInterruptedBroadcast: () => void;
   /** Replaces `forwardedBroadcast`. Returns false for an entry whose sender is safe. */

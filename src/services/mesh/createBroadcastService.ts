@@ -22,7 +22,7 @@ export function createBroadcastService(
   context: MeshContext,
   node: MeshNode,
 ): BroadcastService & { resetState: () => void } {
-  const { packetStore, steadyClock } = context;
+  const { packetStore, settings, steadyClock } = context;
   const ownMessages = createOwnMessages(context);
   let ownRepeater: Repeater | undefined;
   let forwardRepeater: Repeater | undefined;
@@ -75,7 +75,13 @@ export function createBroadcastService(
     return { lat, lon, accuracyMeters, locatedAt: steadyClock.convertFromWallMs(timeMs) };
   }
 
+  /** Asking to send by mesh overrides the switch in Settings. */
+  function enableMesh(): void {
+    if (!settings.store.getState().meshEnabled) settings.updateSettings({ meshEnabled: true });
+  }
+
   function startOwnRepeater(id: string): void {
+    enableMesh();
     const packet = packetStore.getOwnPacket(id)?.packet;
     ownRepeater = startRepeater(context, node, {
       id,
@@ -139,6 +145,15 @@ export function createBroadcastService(
     publishState();
   }
 
+  function pauseBroadcast(): void {
+    if (!ownRepeater) return;
+    interruptedId = ownRepeater.id;
+    ownRepeater.stopRepeater();
+    ownRepeater = undefined;
+    latestLocation = null;
+    publishState();
+  }
+
   function resumeBroadcast(): void {
     const id = getState().interruptedBroadcast?.id;
     if (id === undefined) return;
@@ -157,6 +172,7 @@ export function createBroadcastService(
     const held = packetStore.getPacket(entry.id);
     if (entry.isSafe || held?.isOwn || (held && isSafeText(held.packet.text))) return false;
     stopForwarding();
+    enableMesh();
     const copy = createForwardedPacket(entry, context.origin, context.ports.clock.getTimeMs());
     // A signed revision that is held, or arrives later, has the higher sequence and so replaces the copy.
     packetStore.saveOutgoingPacket(mergePacket(copy, held, steadyClock.getTimeMs()));
@@ -194,6 +210,7 @@ export function createBroadcastService(
       publishState();
     },
     sendSafe,
+    pauseBroadcast,
     resumeBroadcast,
     dismissInterruptedBroadcast: () => {
       if (!ownRepeater) endOwnBroadcast();

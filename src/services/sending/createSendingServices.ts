@@ -60,11 +60,6 @@ export function createSendingServices(
     return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getTimeMs()) : null;
   }
 
-  /** Asking to send by mesh overrides the switch in Settings. */
-  function enableMesh(): void {
-    if (!settings.store.getState().meshEnabled) settings.updateSettings({ meshEnabled: true });
-  }
-
   function playText(text: string, coordinates: Coordinates | null, isForwarded: boolean): SendResult {
     const composed = composeAcousticText(text, coordinates);
     if (!composed.isValid) return { isStarted: false, error: composed.error };
@@ -82,7 +77,6 @@ export function createSendingServices(
         return playText(text, getCoordinates(isLocationShared), false);
       case 'mesh': {
         const locationFix = isLocationShared ? location.store.getState().fix : null;
-        enableMesh();
         broadcast.startBroadcast({ text, senderTag, isLocationShared, locationFix });
         return STARTED;
       }
@@ -107,7 +101,6 @@ export function createSendingServices(
       case 'acoustic':
         return playText(entry.text, entry.location, true);
       case 'mesh':
-        enableMesh();
         broadcast.forwardMessage(entry);
         return STARTED;
       case 'qr': {

@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+import { DEFAULT_DEVICE_INPUTS } from '../../../dev/fakes/fakeDevice';
+import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
+import { getSystemEvents } from '../../../test/support/phoneQueries';
+import {
+  advanceTime,
+  applyChange,
+  createPhone,
+  createPhones,
+  getControl,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../../test/support/renderApp';
+
+function createPhoneInRegion(regionCode: string | null) {
+  return createPhone({ preferences: { ...DEFAULT_DEVICE_INPUTS.preferences, regionCode } });
+}
+
+describe('tiles', () => {
+  it.each([
+    ['Strobe', 'Light'],
+    ['Morse SOS', 'Light'],
+    ['Steady', 'Light'],
+    ['Torch', 'Light'],
+    ['Marquee', 'Marquee'],
+    ['Sounds', 'Sounds'],
+    ['Send', 'Send'],
+    ['Receive', 'Receive'],
+    ['QR', 'QR code'],
+    ['Inbox', 'Inbox'],
+    ['CPR', 'CPR pacer'],
+    ['Settings', 'Settings'],
+  ])('%s opens the %s screen', async (tile, heading) => {
+    await renderApp();
+
+    await pressControl(tile);
+
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+
+  it('counts unread messages on the Inbox tile', async () => {
+    const { services } = await renderApp();
+
+    await applyChange(() => services.inbox.receiveMessage(createIncomingMessage()));
+
+    expect(getControl('Inbox')).toHaveAccessibleName('Inbox, just now, 1 unread');
+  });
+});
+
+describe('the call button', () => {
+  it.each([
+    ['US', 'Call 911'],
+    ['GB', 'Call 999'],
+    [null, 'Call 112'],
+  ])('defaults by region %s to "%s"', async (regionCode, label) => {
+    await renderApp('/', createPhoneInRegion(regionCode));
+
+    expect(getControl(label)).toBeOnTheScreen();
+  });
+
+  it('does not dial before the confirmation', async () => {
+    const phone = await renderApp();
+
+    await pressControl('Call 112');
+
+    expect(getSystemEvents(phone, 'dialer')).toEqual([]);
+  });
+
+  it('opens the dialer after the confirmation', async () => {
+    const phone = await renderApp();
+    await pressControl('Call 112');
+
+    await pressControl('Call 112 now');
+
+    expect(getSystemEvents(phone, 'dialer')).toEqual([{ type: 'dialer', phoneNumber: '112' }]);
+  });
+
+  it('offers the other numbers of the region', async () => {
+    const phone = await renderApp('/', createPhoneInRegion('CH'));
+    await pressControl('Call 112');
+
+    await pressControl('Ambulance');
+
+    expect(getSystemEvents(phone, 'dialer')).toEqual([{ type: 'dialer', phoneNumber: '144' }]);
+  });
+
+  it('names the number when the device cannot call', async () => {
+    const phone = await renderApp();
+    phone.services.ports.systemApps.openDialer = () => Promise.reject(new Error('no dialer'));
+    await pressControl('Call 112');
+
+    await pressControl('Call 112 now');
+
+    expect(screen.getByText('Dial 112 on another phone.')).toBeOnTheScreen();
+  });
+});
+
+describe('the mesh badge', () => {
+  it('counts the phones in range', async () => {
+    await renderApp('/', createPhones(3)[1]);
+
+    expect(screen.getByText('2 nearby')).toBeOnTheScreen();
+  });
+
+  it('says when the permission was refused', async () => {
+    await renderApp('/', createPhone({ permissionAnswer: 'refused' }));
+
+    expect(screen.getByText('Mesh unavailable')).toBeOnTheScreen();
+  });
+});
+
+describe('an incoming message', () => {
+  it('opens from its banner', async () => {
+    const { services } = await renderApp();
+    await applyChange(() => services.inbox.receiveMessage(createIncomingMessage({ text: 'Lost' })));
+
+    await pressControl('Lost');
+
+    expect(screen.getByRole('heading', { name: 'Message' })).toBeOnTheScreen();
+  });
+
+  it('keeps its banner until the user acts', async () => {
+    const { services } = await renderApp();
+    await applyChange(() => services.inbox.receiveMessage(createIncomingMessage()));
+
+    await advanceTime(120_000);
+
+    expect(screen.getByText('Trail2 · Saved to your inbox')).toBeOnTheScreen();
+  });
+});
+
+describe('an interrupted broadcast', () => {
+  async function restartDuringBroadcast() {
+    const phone = createPhone();
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    const id = phone.services.broadcast.store.getState().activeBroadcast?.id;
+    await relaunchApp(phone);
+    return { phone, id };
+  }
+
+  it('resumes with the same id', async () => {
+    const { phone, id } = await restartDuringBroadcast();
+
+    await pressControl('Resume');
+
+    expect(phone.services.broadcast.store.getState().activeBroadcast).toMatchObject({ id, text: 'Injured' });
+  });
+
+  it('is not offered again after it was dismissed', async () => {
+    const { phone } = await restartDuringBroadcast();
+    await pressControl('Dismiss');
+
+    await relaunchApp(phone);
+
+    expect(screen.queryByText('Sending was interrupted')).toBeNull();
+  });
+});

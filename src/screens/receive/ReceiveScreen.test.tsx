@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { createCorruptedTransmission } from '../../../dev/fakes/createCorruptedTransmission';
+import { setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { playIntoMicrophone } from '../../../test/support/acousticChannel';
+import { getInboxEntries, getSystemEvents } from '../../../test/support/phoneQueries';
+import {
+  advanceTime,
+  applyChange,
+  createPhone,
+  createPhones,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
+import { encodeTransmission } from '../../core/acoustic/encodeTransmission';
+
+describe('the Mesh tab', () => {
+  it('counts the phones in range', async () => {
+    await renderApp('/receive', createPhones(3)[1]);
+
+    expect(screen.getByText('2')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Mesh unavailable', { permissionAnswer: 'refused' }],
+    ['Bluetooth is off', { platform: 'android', isBluetoothOn: false }],
+    ['No mesh on this phone', { isMeshSupported: false }],
+    ['No phones in range yet', {}],
+  ] as const)('shows "%s" for %j', async (title, options) => {
+    await renderApp('/receive', createPhone(options));
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('tells an iPhone user who is searching that Wi-Fi must be on', async () => {
+    await renderApp('/receive', createPhone({ platform: 'ios' }));
+
+    expect(screen.getByText(/^Wi-Fi must be on, also in airplane mode/)).toBeOnTheScreen();
+  });
+
+  it('turns the mesh back on', async () => {
+    const phone = createPhone();
+    phone.services.settings.updateSettings({ meshEnabled: false });
+    await renderApp('/receive', phone);
+
+    await pressControl('Turn on mesh');
+
+    expect(screen.getByText('Listening')).toBeOnTheScreen();
+  });
+});
+
+describe('the Acoustic tab', () => {
+  const openAcousticTab = (phone = createPhone()) => renderApp('/receive?tab=acoustic', phone);
+  const playText = (phone: Parameters<typeof playIntoMicrophone>[0], text: string) =>
+    applyChange(() => playIntoMicrophone(phone, encodeTransmission(text, 'basic')));
+
+  it('opens the microphone', async () => {
+    const phone = await openAcousticTab();
+
+    expect(phone.device.getState().isMicrophoneOpen).toBe(true);
+  });
+
+  it('closes the microphone when the tab is left', async () => {
+    const phone = await openAcousticTab();
+
+    await pressControl('Mesh', 'tab');
+
+    expect(phone.device.getState().isMicrophoneOpen).toBe(false);
+  });
+
+  it('closes the microphone in the background', async () => {
+    const phone = await openAcousticTab();
+
+    await applyChange(() => phone.device.setState({ appStatus: 'background' }));
+
+    expect(phone.device.getState().isMicrophoneOpen).toBe(false);
+  });
+
+  it('listens again on return to the foreground', async () => {
+    const phone = await openAcousticTab();
+    await applyChange(() => phone.device.setState({ appStatus: 'background' }));
+
+    await applyChange(() => phone.device.setState({ appStatus: 'active' }));
+
+    expect(phone.device.getState().isMicrophoneOpen).toBe(true);
+  });
+
+  it('listens once the microphone is allowed in the system settings', async () => {
+    const phone = await openAcousticTab(createPhone({ permissionAnswer: 'refused' }));
+    await applyChange(() => phone.device.setState({ appStatus: 'background' }));
+    setFakePermission(phone.device, 'microphone', 'granted');
+
+    await applyChange(() => phone.device.setState({ appStatus: 'active' }));
+
+    expect(screen.getByText('Microphone on')).toBeOnTheScreen();
+  });
+
+  it('does not silence a running sound', async () => {
+    const phone = createPhone();
+    phone.services.sound.startSound({ kind: 'sound', id: 'rescue-whistle' });
+
+    await openAcousticTab(phone);
+
+    expect(phone.device.getState().playbackTitle).toBe('Rescue whistle');
+  });
+
+  it('moves a location suffix into the entry', async () => {
+    const phone = await openAcousticTab();
+
+    await playText(phone, 'SOS @46.56037,7.83851');
+
+    expect(getInboxEntries(phone)).toMatchObject([
+      { text: 'SOS – need help', location: { lat: 46.56037, lon: 7.83851 } },
+    ]);
+  });
+
+  it.each([
+    [59_000, 1],
+    [61_000, 2],
+  ])('after a repeat %i ms later has %i entries', async (delayMs, entryCount) => {
+    const phone = await openAcousticTab();
+    await playText(phone, 'Lost');
+    await advanceTime(delayMs);
+
+    await playText(phone, 'Lost');
+
+    expect(getInboxEntries(phone)).toHaveLength(entryCount);
+  });
+
+  it('vibrates when a message cannot be decoded', async () => {
+    const phone = await openAcousticTab();
+
+    await applyChange(() => playIntoMicrophone(phone, createCorruptedTransmission('Lost')));
+
+    expect(getSystemEvents(phone, 'haptic')).toEqual([{ type: 'haptic', effect: 'error' }]);
+  });
+
+  it('clears the decode error at the next success', async () => {
+    const phone = await openAcousticTab();
+    await applyChange(() => playIntoMicrophone(phone, createCorruptedTransmission('Lost')));
+
+    await playText(phone, 'Lost');
+
+    expect(screen.queryByText('Could not decode – ask sender to repeat')).toBeNull();
+  });
+
+  it('shows a message that it cannot save', async () => {
+    const phone = await openAcousticTab();
+    phone.device.setState({ isDiskFull: true });
+
+    await playText(phone, 'HELP AT CAMP 2');
+
+    expect(screen.getByText('HELP AT CAMP 2')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,39 @@
+import { describeScreen } from './support/describeScreen';
+
+const LONG_PRESS = { delay: 1500 };
+
+describeScreen('home-resume', {}, async (phone, { captureState, openPhone }) => {
+  await phone.getByRole('button', { name: 'Hold for SOS' }).click(LONG_PRESS);
+  await phone.getByText('Try calling first').waitFor();
+  await captureState('beacon');
+
+  const peer = await openPhone({ phoneId: 'B' });
+  const id = await phone.evaluate(({ services }) => services.broadcast.store.getState().activeBroadcast.id);
+  await peer.evaluate(({ services }, messageId) => services.replies.sendReply(messageId, 'Hut3'), id);
+  await phone.getByText('Hut3 says').waitFor();
+  await captureState('beacon-reply');
+
+  await phone.getByText('A call pauses the whistle').scrollIntoViewIfNeeded();
+  await captureState('beacon-scrolled');
+
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await captureState('home-beacon-on');
+
+  await phone.restartApp();
+  await phone.getByText('Your beacon was interrupted').waitFor();
+});
+
+describeScreen(
+  'beacon-saving-controls',
+  { device: { batteryPercent: 14, audioRoute: 'external' } },
+  async (phone, { captureState }) => {
+    await phone.getByRole('button', { name: 'Hold for SOS' }).click(LONG_PRESS);
+    await phone.getByText('Save battery now').waitFor();
+    await captureState('beacon-low-battery');
+
+    await phone.getByRole('button', { name: 'Save battery now' }).click();
+    await captureState('beacon-saving');
+
+    await phone.getByRole('button', { name: 'Hold for controls' }).click(LONG_PRESS);
+  },
+);

@@ -1,0 +1,65 @@
+import { describeScreen } from './support/describeScreen';
+
+const LOCATED = { permissions: { location: 'granted' } } as const;
+const LONG_PRESS = { delay: 1500 };
+
+describeScreen(
+  'send-safe-offer',
+  { route: '/send', device: LOCATED },
+  async (phone, { captureState, openPhone }) => {
+    await phone.getByRole('button', { name: 'Name tag' }).click();
+    await phone.getByLabel('Your name or group').fill('North ridge group|2');
+    await captureState('send-name-tag-error');
+    await phone.getByLabel('Your name or group').fill('Trail2');
+    await phone.getByRole('button', { name: 'Save' }).click();
+    await captureState('send');
+
+    await phone.getByRole('button', { name: 'Send to nearby phones' }).click();
+    await captureState('sending-alone');
+
+    const peer = await openPhone({ phoneId: 'B' });
+    await phone.getByText('phone reached').waitFor();
+    await captureState('sending');
+
+    const id = await phone.evaluate(({ services }) => services.broadcast.store.getState().activeBroadcast.id);
+    await peer.evaluate(({ services }, messageId) => services.replies.sendReply(messageId, 'Hut3'), id);
+    await phone.getByText('Hut3 says').waitFor();
+    await captureState('sending-reply');
+
+    await phone.setDevice({ permissions: { nearby: 'refused' } });
+    await captureState('sending-mesh-refused');
+
+    await phone.getByRole('button', { name: 'Hold to stop' }).click(LONG_PRESS);
+  },
+);
+
+describeScreen(
+  'send-sound-stopped',
+  { route: '/send', isPro: true, device: LOCATED },
+  async (phone, { captureState }) => {
+    await phone.getByLabel('Your message').fill('Two of us at the café');
+    await captureState('send-free-text');
+
+    await phone.getByRole('radio', { name: 'Acoustic' }).click();
+    await captureState('send-free-text-error');
+
+    await phone.getByRole('radio', { name: 'Injured' }).click();
+    await phone.getByText('Exactly this is played').scrollIntoViewIfNeeded();
+    await captureState('send-acoustic');
+
+    await phone.getByRole('button', { name: 'Play as sound' }).click();
+    await phone.getByRole('switch', { name: 'Repeat until stopped' }).click();
+    await captureState('send-sound');
+
+    await phone.getByRole('button', { name: 'Stop', exact: true }).click();
+  },
+);
+
+describeScreen('forwarding', {}, async (phone) => {
+  await phone.receiveMessage({ id: 'forwarded', channel: 'qr', text: 'Lost', senderTag: 'Tent7' });
+  await phone.evaluate(({ services }) =>
+    services.sender.forwardMessage('mesh', services.inbox.getEntry('forwarded')),
+  );
+  await phone.getByRole('button', { name: 'Dismiss' }).click();
+  await phone.getByRole('button', { name: 'Passing on' }).click();
+});
