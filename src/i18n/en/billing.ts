@@ -26,7 +26,8 @@ export const billing = {
   otherOutcomes: {
     pending: 'Your payment is waiting for approval. Pro unlocks by itself once it goes through.',
     cancelled: 'Cancelled. You were not charged.',
-    'nothing-to-restore': 'This store account has not bought Pro. Check that you use the account that did.',
+    'nothing-to-restore':
+      'This store account has not bought Pro. If you bought it with another one, switch to that.',
     'not-for-sale': 'The store does not offer Pro right now – rescue features remain free.',
     unreachable: 'Store unreachable – rescue features remain free.',
     'timed-out': 'The store did not answer in time – rescue features remain free.',

@@ -14,7 +14,7 @@ export const settings = {
     hint: 'Only official emergency numbers connect without your own carrier’s signal.',
     errors: {
       empty: 'Type a number first.',
-      'forbidden-character': 'A phone number cannot contain {{character}}.',
+      'forbidden-character': 'A phone number cannot contain “{{character}}”.',
       'misplaced-plus': 'The + can only come first.',
       'too-short': 'A phone number has at least {{minLength}} digits.',
       'too-long': 'A phone number has at most {{maxLength}} digits. This one has {{length}}.',
@@ -98,10 +98,9 @@ export const settings = {
     confirm: 'Hold to delete',
     done: 'All data was deleted.',
     openTitle: 'Your call for help is still open',
-    openBody:
-      'People may be looking for you. Once your data is deleted, you can no longer mark that call as safe.',
+    openBody: 'People may be looking for you. After deleting, you cannot mark that call as safe.',
     sendSafe: 'Send “Safe” first',
-    skipSafe: 'Continue without',
+    skipSafe: 'Skip this',
     safeWaitingTitle: '“Safe” has reached no phone yet',
     safeWaitingBody:
       'It is being sent now, and deleting stops it. Wait until a phone is in range if you can.',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   applyChange,
   createPhone,
@@ -6,6 +7,9 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
+
+// The preset's ScrollView has no native tag, which the grid's auto-scroll subscribes to.
+beforeEach(() => ScrollView.prototype.getScrollableNode.mockReturnValue(1));
 
 async function openEditor(settings = {}) {
   const phone = createPhone();

@@ -23,6 +23,7 @@ interface Props {
 export function SortableTileGrid({ editor, selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { isMotionReduced, isTextLarge, playHaptic } = useTheme();
+  const columnCount = isTextLarge ? 1 : COLUMN_COUNT;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
 
   function dropTile({ data, toIndex }: SortableGridDragEndParams<TileId>): void {
@@ -39,8 +40,9 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
       </Text>
       <View role="radiogroup" aria-label={t('settings.layout.title')}>
         <Sortable.Grid
+          key={columnCount}
           data={editor.orderedIds}
-          columns={isTextLarge ? 1 : COLUMN_COUNT}
+          columns={columnCount}
           rowGap={spacing.sm}
           columnGap={spacing.sm}
           scrollableRef={scrollViewRef}

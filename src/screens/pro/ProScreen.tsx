@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { AppScreen } from '../shared/AppScreen';
+import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
 import { goBack } from '../shared/goBack';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
@@ -20,6 +22,7 @@ export function ProScreen(): ReactNode {
   const { isPro } = useProGate();
   const [wasProOnOpen] = useState(isPro);
   const isFocused = useIsFocused();
+  const { isTextLarge } = useTheme();
   const sloganVariant = useIsCompactHeight() ? 'title' : 'headline';
 
   useEffect(() => {
@@ -43,6 +46,8 @@ export function ProScreen(): ReactNode {
         )
       }
     >
+      {/* At a large text size, a pinned outcome would push the buttons off a small screen. */}
+      {isTextLarge && !wasProOnOpen && <BillingOutcomeCallout />}
       <Text variant={sloganVariant} isHeading>
         {t('billing.slogan')}
         {'\n'}

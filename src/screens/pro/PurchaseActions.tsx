@@ -18,7 +18,7 @@ function BuyButton(): ReactNode {
 
   return (
     <Button
-      variant="primary"
+      variant={isBusy ? 'secondary' : 'primary'}
       label={isBusy ? t('billing.waiting') : idleLabel}
       isBusy={isBusy}
       isDisabled={activity === 'restoring'}
@@ -36,7 +36,7 @@ export function PurchaseActions(): ReactNode {
 
   return (
     <>
-      <BillingOutcomeCallout />
+      {!isTextLarge && <BillingOutcomeCallout />}
       <BuyButton />
       <Button
         variant={isCompact ? 'plain' : 'secondary'}

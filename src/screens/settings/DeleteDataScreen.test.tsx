@@ -45,7 +45,7 @@ it('offers "Safe" instead of the deletion while a call for help is open', async 
 it('deletes without "Safe" if the user declines', async () => {
   await openDuringBeacon();
 
-  await pressControl('Continue without');
+  await pressControl('Skip this');
   await longPressControl('Hold to delete');
 
   expect(getControl('I understand')).toBeOnTheScreen();

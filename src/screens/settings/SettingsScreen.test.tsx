@@ -51,7 +51,7 @@ describe('emergency number', () => {
   it.each([
     ['', 'Type a number first.'],
     ['1', 'A phone number has at least 2 digits.'],
-    ['11x', 'A phone number cannot contain x.'],
+    ['11x', 'A phone number cannot contain “x”.'],
     ['1+12', 'The + can only come first.'],
     ['1'.repeat(16), 'A phone number has at most 15 digits. This one has 16.'],
   ])('refuses "%s" with its cause', async (input, expectedText) => {
