@@ -1,7 +1,5 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -10,13 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { isTileHideable, type TileId } from '../../core/tileLayout';
 import { Button } from '../../ui/Button';
 import { Pair } from '../../ui/layout';
-import { useTheme } from '../../ui/theme';
 import type { LayoutEditor } from './useLayoutEditor';
 
 /** The alternative to dragging. */
 export function TileActions({ id, editor }: { id: TileId; editor: LayoutEditor }): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.layout' });
-  const isSingleColumn = useTheme().isTextLarge;
   const index = editor.orderedIds.indexOf(id);
   const hideAction = editor.isHidden(id)
     ? { icon: Eye, label: t('show') }
@@ -31,13 +27,13 @@ export function TileActions({ id, editor }: { id: TileId; editor: LayoutEditor }
       />
       <Pair>
         <Button
-          icon={isSingleColumn ? ArrowUp : ArrowLeft}
+          icon={ArrowLeft}
           label={t('earlier')}
           isDisabled={index === 0}
           onPress={() => editor.moveTileTo(id, index - 1)}
         />
         <Button
-          icon={isSingleColumn ? ArrowDown : ArrowRight}
+          icon={ArrowRight}
           label={t('later')}
           isDisabled={index === editor.orderedIds.length - 1}
           onPress={() => editor.moveTileTo(id, index + 1)}
