@@ -30,6 +30,8 @@ export interface AcousticListener {
   /** Requests the microphone permission, and takes the audio device from any sound. */
   startListening: () => Promise<void>;
   stopListening: () => void;
+  /** Stops listening and forgets the recently received texts. */
+  resetState: () => void;
 }
 
 const STOPPED_STATE: AcousticListenerState = { status: 'stopped', progress: null, outcome: null };
@@ -75,16 +77,25 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
 
   function handleEvent(event: ReceiverEvent): void {
     switch (event.type) {
-      case 'level':
-        { levelStore.setState({ level: event.level }); return; }
-      case 'progress':
-        { store.setState({ progress: event.ratio }); return; }
-      case 'message':
-        { saveMessage(event.text); return; }
+      case 'level': {
+        levelStore.setState({ level: event.level });
+        return;
+      }
+      case 'progress': {
+        store.setState({ progress: event.ratio });
+        return;
+      }
+      case 'message': {
+        saveMessage(event.text);
+        return;
+      }
       case 'failure':
         errorReporter.logRejection('playHaptic', haptics.playEffect('error'));
         screenReader.announceText(t('acoustic.decodeFailed'));
-        { store.setState({ outcome: { type: 'decode-failed' } }); return; }
+        {
+          store.setState({ outcome: { type: 'decode-failed' } });
+          return;
+        }
     }
   }
 
@@ -117,5 +128,14 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
     else endListening('permission-refused');
   }
 
-  return { store, levelStore, startListening, stopListening: () => endListening('stopped') };
+  return {
+    store,
+    levelStore,
+    startListening,
+    stopListening: () => endListening('stopped'),
+    resetState: () => {
+      endListening('stopped');
+      recentEntries.clear();
+    },
+  };
 }

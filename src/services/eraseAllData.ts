@@ -13,7 +13,7 @@ function stopActivities(services: Services): void {
   services.marquee.stopMarquee();
   services.sound.stopSound();
   services.acousticSender.resetState();
-  services.acousticListener.stopListening();
+  services.acousticListener.resetState();
   services.qrCarousel.selectMessage(null);
 }
 

@@ -31,7 +31,11 @@ export function Touchable({
       aria-label={[label].flat().filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && !accessibilityProps['aria-busy'] && styles.disabled,
+      ]}
     >
       {children}
     </Pressable>

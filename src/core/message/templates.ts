@@ -1,4 +1,4 @@
-export const TEMPLATE_IDS = ['sos', 'injured', 'lost', 'safe'] as const;
+const TEMPLATE_IDS = ['sos', 'injured', 'lost', 'safe'] as const;
 
 export type TemplateId = (typeof TEMPLATE_IDS)[number];
 

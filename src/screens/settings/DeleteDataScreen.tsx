@@ -8,11 +8,11 @@ import { eraseAllData, type EraseOutcome } from '../../services/eraseAllData';
 import { Callout } from '../../ui/Callout';
 import { Column } from '../../ui/layout';
 import { LongPressButton } from '../../ui/LongPressButton';
+import { Statement } from '../../ui/Statement';
 import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
 import { SafeDelivery, SafeOffer } from './SafeOffer';
-import { Statement } from './Statement';
 
 /** After a successful deletion the root layout replaces this screen with the notice. */
 export function DeleteDataScreen(): ReactNode {

@@ -7,9 +7,9 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
+import { Statement } from '../../ui/Statement';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
-import { Statement } from './Statement';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.privacy' });

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
 
 interface Props {
   icon: LucideIcon;
@@ -14,12 +14,12 @@ interface Props {
 export function Statement({ icon, title, body }: Props): ReactNode {
   return (
     <Row gap="md" align="start">
-      <Icon icon={icon} tone="accent" />
+      <Icon icon={icon} size="large" tone="accent" />
       <Column gap="xs" isFlexible>
         <Text weight="bold" isHeading>
           {title}
         </Text>
-        <Text variant="detail" tone="secondary">
+        <Text variant="compact" weight="regular" tone="secondary">
           {body}
         </Text>
       </Column>
