@@ -57,17 +57,21 @@ describeScreen('marquee-running', { route: '/marquee' }, async (phone, { capture
   await pressButton(phone, 'Start');
 });
 
-describeScreen('marquee-running-own-text', { route: '/marquee', isPro: true }, async (phone, { captureState }) => {
-  await selectOption(phone, 'Your own');
-  await pressButton(phone, 'Start');
-  await captureState('marquee-empty-text');
+describeScreen(
+  'marquee-running-own-text',
+  { route: '/marquee', isPro: true },
+  async (phone, { captureState }) => {
+    await selectOption(phone, 'Your own');
+    await pressButton(phone, 'Start');
+    await captureState('marquee-empty-text');
 
-  await phone.getByRole('textbox').fill('Équipe 2 at the upper hut, bring a rope');
-  await pressButton(phone, 'Save as preset');
-  await captureState('marquee-pro');
+    await phone.getByRole('textbox').fill('Équipe 2 at the upper hut, bring a rope');
+    await pressButton(phone, 'Save as preset');
+    await captureState('marquee-pro');
 
-  await pressButton(phone, 'Start');
-});
+    await pressButton(phone, 'Start');
+  },
+);
 
 describeScreen('sounds-headphones', { route: '/sounds' }, async (phone, { captureState }) => {
   await pressButton(phone, 'Rescue whistle');
@@ -78,7 +82,9 @@ describeScreen('sounds-headphones', { route: '/sounds' }, async (phone, { captur
   await phone.getByText('Not on the loudspeaker').waitFor();
 });
 
-describeScreen('tone-locked', { route: '/tone' }, (phone) => phone.getByText('Any tone, any tempo').waitFor());
+describeScreen('tone-locked', { route: '/tone' }, (phone) =>
+  phone.getByText('Any tone, any tempo').waitFor(),
+);
 
 describeScreen('tone-typed-error', { route: '/tone', isPro: true }, async (phone, { captureState }) => {
   await phone.getByRole('slider').waitFor();

@@ -7,7 +7,7 @@ export const marquee = {
   locked: 'Your own text and presets',
   speed: 'Speed',
   speedValue: 'Speed {{speed}}',
-  hint: 'Turn the phone sideways. Hold the screen to stop.',
+  hint: 'Turn the phone sideways.\nHold the screen to stop.',
   presetsEmpty: 'Write your own text, then save it to bring it back with one tap.',
   announcements: { started: 'The screen is showing: {{text}}', stopped: 'The marquee has stopped.' },
   presets: {

@@ -22,8 +22,7 @@ export const sounds = {
     unavailable: 'Not playing yet',
     stopped: 'Not playing',
   },
-  listening_one: 'Quiet for {{count}} second. Listen.',
-  listening_other: 'Quiet for {{count}} seconds. Listen.',
+  listening: 'Quiet for {{seconds}} s. Listen.',
   practice: {
     title: 'Tone and tempo',
     detail: 'Any pitch, and a metronome',

@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { CPR_BEATS_PER_ROUND } from '../../core/signal/cpr';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { colors } from '../../ui/tokens';
+import { colors, spacing } from '../../ui/tokens';
 
 const MIN_DIAMETER = 150;
 const MAX_DIAMETER = 340;
@@ -29,6 +29,7 @@ export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: P
   const [diameter, setDiameter] = useState(MIN_DIAMETER);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() * MAX_PULSE_OPACITY }));
   const filledColor = isPaused ? colors.text : accentColor;
+  const isHero = diameter >= MIN_HERO_DIAMETER;
   const isCaptionInside = !isTextLarge && diameter >= MIN_INNER_CAPTION_DIAMETER;
   const captionText = (
     <Text variant="label" align="center">
@@ -51,22 +52,20 @@ export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: P
               {Array.from({ length: CPR_BEATS_PER_ROUND }, (_, index) => (
                 <Rect
                   key={index}
-                  x={-1.5}
-                  y={-49.5}
                   width={3}
                   height={9}
                   rx={0.8}
-                  transform={`rotate(${index * TICK_ANGLE_DEGREES})`}
+                  transform={`rotate(${index * TICK_ANGLE_DEGREES}) translate(-1.5 -49.5)`}
                   fill={index < filledTickCount ? filledColor : colors.border}
                 />
               ))}
             </Svg>
           </View>
-          <Text variant={diameter >= MIN_HERO_DIAMETER ? 'hero' : 'display'}>{value}</Text>
-          {isCaptionInside && captionText}
+          <Text variant={isHero ? 'hero' : 'display'}>{value}</Text>
+          {isCaptionInside && <View style={isHero && styles.heroCaption}>{captionText}</View>}
         </View>
       </View>
-      {isTextLarge && captionText}
+      {!isCaptionInside && captionText}
     </>
   );
 }
@@ -75,5 +74,7 @@ const styles = StyleSheet.create({
   space: { flexGrow: 1, minHeight: MIN_DIAMETER, alignItems: 'center', justifyContent: 'center' },
   // Absolute, so that the ring's size cannot feed back into the space that it is measured from.
   ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  // Takes the descender space that digits leave empty.
+  heroCaption: { marginTop: -spacing.lg, marginBottom: spacing.md },
   pulse: { position: 'absolute', top: '13%', left: '13%', width: '74%', height: '74%', borderRadius: '50%' },
 });

@@ -9,6 +9,7 @@ import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { MODE_KEYS } from './modeKeys';
 
 export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {
   const steps = [
     { name: 'call', icon: Phone },
     { name: 'position', icon: Hand },
-    { name: mode, icon: HeartPulse },
+    { name: MODE_KEYS[mode], icon: HeartPulse },
   ] as const;
 
   return (

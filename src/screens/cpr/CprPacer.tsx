@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CprMode } from '../../core/signal/cpr';
-import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { useServices } from '../shared/useServices';
@@ -12,7 +14,8 @@ import { useCprBeat } from './useCprBeat';
 
 export function CprPacer({ mode }: { mode: CprMode }): ReactNode {
   const { t } = useTranslation();
-  const isCompactHeight = useIsCompactHeight();
+  const { isTextLarge } = useTheme();
+  const isCompact = useIsCompactHeight() || isTextLarge;
   const isAudible = useStore(
     useServices().audio.store,
     ({ playbackStatus, volumeStatus }) =>
@@ -32,18 +35,23 @@ export function CprPacer({ mode }: { mode: CprMode }): ReactNode {
         isPaused={breathNumber !== null}
         pulse={pulse}
       />
-      <Column gap="xs">
-        <Text variant={isCompactHeight ? 'title' : 'headline'} align="center" isHeading>
+      <View style={[styles.instruction, !isCompact && styles.spacious]}>
+        <Text variant={isCompact ? 'title' : 'headline'} align="center" isHeading>
           {t(`cpr.${instruction}.title`)}
         </Text>
-        {/* A short phone has room for either the detail or the playback warning. */}
-        {(isAudible || !isCompactHeight) && (
-          <Text variant={isCompactHeight ? 'detail' : 'body'} tone="secondary" align="center">
+        {/* A compact layout has room for either the detail or the playback warning. */}
+        {(isAudible || !isCompact) && (
+          <Text variant={isCompact ? 'detail' : 'body'} tone="secondary" align="center">
             {t(`cpr.${instruction}.detail`)}
           </Text>
         )}
-      </Column>
+      </View>
       <PlaybackWarning />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  instruction: { gap: spacing.xs },
+  spacious: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

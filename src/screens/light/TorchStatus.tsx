@@ -7,6 +7,8 @@ import type { LightSession } from '../../services/signals/createLightService';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { SignalPattern } from '../../ui/SignalPattern';
+import { useTheme } from '../../ui/theme';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 
@@ -14,18 +16,21 @@ import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 export function TorchStatus({ session }: { session: LightSession }): ReactNode {
   const { t } = useTranslation();
   const { mode, pattern, startedAtMonotonicMs } = session;
-  const isFlashing = isFlashingMode(mode);
-  const elapsedMs = useElapsedMsSince(isFlashing ? startedAtMonotonicMs : null);
+  const { isTextLarge } = useTheme();
+  const isCompactHeight = useIsCompactHeight();
+  const hasSpace = !isTextLarge || !isCompactHeight;
+  const isPatternDrawn = hasSpace && isFlashingMode(mode);
+  const elapsedMs = useElapsedMsSince(isPatternDrawn ? startedAtMonotonicMs : null);
 
   return (
     <Column isFlexible justify="center" align="center" gap="xl">
       <Column>
         <EmptyState icon={Flashlight} title={t('light.running.flashOn')} body={t('light.running.aim')} />
       </Column>
-      {isFlashing && (
+      {isPatternDrawn && (
         <SignalPattern pattern={pattern} periodCount={getDrawnPeriodCount(pattern)} elapsedMs={elapsedMs} />
       )}
-      <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - startedAtMonotonicMs} />
+      {hasSpace && <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - startedAtMonotonicMs} />}
     </Column>
   );
 }

@@ -58,7 +58,7 @@ export function MarqueeScreen(): ReactNode {
         />
       )}
       <MarqueePreview text={parsedText.isValid ? parsedText.text : null} speed={speed} />
-      <Text variant="detail" tone="secondary">
+      <Text variant="detail" tone="secondary" align="center">
         {t('marquee.hint')}
       </Text>
       <Section title={t('marquee.speed')}>

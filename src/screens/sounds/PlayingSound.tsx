@@ -27,7 +27,7 @@ function useStatusText(pattern: Pattern): string {
     if (status !== 'playing') return t(`sounds.statuses.${status}`);
     const gapMs = getRemainingGapMs(pattern, sound.getElapsedMs());
     if (gapMs > MAX_UNEXPLAINED_GAP_MS)
-      return t('sounds.listening', { count: Math.round(gapMs / SECOND_MS) });
+      return t('sounds.listening', { seconds: Math.round(gapMs / SECOND_MS) });
     return t(isVolumeFull ? 'sounds.statuses.fullVolume' : 'sounds.statuses.playing');
   });
 }

@@ -11,7 +11,8 @@ import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useFormatter } from '../shared/useFormatter';
 import { usePlaybackElapsedMs } from '../shared/usePlaybackElapsedMs';
 import { useServices } from '../shared/useServices';
-import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
+import type { PracticeKind } from './practiceKinds';
+import { ToneWave } from './ToneWave';
 
 const DRAWN_BEAT_COUNT = 4;
 
@@ -28,7 +29,6 @@ export function ValueDisplay({ kind, value, isPlaying }: Props): ReactNode {
   const sessionStatus = useStore(useServices().sound.store, (state) => state.session?.status);
   const status = isPlaying && sessionStatus ? sessionStatus : 'stopped';
   const elapsedMs = usePlaybackElapsedMs();
-  const isMetronome = kind === 'metronome';
 
   return (
     <Card isFlexible isHighlighted={isPlaying}>
@@ -44,13 +44,17 @@ export function ValueDisplay({ kind, value, isPlaying }: Props): ReactNode {
           {t(`sounds.practice.${kind}.unit`)}
         </Text>
       </Column>
-      <SignalPattern
-        pattern={getSignalPattern(PRACTICE_DEFINITIONS[kind].createSignal(value))}
-        periodCount={isMetronome ? DRAWN_BEAT_COUNT : 1}
-        size={isCompactHeight ? 'medium' : 'large'}
-        isMuted={!isPlaying}
-        elapsedMs={isPlaying && isMetronome ? elapsedMs : undefined}
-      />
+      {kind === 'tone' ? (
+        <ToneWave frequencyHz={value} isMuted={!isPlaying} />
+      ) : (
+        <SignalPattern
+          pattern={getSignalPattern({ kind, tempoBpm: value })}
+          periodCount={DRAWN_BEAT_COUNT}
+          size="huge"
+          isMuted={!isPlaying}
+          elapsedMs={isPlaying ? elapsedMs : undefined}
+        />
+      )}
     </Card>
   );
 }

@@ -28,7 +28,10 @@ export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
 
   function submitValue(): void {
     const parsed = parseValue(input);
-    if (!parsed.isValid) return setError(parsed.error);
+    if (!parsed.isValid) {
+      setError(parsed.error);
+      return;
+    }
     onSubmit(parsed.value);
     onClose();
   }

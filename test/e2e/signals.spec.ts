@@ -1,0 +1,58 @@
+import { expect, test } from './support/fixtures';
+
+test('flashes from a Home tile until a long press', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.getByRole('button', { name: 'Steady' }).click();
+  await phone.getByRole('button', { name: 'Start' }).click();
+  await phone.getByRole('button', { name: 'Start flashing' }).click();
+  await expect(phone.getByTestId('flash-surface')).toHaveCSS('opacity', '0');
+  await expect(phone.getByTestId('flash-surface')).toHaveCSS('opacity', '1');
+
+  await phone.getByRole('button', { name: 'Hold to stop' }).click({ delay: 2500 });
+
+  await expect.poll(phone.getDevice).toMatchObject({ brightness: 'system', torchPattern: null });
+});
+
+test('lights the screen in a colour from the wheel', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/light?mode=torch', isPro: true, device: { hasTorch: false } });
+  await phone.getByRole('button', { name: 'Any colour' }).click();
+  await phone.getByLabel('Colour wheel').click({ position: { x: 40, y: 120 }, delay: 100 });
+  await expect(phone.getByText('#FFFFFF')).toBeHidden();
+
+  await phone.getByRole('button', { name: 'Use colour' }).click();
+  await phone.getByRole('button', { name: 'Start' }).click();
+
+  await expect(phone.getByTestId('flash-surface')).not.toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
+test('scrolls the marquee along the long axis', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/marquee' });
+  await phone.getByRole('button', { name: 'Start' }).click();
+  const text = phone.getByRole('button', { name: 'Hold to stop' }).getByTestId('scrolling-text');
+
+  const firstBox = await text.boundingBox();
+
+  await expect.poll(async () => (await text.boundingBox()).y).not.toBeCloseTo(firstBox.y, -2);
+  expect((await text.boundingBox()).x).toBeCloseTo(firstBox.x);
+});
+
+test('changes a playing tone with the slider', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/tone', isPro: true });
+  await phone.getByRole('button', { name: 'Play' }).click();
+
+  await phone.getByRole('slider', { name: 'Frequency' }).click({ position: { x: 2, y: 24 } });
+
+  await expect
+    .poll(() => phone.evaluate(({ services }) => services.sound.store.getState().session?.signal))
+    .toEqual({ kind: 'tone', frequencyHz: 200 });
+});
+
+test('fits the running CPR pacer on a 320 × 568 phone, also with a warning', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/cpr', device: { audioRoute: 'external' } });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+
+  await phone.getByRole('button', { name: 'Start' }).click();
+
+  await expect(phone.getByRole('radio', { name: 'Hands only' })).toBeInViewport({ ratio: 1 });
+  await expect(phone.getByText('Disconnect headphones')).toBeInViewport({ ratio: 1 });
+});
