@@ -25,8 +25,10 @@ export function SwipeableRow({ itemId, label, onPress, onDelete, children }: Pro
   const { t } = useTranslation();
   const { accentColor, isTextLarge, playHaptic } = useTheme();
   const actionWidth = isTextLarge ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH;
-  const { gesture, offsetX, isRevealed } = useSwipeToReveal(itemId, actionWidth);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const { gesture, progress, isRevealed } = useSwipeToReveal(itemId, actionWidth);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -progress.get() * actionWidth }],
+  }));
 
   function deleteItem(): void {
     playHaptic('selection');

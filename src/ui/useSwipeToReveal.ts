@@ -11,8 +11,8 @@ const PROJECTION_SECONDS = 0.1;
 
 interface SwipeToReveal {
   gesture: ComposedGesture;
-  /** From `-revealWidth` to 0. */
-  offsetX: SharedValue<number>;
+  /** The revealed fraction of `revealWidth`, from 0 to 1. */
+  progress: SharedValue<number>;
   /** True from the start of a swipe until the row has closed again. */
   isRevealed: boolean;
 }
@@ -23,17 +23,17 @@ interface SwipeToReveal {
  */
 export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToReveal {
   const duration = useTheme().isMotionReduced ? 0 : motionDurationsMs.transition;
-  const offsetX = useSharedValue(0);
-  const startOffsetX = useSharedValue(0);
+  const progress = useSharedValue(0);
+  const startProgress = useSharedValue(0);
   const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
   if (revealedItemId !== null && revealedItemId !== itemId) setRevealedItemId(null);
   const isRevealed = revealedItemId === itemId;
 
-  useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
+  useLayoutEffect(() => progress.set(0), [itemId, progress]);
 
   const closeRow = (): void => {
     'worklet';
-    offsetX.set(
+    progress.set(
       withTiming(0, { duration }, (isFinished) => {
         if (isFinished) scheduleOnRN(setRevealedItemId, null);
       }),
@@ -46,19 +46,19 @@ export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToRe
     .activeOffsetX(isRevealed ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
-      startOffsetX.set(offsetX.get());
+      startProgress.set(progress.get());
       scheduleOnRN(setRevealedItemId, itemId);
     })
     .onUpdate(({ translationX }) => {
-      offsetX.set(clamp(startOffsetX.get() + translationX, -revealWidth, 0));
+      progress.set(clamp(startProgress.get() - translationX / revealWidth, 0, 1));
     })
     .onEnd(({ translationX, velocityX }) => {
-      const projectedOffsetX = startOffsetX.get() + translationX + velocityX * PROJECTION_SECONDS;
-      if (projectedOffsetX > -revealWidth / 2) closeRow();
-      else offsetX.set(withTiming(-revealWidth, { duration }));
+      const projectedTranslationX = translationX + velocityX * PROJECTION_SECONDS;
+      if (startProgress.get() - projectedTranslationX / revealWidth < 0.5) closeRow();
+      else progress.set(withTiming(1, { duration }));
     });
 
   const tap = Gesture.Tap().enabled(isRevealed).maxDistance(ACTIVATION_DISTANCE).onStart(closeRow);
 
-  return { gesture: Gesture.Race(swipe, tap), offsetX, isRevealed };
+  return { gesture: Gesture.Race(swipe, tap), progress, isRevealed };
 }

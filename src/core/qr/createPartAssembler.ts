@@ -12,8 +12,7 @@ export interface PartProgress {
   scannedPartNumbers: readonly number[];
 }
 
-export type AssemblyResult =
-  { isComplete: true; payload: string } | { isComplete: false; progress: PartProgress };
+type AssemblyResult = { isComplete: true; payload: string } | { isComplete: false; progress: PartProgress };
 
 export interface PartAssembler {
   /** A complete message stays complete while its parts repeat, because the sender's carousel loops. */

@@ -1,7 +1,7 @@
 import { countUtf8Bytes, splitIntoChunks } from './utf8';
 
 /** The size limit of a message's code and of each numbered part, header included. */
-export const MAX_CODE_BYTE_COUNT = 300;
+const MAX_CODE_BYTE_COUNT = 300;
 
 /** How long the carousel shows each code. */
 export const CODE_DISPLAY_MS = 2000;
@@ -17,7 +17,7 @@ const BITS_PER_DIGIT = 10 / 3;
 const BITS_PER_ALPHANUMERIC = 11 / 2;
 const BITS_PER_BYTE = 8;
 
-export type ErrorCorrectionLevel = 'L' | 'M';
+type ErrorCorrectionLevel = 'L' | 'M';
 
 /** What a renderer needs to draw one code. */
 export interface QrCode {

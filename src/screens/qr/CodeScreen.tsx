@@ -40,6 +40,7 @@ export function CodeScreen({ codes, text, actions, children }: Props): ReactNode
       <ScrollView
         indicatorStyle="white"
         tabIndex={0}
+        persistentScrollbar
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.content}
       >

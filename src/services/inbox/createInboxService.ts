@@ -24,7 +24,7 @@ import { createInboxPages } from './createInboxPages';
 
 export const MAX_UNREAD_COUNT = 100;
 
-export interface InboxState {
+interface InboxState {
   /** The pages that `loadNextPage` requested. */
   entries: readonly InboxEntry[];
   /** At most `MAX_UNREAD_COUNT`. */

@@ -7,7 +7,7 @@ import type { BaseServices } from '../createBaseServices';
 
 const UUID_BYTE_COUNT = 16;
 
-export type SaveCodeResult =
+type SaveCodeResult =
   | { outcome: 'saved'; code: SavedQrCode }
   | { outcome: 'invalid'; error: TextError }
   | { outcome: 'save-failed' };

@@ -21,7 +21,7 @@ export interface CarouselSelection {
   sentRecord?: SentRecord;
 }
 
-export interface CarouselState {
+interface CarouselState {
   selection: CarouselSelection | null;
   codes: readonly QrCode[];
 }
