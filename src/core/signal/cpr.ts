@@ -4,7 +4,7 @@ import type { Pattern } from './pattern';
 export const CPR_MODES = ['hands-only', '30:2'] as const;
 export type CprMode = (typeof CPR_MODES)[number];
 
-export const CPR_TEMPO_BPM = 100;
+const CPR_TEMPO_BPM = 100;
 export const CPR_BEATS_PER_ROUND = 30;
 
 const BEAT_INTERVAL_MS = MINUTE_MS / CPR_TEMPO_BPM;

@@ -7,8 +7,8 @@ export const LIGHT_MODES = ['strobe', 'morse', 'steady', 'torch'] as const;
 export type LightMode = (typeof LIGHT_MODES)[number];
 export type FlashingLightMode = Exclude<LightMode, 'torch'>;
 
-export const DEFAULT_LIGHT_COLOR_HEX = '#FFFFFF';
-export const LIGHT_RATE_RANGE_HZ: NumberRange = { min: 0.5, max: 15 };
+const DEFAULT_LIGHT_COLOR_HEX = '#FFFFFF';
+const LIGHT_RATE_RANGE_HZ: NumberRange = { min: 0.5, max: 15 };
 
 export const LIGHT_SWATCHES = [
   { name: 'white', colorHex: DEFAULT_LIGHT_COLOR_HEX },

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { ScrollingText } from '../../ui/ScrollingText';
@@ -19,15 +18,15 @@ export function MarqueeSignalScreen(): ReactNode {
   const { t } = useTranslation();
   const { marquee, ports } = useServices();
   const { isTextLarge } = useTheme();
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const session = useStore(marquee.store, (state) => state.session);
   const [startedAtMonotonicMs] = useState(ports.clock.getMonotonicMs);
   const elapsedMs = useElapsedMsSince(startedAtMonotonicMs);
   useSignalLifetime(session !== null, marquee.stopMarquee);
   if (!session) return null;
 
-  const width = Math.max(frame.width, frame.height);
-  const height = Math.min(frame.width, frame.height);
+  const width = Math.max(windowSize.width, windowSize.height);
+  const height = Math.min(windowSize.width, windowSize.height);
   const textHeight = height - (isTextLarge ? HINT_HEIGHTS.largeText : HINT_HEIGHTS.regular);
 
   return (
@@ -38,7 +37,7 @@ export function MarqueeSignalScreen(): ReactNode {
         style={styles.area}
       >
         {(progress) => (
-          <View style={[{ width, height }, frame.height > frame.width && styles.rotated]}>
+          <View style={[{ width, height }, windowSize.height > windowSize.width && styles.rotated]}>
             <ScrollingText {...session} width={width} height={textHeight} elapsedMs={elapsedMs} />
             <StopHint progress={progress} />
           </View>

@@ -24,7 +24,7 @@ interface VolumeClient {
   onStatus: (status: VolumeStatus) => void;
 }
 
-export function getVolumeStatus({ route, volume }: VolumeReading): VolumeStatus {
+function getVolumeStatus({ route, volume }: VolumeReading): VolumeStatus {
   if (route === 'external') return 'external';
   return volume >= MIN_FULL_VOLUME ? 'full' : 'low';
 }
