@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseAcousticText } from '../core/acoustic/acousticText';
 import { createAcousticReceiver, type ReceiverEvent } from '../core/acoustic/createAcousticReceiver';
-import { createMessageId, MESSAGE_ID_BYTE_COUNT } from '../core/message/message';
 import { MINUTE_MS } from '../core/time';
 import type { BaseServices } from './createBaseServices';
+import { createRandomId } from './createRandomId';
 import type { AudioService } from './signals/createAudioService';
 
 /** The same text within this time of its last reception belongs to the same entry. */
@@ -49,9 +49,7 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
     for (const [text, { receivedAtMs }] of recentEntries) {
       if (nowMs - receivedAtMs > REPEAT_WINDOW_MS) recentEntries.delete(text);
     }
-    const id =
-      recentEntries.get(receivedText)?.id ??
-      createMessageId(randomSource.getRandomBytes(MESSAGE_ID_BYTE_COUNT));
+    const id = recentEntries.get(receivedText)?.id ?? createRandomId(randomSource);
     recentEntries.set(receivedText, { id, receivedAtMs: nowMs });
     return id;
   }
@@ -75,28 +73,17 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
     if (!isSaved) store.setState({ outcome: { type: 'save-failed', text: receivedText } });
   }
 
+  function reportDecodeFailure(): void {
+    errorReporter.logRejection('playHaptic', haptics.playEffect('error'));
+    screenReader.announceText(t('acoustic.decodeFailed'));
+    store.setState({ outcome: { type: 'decode-failed' } });
+  }
+
   function handleEvent(event: ReceiverEvent): void {
-    switch (event.type) {
-      case 'level': {
-        levelStore.setState({ level: event.level });
-        return;
-      }
-      case 'progress': {
-        store.setState({ progress: event.ratio });
-        return;
-      }
-      case 'message': {
-        saveMessage(event.text);
-        return;
-      }
-      case 'failure':
-        errorReporter.logRejection('playHaptic', haptics.playEffect('error'));
-        screenReader.announceText(t('acoustic.decodeFailed'));
-        {
-          store.setState({ outcome: { type: 'decode-failed' } });
-          return;
-        }
-    }
+    if (event.type === 'level') levelStore.setState({ level: event.level });
+    if (event.type === 'progress') store.setState({ progress: event.ratio });
+    if (event.type === 'message') saveMessage(event.text);
+    if (event.type === 'failure') reportDecodeFailure();
   }
 
   function endListening(status: AcousticListenerState['status']): void {

@@ -1,7 +1,7 @@
 import type { Translate } from '../i18n/Translate';
 import type { Database } from '../ports/Database';
 import type { Ports } from '../ports/Ports';
-import { openStorage } from '../storage/openStorage';
+import { openStorage, type Storage } from '../storage/openStorage';
 import { createDisplayService, type DisplayService } from './createDisplayService';
 import { createErrorReporter, type ErrorReporter } from './createErrorReporter';
 import { createLocalizationService, type LocalizationService } from './createLocalizationService';
@@ -14,35 +14,50 @@ import { createInboxService, type InboxService } from './inbox/createInboxServic
 export interface BaseServices {
   ports: Ports;
   database: Database;
-  isStoragePersistent: boolean;
   display: DisplayService;
   errorReporter: ErrorReporter;
   inbox: InboxService;
   localization: LocalizationService;
   permissions: PermissionService;
   settings: SettingsService;
+  storage: Storage;
   t: Translate;
   toasts: ToastService;
 }
 
 export function createBaseServices(ports: Ports): BaseServices {
   const { clock, logger } = ports;
-  const { database, isPersistent } = openStorage(ports.databaseProvider, logger);
+  const storage = openStorage(ports.databaseProvider, logger);
+  const { database } = storage;
   const localization = createLocalizationService(ports);
   const toasts = createToastService(ports);
-  const errorReporter = createErrorReporter({ logger, toasts, t: localization.t });
+  const { t } = localization;
+  const errorReporter = createErrorReporter({ logger, toasts, t });
+  const inbox = createInboxService({ clock, database, errorReporter });
+
+  function reportFailover(): void {
+    inbox.reloadFromDatabase();
+    toasts.showToast({
+      tone: 'error',
+      title: t('home.storageFailed'),
+      detail: t('home.storageFailedDetail'),
+    });
+  }
+
+  // Deferred, because the statement that failed may be part of a render.
+  storage.subscribeToFailover(() => clock.startTimeout(reportFailover, 0));
 
   return {
     ports,
     database,
-    isStoragePersistent: isPersistent,
     display: createDisplayService(ports),
     errorReporter,
-    inbox: createInboxService({ clock, database, errorReporter }),
+    inbox,
     localization,
     permissions: createPermissionService(ports),
     settings: createSettingsService({ clock, database, errorReporter }),
-    t: localization.t,
+    storage,
+    t,
     toasts,
   };
 }

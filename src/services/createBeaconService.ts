@@ -2,14 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isSafeText, TEMPLATE_TEXTS } from '../core/message/templates';
 import { ALPINE_DISTRESS_PATTERN, MORSE_SOS_PATTERN } from '../core/signal/distressPatterns';
 import type { Pattern } from '../core/signal/pattern';
-import { getSignalId } from '../core/signal/soundSignal';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../storage/recoveryRepository';
 import type { BaseServices } from './createBaseServices';
+import { createBeaconWhistle, isWhistlePlaying } from './createBeaconWhistle';
 import type { LocationService } from './location/createLocationService';
 import type { ActiveBroadcast, BroadcastService, BroadcastState } from './mesh/BroadcastService';
-import type { Sender } from './sending/createSendingServices';
+import type { Sender } from './sending/createSender';
 import type { SignalServices } from './signals/createSignalServices';
-import type { SoundSession } from './signals/createSoundService';
 import type { TorchLease } from './signals/createTorchService';
 
 export interface BeaconSession {
@@ -41,15 +40,13 @@ export interface BeaconService {
   setPowerSavingEnabled: (isEnabled: boolean) => void;
 }
 
-interface Dependencies extends Pick<SignalServices, 'battery' | 'light' | 'sound' | 'torch'> {
+interface Dependencies extends Pick<SignalServices, 'audio' | 'battery' | 'light' | 'sound' | 'torch'> {
   broadcast: BroadcastService;
   location: LocationService;
   sender: Sender;
 }
 
-export function isWhistlePlaying({ session }: { session: SoundSession | null }): boolean {
-  return session !== null && ['rescue-whistle', 'alpine-distress'].includes(getSignalId(session.signal));
-}
+export { isWhistlePlaying };
 
 /** Whether the display itself is part of the signal: flashing, or dark to save battery. */
 export function needsFullScreen({ lightOutput, isPowerSavingEnabled }: BeaconSession): boolean {
@@ -65,11 +62,18 @@ export function getDistressBroadcast({ activeBroadcast }: BroadcastState): Activ
 export function createBeaconService(base: BaseServices, dependencies: Dependencies): BeaconService {
   const { database, display, errorReporter, t } = base;
   const { clock, screenReader } = base.ports;
-  const { battery, broadcast, light, location, sender, sound, torch } = dependencies;
+  const { audio, battery, broadcast, light, location, sender, sound, torch } = dependencies;
   const store = createStore<BeaconState>(() => ({
     session: null,
     interruptedStartedAt: readRecoveryValue(database, 'beaconStartedAt'),
   }));
+  const whistle = createBeaconWhistle({
+    audio,
+    clock,
+    sound,
+    getWhistleId: () =>
+      store.getState().session?.isPowerSavingEnabled ? 'alpine-distress' : 'rescue-whistle',
+  });
   let torchLease: TorchLease | null = null;
   let releaseFunctions: (() => void)[] = [];
 
@@ -104,9 +108,8 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
 
   function setWhistleEnabled(isEnabled: boolean): void {
     battery.resetEstimate();
-    const id = store.getState().session?.isPowerSavingEnabled ? 'alpine-distress' : 'rescue-whistle';
-    if (isEnabled) sound.startSound({ kind: 'sound', id });
-    else if (isWhistlePlaying(sound.store.getState())) sound.stopSound();
+    if (isEnabled && store.getState().session) whistle.startWhistle();
+    else whistle.stopWhistle();
   }
 
   function setBroadcastEnabled(isEnabled: boolean): void {
@@ -119,8 +122,8 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
 
   function setPowerSavingEnabled(isPowerSavingEnabled: boolean): void {
     updateSession({ isPowerSavingEnabled });
-    setLightEnabled(store.getState().session?.lightOutput !== 'off');
-    setWhistleEnabled(isWhistlePlaying(sound.store.getState()));
+    setLightEnabled(torchLease !== null);
+    if (isWhistlePlaying(sound.store.getState())) setWhistleEnabled(true);
   }
 
   /** An output that throws must not keep the others from changing. */

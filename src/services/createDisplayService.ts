@@ -1,4 +1,5 @@
 import type { Ports } from '../ports/Ports';
+import { createSerialQueue } from './createSerialQueue';
 
 /** `awake` only prevents sleep. `bright` and `dim` also override brightness; `bright` takes precedence. */
 export type DisplayLockLevel = 'awake' | 'bright' | 'dim';
@@ -16,12 +17,7 @@ export function createDisplayService({
   logger,
 }: Pick<Ports, 'appLifecycle' | 'display' | 'logger'>): DisplayService {
   const locks = new Set<{ level: DisplayLockLevel }>();
-  let lastCall = Promise.resolve();
-
-  /** Device calls run in sequence, so that a slow override cannot overtake its restoration. */
-  function enqueueCall(operation: string, call: () => Promise<void>): void {
-    lastCall = lastCall.then(call).catch((error: unknown) => logger.logError(operation, error));
-  }
+  const enqueueTask = createSerialQueue(logger);
 
   function applyBrightness(): Promise<void> {
     // On iOS an override changes the whole device, so it must not outlast the foreground.
@@ -33,8 +29,8 @@ export function createDisplayService({
   }
 
   function applyLocks(): void {
-    enqueueCall('applyBrightness', applyBrightness);
-    enqueueCall('setKeepAwake', () => display.setKeepAwake(locks.size > 0));
+    enqueueTask('applyBrightness', applyBrightness);
+    enqueueTask('setKeepAwake', () => display.setKeepAwake(locks.size > 0));
   }
 
   appLifecycle.subscribe(applyLocks);

@@ -15,6 +15,8 @@ export interface Services extends BaseServices, MeshServices, QrServices, Sendin
   alerts: AlertService;
   beacon: BeaconService;
   billing: BillingService;
+  /** The current value of `storage.isPersistent`. */
+  readonly isStoragePersistent: boolean;
   location: LocationService;
 }
 
@@ -43,6 +45,9 @@ export function createServices(ports: Ports): Services {
       sender: sendingServices.sender,
     }),
     billing: createBillingService(base),
+    get isStoragePersistent() {
+      return base.storage.isPersistent();
+    },
     location,
   };
 }

@@ -34,7 +34,8 @@ function resetMemory(services: Services): void {
 
 /** Synchronous, so that no packet can arrive between two steps. */
 export function eraseAllData(services: Services): EraseOutcome {
-  const { database, errorReporter, settings } = services;
+  const { database, errorReporter, settings, storage } = services;
+  const wasPersistent = storage.isPersistent();
   try {
     deleteUserRows(database);
   } catch (error) {
@@ -50,6 +51,8 @@ export function eraseAllData(services: Services): EraseOutcome {
     errorReporter.logError('compactDatabase', error);
     return 'incomplete';
   }
+  // The file failed during the deletion, so the later steps ran on the in-memory database.
+  if (storage.isPersistent() !== wasPersistent) return 'incomplete';
 
   // Last, because it stops the mesh and opens the notice, which would hide a failure from the user.
   settings.reloadFromDatabase();

@@ -31,7 +31,7 @@ export function readMessageKeys(database: Database): MessageKey[] {
 export function writeMessageKey(database: Database, key: MessageKey): void {
   database.run(
     `INSERT INTO MessageKey (id, secretKey, locationShared, broadcasting) VALUES (?1, ?2, ?3, ?4)
-     ON CONFLICT (id) DO UPDATE SET broadcasting = ?4`,
+     ON CONFLICT (id) DO UPDATE SET locationShared = ?3, broadcasting = ?4`,
     [key.id, key.secretKey, Number(key.isLocationShared), Number(key.isBroadcasting)],
   );
 }

@@ -1,11 +1,15 @@
+import { createEmitter, type Emitter } from '../core/createEmitter';
 import type { Database, DatabaseProvider } from '../ports/Database';
 import type { Logger } from '../ports/Logger';
+import { createFailoverDatabase } from './createFailoverDatabase';
 import { migrateDatabase } from './migrateDatabase';
 
 export interface Storage {
   database: Database;
-  /** False when the file could not be opened and `database` is in memory. */
-  isPersistent: boolean;
+  /** False once the file has failed and `database` is in memory. */
+  isPersistent: () => boolean;
+  /** Reports a failure of the open file, during the statement that met it. */
+  subscribeToFailover: Emitter<void>['subscribe'];
 }
 
 function checkIntegrity(database: Database): void {
@@ -22,12 +26,29 @@ function prepareDatabase(database: Database): Database {
   return database;
 }
 
-/** Opens the database file. If that fails, the app runs on an in-memory database, so that rescue never waits. */
+/** Opens the database file. If it fails, now or later, the app runs in memory, so that rescue never waits. */
 export function openStorage(databaseProvider: DatabaseProvider, logger: Logger): Storage {
-  try {
-    return { database: prepareDatabase(databaseProvider.openFileDatabase()), isPersistent: true };
-  } catch (error) {
-    logger.logError('openStorage', error);
-    return { database: prepareDatabase(databaseProvider.openMemoryDatabase()), isPersistent: false };
+  const failures = createEmitter();
+  let isPersistent = true;
+
+  function openFallback(cause: unknown): Database {
+    logger.logError('openStorage', cause);
+    isPersistent = false;
+    failures.emit();
+    return prepareDatabase(databaseProvider.openMemoryDatabase());
   }
+
+  function openDatabase(): Database {
+    try {
+      return createFailoverDatabase(prepareDatabase(databaseProvider.openFileDatabase()), openFallback);
+    } catch (error) {
+      return openFallback(error);
+    }
+  }
+
+  return {
+    database: openDatabase(),
+    isPersistent: () => isPersistent,
+    subscribeToFailover: failures.subscribe,
+  };
 }

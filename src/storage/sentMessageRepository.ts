@@ -29,3 +29,11 @@ export function writeSentMessage(database: Database, message: SentMessage): void
 export function updateSentMessageStatus(database: Database, id: string, status: SentMessageStatus): void {
   database.run('UPDATE SentMessage SET status = ? WHERE id = ?', [status, id]);
 }
+
+/** Call it at launch. A broadcast that can be resumed stays `sending`. */
+export function stopInterruptedSentMessages(database: Database): void {
+  database.run(
+    `UPDATE SentMessage SET status = 'stopped'
+     WHERE status = 'sending' AND id NOT IN (SELECT id FROM MessageKey WHERE broadcasting = 1)`,
+  );
+}

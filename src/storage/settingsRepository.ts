@@ -41,8 +41,14 @@ const DEFAULT_SETTINGS: Settings = {
 const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, senderTag, meshEnabled,
   locationIncluded, homeLayout, hiddenTileIds`;
 
+/** A damaged tile list reads as the default layout, so that it costs no other setting. */
 export function readSettings(database: Database): Settings {
-  const [row] = database.getRows<SettingsRow>(`SELECT ${COLUMNS} FROM Settings`);
+  const [row] = database.getRows<SettingsRow>(
+    `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, senderTag, meshEnabled, locationIncluded,
+       iif(json_valid(homeLayout), homeLayout, '[]') AS homeLayout,
+       iif(json_valid(hiddenTileIds), hiddenTileIds, '[]') AS hiddenTileIds
+     FROM Settings`,
+  );
   if (!row) return DEFAULT_SETTINGS;
   return {
     ...row,

@@ -1,11 +1,11 @@
 import type { Packet, StoredPacket } from '../core/mesh/packet';
 import type { Database } from '../ports/Database';
 
-/** The packets were validated before they were written. */
+/** The packets were validated before they were written. A damaged row is left out, so a peer sends it again. */
 export function readStoredPackets(database: Database, { isOwn }: { isOwn: boolean }): StoredPacket[] {
   return database
     .getRows<{ json: string; createdAtMs: number }>(
-      'SELECT json, createdAtMs FROM StoredPacket WHERE own = ?',
+      'SELECT json, createdAtMs FROM StoredPacket WHERE own = ? AND json_valid(json)',
       [Number(isOwn)],
     )
     .map(({ json, createdAtMs }) => ({ packet: JSON.parse(json) as Packet, createdAtMs, isOwn }));

@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { InboxDecision } from '../../core/message/inboxRule';
+import { appendLocationSuffix } from '../../core/message/locationSuffix';
+import type { InboxEntry } from '../../core/message/message';
 import type { MessageAlert } from '../../core/message/MessageAlert';
 import { describeAlert } from '../../i18n/describeAlert';
+import { joinDetails } from '../../i18n/joinDetails';
+import { translateMessageText } from '../../i18n/translateMessageText';
+import type { HapticEffect } from '../../ports/Haptics';
 import type { BaseServices } from '../createBaseServices';
 import type { ReplyEvent, ReplyService } from '../mesh/createReplyService';
 
@@ -15,24 +20,42 @@ export interface AlertService {
 }
 
 export function createAlertService(base: BaseServices, replies: ReplyService): AlertService {
-  const { errorReporter, inbox, t } = base;
+  const { errorReporter, inbox, t, toasts } = base;
   const { appLifecycle, clock, haptics, notifier, screenReader } = base.ports;
   const store = createStore<{ alert: MessageAlert | null }>(() => ({ alert: null }));
+  const unsavedIds = new Set<string>();
   let lastSignalAtMs = -Infinity;
 
-  function raiseAlert(alert: MessageAlert): void {
-    store.setState({ alert });
-    const { title, detail } = describeAlert(t, alert);
+  /** Notifies a user who is not looking at the screen. Returns false if the vibration was coalesced. */
+  function notifyUser(title: string, body: string, effect: HapticEffect): boolean {
     if (appLifecycle.getStatus() === 'background') {
-      const text = { title, body: detail, channelName: t('alerts.channelName') };
+      const text = { title, body, channelName: t('alerts.channelName') };
       errorReporter.logRejection('postNotification', notifier.postNotification(text));
     }
 
     const nowMs = clock.getMonotonicMs();
-    if (nowMs - lastSignalAtMs < COALESCING_WINDOW_MS) return;
+    if (nowMs - lastSignalAtMs < COALESCING_WINDOW_MS) return false;
     lastSignalAtMs = nowMs;
-    errorReporter.logRejection('playHaptic', haptics.playEffect(alert.type === 'safe' ? 'success' : 'alert'));
-    screenReader.announceText(`${title}. ${detail}`);
+    errorReporter.logRejection('playHaptic', haptics.playEffect(effect));
+    return true;
+  }
+
+  function raiseAlert(alert: MessageAlert): void {
+    store.setState({ alert });
+    const { title, detail } = describeAlert(t, alert);
+    const hasVibrated = notifyUser(title, detail, alert.type === 'safe' ? 'success' : 'alert');
+    if (hasVibrated) screenReader.announceText(`${title}. ${detail}`);
+  }
+
+  /** A full disk must not hide a call for help. There is no entry to open, so a toast shows each repeat. */
+  function showUnsavedEntry({ id, isSafe, location, senderTag, text }: InboxEntry): void {
+    if (isSafe) return;
+    const title = appendLocationSuffix(translateMessageText(t, text), location);
+    const detail = joinDetails(senderTag, t('common.saveFailed'), t('common.saveFailedDetail'));
+    toasts.showToast({ tone: 'error', title, detail });
+    if (unsavedIds.has(id)) return;
+    unsavedIds.add(id);
+    notifyUser(title, detail, 'alert');
   }
 
   function handleDecision(decision: InboxDecision): void {
@@ -61,6 +84,7 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
   }
 
   inbox.subscribeToDecisions(handleDecision);
+  inbox.subscribeToUnsavedEntries(showUnsavedEntry);
   replies.subscribeToReplies(handleReply);
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active')

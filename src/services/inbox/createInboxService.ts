@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createEmitter, type Emitter } from '../../core/createEmitter';
+import type { Emitter } from '../../core/createEmitter';
 import { decideInboxChange, type InboxDecision } from '../../core/message/inboxRule';
 import type { InboxEntry, IncomingMessage } from '../../core/message/message';
 import { DAY_MS, HOUR_MS } from '../../core/time';
@@ -19,6 +19,7 @@ import { runTransaction } from '../../storage/runTransaction';
 import { deletePacketsSeenBefore, isPacketSeen, markPacketSeen } from '../../storage/seenPacketRepository';
 import { readSentMessage } from '../../storage/sentMessageRepository';
 import type { ErrorReporter } from '../createErrorReporter';
+import { createEventQueue } from '../createEventQueue';
 import { TOAST_DURATION_MS } from '../createToastService';
 import { createInboxPages } from './createInboxPages';
 
@@ -42,6 +43,10 @@ export interface InboxService {
   receiveMessage: (message: IncomingMessage, writeRelatedRows?: () => void) => InboxDecision;
   /** Reports each committed decision of `receiveMessage`. */
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
+  /** Call it when `receiveMessage` threw and no screen shows `message` instead. */
+  reportUnsavedMessage: (message: IncomingMessage) => void;
+  /** Reports the new entry that a message of `reportUnsavedMessage` would have made. */
+  subscribeToUnsavedEntries: Emitter<InboxEntry>['subscribe'];
   /** Returns undefined for a deleted entry too. */
   getEntry: (id: string) => InboxEntry | undefined;
   /** Loads the first page. Lists share the pages, which are unloaded when every returned function has been called. */
@@ -61,7 +66,8 @@ interface Dependencies {
 }
 
 export function createInboxService({ clock, database, errorReporter }: Dependencies): InboxService {
-  const decisions = createEmitter<InboxDecision>();
+  const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
+  const unsavedEntries = createEventQueue<InboxEntry>(errorReporter, 'handleUnsavedEntry');
   const pages = createInboxPages(database);
   let openListCount = 0;
   let cancelPurge: CancelTimer | undefined;
@@ -86,28 +92,31 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
     return isWritten;
   }
 
-  function writeMessage(message: IncomingMessage): InboxDecision {
-    const nowMs = clock.getTimeMs();
-    const decision = decideInboxChange(message, {
+  function decideChange(message: IncomingMessage): InboxDecision {
+    return decideInboxChange(message, {
       entry: readInboxEntry(database, message.id),
       isSeen: isPacketSeen(database, message.id),
       isOwnMessage: readSentMessage(database, message.id) !== undefined,
-      nowMs,
+      nowMs: clock.getTimeMs(),
     });
-    if ('entry' in decision) writeInboxEntry(database, decision.entry);
-    if (message.channel === 'qr') setEntryDeleted(database, message.id, false);
-    markPacketSeen(database, message.id, nowMs);
-    return decision;
   }
 
   function receiveMessage(message: IncomingMessage, writeRelatedRows?: () => void): InboxDecision {
-    const decision = runTransaction(database, () => {
+    const decision = decideChange(message);
+    runTransaction(database, () => {
       writeRelatedRows?.();
-      return writeMessage(message);
+      if ('entry' in decision) writeInboxEntry(database, decision.entry);
+      if (message.channel === 'qr') setEntryDeleted(database, message.id, false);
+      markPacketSeen(database, message.id, clock.getTimeMs());
     });
     publishEntry(message.id);
     decisions.emit(decision);
     return decision;
+  }
+
+  function reportUnsavedMessage(message: IncomingMessage): void {
+    const decision = decideChange(message);
+    if (decision.outcome === 'created') unsavedEntries.emit(decision.entry);
   }
 
   function purgeEntries(): void {
@@ -150,6 +159,8 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
     store,
     receiveMessage,
     subscribeToDecisions: decisions.subscribe,
+    reportUnsavedMessage,
+    subscribeToUnsavedEntries: unsavedEntries.subscribe,
     getEntry: (id) => readListedInboxEntry(database, id),
     openList,
     loadNextPage,

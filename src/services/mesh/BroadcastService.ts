@@ -44,7 +44,7 @@ export interface BroadcastService {
   startBroadcast: (request: BroadcastRequest) => void;
   /** Accepts every fix, and issues a revision when one is due. */
   updateLocation: (fix: LocationFix) => void;
-  /** Applies to the user's running broadcast. Phones that already have its location keep it. */
+  /** Applies to the user's running or interrupted broadcast. Phones that already have its location keep it. */
   setLocationShared: (isLocationShared: boolean) => void;
   /** Stops `activeBroadcast`. */
   stopBroadcast: () => void;

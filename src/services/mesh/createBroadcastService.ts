@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { areCoordinatesValid, type LocationFix } from '../../core/geo/location';
 import { getSequence, type StoredPacket } from '../../core/mesh/packet';
-import { convertToMessage, createForwardedPacket } from '../../core/mesh/packetMessage';
-import { isExpired, mergePacket } from '../../core/mesh/relayRules';
-import type { InboxEntry, MessageLocation } from '../../core/message/message';
+import { convertToMessage } from '../../core/mesh/packetMessage';
+import { isExpired } from '../../core/mesh/relayRules';
+import type { MessageLocation } from '../../core/message/message';
 import { isSafeText } from '../../core/message/templates';
 import type {
   ActiveBroadcast,
@@ -12,8 +12,10 @@ import type {
   BroadcastState,
   OutgoingMessage,
 } from './BroadcastService';
+import { createForwarder } from './createForwarder';
 import type { MeshNode } from './createMeshNode';
 import { createOwnMessages } from './createOwnMessages';
+import { enableMesh } from './enableMesh';
 import type { MeshContext } from './MeshContext';
 import { requireMessageText, requireSenderTag } from './requireValidText';
 import { type Repeater, startRepeater } from './startRepeater';
@@ -25,10 +27,15 @@ export function createBroadcastService(
   const { packetStore, settings, steadyClock } = context;
   const ownMessages = createOwnMessages(context);
   let ownRepeater: Repeater | undefined;
-  let forwardRepeater: Repeater | undefined;
   /** The latest fix since the broadcast started. Its `locatedAt` is on the steady clock. */
   let latestLocation: MessageLocation | null = null;
 
+  // Before the forwarder subscribes, because `replaceSupersededBroadcast` reads the previous state.
+  packetStore.subscribe(() => {
+    replaceSupersededBroadcast();
+    if (ownMessages.eraseObsoleteKeys()) publishState();
+  });
+  const forwarder = createForwarder(context, node, publishState);
   ownMessages.eraseObsoleteKeys();
   let interruptedId = ownMessages.getKeys().findLast((key) => key.isBroadcasting)?.id;
   const store = createStore(getState);
@@ -48,12 +55,12 @@ export function createBroadcastService(
     return {
       ...describeMessage(stored),
       ...repeater.getProgress(),
-      isForwarded: repeater === forwardRepeater,
+      isForwarded: repeater !== ownRepeater,
     };
   }
 
   function getState(): BroadcastState {
-    const forwardedBroadcast = describeBroadcast(forwardRepeater);
+    const forwardedBroadcast = describeBroadcast(forwarder.getRepeater());
     const openMessages = ownMessages
       .getKeys()
       .flatMap(({ id }) => packetStore.getOwnPacket(id) ?? [])
@@ -75,13 +82,8 @@ export function createBroadcastService(
     return { lat, lon, accuracyMeters, locatedAt: steadyClock.convertFromWallMs(timeMs) };
   }
 
-  /** Asking to send by mesh overrides the switch in Settings. */
-  function enableMesh(): void {
-    if (!settings.store.getState().meshEnabled) settings.updateSettings({ meshEnabled: true });
-  }
-
   function startOwnRepeater(id: string): void {
-    enableMesh();
+    enableMesh(settings);
     const packet = packetStore.getOwnPacket(id)?.packet;
     ownRepeater = startRepeater(context, node, {
       id,
@@ -139,9 +141,10 @@ export function createBroadcastService(
   }
 
   function setLocationShared(isLocationShared: boolean): void {
-    if (!ownRepeater) return;
+    const id = ownRepeater?.id ?? interruptedId;
+    if (id === undefined) return;
     latestLocation = null;
-    ownMessages.setLocationShared(ownRepeater.id, isLocationShared);
+    ownMessages.setLocationShared(id, isLocationShared);
     publishState();
   }
 
@@ -162,42 +165,17 @@ export function createBroadcastService(
     startOwnRepeater(id);
   }
 
-  function stopForwarding(): void {
-    forwardRepeater?.stopRepeater();
-    forwardRepeater = undefined;
-    publishState();
+  /**
+   * An earlier launch may have sent a "Safe" that it could not write. When a peer returns it, the resumed
+   * call for help must continue, so it becomes a new message.
+   */
+  function replaceSupersededBroadcast(): void {
+    const stored = ownRepeater && packetStore.getOwnPacket(ownRepeater.id);
+    const published = store.getState().activeBroadcast;
+    if (!stored || published?.id !== stored.packet.id) return;
+    if (isSafeText(published.text) || !isSafeText(stored.packet.text)) return;
+    startBroadcast({ ...published, locationFix: null });
   }
-
-  function forwardMessage(entry: InboxEntry): boolean {
-    const held = packetStore.getPacket(entry.id);
-    if (entry.isSafe || held?.isOwn || (held && isSafeText(held.packet.text))) return false;
-    stopForwarding();
-    enableMesh();
-    const copy = createForwardedPacket(entry, context.origin, context.ports.clock.getTimeMs());
-    // A signed revision that is held, or arrives later, has the higher sequence and so replaces the copy.
-    packetStore.saveOutgoingPacket(mergePacket(copy, held, steadyClock.getTimeMs()));
-    forwardRepeater = startRepeater(context, node, {
-      id: entry.id,
-      minSequence: 0,
-      onProgress: updateForwarding,
-    });
-    publishState();
-    return true;
-  }
-
-  /** Forwarding ends by itself when the sender is safe or the packet expires. */
-  function updateForwarding(): void {
-    if (!forwardRepeater) return;
-    const stored = packetStore.getPacket(forwardRepeater.id);
-    if (!stored || isSafeText(stored.packet.text) || isExpired(stored, steadyClock.getTimeMs()))
-      stopForwarding();
-    else publishState();
-  }
-
-  packetStore.subscribe(() => {
-    updateForwarding();
-    if (ownMessages.eraseObsoleteKeys()) publishState();
-  });
 
   return {
     store,
@@ -206,7 +184,7 @@ export function createBroadcastService(
     setLocationShared,
     stopBroadcast: () => {
       if (ownRepeater) endOwnBroadcast();
-      else stopForwarding();
+      else forwarder.stopForwarding();
       publishState();
     },
     sendSafe,
@@ -216,13 +194,13 @@ export function createBroadcastService(
       if (!ownRepeater) endOwnBroadcast();
       publishState();
     },
-    forwardMessage,
-    stopForwarding,
+    forwardMessage: forwarder.forwardMessage,
+    stopForwarding: forwarder.stopForwarding,
     resetState: () => {
       // The keys go first, so that ending the broadcast writes none back into the erased database.
       ownMessages.resetState();
       endOwnBroadcast();
-      stopForwarding();
+      forwarder.stopForwarding();
     },
   };
 }

@@ -3,10 +3,11 @@ import { getSequence, getVersion, type Packet, type StoredPacket } from '../../c
 import { convertToMessage } from '../../core/mesh/packetMessage';
 import { isImprovement, mergePacket } from '../../core/mesh/relayRules';
 import { isSameRevision } from '../../core/mesh/signature';
+import type { IncomingMessage } from '../../core/message/message';
 import { MINUTE_MS } from '../../core/time';
 import { runTransaction } from '../../storage/runTransaction';
 import { markPacketSeen } from '../../storage/seenPacketRepository';
-import { createTaskQueue } from './createTaskQueue';
+import { createRoundRobinQueue } from './createRoundRobinQueue';
 import type { MeshContext } from './MeshContext';
 
 const SEEN_WRITE_DELAY_MS = MINUTE_MS;
@@ -26,11 +27,11 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
   const { database, errorReporter, inbox, packetStore, steadyClock } = context;
   const { clock } = context.ports;
   const rateLimiter = createRateLimiter();
-  const queue = createTaskQueue(clock);
+  const queue = createRoundRobinQueue(clock);
   const duplicateIds = new Set<string>();
 
-  function deliverMessage({ packet, createdAtMs }: StoredPacket, writePacket?: () => void): void {
-    inbox.receiveMessage(convertToMessage(packet, steadyClock.convertToWallMs(createdAtMs)), writePacket);
+  function readMessage({ packet, createdAtMs }: StoredPacket): IncomingMessage {
+    return convertToMessage(packet, steadyClock.convertToWallMs(createdAtMs));
   }
 
   /** Batches the update of "last seen", so that a duplicate costs no database write. */
@@ -58,12 +59,15 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
 
     const merged = mergePacket(packet, held, steadyClock.getTimeMs());
     const isNewRevision = !held || getSequence(packet) > getSequence(held.packet);
+    const message = readMessage({ ...merged, packet });
     const isSaved = packetStore.saveReceivedPacket(merged, (writePacket) => {
       if (!isNewRevision) runTransaction(database, writePacket);
-      else if (packet.replyTo === undefined) deliverMessage({ ...merged, packet }, writePacket);
+      else if (packet.replyTo === undefined) inbox.receiveMessage(message, writePacket);
       else receiveReply(packet, packet.replyTo, writePacket);
     });
-    return isSaved ? merged.packet : undefined;
+    if (isSaved) return merged.packet;
+    if (packet.replyTo === undefined) inbox.reportUnsavedMessage(message);
+    return undefined;
   }
 
   // A scan restores a deleted entry from the unsigned code, which may be older than the revision held here.
@@ -71,7 +75,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     if (decision.outcome !== 'created' || decision.entry.channel !== 'qr') return;
     const held = packetStore.getPacket(decision.entry.id);
     if (!held || getSequence(held.packet) === 0) return;
-    errorReporter.tryWrite('applyHeldRevision', () => deliverMessage(held));
+    errorReporter.tryWrite('applyHeldRevision', () => inbox.receiveMessage(readMessage(held)));
   });
 
   return {

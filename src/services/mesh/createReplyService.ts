@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createEmitter, type Emitter } from '../../core/createEmitter';
+import type { Emitter } from '../../core/createEmitter';
 import { MAX_TTL, type Packet } from '../../core/mesh/packet';
-import { createMessageId, MESSAGE_ID_BYTE_COUNT } from '../../core/message/message';
 import { sanitizeText } from '../../core/message/text';
 import { convertToUnixSeconds, DAY_MS, HOUR_MS } from '../../core/time';
 import {
@@ -13,6 +12,9 @@ import {
 } from '../../storage/replyRepository';
 import { runTransaction } from '../../storage/runTransaction';
 import { readSentMessage } from '../../storage/sentMessageRepository';
+import { createEventQueue } from '../createEventQueue';
+import { createRandomId } from '../createRandomId';
+import { enableMesh } from './enableMesh';
 import type { MeshContext } from './MeshContext';
 import { requireSenderTag } from './requireValidText';
 
@@ -48,7 +50,7 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
   const { database, errorReporter, origin, packetStore, steadyClock } = context;
   const { clock, randomSource } = context.ports;
   const store = createStore(() => ({ changeCount: 0 }));
-  const events = createEmitter<ReplyEvent>();
+  const events = createEventQueue<ReplyEvent>(errorReporter, 'handleReply');
   /** The user's replies that were sent although they could not be written. */
   let unsavedReplies: Reply[] = [];
 
@@ -65,11 +67,12 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
 
   function sendReply(replyTo: string, senderTag: string | null): void {
     if (getReplies(replyTo).some(({ isOwn }) => isOwn)) return;
-    const id = createMessageId(randomSource.getRandomBytes(MESSAGE_ID_BYTE_COUNT));
+    const id = createRandomId(randomSource);
     const tag = requireSenderTag(senderTag);
     const reply = { id, replyTo, senderTag: tag, receivedAt: clock.getTimeMs(), isOwn: true };
     const ts = convertToUnixSeconds(reply.receivedAt);
     const packet: Packet = { v: 1, id, origin, tag, text: REPLY_TEXT, ttl: MAX_TTL, hops: 0, ts, replyTo };
+    enableMesh(context.settings);
     packetStore.saveOutgoingPacket({ packet, createdAtMs: steadyClock.getTimeMs(), isOwn: true }, () =>
       insertReply(database, reply),
     );

@@ -1,11 +1,9 @@
-import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TextError } from '../../core/message/text';
 import { parseMakerText, type SavedQrCode } from '../../core/qr/maker';
 import { deleteSavedQrCode, readSavedQrCodes, writeSavedQrCode } from '../../storage/savedQrRepository';
 import type { BaseServices } from '../createBaseServices';
-
-const UUID_BYTE_COUNT = 16;
+import { createRandomId } from '../createRandomId';
 
 type SaveCodeResult =
   | { outcome: 'saved'; code: SavedQrCode }
@@ -54,7 +52,7 @@ export function createSavedQrCodeService({
 
     const { text } = parsedText;
     const existingCode = store.getState().codes.find((code) => code.text === text);
-    const id = existingCode?.id ?? createUuid({ random: ports.randomSource.getRandomBytes(UUID_BYTE_COUNT) });
+    const id = existingCode?.id ?? createRandomId(ports.randomSource);
     const code = { id, text, createdAt: ports.clock.getTimeMs() };
     return writeCode(code) ? { outcome: 'saved', code } : { outcome: 'save-failed' };
   }

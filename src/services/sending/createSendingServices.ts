@@ -1,36 +1,12 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { composeAcousticText } from '../../core/acoustic/acousticText';
-import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
-import type { Coordinates } from '../../core/geo/location';
-import type { Channel, InboxEntry } from '../../core/message/message';
-import { isSafeText, TEMPLATE_TEXTS } from '../../core/message/templates';
-import type { TextError } from '../../core/message/text';
-import { convertToUnixSeconds } from '../../core/time';
+import { stopInterruptedSentMessages } from '../../storage/sentMessageRepository';
 import type { BaseServices } from '../createBaseServices';
 import type { LocationService } from '../location/createLocationService';
 import type { BroadcastService } from '../mesh/BroadcastService';
 import type { AudioService } from '../signals/createAudioService';
 import { type AcousticSender, createAcousticSender } from './createAcousticSender';
 import { createQrCarousel, type QrCarousel } from './createQrCarousel';
+import { createSender, type Sender } from './createSender';
 import { feedLocationToBroadcast } from './feedLocationToBroadcast';
-import { startSentRecord } from './startSentRecord';
-
-/** Only sound can refuse a message that the inbox or the composer accepted. */
-export type SendResult = { isStarted: true } | { isStarted: false; error: TextError };
-
-/** Starts a message on a channel, with the user's name tag and, where it applies, location. */
-export interface Sender {
-  /** The composer's text, kept in memory so that leaving the screen does not lose it. */
-  draftStore: StoreApi<{ freeText: string }>;
-  /** Applies to later messages and to the running broadcast. */
-  setLocationIncluded: (isIncluded: boolean) => void;
-  /** `text` is a template's wire text or the result of `parseText`. */
-  sendMessage: (channel: Channel, text: string) => SendResult;
-  /** Keeps the sender's id, tag and location as far as the channel carries them. `entry` must not be safe. */
-  forwardMessage: (channel: Channel, entry: InboxEntry) => SendResult;
-  /** Selects the user's running broadcast for the carousel, or else the SOS template. */
-  selectDefaultQrMessage: () => void;
-}
 
 export interface SendingServices {
   sender: Sender;
@@ -44,92 +20,19 @@ interface Dependencies {
   location: LocationService;
 }
 
-const STARTED: SendResult = { isStarted: true };
-
 export function createSendingServices(
   base: BaseServices,
   { audio, broadcast, location }: Dependencies,
 ): SendingServices {
-  const { settings } = base;
-  const { clock } = base.ports;
+  base.errorReporter.tryWrite('stopInterruptedSentMessages', () =>
+    stopInterruptedSentMessages(base.database),
+  );
   const acousticSender = createAcousticSender(base, audio);
   const qrCarousel = createQrCarousel(base, location);
   feedLocationToBroadcast(location, broadcast);
 
-  function getCoordinates(isLocationShared: boolean): Coordinates | null {
-    return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getTimeMs()) : null;
-  }
-
-  function playText(text: string, coordinates: Coordinates | null, isForwarded: boolean): SendResult {
-    const composed = composeAcousticText(text, coordinates);
-    if (!composed.isValid) return { isStarted: false, error: composed.error };
-    acousticSender.startSending({ text: composed.text, isForwarded });
-    return STARTED;
-  }
-
-  function sendMessage(channel: Channel, text: string): SendResult {
-    const { locationIncluded, senderTag: tag } = settings.store.getState();
-    const senderTag = tag === '' ? null : tag;
-    const isLocationShared = locationIncluded && !isSafeText(text);
-
-    switch (channel) {
-      case 'acoustic':
-        return playText(text, getCoordinates(isLocationShared), false);
-      case 'mesh': {
-        const locationFix = isLocationShared ? location.store.getState().fix : null;
-        broadcast.startBroadcast({ text, senderTag, isLocationShared, locationFix });
-        return STARTED;
-      }
-      case 'qr': {
-        const sentRecord = startSentRecord(base, channel, text);
-        const ts = convertToUnixSeconds(clock.getTimeMs());
-        const message = {
-          id: sentRecord.id,
-          senderTag,
-          ts,
-          text,
-          location: getCoordinates(isLocationShared),
-        };
-        qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false, sentRecord });
-        return STARTED;
-      }
-    }
-  }
-
-  function forwardMessage(channel: Channel, entry: InboxEntry): SendResult {
-    switch (channel) {
-      case 'acoustic':
-        return playText(entry.text, entry.location, true);
-      case 'mesh':
-        broadcast.forwardMessage(entry);
-        return STARTED;
-      case 'qr': {
-        const message = { ...entry, ts: entry.ts ?? convertToUnixSeconds(entry.receivedAt) };
-        qrCarousel.selectMessage({ message, isLocationShared: false, isForwarded: true });
-        return STARTED;
-      }
-    }
-  }
-
-  function selectDefaultQrMessage(): void {
-    const { activeBroadcast } = broadcast.store.getState();
-    if (!activeBroadcast || activeBroadcast.isForwarded) {
-      sendMessage('qr', TEMPLATE_TEXTS.sos);
-      return;
-    }
-    const { isLocationShared } = activeBroadcast;
-    const message = { ...activeBroadcast, location: getCoordinates(isLocationShared) };
-    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
-  }
-
-  function setLocationIncluded(isIncluded: boolean): void {
-    settings.updateSettings({ locationIncluded: isIncluded });
-    broadcast.setLocationShared(isIncluded);
-  }
-
-  const draftStore = createStore(() => ({ freeText: '' }));
   return {
-    sender: { draftStore, setLocationIncluded, sendMessage, forwardMessage, selectDefaultQrMessage },
+    sender: createSender(base, { acousticSender, broadcast, location, qrCarousel }),
     acousticSender,
     qrCarousel,
   };

@@ -1,6 +1,7 @@
-import { type Channel, createMessageId, MESSAGE_ID_BYTE_COUNT } from '../../core/message/message';
+import type { Channel } from '../../core/message/message';
 import { updateSentMessageStatus, writeSentMessage } from '../../storage/sentMessageRepository';
 import type { BaseServices } from '../createBaseServices';
+import { createRandomId } from '../createRandomId';
 
 export interface SentRecord {
   id: string;
@@ -11,7 +12,7 @@ export interface SentRecord {
 /** Writes the `SentMessage` row of a QR or acoustic message. Sending continues if a write fails. */
 export function startSentRecord(base: BaseServices, channel: Channel, text: string): SentRecord {
   const { database, errorReporter, ports } = base;
-  const id = createMessageId(ports.randomSource.getRandomBytes(MESSAGE_ID_BYTE_COUNT));
+  const id = createRandomId(ports.randomSource);
   let isOpen = errorReporter.tryWrite('writeSentMessage', () =>
     writeSentMessage(database, { id, text, channel, sentAt: ports.clock.getTimeMs(), status: 'sending' }),
   );

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioClip } from '../../ports/AudioOutput';
 import type { MicrophoneCapture, SampleListener } from '../../ports/Microphone';
 import type { BaseServices } from '../createBaseServices';
-import { createTaskQueue } from './createTaskQueue';
+import { createSerialQueue } from '../createSerialQueue';
 import { createVolumeControl, type VolumePolicy, type VolumeStatus } from './createVolumeControl';
 import { type PlaybackStatus, startRecoveringPlayback } from './startRecoveringPlayback';
 
@@ -53,6 +53,7 @@ export interface AudioService {
   acquirePlayback: (client: PlaybackClient) => PlaybackLease;
   /** Does not request the microphone permission. */
   acquireMicrophone: (client: MicrophoneClient) => AudioLease;
+  isInUse: () => boolean;
 }
 
 interface Owner {
@@ -66,7 +67,7 @@ const IDLE_STATE: AudioState = { playbackStatus: null, volumeStatus: null };
 export function createAudioService(base: BaseServices): AudioService {
   const { ports, display } = base;
   const store = createStore(() => IDLE_STATE);
-  const enqueueTask = createTaskQueue(ports.logger);
+  const enqueueTask = createSerialQueue(ports.logger);
   let owner: Owner | null = null;
   const volume = createVolumeControl(base, { getPolicy: getVolumePolicy, onStatus: publishVolumeStatus });
 
@@ -159,5 +160,5 @@ export function createAudioService(base: BaseServices): AudioService {
     return { release: () => releaseDevice(captureOwner) };
   }
 
-  return { store, acquirePlayback, acquireMicrophone };
+  return { store, acquirePlayback, acquireMicrophone, isInUse: () => owner !== null };
 }

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseText, type TextError } from '../../core/message/text';
 import { resolveLightSettings } from '../../core/signal/light';
@@ -11,8 +10,7 @@ import {
   writeMarqueePreset,
 } from '../../storage/marqueePresetRepository';
 import type { BaseServices } from '../createBaseServices';
-
-const UUID_BYTE_COUNT = 16;
+import { createRandomId } from '../createRandomId';
 
 /** Both lists are oldest first. */
 export interface PresetState {
@@ -49,10 +47,6 @@ export function createPresetService({ database, errorReporter, ports }: BaseServ
     store.setState(readState());
   }
 
-  function createId(): string {
-    return createUuid({ random: ports.randomSource.getRandomBytes(UUID_BYTE_COUNT) });
-  }
-
   function writePresets(operation: string, write: () => void): boolean {
     if (!errorReporter.tryWrite(operation, write)) return false;
     reloadFromDatabase();
@@ -72,7 +66,7 @@ export function createPresetService({ database, errorReporter, ports }: BaseServ
       return { isSaved: false, error: { reason: 'duplicate-name' } };
     }
     const { colorHex, rateHz } = resolveLightSettings(preset);
-    const id = createId();
+    const id = createRandomId(ports.randomSource);
     return savePreset(id, () =>
       insertLightPreset(database, { id, name, colorHex, rateHz, mode: preset.mode }),
     );
@@ -82,7 +76,9 @@ export function createPresetService({ database, errorReporter, ports }: BaseServ
     const parsedText = parseMarqueeText(preset.text);
     if (!parsedText.isValid) return { isSaved: false, error: parsedText.error };
     const { text } = parsedText;
-    const id = store.getState().marqueePresets.find((other) => other.text === text)?.id ?? createId();
+    const id =
+      store.getState().marqueePresets.find((other) => other.text === text)?.id ??
+      createRandomId(ports.randomSource);
     return savePreset(id, () => writeMarqueePreset(database, { id, text, speed: preset.speed }));
   }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Pattern } from '../../core/signal/pattern';
 import type { CancelTimer } from '../../ports/Clock';
 import type { BaseServices } from '../createBaseServices';
-import { createTaskQueue } from './createTaskQueue';
+import { createSerialQueue } from '../createSerialQueue';
 
 const START_RETRY_DELAY_MS = 5000;
 const STOP_RETRY_DELAY_MS = 500;
@@ -19,11 +19,12 @@ export interface TorchClient {
   startedAtMonotonicMs: number;
   /** Reports the result of the start and each later change, never synchronously. */
   onStatus: (status: TorchStatus) => void;
+  /** The lease is suspended. It resumes, with a call of `onStatus`, when every later lease is released. */
   onTakeover: () => void;
 }
 
 export interface TorchLease {
-  /** Switches the torch off. Has no effect after a release or a takeover. No callback follows. */
+  /** Returns the torch to the last suspended lease, or switches it off. No callback follows. */
   release: () => void;
 }
 
@@ -32,7 +33,7 @@ export interface TorchService {
   /** `unknown` until the first call of either method. */
   store: StoreApi<{ availability: TorchAvailability }>;
   refreshAvailability: () => Promise<TorchAvailability>;
-  /** Ends the previous lease and calls its `onTakeover`. */
+  /** Suspends the previous lease and calls its `onTakeover`. */
   acquireTorch: (client: TorchClient) => TorchLease;
 }
 
@@ -44,8 +45,9 @@ interface Owner {
 export function createTorchService({ ports, permissions, t, toasts }: BaseServices): TorchService {
   const { appLifecycle, clock, logger, torch } = ports;
   const store = createStore<{ availability: TorchAvailability }>(() => ({ availability: 'unknown' }));
-  const enqueueTask = createTaskQueue(logger);
+  const enqueueTask = createSerialQueue(logger);
   let owner: Owner | null = null;
+  let suspendedClients: TorchClient[] = [];
   /** True from an attempt to start until a successful stop. */
   let isStopNeeded = false;
   let stopAttemptCount = 0;
@@ -131,19 +133,21 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
     enqueueTask('updateTorch', updateTorch);
   }
 
-  function acquireTorch(client: TorchClient): TorchLease {
-    const previousOwner = owner;
-    const nextOwner: Owner = { client };
-    owner = nextOwner;
-    previousOwner?.client.onTakeover();
+  function releaseTorch(client: TorchClient): void {
+    suspendedClients = suspendedClients.filter((suspendedClient) => suspendedClient !== client);
+    if (owner?.client !== client) return;
+    const resumedClient = suspendedClients.pop();
+    owner = resumedClient ? { client: resumedClient } : null;
     enqueueUpdate();
-    return {
-      release: () => {
-        if (owner !== nextOwner) return;
-        owner = null;
-        enqueueUpdate();
-      },
-    };
+  }
+
+  function acquireTorch(client: TorchClient): TorchLease {
+    const previousClient = owner?.client;
+    if (previousClient) suspendedClients.push(previousClient);
+    owner = { client };
+    previousClient?.onTakeover();
+    enqueueUpdate();
+    return { release: () => releaseTorch(client) };
   }
 
   torch.subscribeToFailure(() => {

@@ -1,7 +1,7 @@
 import type { VolumeReading } from '../../ports/SystemVolume';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../../storage/recoveryRepository';
 import type { BaseServices } from '../createBaseServices';
-import { createTaskQueue } from './createTaskQueue';
+import { createSerialQueue } from '../createSerialQueue';
 
 const RECOVERY_KEY = 'volumePercentBeforeSignal';
 const MIN_FULL_VOLUME = 0.95;
@@ -31,7 +31,7 @@ function getVolumeStatus({ route, volume }: VolumeReading): VolumeStatus {
 
 export function createVolumeControl({ ports, database }: BaseServices, client: VolumeClient): VolumeControl {
   const { logger, systemVolume } = ports;
-  const enqueueTask = createTaskQueue(logger);
+  const enqueueTask = createSerialQueue(logger);
   let savedPercent = readRecoveryValue(database, RECOVERY_KEY);
   let isRaiseAttempted = false;
 

@@ -3,14 +3,14 @@ import type { CancelTimer, Clock } from '../../ports/Clock';
 /** Twice the number of new ids that a link may deliver in a minute, which leaves room for revisions. */
 const MAX_TASKS_PER_KEY = 200;
 
-export interface TaskQueue {
+export interface RoundRobinQueue {
   /** Runs `task` at once if the queue is idle. Discards it if `key` already has too many waiting. */
   enqueueTask: (key: string, task: () => void) => void;
   clearTasks: () => void;
 }
 
 /** Runs one task per turn of the event loop, round-robin between keys, so that no backlog blocks the screen. */
-export function createTaskQueue(clock: Clock): TaskQueue {
+export function createRoundRobinQueue(clock: Clock): RoundRobinQueue {
   const tasksByKey = new Map<string, (() => void)[]>();
   let cancelNextTurn: CancelTimer | undefined;
 

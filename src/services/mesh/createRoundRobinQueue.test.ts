@@ -1,8 +1,8 @@
 import { createSystemClock } from '../../adapters/createSystemClock';
-import { createTaskQueue } from './createTaskQueue';
+import { createRoundRobinQueue } from './createRoundRobinQueue';
 
 function enqueueTasks(keys: string[]) {
-  const queue = createTaskQueue(createSystemClock());
+  const queue = createRoundRobinQueue(createSystemClock());
   const completedKeys: string[] = [];
   for (const key of keys) queue.enqueueTask(key, () => completedKeys.push(key));
   return completedKeys;
