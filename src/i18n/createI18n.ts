@@ -1,9 +1,13 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import '@formatjs/intl-pluralrules/locale-data/ja.js';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { en } from './en';
+import { es } from './es';
+import { ja } from './ja';
 
-const RESOURCES = { en: { translation: en } };
+const RESOURCES = { en: { translation: en }, es: { translation: es }, ja: { translation: ja } };
 const DEFAULT_LANGUAGE = 'en';
 
 interface Locale {

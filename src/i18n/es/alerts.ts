@@ -1,0 +1,14 @@
+import type { SpanishTexts } from '../Texts';
+
+export const alerts: SpanishTexts['alerts'] = {
+  channelName: 'Peticiones de ayuda',
+  saved: 'Guardado en tu buzón',
+  severalMessages_one: '{{count}} nueva petición de ayuda',
+  severalMessages_many: '{{count}} de nuevas peticiones de ayuda',
+  severalMessages_other: '{{count}} nuevas peticiones de ayuda',
+  safe: '{{name}} está a salvo',
+  anonymousSafe: 'Alguien avisa que está a salvo',
+  reply: '{{name}} dice: Voy en camino',
+  anonymousReply: 'Alguien dice: Voy en camino',
+  keepSignalling: 'Sigue haciendo señales',
+};

@@ -1,0 +1,34 @@
+import type { SpanishTexts } from '../Texts';
+
+export const cpr: SpanishTexts['cpr'] = {
+  title: 'Ritmo de RCP',
+  modeLabel: 'Método',
+  modes: { handsOnly: 'Solo manos', withBreaths: '30 : 2' },
+  when: '¿No responde y no respira con normalidad?',
+  steps: {
+    call: { title: 'Llama primero', detail: 'Usa el altavoz y pide que traigan un desfibrilador.' },
+    position: {
+      title: 'Manos en el centro del pecho',
+      detail: 'Pon a la persona boca arriba. Mantén tus brazos rectos.',
+    },
+    handsOnly: {
+      title: 'Comprime fuerte con cada pitido',
+      detail: 'Hunde 5–6 cm en un adulto. No pares hasta que te releven.',
+    },
+    withBreaths: {
+      title: 'Comprime 30 veces y da 2 respiraciones',
+      detail: 'Hunde 5–6 cm en un adulto. Da respiraciones si tienes formación.',
+    },
+  },
+  push: {
+    title: 'Comprime fuerte con cada pitido',
+    detail: 'En el centro del pecho, 5–6 cm en un adulto. 100 por minuto.',
+  },
+  breathe: {
+    title: 'Da 2 respiraciones',
+    detail: 'Inclina su cabeza hacia atrás, tapa su nariz y sopla hasta que suba el pecho.',
+  },
+  keepGoing: 'No pares',
+  round: 'De 30 · ciclo {{roundNumber}}',
+  breath: 'Respiración {{breathNumber}} de 2',
+};

@@ -1,0 +1,32 @@
+import type { SpanishTexts } from '../Texts';
+
+export const home: SpanishTexts['home'] = {
+  title: 'SOS Beacon',
+  tiles: {
+    strobe: { title: 'Estrobo', detail: 'Destellos' },
+    morse: { title: 'SOS morse', detail: 'Corto, largo, corto' },
+    steady: { title: 'Pulsos', detail: 'Ritmo lento' },
+    torch: { title: 'Linterna', detail: 'Luz fija' },
+    marquee: { title: 'Letrero', detail: 'Texto grande' },
+    sounds: { title: 'Sonidos', detail: 'Hazte oír' },
+    send: { title: 'Enviar', detail: 'Mensaje' },
+    receive: { title: 'Recibir', detail: 'Escuchar' },
+    qr: { title: 'QR', detail: 'Ver código' },
+    inbox: { title: 'Buzón', detail: 'Vacío' },
+    cpr: { title: 'RCP', detail: 'Ritmo' },
+    settings: { title: 'Ajustes', detail: 'Prepárate' },
+  },
+  unreadCount_one: '{{count}} sin leer',
+  unreadCount_many: '{{count}} sin leer',
+  unreadCount_other: '{{count}} sin leer',
+  holdForSos: 'Mantén para SOS',
+  holdForSosDetail: 'Luz, silbato y teléfonos cerca',
+  beaconOnDetail: 'Toca para verla o detenerla',
+  interruptedBeacon: 'Tu baliza se interrumpió',
+  interruptedBroadcast: 'El envío se interrumpió',
+  interruptedBody: 'La app se cerró mientras pedías ayuda.',
+  resume: 'Reanudar',
+  storageFailed: 'No se pudieron abrir tus datos',
+  storageFailedDetail:
+    'Todas las señales funcionan, pero los mensajes y ajustes nuevos se perderán al cerrar la app.',
+};

@@ -1,0 +1,54 @@
+import type { SpanishTexts } from '../Texts';
+import { acoustic } from './acoustic';
+import { alerts } from './alerts';
+import { beacon } from './beacon';
+import { billing } from './billing';
+import { call } from './call';
+import { common } from './common';
+import { cpr } from './cpr';
+import { home } from './home';
+import { inbox } from './inbox';
+import { light } from './light';
+import { location } from './location';
+import { marquee } from './marquee';
+import { mesh } from './mesh';
+import { message } from './message';
+import { notice } from './notice';
+import { qr } from './qr';
+import { readiness } from './readiness';
+import { receive } from './receive';
+import { send } from './send';
+import { settings } from './settings';
+import { sounds } from './sounds';
+
+/**
+ * Machine-translated. No native speaker has reviewed the texts, and no clinician the CPR wording.
+ *
+ * Neutral international Spanish with tú. Glossary: acoustic sonido, beacon baliza, call for help petición
+ * de ayuda, camera flash flash, delete borrar, Home Inicio, inbox buzón, in range al alcance, mesh malla,
+ * pass on reenviar, phone teléfono, position ubicación, preset preajuste, scan leer, signal señal (light
+ * or sound) or cobertura (carrier).
+ */
+export const es: SpanishTexts = {
+  acoustic,
+  alerts,
+  beacon,
+  billing,
+  call,
+  common,
+  cpr,
+  home,
+  inbox,
+  light,
+  location,
+  marquee,
+  mesh,
+  message,
+  notice,
+  qr,
+  readiness,
+  receive,
+  send,
+  settings,
+  sounds,
+};

@@ -1,0 +1,22 @@
+import type { SpanishTexts } from '../Texts';
+
+export const marquee: SpanishTexts['marquee'] = {
+  title: 'Letrero',
+  messageLabel: 'Mensaje',
+  messages: { sos: 'SOS', help: 'AYUDA', custom: 'Tu texto' },
+  preview: 'Vista previa: {{text}}',
+  ownText: 'Tu texto',
+  locked: 'Tu texto y preajustes',
+  speed: 'Velocidad',
+  speedValue: 'Velocidad {{speed}}',
+  hint: 'Pon el teléfono de lado.\nPara detener, mantén presionada la pantalla.',
+  presetsEmpty: 'Escribe tu texto y guárdalo para usarlo con un toque.',
+  announcements: { started: 'La pantalla muestra: {{text}}', stopped: 'El letrero se detuvo.' },
+  presets: {
+    title: 'Preajustes',
+    save: 'Guardar preajuste',
+    saved: 'Preajuste guardado',
+    delete: 'Borrar {{name}}',
+    deleted: 'Preajuste borrado',
+  },
+};

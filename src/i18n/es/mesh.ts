@@ -1,0 +1,57 @@
+import type { SpanishTexts } from '../Texts';
+
+export const mesh: SpanishTexts['mesh'] = {
+  service: {
+    title: 'Escuchando a teléfonos cercanos',
+    body: 'Se reciben y reenvían peticiones de ayuda.',
+    channelName: 'Malla activa',
+  },
+  platformLimit:
+    'La malla conecta iPhone con iPhone y Android con Android. El sonido y el QR sirven entre todos los teléfonos.',
+  phonesInRange_one: '{{count}} teléfono al alcance',
+  phonesInRange_many: '{{count}} de teléfonos al alcance',
+  phonesInRange_other: '{{count}} teléfonos al alcance',
+  titles: {
+    off: 'Malla desactivada',
+    'permission-refused': 'Malla no disponible',
+    'bluetooth-off': 'Bluetooth desactivado',
+    'location-off': 'Ubicación desactivada',
+    unsupported: 'Este teléfono no admite la malla',
+    failed: 'La malla no se inició',
+    searching: 'Aún sin teléfonos al alcance',
+  },
+  bodies: {
+    off: 'Este teléfono no recibe ni reenvía peticiones de ayuda de teléfonos cercanos.',
+    'permission-refused': {
+      ios: 'Permite Red local en Ajustes para llegar a teléfonos cercanos. Todo lo demás sigue funcionando.',
+      android:
+        'Permite Dispositivos cercanos en Ajustes para llegar a otros teléfonos. Todo lo demás sigue funcionando.',
+    },
+    'bluetooth-off': 'La malla necesita Bluetooth. También puedes activarlo en modo avión.',
+    'location-off': 'Esta versión de Android solo encuentra teléfonos cercanos con la ubicación activada.',
+    unsupported:
+      'La malla necesita los Servicios de Google Play. La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
+    failed: 'La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
+    searching: {
+      ios: 'Deja el Wi-Fi activado, también en modo avión. No hace falta una red. Deja la app abierta: un iPhone solo se conecta así.',
+      android: 'La búsqueda sigue con la pantalla apagada. Deja Bluetooth activado, también en modo avión.',
+    },
+    connected: {
+      ios: 'Las peticiones de ayuda se guardan y se reenvían. Un iPhone solo lo hace con la app abierta.',
+      android: 'Las peticiones de ayuda se guardan y se reenvían, también con la pantalla apagada.',
+    },
+  },
+  badges: {
+    off: 'Malla apagada',
+    'permission-refused': 'Sin permiso',
+    'bluetooth-off': 'Sin Bluetooth',
+    'location-off': 'Sin ubicación',
+    unsupported: 'Sin malla',
+    failed: 'Falló la malla',
+    searching: 'Buscando',
+    connected: '{{count}} cerca',
+  },
+  turnOn: 'Activar la malla',
+  turnOnBluetooth: 'Activar Bluetooth',
+  turnOnLocation: 'Activar ubicación',
+};

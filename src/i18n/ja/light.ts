@@ -1,0 +1,70 @@
+import type { JapaneseTexts } from '../Texts';
+
+export const light: JapaneseTexts['light'] = {
+  title: 'ライト',
+  modeLabel: 'ライト信号',
+  modes: { strobe: 'ストロボ', morse: 'モールス', steady: '点滅', torch: '点灯' },
+  descriptions: {
+    strobe: '短く鋭い光です。視界の端でも目に留まります。',
+    morse: '短く3回、長く3回、短く3回。世界共通の遭難信号です。',
+    steady: '一定の点滅です。捜索する人が光をたどって来られます。',
+    torch: '光り続けます。画面はランタン代わりになります。',
+  },
+  alwaysOn: 'オン',
+  rateValue: '{{rate}} Hz',
+  holdHint: '画面を長押しすると止まります。',
+  screen: { title: '画面', detail: '最大の明るさ' },
+  flash: {
+    title: 'カメラのライト',
+    detail: 'より遠くから見えます',
+    'no-flash': 'このスマホにはありません。代わりに画面が光ります。',
+    'camera-refused': 'カメラの許可がありません。タップして設定を開きます。',
+  },
+  colour: {
+    title: '色',
+    names: { white: '白', amber: 'オレンジ', yellow: '黄', green: '緑', blue: '青', red: '赤' },
+    custom: '好きな色',
+    pickerHint: '色が変わるのは画面だけです。カメラのライトは常に白です。',
+    wheel: 'カラーホイール',
+    use: 'この色にする',
+  },
+  rate: {
+    title: '1秒あたりの点滅回数',
+    redLimit: '赤の速い点滅は特に発作を起こしやすいため、1秒に3回までです。',
+  },
+  locked: '速さとプリセット',
+  presets: {
+    empty: 'モード、色、速さを保存すると、1回のタップで呼び出せます。',
+    sheetTitle: 'プリセットを保存',
+    name: '名前',
+    duplicateName: '同じ名前のプリセットがあります。',
+  },
+  warning: {
+    title: '光の点滅に注意',
+    body: '光過敏性てんかんのある人は、発作を起こすおそれがあります。周りの人に知らせ、光を顔に向けないでください。',
+    confirm: '点滅を開始',
+  },
+  lowBattery: {
+    title: 'バッテリー残り{{percent}}%',
+    text: 'ストロボや点灯より、音やモールスのほうが長持ちします。',
+    morseText: 'モールスは長持ちします。音ならさらに長持ちします。',
+    useMorse: 'モールスに変更',
+    running: 'バッテリー残り{{percent}}%。音やモールスのほうが長持ちします。',
+    runningMorse: 'バッテリー残り{{percent}}%。音のほうが長持ちします。',
+  },
+  running: {
+    flashOn: 'カメラのライトで発信中',
+    aim: '見つけてほしい方向に、スマホの背面を向けてください。',
+    flashLost: 'カメラのライトを使えないため、画面を使っています。',
+  },
+  announcements: {
+    strobe: 'ストロボが点滅しています。',
+    morse: 'ライトでSOSを発信しています。',
+    steady: 'ライトがゆっくり点滅しています。',
+    torch: 'ライトが点灯しています。',
+    screenFallback: 'カメラのライトを使えません。代わりに画面が光ります。',
+    stopped: 'ライトを消しました。',
+  },
+  torchStopFailed: 'カメラのライトが消えていないかもしれません',
+  torchStopFailedDetail: 'アプリを終了すると消えます。',
+};

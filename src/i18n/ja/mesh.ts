@@ -1,0 +1,53 @@
+import type { JapaneseTexts } from '../Texts';
+
+export const mesh: JapaneseTexts['mesh'] = {
+  service: {
+    title: '近くのスマホから受信できます',
+    body: '救助要請を受信し、中継します。',
+    channelName: 'メッシュ動作中',
+  },
+  platformLimit: 'メッシュはiPhone同士、Android同士でつながります。音波とQRはどのスマホとも使えます。',
+  phonesInRange_other: '範囲内に{{count}}台',
+  titles: {
+    off: 'メッシュはオフです',
+    'permission-refused': 'メッシュを使えません',
+    'bluetooth-off': 'Bluetoothがオフです',
+    'location-off': '位置情報がオフです',
+    unsupported: 'メッシュ非対応です',
+    failed: 'メッシュを開始できません',
+    searching: '範囲内にスマホがありません',
+  },
+  bodies: {
+    off: '近くのスマホからの救助要請を、受信も中継もしません。',
+    'permission-refused': {
+      ios: '近くのスマホとつながるには、「設定」で「ローカルネットワーク」を許可してください。ほかの機能は使えます。',
+      android:
+        '近くのスマホとつながるには、「設定」で「付近のデバイス」を許可してください。ほかの機能は使えます。',
+    },
+    'bluetooth-off': 'メッシュにはBluetoothが必要です。機内モード中でもオンにできます。',
+    'location-off': 'このバージョンのAndroidでは、位置情報がオンのときだけ近くのスマホを探せます。',
+    unsupported: 'メッシュにはGoogle Play開発者サービスが必要です。ライト、サウンド、音波、QRは使えます。',
+    failed: 'ライト、サウンド、音波、QRは使えます。',
+    searching: {
+      ios: '機内モード中もWi-Fiはオンにしてください。ネットワークへの接続は不要です。iPhoneは、アプリを開いている間だけつながります。',
+      android: '画面を消しても探し続けます。機内モード中もBluetoothはオンにしてください。',
+    },
+    connected: {
+      ios: '救助要請を保存し、中継します。iPhoneでは、アプリを開いている間だけ動作します。',
+      android: '画面を消していても、救助要請を保存し、中継します。',
+    },
+  },
+  badges: {
+    off: 'メッシュ停止',
+    'permission-refused': 'メッシュ不可',
+    'bluetooth-off': 'Bluetoothオフ',
+    'location-off': '位置情報オフ',
+    unsupported: 'メッシュなし',
+    failed: 'メッシュ失敗',
+    searching: '検索中',
+    connected: '近くに{{count}}台',
+  },
+  turnOn: 'メッシュをオンにする',
+  turnOnBluetooth: 'Bluetoothをオンにする',
+  turnOnLocation: '位置情報をオンにする',
+};
