@@ -2,15 +2,19 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { createEmitter } from '../core/createEmitter';
 import { createAudioOutput } from './createAudioOutput';
+import { createSystemClock } from './createSystemClock';
 
 const mockFiles = new Map();
 const mockDisk = { isFull: false };
 const mockCall = { isActive: false };
 
-jest.mock('expo', () => ({ requireNativeModule: () => ({ isCallActive: () => mockCall.isActive }) }));
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ isCallActive: () => mockCall.isActive }),
+  requireOptionalNativeModule: () => null,
+}));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
+  Paths: { cache: 'file:///cache', document: 'file:///documents' },
   Directory: function (parentUri, name) {
     const uri = `${parentUri}/${name}`;
     const deleteContent = () => mockFiles.forEach((_, key) => key.startsWith(uri) && mockFiles.delete(key));
@@ -44,7 +48,11 @@ function emitStatus(status) {
   statusUpdates.emit({ loop: player.loop, currentTime: 0.5, duration: 2, error: null, ...status });
 }
 
-function startPlayback(overrides = {}, audioOutput = createAudioOutput(logger)) {
+function createOutput() {
+  return createAudioOutput({ clock: createSystemClock(), logger });
+}
+
+function startPlayback(overrides = {}, audioOutput = createOutput()) {
   return audioOutput.startPlayback({
     clip: { samples: new Int16Array(100), sampleRateHz: 8000 },
     isLooping: false,
@@ -97,7 +105,7 @@ describe('startPlayback', () => {
   });
 
   it('sets the playback mode for every playback', async () => {
-    const audioOutput = createAudioOutput(logger);
+    const audioOutput = createOutput();
     await startPlayback({}, audioOutput);
 
     await startPlayback({}, audioOutput);
@@ -133,6 +141,14 @@ describe('startPlayback', () => {
     const [{ status }] = await Promise.allSettled([startPlayback()]);
 
     expect(status).toBe({ ios: 'fulfilled', android: 'rejected' }[Platform.OS]);
+  });
+
+  it('does not change the audio mode during a call on Android', async () => {
+    mockCall.isActive = true;
+
+    await Promise.allSettled([startPlayback()]);
+
+    expect(setAudioModeAsync).toHaveBeenCalledTimes({ ios: 1, android: 0 }[Platform.OS]);
   });
 
   it('rejects and releases the player when it cannot play', async () => {
@@ -252,7 +268,7 @@ describe('the WAV file', () => {
     ['stop', (playback) => playback.stop()],
     ['the end', () => emitStatus({ didJustFinish: true })],
     ['a failure', () => emitStatus({ error: 'decoder' })],
-    ['a crash, at the next launch', () => createAudioOutput(logger)],
+    ['a crash, at the next launch', () => createOutput()],
   ])('is deleted after %s', async (_name, endPlayback) => {
     const playback = await startPlayback();
 

@@ -1,6 +1,6 @@
 import { type AudioMode, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import type { AudioOutput, Playback, PlaybackRequest } from '../ports/AudioOutput';
-import type { Logger } from '../ports/Logger';
+import type { Ports } from '../ports/Ports';
 import { createClipFileCache } from './createClipFileCache';
 import { isAndroidCallActive } from './isAndroidCallActive';
 import { startAudioPlayer } from './startAudioPlayer';
@@ -14,13 +14,14 @@ const PLAYBACK_MODE: Partial<AudioMode> = {
   shouldRouteThroughEarpiece: false,
 };
 
-export function createAudioOutput(logger: Logger): AudioOutput {
-  const clipFileCache = createClipFileCache(logger);
+export function createAudioOutput({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): AudioOutput {
+  const clipFileCache = createClipFileCache({ clock, logger });
 
   async function startPlayback(request: PlaybackRequest): Promise<Playback> {
+    // Checked first: on Android `setAudioModeAsync` turns the speakerphone on, also during a call.
+    if (isAndroidCallActive()) throw new Error('playback cannot start while a call is active');
     // Set every time, because the microphone switches iOS to a record-only session.
     await setAudioModeAsync(PLAYBACK_MODE);
-    if (isAndroidCallActive()) throw new Error('playback cannot start while a call is active');
     const { uri, deleteFile } = clipFileCache.writeClip(request.clip);
     try {
       // By default iOS deactivates the session 100 ms after a pause, which can silence the next player.

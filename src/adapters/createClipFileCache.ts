@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { encodeWav } from '../core/encodeWav';
 import type { AudioClip } from '../ports/AudioOutput';
-import type { Logger } from '../ports/Logger';
+import type { Ports } from '../ports/Ports';
+import { createDiskReserve } from './createDiskReserve';
 
 export interface ClipFile {
   uri: string;
@@ -13,7 +14,8 @@ export interface ClipFileCache {
 }
 
 /** expo-audio plays only files. A clip can hold a message, so its file must not outlast the playback. */
-export function createClipFileCache(logger: Logger): ClipFileCache {
+export function createClipFileCache({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): ClipFileCache {
+  const diskReserve = createDiskReserve({ clock, logger });
   const directory = new Directory(Paths.cache, 'playback');
   let fileCount = 0;
 
@@ -25,21 +27,44 @@ export function createClipFileCache(logger: Logger): ClipFileCache {
     }
   }
 
+  function writeFile(bytes: Uint8Array): File {
+    // The system can clear the cache at any time.
+    directory.create({ idempotent: true });
+    const file = new File(directory, `clip-${++fileCount}.wav`);
+    try {
+      file.write(bytes);
+    } catch (error) {
+      deleteEntry(file);
+      throw error;
+    }
+    return file;
+  }
+
+  /** expo-file-system has no error code for a full disk, so any failure is retried once. */
+  function writeFileUsingReserve(bytes: Uint8Array): File {
+    try {
+      return writeFile(bytes);
+    } catch (error) {
+      if (!diskReserve.releaseSpace()) throw error;
+      logger.logError('writeClipFile', error);
+      return writeFile(bytes);
+    }
+  }
+
   // Removes what a crash left behind.
   deleteEntry(directory);
+  diskReserve.scheduleAllocation();
 
   return {
     writeClip: (clip) => {
-      // The system can clear the cache at any time.
-      directory.create({ idempotent: true });
-      const file = new File(directory, `clip-${++fileCount}.wav`);
-      try {
-        file.write(encodeWav(clip));
-      } catch (error) {
-        deleteEntry(file);
-        throw error;
-      }
-      return { uri: file.uri, deleteFile: () => deleteEntry(file) };
+      const file = writeFileUsingReserve(encodeWav(clip));
+      return {
+        uri: file.uri,
+        deleteFile: () => {
+          deleteEntry(file);
+          diskReserve.scheduleAllocation();
+        },
+      };
     },
   };
 }

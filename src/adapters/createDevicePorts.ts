@@ -30,7 +30,7 @@ export function createDevicePorts(): Ports {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appLifecycle: createAppLifecycle(),
-    audioOutput: createAudioOutput(logger),
+    audioOutput: createAudioOutput({ clock, logger }),
     battery: createBattery(),
     billingClient: createBillingClient(clock),
     clipboard: createClipboard(),

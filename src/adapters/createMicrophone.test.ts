@@ -1,8 +1,14 @@
 import { AudioModule } from 'expo-audio';
+import { Platform } from 'react-native';
 import { createEmitter } from '../core/createEmitter';
 import { createMicrophone } from './createMicrophone';
 import { createSystemClock } from './createSystemClock';
 
+const mockSetSampleRate = jest.fn();
+
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ setPreferredSampleRate: (rateHz) => mockSetSampleRate(rateHz) }),
+}));
 jest.mock('expo-audio', () => ({ AudioModule: { AudioStream: jest.fn() } }));
 
 let buffers;
@@ -18,6 +24,7 @@ function emitBuffer() {
 }
 
 beforeEach(() => {
+  mockSetSampleRate.mockReset();
   buffers = createEmitter();
   logger = { logError: jest.fn() };
   stream = {
@@ -115,4 +122,23 @@ it('closes a stream that was stopped during a restart once that restart complete
 
   expect(stream.stop).toHaveBeenCalledTimes(1);
   expect(stream.release).toHaveBeenCalledTimes(1);
+});
+
+it('restores the hardware sample rate after stop on iOS', async () => {
+  const capture = await startCapture();
+
+  capture.stop();
+
+  expect(mockSetSampleRate.mock.calls).toEqual({ ios: [[48000]], android: [] }[Platform.OS]);
+});
+
+it('logs a hardware sample rate that cannot be restored on iOS', async () => {
+  const capture = await startCapture();
+  mockSetSampleRate.mockImplementation(() => {
+    throw new Error('session error');
+  });
+
+  capture.stop();
+
+  expect(logger.logError).toHaveBeenCalledTimes({ ios: 1, android: 0 }[Platform.OS]);
 });

@@ -1,15 +1,30 @@
 import { AudioModule } from 'expo-audio';
+import { Platform } from 'react-native';
+import { SystemVolumeModule } from '../../modules/system-volume';
 import type { Microphone, MicrophoneCapture, SampleListener } from '../ports/Microphone';
 import type { Ports } from '../ports/Ports';
 
 /** A low rate keeps decoding cheap. The device may choose another one, which each buffer states. */
 const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: 'float32' };
 
+/** The rate of an iPhone's audio hardware when no app has asked for another. */
+const HARDWARE_SAMPLE_RATE_HZ = 48_000;
+
 /** Buffers normally arrive every 100 ms. The stream reports no interruption; it only stops delivering. */
 const STALL_CHECK_INTERVAL_MS = 500;
 const STALL_CHECK_COUNT = 2;
 
 export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): Microphone {
+  /** On iOS the stream leaves its rate as the session's preference, which would limit playback to 8 kHz. */
+  function restoreSampleRate(): void {
+    if (Platform.OS !== 'ios') return;
+    try {
+      SystemVolumeModule.setPreferredSampleRate(HARDWARE_SAMPLE_RATE_HZ);
+    } catch (error) {
+      logger.logError('restoreSampleRate', error);
+    }
+  }
+
   async function startCapture(listener: SampleListener): Promise<MicrophoneCapture> {
     const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
     let checksSinceLastBuffer = 0;
@@ -24,6 +39,7 @@ export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logge
     function releaseStream(): void {
       stream.stop();
       stream.release();
+      restoreSampleRate();
     }
 
     async function restartStream(): Promise<void> {

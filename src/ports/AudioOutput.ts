@@ -25,6 +25,9 @@ export interface Playback {
 }
 
 export interface AudioOutput {
-  /** Creates the first audio object. Playback ignores the silent switch and continues when locked. */
+  /**
+   * Creates the first audio object. Playback ignores the silent switch and continues when locked.
+   * Rejects during a call, and if the disk is full and no space could be reserved earlier.
+   */
   startPlayback: (request: PlaybackRequest) => Promise<Playback>;
 }

@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { BackupExclusionModule } from '../../modules/backup-exclusion';
+import type { CancelTimer } from '../ports/Clock';
+import type { Ports } from '../ports/Ports';
+
+/** Exceeds the largest clip, the alpine distress signal, which takes 5.5 MiB. */
+const RESERVE_BYTE_COUNT = 8 * 1024 * 1024;
+
+/** Keeps the write out of the launch, and lets a released player close its deleted file. */
+const ALLOCATION_DELAY_MS = 5000;
+
+export interface DiskReserve {
+  /** Allocates the reserve shortly, unless it is complete. A failure is logged. */
+  scheduleAllocation: () => void;
+  /** Frees the reserved space. Returns false if none was held. */
+  releaseSpace: () => boolean;
+}
+
+/** A file of zeros that makes room for a sound on a full disk. */
+export function createDiskReserve({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): DiskReserve {
+  // Not in the cache, which the system clears when the disk fills up.
+  const directory = new Directory(Paths.document, 'reserve');
+  const file = new File(directory, 'playback.bin');
+  let cancelAllocation: CancelTimer | undefined;
+
+  function releaseSpace(): boolean {
+    if (!file.exists) return false;
+    file.delete();
+    return true;
+  }
+
+  function writeReserve(): void {
+    try {
+      file.write(new Uint8Array(RESERVE_BYTE_COUNT));
+    } catch (error) {
+      // A partial file would take the last free space from the database.
+      releaseSpace();
+      throw error;
+    }
+  }
+
+  function allocateSpace(): void {
+    try {
+      if (file.exists && file.size === RESERVE_BYTE_COUNT) return;
+      directory.create({ idempotent: true });
+      BackupExclusionModule?.excludeDirectory(directory.uri);
+      writeReserve();
+    } catch (error) {
+      logger.logError('allocateDiskReserve', error);
+    }
+  }
+
+  return {
+    scheduleAllocation: () => {
+      cancelAllocation?.();
+      cancelAllocation = clock.startTimeout(allocateSpace, ALLOCATION_DELAY_MS);
+    },
+    releaseSpace,
+  };
+}
