@@ -1,9 +1,6 @@
 import type { Phone } from '../e2e/support/Phone';
 import { describeScreen } from './support/describeScreen';
-
-function pressButton(phone: Phone, name: string) {
-  return phone.getByRole('button', { name }).last().click();
-}
+import { pressButton } from './support/pressButton';
 
 function selectOption(phone: Phone, name: string) {
   return phone.getByRole('radio', { name, exact: true }).click();

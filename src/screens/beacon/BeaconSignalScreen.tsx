@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { needsFullScreen } from '../../services/createBeaconService';
 import { LongPressArea } from '../../ui/LongPressArea';
-import { ProgressFill } from '../../ui/ProgressFill';
 import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/tokens';
+import { colors, spacing } from '../../ui/tokens';
 import { FlashSurface } from '../shared/FlashSurface';
 import { FullScreen } from '../shared/FullScreen';
 import { goBack } from '../shared/goBack';
+import { StopHint } from '../shared/StopHint';
 import { useServices } from '../shared/useServices';
 import { useBatterySummary } from './useBatterySummary';
 
@@ -45,14 +45,13 @@ export function BeaconSignalScreen(): ReactNode {
                 color={colors.white}
               />
             )}
-            <View style={[styles.hint, { marginBottom: insets.bottom + spacing.xl }]}>
-              <ProgressFill progress={progress} color={colors.border} />
-              <Text variant="label" align="center">
-                {t('beacon.holdForControls')}
-              </Text>
-              <Text variant="caption" tone="secondary" align="center">
-                {[t('beacon.title'), batterySummary].filter(Boolean).join('\n')}
-              </Text>
+            <View style={[styles.footer, { marginBottom: insets.bottom + spacing.lg }]}>
+              {!isFlashing && (
+                <Text variant="caption" tone="secondary" align="center">
+                  {[t('beacon.title'), batterySummary].filter(Boolean).join('\n')}
+                </Text>
+              )}
+              <StopHint progress={progress} label={t('beacon.holdForControls')} />
             </View>
           </>
         )}
@@ -63,12 +62,5 @@ export function BeaconSignalScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  hint: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.background,
-  },
+  footer: { gap: spacing.md },
 });

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TileId } from '../../core/tileLayout';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { AppScreen } from '../shared/AppScreen';
+import { LockedScreen } from '../shared/LockedScreen';
 import { useProGate } from '../shared/useProGate';
 import { SortableTileGrid } from './SortableTileGrid';
 import { TileActions } from './TileActions';
@@ -40,15 +38,11 @@ export function LayoutScreen(): ReactNode {
   const { t } = useTranslation();
   if (useProGate().isPro) return <UnlockedLayoutScreen />;
   return (
-    <AppScreen
-      title={t('settings.layout.title')}
-      actions={<Button variant="primary" label={t('billing.buy')} onPress={() => router.navigate('/pro')} />}
-    >
-      <EmptyState
-        icon={LayoutGrid}
-        title={t('settings.layout.lockedTitle')}
-        body={t('settings.layout.lockedBody')}
-      />
-    </AppScreen>
+    <LockedScreen
+      screenTitle={t('settings.layout.title')}
+      icon={LayoutGrid}
+      title={t('settings.layout.lockedTitle')}
+      body={t('settings.layout.lockedBody')}
+    />
   );
 }

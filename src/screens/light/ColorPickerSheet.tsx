@@ -2,9 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ColorPicker, { Panel3 } from 'reanimated-color-picker';
-import { Button } from '../../ui/Button';
-import { Pair, Row } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { ColorDot } from './ColorDot';
 
@@ -25,16 +24,12 @@ export function ColorPickerSheet({ initialColorHex, onSelect, onClose }: Props):
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('light.colour.custom')}
       body={t('light.colour.pickerHint')}
       onClose={onClose}
-      actions={
-        <Pair>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('light.colour.use')} onPress={confirmColor} />
-        </Pair>
-      }
+      submitLabel={t('light.colour.use')}
+      onSubmit={confirmColor}
     >
       <ColorPicker
         value={initialColorHex}
@@ -48,7 +43,7 @@ export function ColorPickerSheet({ initialColorHex, onSelect, onClose }: Props):
         <ColorDot colorHex={colorHex} />
         <Text weight="bold">{colorHex}</Text>
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -5,10 +5,8 @@ import { type LightPreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/pres
 import { describeTextError } from '../../i18n/describeTextError';
 import type { Translate } from '../../i18n/Translate';
 import type { PresetError } from '../../services/signals/createPresetService';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Pair } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 import { useServices } from '../shared/useServices';
 
 interface Props {
@@ -48,16 +46,11 @@ export function SavePresetSheet({ settings, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('light.presets.sheetTitle')}
       onClose={onClose}
       hasUnsavedInput={name !== ''}
-      actions={
-        <Pair>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('common.save')} onPress={savePreset} />
-        </Pair>
-      }
+      onSubmit={savePreset}
     >
       <Field
         label={t('light.presets.name')}
@@ -68,6 +61,6 @@ export function SavePresetSheet({ settings, onClose }: Props): ReactNode {
         counter={`${countCodePoints(normalizeText(name))}/${MAX_PRESET_NAME_LENGTH}`}
         error={error && describePresetError(t, error)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,10 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parsePhoneNumber, type PhoneNumberError } from '../../core/emergency/phoneNumber';
 import type { Translate } from '../../i18n/Translate';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Pair } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 
 interface Props {
   initialInput: string;
@@ -47,16 +45,11 @@ export function PhoneNumberSheet({ initialInput, onSave, onClose }: Props): Reac
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.emergencyNumber.custom')}
       onClose={onClose}
       hasUnsavedInput={input !== initialInput}
-      actions={
-        <Pair>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('common.save')} onPress={submitNumber} />
-        </Pair>
-      }
+      onSubmit={submitNumber}
     >
       <Field
         label={t('settings.emergencyNumber.fieldLabel')}
@@ -68,6 +61,6 @@ export function PhoneNumberSheet({ initialInput, onSave, onClose }: Props): Reac
         onChange={setInput}
         onSubmit={submitNumber}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,11 +9,9 @@ import {
   parseSenderTag,
 } from '../../core/message/text';
 import { describeTextError } from '../../i18n/describeTextError';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Pair } from '../../ui/layout';
+import { FormSheet } from '../../ui/FormSheet';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import { useServices } from './useServices';
 
 function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -29,16 +27,12 @@ function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('common.senderTag.title')}
       onClose={onClose}
       hasUnsavedInput={input !== settings.store.getState().senderTag}
-      actions={
-        <Pair>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('common.save')} isDisabled={!parsed.isValid} onPress={saveTag} />
-        </Pair>
-      }
+      isSubmitDisabled={!parsed.isValid}
+      onSubmit={saveTag}
     >
       <Field
         label={t('common.senderTag.fieldLabel')}
@@ -51,7 +45,7 @@ function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {
         hint={t('common.senderTag.hint')}
         error={parsed.isValid ? undefined : describeTextError(t, parsed.error)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -6,14 +6,20 @@ import { ProgressFill } from '../../ui/ProgressFill';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
 
+interface Props {
+  progress: SharedValue<number>;
+  /** "Hold to stop" by default. */
+  label?: string;
+}
+
 /** The hint of a full-screen `LongPressArea`. Its opaque ground keeps it legible on light and on dark. */
-export function StopHint({ progress }: { progress: SharedValue<number> }): ReactNode {
+export function StopHint({ progress, label }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.hint}>
       <ProgressFill progress={progress} color={colors.inactiveSignal} />
       <Text variant="label" align="center">
-        {t('common.holdToStop')}
+        {label ?? t('common.holdToStop')}
       </Text>
     </View>
   );

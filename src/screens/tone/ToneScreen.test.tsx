@@ -28,7 +28,7 @@ function getSignal(phone) {
 it('is locked on the free tier', async () => {
   await renderApp('/tone');
 
-  expect(getControl('See Pro')).toBeOnTheScreen();
+  expect(getControl('Buy Pro')).toBeOnTheScreen();
   expect(screen.queryByRole('slider')).toBeNull();
 });
 

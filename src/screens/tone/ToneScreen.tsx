@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
@@ -6,11 +5,11 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
+import { LockedScreen } from '../shared/LockedScreen';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
@@ -23,22 +22,12 @@ import { ValueSheet } from './ValueSheet';
 function LockedToneScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <AppScreen
-      title={t('sounds.practice.title')}
-      actions={
-        <Button
-          variant="primary"
-          label={t('sounds.practice.seePro')}
-          onPress={() => router.navigate('/pro')}
-        />
-      }
-    >
-      <EmptyState
-        icon={Music}
-        title={t('sounds.practice.lockedTitle')}
-        body={t('sounds.practice.lockedBody')}
-      />
-    </AppScreen>
+    <LockedScreen
+      screenTitle={t('sounds.practice.title')}
+      icon={Music}
+      title={t('sounds.practice.lockedTitle')}
+      body={t('sounds.practice.lockedBody')}
+    />
   );
 }
 

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NumberError } from '../../core/signal/numberInput';
-import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Pair } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 import { useFormatter } from '../shared/useFormatter';
 import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
 
@@ -37,16 +35,12 @@ export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('sounds.practice.typeValue')}
       onClose={onClose}
       hasUnsavedInput={input !== ''}
-      actions={
-        <Pair>
-          <Button label={t('common.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('sounds.practice.set')} onPress={submitValue} />
-        </Pair>
-      }
+      submitLabel={t('sounds.practice.set')}
+      onSubmit={submitValue}
     >
       <Field
         autoFocus
@@ -58,6 +52,6 @@ export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
         hint={t('sounds.practice.range', limits)}
         error={error && t(`sounds.practice.errors.${error.reason}`, limits)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -26,7 +26,7 @@ async function saveText(text) {
 it('is locked on the free tier', async () => {
   await renderApp('/qr-maker');
 
-  expect(getControl('Unlock with Pro')).toBeOnTheScreen();
+  expect(getControl('Buy Pro')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Text')).toBeNull();
 });
 

@@ -1,11 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { AppScreen } from '../../shared/AppScreen';
+import { LockedScreen } from '../../shared/LockedScreen';
 import { useProGate } from '../../shared/useProGate';
 import { useServices } from '../../shared/useServices';
 import { CodeEditor } from './CodeEditor';
@@ -14,14 +12,12 @@ import { SavedCodeScreen } from './SavedCodeScreen';
 function LockedMaker(): ReactNode {
   const { t } = useTranslation();
   return (
-    <AppScreen
-      title={t('qr.maker.title')}
-      actions={
-        <Button variant="primary" label={t('qr.maker.unlock')} onPress={() => router.navigate('/pro')} />
-      }
-    >
-      <EmptyState icon={QrCode} title={t('qr.maker.lockedTitle')} body={t('qr.maker.lockedBody')} />
-    </AppScreen>
+    <LockedScreen
+      screenTitle={t('qr.maker.title')}
+      icon={QrCode}
+      title={t('qr.maker.lockedTitle')}
+      body={t('qr.maker.lockedBody')}
+    />
   );
 }
 
