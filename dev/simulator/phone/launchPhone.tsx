@@ -75,6 +75,8 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
   });
 
   if (launchOptions.isProStored !== undefined) setProStored(ports, launchOptions.isProStored);
+  // The launch benchmark measures from here.
+  performance.mark('createServices');
   const services = createServices(ports);
   if (launchOptions.isNoticeAcknowledged) services.settings.acknowledgeNotice();
 
