@@ -124,6 +124,59 @@ describe('a running beacon', () => {
   });
 });
 
+describe('after another client took its device', () => {
+  const LANTERN = { mode: 'torch', isScreenEnabled: false, isTorchEnabled: true } as const;
+
+  it('the light returns when that client stops', async () => {
+    const { phone, getDevice } = await startBeacon();
+    phone.services.light.startLight(LANTERN);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    phone.services.light.stopLight();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDevice().torchPattern?.durationsMs).toEqual(MORSE_SOS_PATTERN);
+  });
+
+  it('the light stays off if the beacon stopped meanwhile', async () => {
+    const { phone, beacon, getDevice } = await startBeacon();
+    phone.services.light.startLight(LANTERN);
+    beacon.stopBeacon();
+
+    phone.services.light.stopLight();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDevice().torchPattern).toBeNull();
+  });
+
+  it('the whistle returns when that client stops', async () => {
+    const { phone, getDevice } = await startBeacon();
+
+    phone.services.sender.sendMessage('acoustic', 'Lost');
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(getDevice().playbackTitle).toBe('Rescue whistle');
+  });
+
+  it('the whistle does not interrupt that client', async () => {
+    const { phone, getDevice } = await startBeacon();
+
+    await phone.services.acousticListener.startListening();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(getDevice()).toMatchObject({ isMicrophoneOpen: true, playbackTitle: null });
+  });
+});
+
+it('does not restart a whistle that the user stopped on the Sounds screen', async () => {
+  const { phone, getDevice } = await startBeacon();
+
+  phone.services.sound.stopSound();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(getDevice().playbackTitle).toBeNull();
+});
+
 describe('setPowerSavingEnabled', () => {
   it('switches torch and whistle to the Alpine pattern', async () => {
     const { beacon, getDevice } = await startBeacon();

@@ -8,7 +8,10 @@ const SIGNAL_GAIN = 0.05 / 32768;
 const NOISE_AMPLITUDE = 0.005;
 
 /** Plays `clip` into the phone's microphone, quietly and over deterministic noise. */
-export function playIntoMicrophone({ hardware }: TestPhone, { samples, sampleRateHz }: AudioClip) {
+export function playIntoMicrophone(
+  { hardware }: Pick<TestPhone, 'hardware'>,
+  { samples, sampleRateHz }: AudioClip,
+) {
   let seed = 1;
   const recording = Float32Array.from(
     { length: samples.length + TRAILING_SILENCE_SECONDS * sampleRateHz },

@@ -36,7 +36,11 @@ function createProcessClock(signal: AbortSignal, offsetMs: number): Clock {
     ...clock,
     getTimeMs: () => clock.getTimeMs() + offsetMs,
     startTimeout: (callback, delayMs) => clock.startTimeout(guardCallback(callback), delayMs),
-    startInterval: (callback, intervalMs) => clock.startInterval(guardCallback(callback), intervalMs),
+    startInterval: (callback, intervalMs) => {
+      const cancelInterval = clock.startInterval(guardCallback(callback), intervalMs);
+      signal.addEventListener('abort', cancelInterval);
+      return cancelInterval;
+    },
   };
 }
 

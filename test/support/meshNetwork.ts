@@ -4,12 +4,9 @@ import type { Packet, SummaryEntry } from '../../src/core/mesh/packet';
 import { createBaseServices } from '../../src/services/createBaseServices';
 import type { BroadcastRequest } from '../../src/services/mesh/BroadcastService';
 import { createMeshServices } from '../../src/services/mesh/createMeshServices';
+import { advanceSeconds, flushPromises } from './advanceSeconds';
 import { createTestHardware, type TestHardware, type TestHardwareOptions } from './createTestHardware';
 import { encodeJson } from './meshPackets';
-
-export function advanceSeconds(seconds: number) {
-  return jest.advanceTimersByTimeAsync(seconds * 1000);
-}
 
 /** Starts the app's services on `hardware`, after killing its previous process. */
 export function launchPhone(hardware: TestHardware) {
@@ -38,7 +35,7 @@ export type MeshPhone = ReturnType<typeof launchPhone>;
 
 export async function restartPhone(phone: MeshPhone) {
   const restartedPhone = launchPhone(phone.hardware);
-  await advanceSeconds(0);
+  await flushPromises();
   return restartedPhone;
 }
 
@@ -75,7 +72,7 @@ export function createMeshNetwork() {
   async function addPhone(phoneId: string, options: TestHardwareOptions = {}) {
     const phone = launchPhone(createTestHardware({ phoneId, bus, ...options }));
     phone.settings.acknowledgeNotice();
-    await advanceSeconds(0);
+    await flushPromises();
     return phone;
   }
 

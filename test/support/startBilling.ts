@@ -1,13 +1,14 @@
 import type { FakeBillingAccountState } from '../../dev/fakes/createFakeBillingClient';
 import { createBillingService } from '../../src/services/billing/createBillingService';
 import { createBaseServices } from '../../src/services/createBaseServices';
+import { flushPromises } from './advanceSeconds';
 import { createTestHardware, type TestHardware } from './createTestHardware';
 
 /** Kills any earlier process on `hardware`, and starts the billing service in a new one. */
 export async function launchBilling(hardware: TestHardware) {
   const base = createBaseServices(hardware.createPorts());
   const billing = createBillingService(base);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   return { ...base, billing, hardware, account: hardware.billingAccount, getState: billing.store.getState };
 }
 

@@ -1,5 +1,6 @@
+import { flushPromises } from './advanceSeconds';
 import { createTestHardware } from './createTestHardware';
-import { flushPromises, startSignals } from './startSignals';
+import { startSignals } from './startSignals';
 
 const ONE_SECOND_CLIP = { samples: new Int16Array(8000), sampleRateHz: 8000 };
 

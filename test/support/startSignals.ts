@@ -17,10 +17,6 @@ export function startSignals(hardware = createTestHardware(), ports: Ports = har
   };
 }
 
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 /** Returns `call` with a delay before it takes effect. */
 export function addLatency<Arguments extends unknown[], Result>(
   call: (...parameters: Arguments) => Promise<Result>,

@@ -1,5 +1,9 @@
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
-import { createTestPhone, type TestPhoneOptions } from '../../../test/support/createTestPhone';
+import {
+  createPhoneChain,
+  createTestPhone,
+  type TestPhoneOptions,
+} from '../../../test/support/createTestPhone';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
 import type { IncomingMessage } from '../../core/message/message';
 
@@ -84,6 +88,21 @@ it.each([
   receiveMessage({ text: 'Injured' });
 
   expect(phone.device.getState().notificationTitle).toBe(notificationTitle);
+});
+
+it('reports a restored entry as safe when the phone holds its "Safe"', async () => {
+  const [{ services }, sender] = createPhoneChain(2);
+  sender.services.sender.sendMessage('mesh', 'Injured');
+  sender.services.sender.selectDefaultQrMessage();
+  const [code] = sender.services.qrCarousel.store.getState().codes;
+  await jest.advanceTimersByTimeAsync(1000);
+  sender.services.sender.sendMessage('mesh', 'Safe');
+  services.inbox.deleteEntry(sender.services.broadcast.store.getState().activeBroadcast.id);
+  await jest.advanceTimersByTimeAsync(7000);
+
+  services.qrScanner.handleScan(code.content);
+
+  expect(services.alerts.store.getState().alert?.type).toBe('safe');
 });
 
 it('does not stop a running sound', async () => {

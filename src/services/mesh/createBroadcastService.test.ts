@@ -1,5 +1,6 @@
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
-import { advanceSeconds, createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
+import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 import { createSignedPacket } from '../../../test/support/meshPackets';
 import { readSentMessage } from '../../storage/sentMessageRepository';
 

@@ -36,8 +36,7 @@ export function createBroadcastService(
     if (ownMessages.eraseObsoleteKeys()) publishState();
   });
   const forwarder = createForwarder(context, node, publishState);
-  ownMessages.eraseObsoleteKeys();
-  let interruptedId = ownMessages.getKeys().findLast((key) => key.isBroadcasting)?.id;
+  let interruptedId = ownMessages.recoverInterruptedId();
   const store = createStore(getState);
 
   function describeMessage({ packet, createdAtMs }: StoredPacket): OutgoingMessage {

@@ -1,4 +1,5 @@
-import { advanceSeconds, createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
+import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 import { createPacket } from '../../../test/support/meshPackets';
 
 /** Phone B holds one packet with ttl 5 from a peer that has left. */

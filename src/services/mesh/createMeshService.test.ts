@@ -1,5 +1,6 @@
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { advanceSeconds, createMeshNetwork, launchPhone } from '../../../test/support/meshNetwork';
+import { createMeshNetwork, launchPhone } from '../../../test/support/meshNetwork';
 import { createPacket, encodeJson } from '../../../test/support/meshPackets';
 
 function addAndroidPhone(inputs = {}) {

@@ -1,4 +1,5 @@
-import { advanceSeconds, createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
+import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 
 const METERS_PER_DEGREE = 111_320;
 

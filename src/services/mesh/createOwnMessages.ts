@@ -49,6 +49,8 @@ export interface OwnMessages {
   markAcknowledged: (id: string) => void;
   /** Erases the keys of messages that expired or are already safe. Returns whether there were any. */
   eraseObsoleteKeys: () => boolean;
+  /** Call it at launch. Returns the id of the broadcast that the previous launch left running. */
+  recoverInterruptedId: () => string | undefined;
   resetState: () => void;
 }
 
@@ -168,6 +170,15 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     return obsoleteIds.length > 0;
   }
 
+  function recoverInterruptedId(): string | undefined {
+    eraseObsoleteKeys();
+    const olderKeys = [...keys.values()];
+    const latestKey = olderKeys.pop();
+    // A new message ends the previous broadcast, so the flag of an older key means that its write failed.
+    for (const key of olderKeys) if (key.isBroadcasting) markStopped(key.id);
+    return latestKey?.isBroadcasting ? latestKey.id : undefined;
+  }
+
   return {
     getKeys: () => [...keys.values()],
     createMessage,
@@ -178,6 +189,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     markAcknowledged: (id) =>
       errorReporter.tryWrite('markAcknowledged', () => updateSentMessageStatus(database, id, 'sent')),
     eraseObsoleteKeys,
+    recoverInterruptedId,
     resetState: () => keys.clear(),
   };
 }

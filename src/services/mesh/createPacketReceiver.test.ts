@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
-import { advanceSeconds, createMeshNetwork } from '../../../test/support/meshNetwork';
+import { createMeshNetwork } from '../../../test/support/meshNetwork';
 import { createPacket, createSignedPacket, encodeJson } from '../../../test/support/meshPackets';
 
 const SOS = createSignedPacket();

@@ -70,6 +70,18 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     return undefined;
   }
 
+  function redeliverHeldMessages(): void {
+    const heldMessages = packetStore
+      .getPackets()
+      .filter(({ isOwn, packet }) => !isOwn && packet.replyTo === undefined);
+    errorReporter.tryWrite('redeliverHeldMessages', () => {
+      for (const held of heldMessages) inbox.receiveMessage(readMessage(held));
+    });
+  }
+
+  // The inbox is empty after a failover, and the repeats of a held packet would not refill it.
+  context.storage.subscribeToFailover(() => clock.startTimeout(redeliverHeldMessages, 0));
+
   // A scan restores a deleted entry from the unsigned code, which may be older than the revision held here.
   inbox.subscribeToDecisions((decision) => {
     if (decision.outcome !== 'created' || decision.entry.channel !== 'qr') return;

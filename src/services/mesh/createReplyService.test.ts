@@ -1,4 +1,5 @@
-import { advanceSeconds, createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
+import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 import { createPacket, createSignedPacket } from '../../../test/support/meshPackets';
 
 /** A sends over B to C. */
@@ -37,6 +38,15 @@ it('tells the sender, and not a relay, that it answers their own message', async
   await sendReply();
 
   expect(events).toMatchObject([{ isToOwnMessage: false }, { isToOwnMessage: true }]);
+});
+
+it('switches the mesh on', async () => {
+  const { phoneA, phoneC, id, sendReply } = await createConversation();
+  phoneC.settings.updateSettings({ meshEnabled: false });
+
+  await sendReply();
+
+  expect(phoneA.replies.getReplies(id)).toHaveLength(1);
 });
 
 it('changes the store', async () => {

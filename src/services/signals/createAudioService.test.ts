@@ -1,6 +1,7 @@
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
 import { createPlaybackClient, startPlayback } from '../../../test/support/startPlayback';
-import { addLatency, flushPromises, startSignals } from '../../../test/support/startSignals';
+import { addLatency, startSignals } from '../../../test/support/startSignals';
 
 function createMicrophoneClient() {
   return { onSamples: jest.fn(), onStarted: jest.fn(), onFailure: jest.fn(), onTakeover: jest.fn() };

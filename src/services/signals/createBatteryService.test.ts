@@ -1,5 +1,6 @@
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { flushPromises, startSignals } from '../../../test/support/startSignals';
+import { startSignals } from '../../../test/support/startSignals';
 
 const MINUTE_MS = 60_000;
 

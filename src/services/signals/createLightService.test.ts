@@ -1,6 +1,7 @@
 import { setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { flushPromises, startSignals } from '../../../test/support/startSignals';
+import { startSignals } from '../../../test/support/startSignals';
 
 const BOTH_OUTPUTS = { mode: 'strobe', isScreenEnabled: true, isTorchEnabled: true };
 const TORCH_ONLY = { ...BOTH_OUTPUTS, isScreenEnabled: false };

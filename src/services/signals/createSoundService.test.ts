@@ -1,5 +1,6 @@
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { addLatency, flushPromises, startSignals } from '../../../test/support/startSignals';
+import { addLatency, startSignals } from '../../../test/support/startSignals';
 
 const SIREN = { kind: 'sound', id: 'siren' };
 const MORSE = { kind: 'sound', id: 'morse-sos' };

@@ -1,6 +1,7 @@
 import { setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { addLatency, flushPromises, startSignals } from '../../../test/support/startSignals';
+import { addLatency, startSignals } from '../../../test/support/startSignals';
 
 function createClient(pattern = [200, 800]) {
   return { pattern, startedAtMonotonicMs: performance.now(), onStatus: jest.fn(), onTakeover: jest.fn() };

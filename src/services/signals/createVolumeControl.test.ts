@@ -1,5 +1,6 @@
+import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createPlaybackClient, startPlayback } from '../../../test/support/startPlayback';
-import { flushPromises, startSignals } from '../../../test/support/startSignals';
+import { startSignals } from '../../../test/support/startSignals';
 
 describe('volume', () => {
   it('reports a volume that the platform leaves low', async () => {

@@ -1,0 +1,110 @@
+import type { SeededRandom } from '../../../dev/meshSimulation/createSeededRandom';
+import type { Clock } from '../../../src/ports/Clock';
+import type { Ports } from '../../../src/ports/Ports';
+import { createServices, type Services } from '../../../src/services/createServices';
+import { createHardwareTester } from '../../../src/services/readiness/createHardwareTester';
+import { createTestHardware, type TestHardwareOptions } from '../../support/createTestHardware';
+
+const MAX_LATENCY_MS = 40;
+
+/** Returns a clock that keeps its running intervals in `intervals`. */
+function trackIntervals(clock: Clock, intervals: Set<unknown>): Clock {
+  return {
+    ...clock,
+    startInterval: (callback, intervalMs) => {
+      const cancelInterval = clock.startInterval(callback, intervalMs);
+      intervals.add(cancelInterval);
+      return () => {
+        intervals.delete(cancelInterval);
+        cancelInterval();
+      };
+    },
+  };
+}
+
+/** Delays the asynchronous device calls at random, so that later actions interleave with them. */
+function addLatencies(ports: Ports, random: SeededRandom): Ports {
+  const delayMethods = (port, ...names: string[]) => {
+    const delayedMethods = names.map((name) => [
+      name,
+      async (...parameters: unknown[]) => {
+        const latencyMs = random.getNumber(0, MAX_LATENCY_MS);
+        await new Promise<void>((resolve) => ports.clock.startTimeout(resolve, latencyMs));
+        return port[name](...parameters);
+      },
+    ]);
+    return { ...port, ...Object.fromEntries(delayedMethods) };
+  };
+  return {
+    ...ports,
+    audioOutput: delayMethods(ports.audioOutput, 'startPlayback'),
+    display: delayMethods(ports.display, 'maximizeBrightness', 'restoreBrightness'),
+    locationSource: delayMethods(ports.locationSource, 'watchLocation', 'getLastKnownFix'),
+    microphone: delayMethods(ports.microphone, 'startCapture'),
+    permissions: delayMethods(ports.permissions, 'requestPermission'),
+    systemVolume: delayMethods(ports.systemVolume, 'setVolume'),
+    torch: delayMethods(ports.torch, 'playPattern', 'stopPattern'),
+  };
+}
+
+/** The app's real services on slow fake hardware, with a record of what its inbox must contain. */
+export function createWalkPhone(options: TestHardwareOptions, random: SeededRandom) {
+  const hardware = createTestHardware(options);
+  const inboxRecord = {
+    /** Entries that were created, and that the user has not removed since. */
+    expectedIds: new Set<string>(),
+    /** Ids that made an entry recently. Only a scan may make another entry of them. */
+    recentIds: new Set<string>(),
+    /** Every id that ever made an entry, or that this phone sent. */
+    knownIds: new Set<string>(),
+    duplicatedIds: [] as string[],
+  };
+
+  function recordMessages({ broadcast, inbox, qrCarousel }: Services) {
+    broadcast.store.subscribe(({ activeBroadcast }) => {
+      if (activeBroadcast) inboxRecord.knownIds.add(activeBroadcast.id);
+    });
+    qrCarousel.store.subscribe(({ selection }) => {
+      if (selection) inboxRecord.knownIds.add(selection.message.id);
+    });
+    inbox.subscribeToDecisions((decision) => {
+      if (decision.outcome !== 'created') return;
+      const { id, channel } = decision.entry;
+      if (inboxRecord.recentIds.has(id) && channel !== 'qr') inboxRecord.duplicatedIds.push(id);
+      inboxRecord.recentIds.add(id);
+      inboxRecord.knownIds.add(id);
+      inboxRecord.expectedIds.add(id);
+    });
+  }
+
+  function launchApp() {
+    const ports = addLatencies(hardware.createPorts(), random);
+    const intervals = new Set();
+    const services = createServices({
+      ...ports,
+      clock: trackIntervals(ports.clock, intervals),
+      randomSource: random,
+    });
+    recordMessages(services);
+    return {
+      services,
+      hardwareTester: createHardwareTester(services),
+      intervals,
+      idleIntervalCount: intervals.size,
+      /** The cleanup functions of the open screens. */
+      screenCleanups: [] as (() => void)[],
+    };
+  }
+
+  const phone = {
+    ...launchApp(),
+    hardware,
+    device: hardware.device,
+    inboxRecord,
+    restartApp: () => void Object.assign(phone, launchApp()),
+  };
+  phone.services.settings.acknowledgeNotice();
+  return phone;
+}
+
+export type WalkPhone = ReturnType<typeof createWalkPhone>;
