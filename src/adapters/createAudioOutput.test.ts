@@ -27,6 +27,9 @@ jest.mock('expo-file-system', () => ({
       get exists() {
         return mockFiles.has(uri);
       },
+      get size() {
+        return mockFiles.get(uri).length;
+      },
       write: (bytes) => {
         mockFiles.set(uri, bytes);
         if (mockDisk.isFull) throw new Error('disk full');

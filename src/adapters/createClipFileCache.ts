@@ -3,6 +3,7 @@ import { encodeWav } from '../core/encodeWav';
 import type { AudioClip } from '../ports/AudioOutput';
 import type { Ports } from '../ports/Ports';
 import { createDiskReserve } from './createDiskReserve';
+import { writeWholeFile } from './writeWholeFile';
 
 export interface ClipFile {
   uri: string;
@@ -31,12 +32,7 @@ export function createClipFileCache({ clock, logger }: Pick<Ports, 'clock' | 'lo
     // The system can clear the cache at any time.
     directory.create({ idempotent: true });
     const file = new File(directory, `clip-${++fileCount}.wav`);
-    try {
-      file.write(bytes);
-    } catch (error) {
-      deleteEntry(file);
-      throw error;
-    }
+    writeWholeFile(file, bytes);
     return file;
   }
 

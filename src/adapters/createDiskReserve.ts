@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { BackupExclusionModule } from '../../modules/backup-exclusion';
 import type { CancelTimer } from '../ports/Clock';
 import type { Ports } from '../ports/Ports';
+import { writeWholeFile } from './writeWholeFile';
 
 /** Exceeds the largest clip, the alpine distress signal, which takes 5.5 MiB. */
 const RESERVE_BYTE_COUNT = 8 * 1024 * 1024;
@@ -29,22 +30,12 @@ export function createDiskReserve({ clock, logger }: Pick<Ports, 'clock' | 'logg
     return true;
   }
 
-  function writeReserve(): void {
-    try {
-      file.write(new Uint8Array(RESERVE_BYTE_COUNT));
-    } catch (error) {
-      // A partial file would take the last free space from the database.
-      releaseSpace();
-      throw error;
-    }
-  }
-
   function allocateSpace(): void {
     try {
       if (file.exists && file.size === RESERVE_BYTE_COUNT) return;
       directory.create({ idempotent: true });
       BackupExclusionModule?.excludeDirectory(directory.uri);
-      writeReserve();
+      writeWholeFile(file, new Uint8Array(RESERVE_BYTE_COUNT));
     } catch (error) {
       logger.logError('allocateDiskReserve', error);
     }
