@@ -26,7 +26,7 @@ export const beacon = {
   holdForControls: 'Hold for controls',
   showQr: 'Show QR',
   whatPauses: {
-    ios: 'Keep the app open. While this iPhone is locked, count only on the whistle. A call pauses the whistle.',
+    ios: 'Keep the app open. While this iPhone is locked, only the whistle is sure to continue. A call pauses the whistle.',
     android:
       'Camera flash, whistle and mesh continue while the phone is locked, but your position is not updated. A call pauses the whistle.',
   },

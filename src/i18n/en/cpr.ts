@@ -4,10 +4,10 @@ export const cpr = {
   modes: { handsOnly: 'Hands only', withBreaths: '30 : 2' },
   when: 'Not responding and not breathing normally?',
   steps: {
-    call: { title: 'Call first', detail: 'Use the speaker, and send someone for a defibrillator.' },
+    call: { title: 'Call first', detail: 'Use speakerphone, and send someone for a defibrillator.' },
     position: {
       title: 'Hands on the centre of the chest',
-      detail: 'Lay them on their back. Keep your arms straight.',
+      detail: 'Lay the person face up. Keep your arms straight.',
     },
     handsOnly: {
       title: 'Push hard on every beat',
@@ -24,7 +24,7 @@ export const cpr = {
   },
   breathe: {
     title: 'Give 2 breaths',
-    detail: 'Tilt the head, pinch the nose and blow until the chest rises.',
+    detail: 'Tilt the head back, pinch the nose and blow until the chest rises.',
   },
   keepGoing: 'Keep going',
   round: 'Of 30 · round {{roundNumber}}',

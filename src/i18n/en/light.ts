@@ -3,7 +3,7 @@ export const light = {
   modeLabel: 'Light signal',
   modes: { strobe: 'Strobe', morse: 'Morse', steady: 'Steady', torch: 'Torch' },
   descriptions: {
-    strobe: 'Short, sharp flashes that catch the eye at the edge of its view.',
+    strobe: 'Short, sharp flashes, seen even from the corner of the eye.',
     morse: 'Three short, three long, three short. Known worldwide as a call for help.',
     steady: 'Even flashes that a searcher can follow all the way to you.',
     torch: 'Constant light. Use the screen as a lantern.',
@@ -28,7 +28,8 @@ export const light = {
   },
   rate: {
     title: 'Flashes a second',
-    redLimit: 'Red flashes at most 3 times a second, because faster red is the likeliest to cause a seizure.',
+    redLimit:
+      'Red flashes at most 3 times a second, because fast red flashes are the most likely to cause a seizure.',
   },
   locked: 'Rate and presets',
   presets: {

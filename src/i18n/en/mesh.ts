@@ -12,7 +12,7 @@ export const mesh = {
     off: 'Mesh is off',
     'permission-refused': 'Mesh unavailable',
     'bluetooth-off': 'Bluetooth is off',
-    'location-off': 'Location is off',
+    'location-off': 'Location is switched off',
     unsupported: 'No mesh on this phone',
     failed: 'Mesh could not start',
     searching: 'No phones in range yet',
@@ -28,12 +28,12 @@ export const mesh = {
     unsupported: 'The mesh needs Google Play services. Light, sound, acoustic and QR still work.',
     failed: 'Light, sound, acoustic and QR still work.',
     searching: {
-      ios: 'Wi-Fi must be on, also in airplane mode. No network is needed. Keep the app open: an iPhone links only then.',
+      ios: 'Wi-Fi must be on, also in airplane mode. No network is needed. An iPhone links only while the app is open.',
       android: 'Searching continues with the screen off. Bluetooth must stay on, also in airplane mode.',
     },
     connected: {
       ios: 'Calls for help are saved and passed on. An iPhone does this only while the app is open.',
-      android: 'Calls for help are saved and passed on, also with the screen off.',
+      android: 'Calls for help are saved and passed on, even with the screen off.',
     },
   },
   badges: {

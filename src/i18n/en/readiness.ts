@@ -74,7 +74,7 @@ export const readiness = {
       'no-flash': 'This phone has no camera flash. Signals use the screen.',
       'camera-refused': 'Allow the camera first. Until then, signals use the screen.',
       'microphone-refused': 'Allow the microphone first.',
-      failed: 'It did not respond. End any call or camera app and try again.',
+      failed: 'It did not respond. End any call, close any camera app and try again.',
     },
   },
 } as const;

@@ -55,7 +55,8 @@ export const settings = {
     reset: 'Reset layout',
     wasReset: 'Layout reset',
     lockedTitle: 'Arrange your Home',
-    lockedBody: 'With Pro you can put the tiles in your own order and hide the ones that no rescue needs.',
+    lockedBody:
+      'With Pro you can put the tiles in your own order and hide the ones that a rescue does not need.',
   },
   privacy: {
     title: 'Privacy',
@@ -64,7 +65,7 @@ export const settings = {
       'Messages and settings stay in the app and out of backups. There is no account, no server, no tracking and no advertising.',
     broadcastTitle: 'Anyone nearby can read what you send',
     broadcastBody:
-      'Mesh, QR and sound are not encrypted, so that any helper can receive them. That includes your name tag and, if you share it, your position. Other phones keep a message and pass it on.',
+      'Mesh, QR and sound are not encrypted, so that anyone who can help receives them. That includes your name tag and, if you share it, your position. Other phones keep a message and pass it on.',
     sensorsTitle: 'Nothing is recorded',
     sensorsBody: 'The camera and the microphone only look for messages. No picture or sound is kept.',
     storeTitle: 'Buying Pro goes through the store',
@@ -106,7 +107,7 @@ export const settings = {
       'It is being sent now, and deleting stops it. Wait until a phone is in range if you can.',
     safeReached_one: '“Safe” reached {{count}} phone',
     safeReached_other: '“Safe” reached {{count}} phones',
-    safeReachedBody: 'It is passed on from there, also after you delete.',
+    safeReachedBody: 'It is passed on from there, even after you delete.',
     fileUnreadableTitle: 'The saved file cannot be erased',
     fileUnreadableBody:
       'It could not be opened, so this deletes only what is new since the app started. Uninstall the app to remove the file.',

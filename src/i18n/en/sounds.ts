@@ -29,7 +29,6 @@ export const sounds = {
     kindLabel: 'Practice sound',
     lockedTitle: 'Any tone, any tempo',
     lockedBody: 'Pro adds a tone from 200 to 8,000 Hz and a metronome from 20 to 300 beats a minute.',
-    seePro: 'See Pro',
     typeValue: 'Type a value',
     set: 'Set',
     range: 'From {{min}} to {{max}} {{unit}}.',
@@ -45,7 +44,7 @@ export const sounds = {
       unit: 'BPM',
       decrease: 'Slower',
       increase: 'Faster',
-      hint: 'Plays at your phone’s volume, also with the screen locked.',
+      hint: 'Plays at your phone’s volume, even with the screen locked.',
     },
     errors: {
       empty: 'Type a number first.',

@@ -21,7 +21,7 @@ export const acoustic: SpanishTexts['acoustic'] = {
   waiting: 'Esperando un mensaje',
   incoming: 'Recibiendo un mensaje',
   listenAdvice: 'No te muevas y apunta la parte inferior del teléfono hacia quien envía. No se graba nada.',
-  decodeFailed: 'No se entendió. Pide que lo repitan',
+  decodeFailed: 'No se entendió. Pide que lo repitan.',
   repeated: 'Se oyó otra vez. Ya está en tu buzón.',
   notSaved: 'No se pudo guardar este mensaje. Anótalo.',
   startListening: 'Escuchar',

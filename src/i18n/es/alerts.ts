@@ -2,7 +2,7 @@ import type { SpanishTexts } from '../Texts';
 
 export const alerts: SpanishTexts['alerts'] = {
   channelName: 'Peticiones de ayuda',
-  saved: 'Guardado en tu buzón',
+  saved: 'En tu buzón',
   severalMessages_one: '{{count}} nueva petición de ayuda',
   severalMessages_many: '{{count}} de nuevas peticiones de ayuda',
   severalMessages_other: '{{count}} nuevas peticiones de ayuda',
@@ -10,5 +10,5 @@ export const alerts: SpanishTexts['alerts'] = {
   anonymousSafe: 'Alguien avisa que está a salvo',
   reply: '{{name}} dice: Voy en camino',
   anonymousReply: 'Alguien dice: Voy en camino',
-  keepSignalling: 'Sigue haciendo señales',
+  keepSignalling: 'Sigue con las señales',
 };

@@ -8,7 +8,7 @@ export const beacon: SpanishTexts['beacon'] = {
   off: 'Sin activar',
   light: 'Luz',
   lightDetails: {
-    morse: { torch: 'SOS en morse con el flash', screen: 'SOS en morse con la pantalla' },
+    morse: { torch: 'SOS morse con el flash', screen: 'SOS morse en pantalla' },
     alpine: { torch: 'Seis destellos y una pausa', screen: 'Seis destellos de pantalla y una pausa' },
   },
   whistle: 'Silbato',

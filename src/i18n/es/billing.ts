@@ -26,7 +26,7 @@ export const billing: SpanishTexts['billing'] = {
     'write-failed': 'Aún no se guardó. Libera espacio y la app lo intentará de nuevo.',
   },
   otherOutcomes: {
-    pending: 'Tu pago está pendiente. Pro se activará solo cuando se apruebe.',
+    pending: 'Tu pago está pendiente. Pro se activará en cuanto se apruebe.',
     cancelled: 'Cancelado. No se te cobró nada.',
     'nothing-to-restore':
       'Esta cuenta de la tienda no compró Pro. Si lo compraste con otra, cambia a esa cuenta.',

@@ -32,7 +32,7 @@ export const common: SpanishTexts['common'] = {
     tooLong_one: 'Sobra {{count}} carácter. El límite es {{maxLength}}.',
     tooLong_many: 'Sobran {{count}} de caracteres. El límite es {{maxLength}}.',
     tooLong_other: 'Sobran {{count}} caracteres. El límite es {{maxLength}}.',
-    forbiddenCharacter: 'Aquí no se puede usar el carácter {{character}}.',
+    forbiddenCharacter: 'Aquí no se puede usar “{{character}}”.',
   },
   templates: { sos: 'SOS – necesito ayuda', injured: 'Estoy herido/a', lost: 'Me perdí', safe: 'A salvo' },
   channels: { mesh: 'Malla', acoustic: 'Sonido', qr: 'QR' },

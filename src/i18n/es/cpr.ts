@@ -12,7 +12,7 @@ export const cpr: SpanishTexts['cpr'] = {
       detail: 'Pon a la persona boca arriba. Mantén tus brazos rectos.',
     },
     handsOnly: {
-      title: 'Comprime fuerte con cada pitido',
+      title: 'Comprime fuerte al ritmo',
       detail: 'Hunde 5–6 cm en un adulto. No pares hasta que te releven.',
     },
     withBreaths: {
@@ -21,14 +21,14 @@ export const cpr: SpanishTexts['cpr'] = {
     },
   },
   push: {
-    title: 'Comprime fuerte con cada pitido',
+    title: 'Comprime fuerte al ritmo',
     detail: 'En el centro del pecho, 5–6 cm en un adulto. 100 por minuto.',
   },
   breathe: {
     title: 'Da 2 respiraciones',
-    detail: 'Inclina su cabeza hacia atrás, tapa su nariz y sopla hasta que suba el pecho.',
+    detail: 'Cabeza hacia atrás, tapa la nariz y sopla hasta que suba el pecho.',
   },
-  keepGoing: 'No pares',
+  keepGoing: 'Continúa',
   round: 'De 30 · ciclo {{roundNumber}}',
-  breath: 'Respiración {{breathNumber}} de 2',
+  breath: 'Soplo {{breathNumber}} de 2',
 };

@@ -6,13 +6,13 @@ export const light: SpanishTexts['light'] = {
   modes: { strobe: 'Estrobo', morse: 'Morse', steady: 'Pulsos', torch: 'Linterna' },
   descriptions: {
     strobe: 'Destellos breves e intensos que se ven hasta de reojo.',
-    morse: 'Tres cortos, tres largos, tres cortos. Pide ayuda en todo el mundo.',
+    morse: 'Tres cortos, tres largos, tres cortos. Señal mundial de auxilio.',
     steady: 'Destellos regulares que guían hasta ti a quien te busca.',
     torch: 'Luz fija. Usa la pantalla como lámpara.',
   },
   alwaysOn: 'Fija',
   rateValue: '{{rate}} Hz',
-  holdHint: 'Para detener, mantén presionada la pantalla.',
+  holdHint: 'Un toque largo detiene la luz.',
   screen: { title: 'Pantalla', detail: 'Brillo máximo' },
   flash: {
     title: 'Flash',
@@ -31,7 +31,7 @@ export const light: SpanishTexts['light'] = {
   rate: {
     title: 'Destellos por segundo',
     redLimit:
-      'El rojo destella como máximo 3 veces por segundo: más rápido, es el color con mayor riesgo de causar convulsiones.',
+      'El rojo se limita a 3 destellos por segundo, porque es el color con más riesgo de causar convulsiones.',
   },
   locked: 'Ritmo y preajustes',
   presets: {

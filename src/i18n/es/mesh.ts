@@ -18,7 +18,7 @@ export const mesh: SpanishTexts['mesh'] = {
     'location-off': 'Ubicación desactivada',
     unsupported: 'Este teléfono no admite la malla',
     failed: 'La malla no se inició',
-    searching: 'Aún sin teléfonos al alcance',
+    searching: 'Aún nadie al alcance',
   },
   bodies: {
     off: 'Este teléfono no recibe ni reenvía peticiones de ayuda de teléfonos cercanos.',

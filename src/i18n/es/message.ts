@@ -3,7 +3,7 @@ import type { SpanishTexts } from '../Texts';
 export const message: SpanishTexts['message'] = {
   title: 'Mensaje',
   delete: 'Borrar mensaje',
-  missingTitle: 'Este mensaje ya no está',
+  missingTitle: 'El mensaje no está',
   missingBody: 'Se borró o nunca llegó a este teléfono.',
   openInbox: 'Abrir buzón',
   safeBody: 'Esta persona ya no necesita ayuda.',
@@ -35,7 +35,7 @@ export const message: SpanishTexts['message'] = {
     acousticWithoutPosition:
       'A cualquier teléfono que esté escuchando. La ubicación no cabe y no incluye el nombre.',
     acousticTooLong: 'Demasiado largo. Por sonido caben {{maxLength}} caracteres.',
-    acousticCharacter: 'No se puede enviar el carácter {{character}} por sonido.',
+    acousticCharacter: 'No se puede enviar “{{character}}” por sonido.',
     acousticEmpty: 'No hay texto para enviar por sonido.',
   },
 };

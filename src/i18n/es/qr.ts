@@ -5,8 +5,8 @@ export const qr: SpanishTexts['qr'] = {
   showing: 'Visible',
   codeLabel: 'Código QR: {{text}}',
   part: 'Parte {{partNumber}} de {{partCount}}',
-  instruction: 'Muéstralo a la cámara del otro teléfono.',
-  instructionForParts: 'Muéstralo a la cámara del otro teléfono hasta que lea todas las partes.',
+  instruction: 'Muéstralo a la otra cámara.',
+  instructionForParts: 'Muéstralo a la otra cámara hasta que lea todas las partes.',
   forwarded: 'Reenviando',
   position: {
     own: 'Incluye tu ubicación',
@@ -20,7 +20,6 @@ export const qr: SpanishTexts['qr'] = {
     lockedTitle: 'Crea tus propios códigos',
     lockedBody:
       'Pro convierte cualquier texto en un código que funciona sin conexión. Mostrar un código SOS siempre es gratis.',
-    unlock: 'Activar con Pro',
     fieldLabel: 'Texto',
     hint: 'Por ejemplo, datos médicos o una ruta.',
     save: 'Guardar y mostrar',
@@ -58,8 +57,8 @@ export const qr: SpanishTexts['qr'] = {
         body: 'Permite la cámara en Ajustes para leer códigos QR. Todo lo demás sigue funcionando.',
       },
       'torch-in-use': {
-        title: 'Tu baliza usa el flash',
-        body: 'Leer un código pausa la luz hasta que salgas de esta pestaña. El resto de la baliza continúa.',
+        title: 'La baliza usa la luz',
+        body: 'Leer un código pausa la luz hasta que salgas de aquí. Lo demás continúa.',
       },
       failed: { title: 'La cámara no se inició', body: 'Cierra otras apps que usen la cámara y reintenta.' },
     },

@@ -27,7 +27,7 @@ export const settings: SpanishTexts['settings'] = {
     confirmTitle: '¿Desactivar la malla?',
     confirmBody:
       'Estás enviando un mensaje. Sin la malla no llegará a más teléfonos ni recibirás respuestas. El envío continuará cuando vuelvas a activarla.',
-    keepOn: 'Mantener',
+    keepOn: 'Dejarla activa',
     turnOff: 'Desactivar',
   },
   accent: {
@@ -102,7 +102,7 @@ export const settings: SpanishTexts['settings'] = {
     confirm: 'Mantén para borrar',
     done: 'Se borraron todos los datos.',
     openTitle: 'Tu petición de ayuda sigue abierta',
-    openBody: 'Puede que te estén buscando. Después de borrar, no podrás cerrar esa petición con “A salvo”.',
+    openBody: 'Puede que te estén buscando. Si borras los datos, ya no podrás cerrarla.',
     sendSafe: 'Enviar “A salvo”',
     skipSafe: 'Omitir',
     safeWaitingTitle: '“A salvo” aún no llegó a ningún teléfono',

@@ -31,7 +31,6 @@ export const sounds: SpanishTexts['sounds'] = {
     kindLabel: 'Sonido de práctica',
     lockedTitle: 'Cualquier tono y tempo',
     lockedBody: 'Pro incluye un tono de 200 a 8000 Hz y un metrónomo de 20 a 300 pulsos por minuto.',
-    seePro: 'Ver Pro',
     typeValue: 'Escribir un valor',
     set: 'Aplicar',
     range: 'De {{min}} a {{max}} {{unit}}.',

@@ -4,17 +4,20 @@ export const cpr: JapaneseTexts['cpr'] = {
   title: '心肺蘇生のリズム',
   modeLabel: '方法',
   modes: { handsOnly: '胸骨圧迫のみ', withBreaths: '30 : 2' },
-  when: '反応がなく、普段どおりの呼吸もありませんか？',
+  when: '反応も、普段どおりの\n呼吸もないときは',
   steps: {
     call: { title: 'まず通報する', detail: 'スピーカーで通話し、周りの人にAEDを頼みます。' },
     position: { title: '胸の真ん中に両手を置く', detail: 'あお向けに寝かせます。ひじはまっすぐ伸ばします。' },
-    handsOnly: { title: '音に合わせて強く押す', detail: '成人は深さ5〜6cm。救助者と交代するまで続けます。' },
+    handsOnly: {
+      title: 'リズムに合わせて強く押す',
+      detail: '成人は深さ5〜6cm。救助者と交代するまで続けます。',
+    },
     withBreaths: {
       title: '30回押して、人工呼吸を2回',
-      detail: '成人は深さ5〜6cm。人工呼吸は訓練を受けた人が行います。',
+      detail: '成人は深さ5〜6cm。人工呼吸は訓練を受けた人のみ。',
     },
   },
-  push: { title: '音に合わせて強く押す', detail: '胸の真ん中を、成人は深さ5〜6cm。1分間に100回。' },
+  push: { title: 'リズムに合わせて強く押す', detail: '胸の真ん中を1分間に100回。\n成人は深さ5〜6cm。' },
   breathe: {
     title: '人工呼吸を2回',
     detail: '頭を後ろに反らせ、鼻をつまみ、胸が上がるまで息を吹き込みます。',

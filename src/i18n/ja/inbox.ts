@@ -16,9 +16,8 @@ export const inbox: JapaneseTexts['inbox'] = {
   deleted: 'メッセージを削除しました',
   emptyTitle: 'メッセージはありません',
   emptyBody: '近くの人からのメッセージがここに届きます。',
-  emptyBodySearching:
-    '近くの人からのメッセージがここに届きます。メッシュはオンですが、範囲内にスマホはまだありません。',
+  emptyBodySearching: '近くの人からのメッセージがここに届きます。\nメッシュはオンです（範囲内に0台）。',
   emptyBodyConnected_other:
-    '近くの人からのメッセージがここに届きます。メッシュはオンで、範囲内に{{count}}台あります。',
+    '近くの人からのメッセージがここに届きます。\nメッシュはオンです（範囲内に{{count}}台）。',
   listenOrScan: '音波やQRで受信',
 };

@@ -6,7 +6,7 @@ export const light: JapaneseTexts['light'] = {
   modes: { strobe: 'ストロボ', morse: 'モールス', steady: '点滅', torch: '点灯' },
   descriptions: {
     strobe: '短く鋭い光です。視界の端でも目に留まります。',
-    morse: '短く3回、長く3回、短く3回。世界共通の遭難信号です。',
+    morse: '短く3回、長く3回、短く3回。世界共通の遭難信号。',
     steady: '一定の点滅です。捜索する人が光をたどって来られます。',
     torch: '光り続けます。画面はランタン代わりになります。',
   },
@@ -54,7 +54,7 @@ export const light: JapaneseTexts['light'] = {
   },
   running: {
     flashOn: 'カメラのライトで発信中',
-    aim: '見つけてほしい方向に、スマホの背面を向けてください。',
+    aim: '見つけてほしい方向に、\nスマホの背面を向けてください。',
     flashLost: 'カメラのライトを使えないため、画面を使っています。',
   },
   announcements: {

@@ -2,7 +2,7 @@ import type { JapaneseTexts } from '../Texts';
 
 export const location: JapaneseTexts['location'] = {
   title: '現在地',
-  live: '更新中',
+  live: '自動更新',
   formats: { decimal: '度（10進数）', minutes: '度・分', mgrs: 'MGRSグリッド' },
   copy: 'コピー',
   copied: 'コピーしました',

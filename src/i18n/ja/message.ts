@@ -3,7 +3,7 @@ import type { JapaneseTexts } from '../Texts';
 export const message: JapaneseTexts['message'] = {
   title: 'メッセージ',
   delete: 'メッセージを削除',
-  missingTitle: 'メッセージがありません',
+  missingTitle: 'メッセージが見つかりません',
   missingBody: '削除されたか、このスマホに届いていません。',
   openInbox: '受信箱を開く',
   safeBody: '送信者への救助はもう必要ありません。',

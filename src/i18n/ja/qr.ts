@@ -18,9 +18,7 @@ export const qr: JapaneseTexts['qr'] = {
   maker: {
     title: 'QR作成',
     lockedTitle: '自分のコードを作る',
-    lockedBody:
-      'Proなら、好きな文章をオフラインで使えるコードにできます。SOSコードの表示はいつでも無料です。',
-    unlock: 'Proで使う',
+    lockedBody: 'Proなら、好きな文章をオフラインで使えるコードにできます。SOSの表示は常に無料です。',
     fieldLabel: '文章',
     hint: '持病のメモや予定ルートなど。',
     save: '保存して表示',
@@ -40,7 +38,7 @@ export const qr: JapaneseTexts['qr'] = {
   },
   scan: {
     viewfinder: 'カメラの映像',
-    cameraOn: 'カメラ使用中',
+    cameraOn: 'カメラ作動中',
     instruction: '相手のスマホのコードにカメラを向けてください。撮影はしません。',
     progress: '{{partCount}}枚中{{scannedCount}}枚を読み取り',
     progressAdvice: '動かさないでください。コードは順番に表示されます。',

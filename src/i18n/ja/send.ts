@@ -10,7 +10,7 @@ export const send: JapaneseTexts['send'] = {
   includePosition: '現在地を含める',
   positionIsPublic: '近くの人なら誰でも見られます',
   sendBy: '送信方法',
-  exactText: 'この文字をそのまま送ります。音波では表示名は送られません。',
+  exactText: 'この文字だけを送り、表示名は送りません。定型文は英語で送られ、相手の言語で表示されます。',
   positionDoesNotFit: '現在地が入りきりません。文章を短くするか、メッシュかQRで送ってください。',
   positionTooOld:
     '現在地の情報が古いため、更新されるまで含めません。メッシュなら、取得時刻を添えて送れます。',
@@ -41,7 +41,7 @@ export const send: JapaneseTexts['send'] = {
   stoppedBody: 'すでに受け取ったスマホは、最長6時間中継を続けます。',
   safeOffer: {
     title: '無事ですか？',
-    body: 'あなたの救助要請は、まだ中継されているかもしれません。捜索が続かないよう、無事を知らせてください。',
+    body: '救助要請はまだ中継中かもしれません。捜索が続かないよう、無事を知らせてください。',
     accept: '「無事です」を送信',
     decline: '今はしない',
   },

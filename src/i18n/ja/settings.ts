@@ -45,7 +45,7 @@ export const settings: JapaneseTexts['settings'] = {
   },
   layout: {
     title: '配置を編集',
-    hint: 'タイルを長押しして動かすか、タップしてボタンで動かします。',
+    hint: '長押しでドラッグ、またはタップしてボタンで移動。',
     position: '{{total}}個中{{position}}番目',
     moved: '{{name}}を{{total}}個中{{position}}番目に移動しました。',
     earlier: '前へ',
@@ -92,8 +92,7 @@ export const settings: JapaneseTexts['settings'] = {
     deletedBody:
       'すべてのメッセージ、表示名、設定、プリセット、保存したコード。Proは、購入を復元（無料）するまで使えなくなります。',
     stoppedTitle: 'すべて停止します',
-    stoppedBody:
-      'ライト、音、送信が止まります。安全上の注意をもう一度確認するまで、メッシュはオフになります。',
+    stoppedBody: 'ライト、音、送信が止まります。安全上の注意をもう一度確認するまで、メッシュはオフです。',
     keptTitle: '残るもの',
     keptBody:
       '同じメッセージが再び届かないよう、ランダムなメッセージ番号だけを24時間残します。本文、名前、位置は含みません。送信済みの内容は、ほかのスマホに残ります。',
@@ -105,8 +104,7 @@ export const settings: JapaneseTexts['settings'] = {
     sendSafe: '先に「無事です」を送信',
     skipSafe: 'スキップ',
     safeWaitingTitle: '「無事です」はまだ届いていません',
-    safeWaitingBody:
-      '送信中です。削除すると送信は止まります。できれば、範囲内にスマホが見つかるまで待ってください。',
+    safeWaitingBody: '送信中です。削除すると送信は止まります。できれば、届くまで待ってください。',
     safeReached_other: '「無事です」が{{count}}台に届きました',
     safeReachedBody: '削除した後も、そこから中継されます。',
     fileUnreadableTitle: '保存ファイルを消去できません',

@@ -31,7 +31,6 @@ export const sounds: JapaneseTexts['sounds'] = {
     kindLabel: '練習用の音',
     lockedTitle: '好きな音の高さとテンポ',
     lockedBody: 'Proなら、200〜8,000Hzのトーンと、毎分20〜300拍のメトロノームが使えます。',
-    seePro: 'Proを見る',
     typeValue: '数値を入力',
     set: '決定',
     range: '範囲は{{min}}〜{{max}} {{unit}}です。',
