@@ -1,4 +1,5 @@
 import type { SeededRandom } from '../../../dev/meshSimulation/createSeededRandom';
+import { decodeFrame } from '../../../src/core/mesh/frame';
 import type { Clock } from '../../../src/ports/Clock';
 import type { Ports } from '../../../src/ports/Ports';
 import { createServices, type Services } from '../../../src/services/createServices';
@@ -58,6 +59,8 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     /** Every id that ever made an entry, or that this phone sent. */
     knownIds: new Set<string>(),
     duplicatedIds: [] as string[],
+    /** Messages that this phone acknowledged without having made an entry. */
+    droppedIds: new Set<string>(),
   };
 
   function recordMessages({ broadcast, inbox, qrCarousel }: Services) {
@@ -77,6 +80,16 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     });
   }
 
+  const messageIds = new Set<string>();
+  hardware.bus.subscribeToSentFrames(({ senderId, bytes }) => {
+    const frame = decodeFrame(bytes);
+    if (frame.kind === 'packet' && frame.packet.replyTo === undefined) messageIds.add(frame.packet.id);
+    if (frame.kind !== 'summary' || senderId !== hardware.phoneId) return;
+    for (const [id] of frame.entries) {
+      if (messageIds.has(id) && !inboxRecord.knownIds.has(id)) inboxRecord.droppedIds.add(id);
+    }
+  });
+
   function launchApp() {
     const ports = addLatencies(hardware.createPorts(), random);
     const intervals = new Set();
@@ -91,6 +104,8 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
       hardwareTester: createHardwareTester(services),
       intervals,
       idleIntervalCount: intervals.size,
+      /** The index in `loggedErrors` at which the errors after this launch begin. */
+      earlierErrorCount: hardware.loggedErrors.length,
       /** The cleanup functions of the open screens. */
       screenCleanups: [] as (() => void)[],
     };

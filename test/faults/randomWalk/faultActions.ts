@@ -21,7 +21,9 @@ function restartApp(phone: WalkPhone) {
   // A crash loses the previous volume if the disk was too full to record it.
   const isVolumeUnrecorded =
     readRecoveryValue(phone.services.database, 'volumePercentBeforeSignal') === null &&
-    phone.hardware.loggedErrors.some(({ operation }) => operation === 'saveVolumePercent');
+    phone.hardware.loggedErrors
+      .slice(phone.earlierErrorCount)
+      .some(({ operation }) => operation === 'saveVolumePercent');
   if (isVolumeUnrecorded) phone.device.setState({ volume: DEFAULT_DEVICE_INPUTS.volume });
   phone.restartApp();
 }

@@ -45,6 +45,7 @@ export function expectNoLostEntry(phone: WalkPhone) {
   const listedIds = new Set(getInboxEntries(phone).map(({ id }) => id));
 
   expect([...phone.inboxRecord.expectedIds].filter((id) => !listedIds.has(id))).toEqual([]);
+  expect([...phone.inboxRecord.droppedIds]).toEqual([]);
 }
 
 export function expectNoDuplicateEntry(phone: WalkPhone) {
