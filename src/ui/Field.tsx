@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -37,8 +37,13 @@ export function Field({
   onFocus,
   ...inputProps
 }: Props): ReactNode {
-  const { accentColor } = useTheme();
+  const { accentColor, announceText } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  // iOS has no live region, so VoiceOver would not read an error that appears.
+  useEffect(() => {
+    if (error !== undefined) announceText(error);
+  }, [announceText, error]);
 
   return (
     <Column gap="sm">
@@ -80,7 +85,7 @@ export function Field({
         ]}
       />
       {error !== undefined && (
-        <View role="alert" style={styles.error}>
+        <View style={styles.error}>
           <Icon icon={CircleAlert} size="small" tone="accent" />
           <Text variant="detail">{error}</Text>
         </View>

@@ -57,8 +57,10 @@ export function SignalPattern({
     <View aria-hidden style={styles.pattern}>
       {pulses.flatMap((pulse, index) => [
         index > 0 && <View key={`gap-${index}`} style={{ flexGrow: cycle[2 * index - 1] }} />,
-        <View key={`bar-${index}`} style={[barStyle, { flexGrow: pulse.durationMs }]}>
-          {elapsedMs && <PulseFill pulse={pulse} cycleMs={getPeriodMs(cycle)} elapsedMs={elapsedMs} />}
+        <View key={`bar-${index}`} style={[styles.slot, { flexGrow: pulse.durationMs }]}>
+          <View style={barStyle}>
+            {elapsedMs && <PulseFill pulse={pulse} cycleMs={getPeriodMs(cycle)} elapsedMs={elapsedMs} />}
+          </View>
         </View>,
       ])}
     </View>
@@ -67,5 +69,7 @@ export function SignalPattern({
 
 const styles = StyleSheet.create({
   pattern: { flexDirection: 'row', alignSelf: 'stretch' },
-  bar: { flexBasis: 0, overflow: 'hidden' },
+  // Yoga adds a minimum width to the flex basis, which would distort the timing, so only the inner bar has one.
+  slot: { flexBasis: 0, minWidth: 0 },
+  bar: { overflow: 'hidden' },
 });

@@ -6,6 +6,7 @@ export interface Theme {
   /** The system text size is large enough that side-by-side content must stack. */
   isTextLarge: boolean;
   isMotionReduced: boolean;
+  announceText: (text: string) => void;
   playHaptic: (effect: 'selection' | 'success') => void;
 }
 

@@ -23,14 +23,18 @@ export function TorchStatus({ session }: { session: LightSession }): ReactNode {
   const elapsedMs = useElapsedMsSince(isPatternDrawn ? startedAtMonotonicMs : null);
 
   return (
-    <Column isFlexible justify="center" align="center" gap="xl">
+    <Column isFlexible justify="center" gap="xl">
       <Column>
         <EmptyState icon={Flashlight} title={t('light.running.flashOn')} body={t('light.running.aim')} />
       </Column>
       {isPatternDrawn && (
         <SignalPattern pattern={pattern} periodCount={getDrawnPeriodCount(pattern)} elapsedMs={elapsedMs} />
       )}
-      {hasSpace && <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - startedAtMonotonicMs} />}
+      {hasSpace && (
+        <Column align="center">
+          <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - startedAtMonotonicMs} />
+        </Column>
+      )}
     </Column>
   );
 }

@@ -22,6 +22,7 @@ function useAppTheme({ billing, errorReporter, localization, ports, settings }: 
       accentColor,
       isTextLarge,
       isMotionReduced,
+      announceText: ports.screenReader.announceText,
       playHaptic: (effect) => errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect)),
     }),
     [accentColor, errorReporter, isMotionReduced, isTextLarge, ports],
