@@ -1,11 +1,10 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { getAdjacentSteps } from '../core/signal/numberInput';
 import { useTheme } from './theme';
 import { colors, sizes } from './tokens';
-
-const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   label: string;
@@ -19,6 +18,7 @@ interface Props {
 }
 
 export function Slider({ label, steps, value, valueText, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const { accentColor } = useTheme();
   // Positions start at 1, because the native slider ignores a value of 0.
   const position = steps.filter((step) => step <= value).length;
@@ -40,13 +40,16 @@ export function Slider({ label, steps, value, valueText, onChange }: Props): Rea
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={1}
       aria-valuemax={steps.length}
       aria-valuenow={position}
       aria-valuetext={valueText}
-      accessibilityActions={SCREEN_READER_ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: t('common.increase') },
+        { name: 'decrement', label: t('common.decrease') },
+      ]}
       onAccessibilityAction={handleScreenReaderAction}
     >
       <View aria-hidden>

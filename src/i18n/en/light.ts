@@ -23,7 +23,8 @@ export const light = {
     names: { white: 'White', amber: 'Amber', yellow: 'Yellow', green: 'Green', blue: 'Blue', red: 'Red' },
     custom: 'Any colour',
     pickerHint: 'The colour is for the screen. The camera flash is always white.',
-    wheel: 'Colour wheel',
+    hue: 'Hue',
+    saturation: 'Strength',
     use: 'Use colour',
   },
   rate: {

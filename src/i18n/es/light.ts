@@ -25,7 +25,8 @@ export const light: SpanishTexts['light'] = {
     names: { white: 'Blanco', amber: 'Ámbar', yellow: 'Amarillo', green: 'Verde', blue: 'Azul', red: 'Rojo' },
     custom: 'Otro color',
     pickerHint: 'El color es para la pantalla. El flash siempre es blanco.',
-    wheel: 'Rueda de colores',
+    hue: 'Tono',
+    saturation: 'Intensidad',
     use: 'Usar color',
   },
   rate: {

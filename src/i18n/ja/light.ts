@@ -25,7 +25,8 @@ export const light: JapaneseTexts['light'] = {
     names: { white: '白', amber: 'オレンジ', yellow: '黄', green: '緑', blue: '青', red: '赤' },
     custom: '好きな色',
     pickerHint: '色が変わるのは画面だけです。カメラのライトは常に白です。',
-    wheel: 'カラーホイール',
+    hue: '色合い',
+    saturation: '濃さ',
     use: 'この色にする',
   },
   rate: {

@@ -248,7 +248,7 @@ describe('pro', () => {
   it('flashes in the chosen colour at the chosen rate', async () => {
     const phone = await renderApp('/light?mode=strobe', createPhone({ isPro: true }));
     await pressControl('Green', 'radio');
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
@@ -263,7 +263,7 @@ describe('pro', () => {
 
     await pressControl('Red', 'radio');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '3 Hz' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '3 Hz' });
     expect(screen.getByText(/^Red flashes at most 3 times a second/)).toBeOnTheScreen();
   });
 

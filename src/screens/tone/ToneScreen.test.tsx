@@ -29,7 +29,7 @@ it('is locked on the free tier', async () => {
   await renderApp('/tone');
 
   expect(getControl('Buy Pro')).toBeOnTheScreen();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });
 
 it('plays at the volume that the user chose', async () => {
@@ -99,7 +99,7 @@ it('opens with the tempo that is playing', async () => {
 
   await renderApp('/tone', phone);
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '77 BPM' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '77 BPM' });
 });
 
 it('stops', async () => {
