@@ -227,6 +227,21 @@ describe('after a restart', () => {
     expect(phone.services.beacon.store.getState().session?.startedAt).toBe(startedAt);
   });
 
+  it('resumes with the switches that the user had set', async () => {
+    const { phone, beacon, getDevice } = await startBeacon();
+    beacon.setWhistleEnabled(false);
+    beacon.setPowerSavingEnabled(true);
+    phone.restartApp();
+
+    phone.services.beacon.resumeBeacon();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getDevice()).toMatchObject({
+      playbackTitle: null,
+      torchPattern: { durationsMs: ALPINE_DISTRESS_PATTERN },
+    });
+  });
+
   it('continues the same message', async () => {
     const { phone, neighbour } = await startBeacon();
     phone.restartApp();
@@ -245,4 +260,13 @@ describe('after a restart', () => {
 
     expect(phone.services.beacon.store.getState().interruptedStartedAt).toBeNull();
   });
+});
+
+it('stops when the user sends "Safe"', async () => {
+  const { phone, getDevice } = await startBeacon();
+
+  phone.services.sender.sendMessage('mesh', 'Safe');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getDevice()).toMatchObject({ torchPattern: null, playbackTitle: null });
 });

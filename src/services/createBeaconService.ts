@@ -1,12 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isSafeText, TEMPLATE_TEXTS } from '../core/message/templates';
+import { TEMPLATE_TEXTS } from '../core/message/templates';
 import { ALPINE_DISTRESS_PATTERN, MORSE_SOS_PATTERN } from '../core/signal/distressPatterns';
 import type { Pattern } from '../core/signal/pattern';
-import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../storage/recoveryRepository';
+import {
+  type BeaconRecord,
+  type BeaconSwitches,
+  deleteBeaconRecord,
+  readBeaconRecord,
+  writeBeaconRecord,
+} from '../storage/beaconRepository';
 import type { BaseServices } from './createBaseServices';
 import { createBeaconWhistle, isWhistlePlaying } from './createBeaconWhistle';
 import type { LocationService } from './location/createLocationService';
-import type { ActiveBroadcast, BroadcastService, BroadcastState } from './mesh/BroadcastService';
+import { getDistressBroadcast, isSendingSafe } from './mesh/broadcastSelectors';
+import type { BroadcastService } from './mesh/BroadcastService';
 import type { Sender } from './sending/createSender';
 import type { SignalServices } from './signals/createSignalServices';
 import type { TorchLease } from './signals/createTorchService';
@@ -30,8 +37,10 @@ export interface BeaconState {
 /** Light, whistle and mesh together. The whistle and the broadcast keep their state in their own services. */
 export interface BeaconService {
   store: StoreApi<BeaconState>;
-  /** Continues an interrupted beacon or broadcast if there is one. Does nothing while running. */
+  /** Switches every output on, continuing an interrupted beacon or broadcast. Does nothing while running. */
   startBeacon: () => void;
+  /** Continues the interrupted beacon with the switches that it had. */
+  resumeBeacon: () => void;
   stopBeacon: () => void;
   dismissInterruptedBeacon: () => void;
   setLightEnabled: (isEnabled: boolean) => void;
@@ -46,26 +55,25 @@ interface Dependencies extends Pick<SignalServices, 'audio' | 'battery' | 'light
   sender: Sender;
 }
 
-export { isWhistlePlaying };
+const DEFAULT_SWITCHES: BeaconSwitches = {
+  isLightEnabled: true,
+  isWhistleEnabled: true,
+  isPowerSavingEnabled: false,
+};
 
 /** Whether the display itself is part of the signal: flashing, or dark to save battery. */
 export function needsFullScreen({ lightOutput, isPowerSavingEnabled }: BeaconSession): boolean {
   return lightOutput === 'screen' || isPowerSavingEnabled;
 }
 
-/** Returns the user's own running call for help. */
-export function getDistressBroadcast({ activeBroadcast }: BroadcastState): ActiveBroadcast | null {
-  if (!activeBroadcast || activeBroadcast.isForwarded || isSafeText(activeBroadcast.text)) return null;
-  return activeBroadcast;
-}
-
 export function createBeaconService(base: BaseServices, dependencies: Dependencies): BeaconService {
   const { database, display, errorReporter, t } = base;
   const { clock, screenReader } = base.ports;
   const { audio, battery, broadcast, light, location, sender, sound, torch } = dependencies;
+  let record = readBeaconRecord(database);
   const store = createStore<BeaconState>(() => ({
     session: null,
-    interruptedStartedAt: readRecoveryValue(database, 'beaconStartedAt'),
+    interruptedStartedAt: record?.startedAt ?? null,
   }));
   const whistle = createBeaconWhistle({
     audio,
@@ -126,18 +134,39 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
     if (isWhistlePlaying(sound.store.getState())) setWhistleEnabled(true);
   }
 
+  function saveRecord(nextRecord: BeaconRecord): void {
+    record = nextRecord;
+    errorReporter.tryWrite('writeBeaconRecord', () => writeBeaconRecord(database, nextRecord));
+  }
+
+  /** Returns the handler of a switch: it applies the value, then saves it for a resumption. */
+  function createSwitchHandler(
+    name: keyof BeaconSwitches,
+    applyValue: (isOn: boolean) => void,
+  ): (isOn: boolean) => void {
+    return (isOn) => {
+      applyValue(isOn);
+      if (record && store.getState().session) saveRecord({ ...record, [name]: isOn });
+    };
+  }
+
   /** An output that throws must not keep the others from changing. */
-  function setAllOutputsEnabled(isEnabled: boolean): void {
-    for (const setEnabled of [setLightEnabled, setWhistleEnabled, setBroadcastEnabled]) {
+  function setOutputs(isLightEnabled: boolean, isWhistleEnabled: boolean, isBroadcastEnabled: boolean): void {
+    const changes = [
+      () => setLightEnabled(isLightEnabled),
+      () => setWhistleEnabled(isWhistleEnabled),
+      () => setBroadcastEnabled(isBroadcastEnabled),
+    ];
+    for (const applyChange of changes) {
       try {
-        setEnabled(isEnabled);
+        applyChange();
       } catch (error) {
-        errorReporter.logError(`setAllOutputsEnabled(${String(isEnabled)})`, error);
+        errorReporter.logError('setOutputs', error);
       }
     }
   }
 
-  function startBeacon(): void {
+  function runBeacon(switches: BeaconSwitches): void {
     const { session, interruptedStartedAt } = store.getState();
     if (session) return;
     const startedAt = interruptedStartedAt ?? clock.getTimeMs();
@@ -148,14 +177,14 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
         lightOutput: 'off',
         lightPattern: MORSE_SOS_PATTERN,
         patternStartedAtMonotonicMs: clock.getMonotonicMs(),
-        isPowerSavingEnabled: false,
+        isPowerSavingEnabled: switches.isPowerSavingEnabled,
       },
     });
     light.stopLight();
     releaseFunctions = [display.acquireLock('awake'), battery.startMonitoring()];
-    setAllOutputsEnabled(true);
+    setOutputs(switches.isLightEnabled, switches.isWhistleEnabled, true);
     screenReader.announceText(t('beacon.announcements.started'));
-    errorReporter.tryWrite('startBeacon', () => writeRecoveryValue(database, 'beaconStartedAt', startedAt));
+    saveRecord({ ...switches, startedAt });
     void requestLocationIfUndetermined();
   }
 
@@ -169,27 +198,36 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   function clearState(): void {
     broadcast.dismissInterruptedBroadcast();
     store.setState({ session: null, interruptedStartedAt: null });
-    errorReporter.tryWrite('stopBeacon', () => deleteRecoveryValue(database, 'beaconStartedAt'));
+    record = null;
+    errorReporter.tryWrite('deleteBeaconRecord', () => deleteBeaconRecord(database));
   }
 
   function stopBeacon(): void {
     if (!store.getState().session) return;
-    setAllOutputsEnabled(false);
+    setOutputs(false, false, false);
     releaseFunctions.forEach((release) => release());
     clearState();
     screenReader.announceText(t('beacon.announcements.stopped'));
   }
 
+  // Helpers who read "Safe" must not go on seeing and hearing a call for help.
+  broadcast.store.subscribe((state, previousState) => {
+    if (!isSendingSafe(state) || isSendingSafe(previousState)) return;
+    if (store.getState().session) stopBeacon();
+    else if (record) clearState();
+  });
+
   return {
     store,
-    startBeacon,
+    startBeacon: () => runBeacon(DEFAULT_SWITCHES),
+    resumeBeacon: () => runBeacon(record ?? DEFAULT_SWITCHES),
     stopBeacon,
     dismissInterruptedBeacon: () => {
       if (!store.getState().session) clearState();
     },
-    setLightEnabled,
-    setWhistleEnabled,
+    setLightEnabled: createSwitchHandler('isLightEnabled', setLightEnabled),
+    setWhistleEnabled: createSwitchHandler('isWhistleEnabled', setWhistleEnabled),
     setBroadcastEnabled,
-    setPowerSavingEnabled,
+    setPowerSavingEnabled: createSwitchHandler('isPowerSavingEnabled', setPowerSavingEnabled),
   };
 }

@@ -16,6 +16,10 @@ export function readSentMessage(database: Database, id: string): SentMessage | u
   return database.getRows<SentMessage>('SELECT * FROM SentMessage WHERE id = ?', [id])[0];
 }
 
+export function readLatestSentMessage(database: Database): SentMessage | undefined {
+  return database.getRows<SentMessage>('SELECT * FROM SentMessage ORDER BY rowid DESC LIMIT 1')[0];
+}
+
 export function writeSentMessage(database: Database, message: SentMessage): void {
   database.run('REPLACE INTO SentMessage (id, text, channel, sentAt, status) VALUES (?, ?, ?, ?, ?)', [
     message.id,

@@ -115,3 +115,13 @@ it('does not stop a running sound', async () => {
 
   expect(phone.device.getState().playbackTitle).toBe('Rescue whistle');
 });
+
+it('stops counting a call for help whose sender is safe', () => {
+  const { receiveMessage, getAlert } = createReceiver();
+  receiveMessage({ id: 'first', sequence: 1 });
+  receiveMessage({ id: 'second', sequence: 1 });
+
+  receiveMessage({ id: 'second', sequence: 2, text: 'Safe' });
+
+  expect(getAlert()).toMatchObject({ type: 'help', entryId: 'first', messageCount: 1 });
+});

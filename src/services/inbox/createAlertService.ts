@@ -24,6 +24,8 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
   const { appLifecycle, clock, haptics, notifier, screenReader } = base.ports;
   const store = createStore<{ alert: MessageAlert | null }>(() => ({ alert: null }));
   const unsavedIds = new Set<string>();
+  /** The calls for help that the current alert counts, oldest first. */
+  let helpEntries: InboxEntry[] = [];
   let lastSignalAtMs = -Infinity;
 
   /** Notifies a user who is not looking at the screen. Returns false if the vibration was coalesced. */
@@ -60,23 +62,26 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
 
   function handleDecision(decision: InboxDecision): void {
     if (decision.outcome !== 'created' && decision.outcome !== 'marked-safe') return;
-    const { id: entryId, text, senderTag, isSafe } = decision.entry;
-    const { alert } = store.getState();
-    const pendingHelpAlert = alert?.type === 'help' ? alert : null;
+    const { entry } = decision;
+    const otherEntries =
+      store.getState().alert?.type === 'help' ? helpEntries.filter(({ id }) => id !== entry.id) : [];
+    helpEntries = entry.isSafe ? otherEntries : [...otherEntries, entry];
 
-    if (!isSafe) {
-      raiseAlert({
-        type: 'help',
-        entryId,
-        text,
-        senderTag,
-        messageCount: (pendingHelpAlert?.messageCount ?? 0) + 1,
-      });
+    const latestEntry = helpEntries.at(-1);
+    if (!latestEntry) {
+      raiseAlert({ type: 'safe', entryId: entry.id, senderTag: entry.senderTag });
       return;
     }
-    // "Safe" must not replace the alert of somebody else's call for help.
-    const isOnlyPendingSender = pendingHelpAlert?.entryId === entryId && pendingHelpAlert.messageCount === 1;
-    if (!pendingHelpAlert || isOnlyPendingSender) raiseAlert({ type: 'safe', entryId, senderTag });
+    const { id: entryId, text, senderTag } = latestEntry;
+    const alert: MessageAlert = { type: 'help', entryId, text, senderTag, messageCount: helpEntries.length };
+    // "Safe" only lowers the count of a pending alert: it must not replace somebody else's call for help.
+    if (entry.isSafe) store.setState({ alert });
+    else raiseAlert(alert);
+  }
+
+  function dismissAlert(): void {
+    helpEntries = [];
+    store.setState({ alert: null });
   }
 
   function handleReply({ reply, isToOwnMessage }: ReplyEvent): void {
@@ -91,5 +96,5 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
       errorReporter.logRejection('dismissNotification', notifier.dismissNotification());
   });
 
-  return { store, dismissAlert: () => store.setState({ alert: null }) };
+  return { store, dismissAlert };
 }

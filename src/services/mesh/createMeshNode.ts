@@ -81,7 +81,8 @@ export function createMeshNode(context: MeshContext, receiver: PacketReceiver): 
     },
     getPeerCount: () => links.size,
     broadcastPacket: (id) => {
-      if (links.size > 0) sendStoredPacket(id, meshTransport.broadcastFrame);
+      // Also without a peer: on Android each frame renews the wake lock that keeps the repeats running.
+      sendStoredPacket(id, meshTransport.broadcastFrame);
     },
     scheduleOffers,
     subscribeToSummaries: summaries.subscribe,

@@ -14,7 +14,8 @@ const POLL_INTERVAL_MS = 100;
 export interface AcousticMessage {
   /** The exact text that is transmitted. */
   text: string;
-  isForwarded: boolean;
+  /** The inbox entry that the text forwards, or null for the user's own message. */
+  forwardedId: string | null;
 }
 
 export interface AcousticSenderState {
@@ -105,20 +106,27 @@ export function createAcousticSender(base: BaseServices, audio: AudioService): A
     playback = {
       lease,
       cancelPolling: clock.startInterval(() => pollPlayback(durationMs), POLL_INTERVAL_MS),
-      sentRecord: message.isForwarded ? null : startSentRecord(base, 'acoustic', message.text),
+      sentRecord: message.forwardedId === null ? startSentRecord(base, 'acoustic', message.text) : null,
     };
     store.setState({ message, isPlaying: true, progress: 0, completedCount: 0 });
     screenReader.announceText(t('acoustic.playingTitle'));
   }
+
+  function resetState(): void {
+    stopSending();
+    store.setState(IDLE_STATE);
+  }
+
+  base.inbox.subscribeToDecisions((decision) => {
+    if (decision.outcome === 'marked-safe' && decision.entry.id === store.getState().message?.forwardedId)
+      resetState();
+  });
 
   return {
     store,
     startSending,
     stopSending,
     setRepeating: (isRepeating) => store.setState({ isRepeating }),
-    resetState: () => {
-      stopSending();
-      store.setState(IDLE_STATE);
-    },
+    resetState,
   };
 }

@@ -8,7 +8,9 @@ import type { TextError } from '../../core/message/text';
 import { convertToUnixSeconds } from '../../core/time';
 import type { BaseServices } from '../createBaseServices';
 import type { LocationService } from '../location/createLocationService';
-import type { BroadcastService } from '../mesh/BroadcastService';
+import { getOwnBroadcast } from '../mesh/broadcastSelectors';
+import type { BroadcastService, OutgoingMessage } from '../mesh/BroadcastService';
+import { enableMesh } from '../mesh/enableMesh';
 import type { AcousticSender } from './createAcousticSender';
 import type { QrCarousel } from './createQrCarousel';
 import { startSentRecord } from './startSentRecord';
@@ -48,11 +50,17 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
     return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getTimeMs()) : null;
   }
 
-  function playText(text: string, coordinates: Coordinates | null, isForwarded: boolean): SendResult {
+  function playText(text: string, coordinates: Coordinates | null, forwardedId: string | null): SendResult {
     const composed = composeAcousticText(text, coordinates);
     if (!composed.isValid) return { isStarted: false, error: composed.error };
-    acousticSender.startSending({ text: composed.text, isForwarded });
+    acousticSender.startSending({ text: composed.text, forwardedId });
     return STARTED;
+  }
+
+  function selectBroadcast(ownBroadcast: OutgoingMessage): void {
+    const { isLocationShared } = ownBroadcast;
+    const message = { ...ownBroadcast, location: getCoordinates(isLocationShared) };
+    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
   }
 
   function sendMessage(channel: Channel, text: string): SendResult {
@@ -60,15 +68,27 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
     const senderTag = tag === '' ? null : tag;
     const isLocationShared = locationIncluded && !isSafeText(text);
 
+    const ownBroadcast = getOwnBroadcast(broadcast.store.getState());
+    // A second id for a running call for help would show as a second person in distress.
+    const isBroadcasting =
+      !isSafeText(text) && ownBroadcast?.text === text && ownBroadcast.senderTag === senderTag;
+
     switch (channel) {
       case 'acoustic':
-        return playText(text, getCoordinates(isLocationShared), false);
+        return playText(text, getCoordinates(isLocationShared), null);
       case 'mesh': {
         const locationFix = isLocationShared ? location.store.getState().fix : null;
-        broadcast.startBroadcast({ text, senderTag, isLocationShared, locationFix });
+        if (isBroadcasting) enableMesh(settings);
+        else broadcast.startBroadcast({ text, senderTag, isLocationShared, locationFix });
         return STARTED;
       }
       case 'qr': {
+        if (isBroadcasting) {
+          selectBroadcast(ownBroadcast);
+          return STARTED;
+        }
+        // Before the new record, which may have the same id as the one that this ends.
+        qrCarousel.selectMessage(null);
         const sentRecord = startSentRecord(base, channel, text);
         const ts = convertToUnixSeconds(clock.getTimeMs());
         const message = {
@@ -87,7 +107,7 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
   function forwardMessage(channel: Channel, entry: InboxEntry): SendResult {
     switch (channel) {
       case 'acoustic':
-        return playText(entry.text, entry.location, true);
+        return playText(entry.text, entry.location, entry.id);
       case 'mesh':
         broadcast.forwardMessage(entry);
         return STARTED;
@@ -100,14 +120,9 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
   }
 
   function selectDefaultQrMessage(): void {
-    const { activeBroadcast } = broadcast.store.getState();
-    if (!activeBroadcast || activeBroadcast.isForwarded) {
-      sendMessage('qr', TEMPLATE_TEXTS.sos);
-      return;
-    }
-    const { isLocationShared } = activeBroadcast;
-    const message = { ...activeBroadcast, location: getCoordinates(isLocationShared) };
-    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
+    const ownBroadcast = getOwnBroadcast(broadcast.store.getState());
+    if (ownBroadcast) selectBroadcast(ownBroadcast);
+    else sendMessage('qr', TEMPLATE_TEXTS.sos);
   }
 
   function setLocationIncluded(isIncluded: boolean): void {

@@ -1,0 +1,77 @@
+import { advanceSeconds } from '../../../test/support/advanceSeconds';
+import { createPhoneChain, createTestPhone, type TestPhone } from '../../../test/support/createTestPhone';
+import { getInboxEntries } from '../../../test/support/phoneQueries';
+
+function showQrCode({ services }: TestPhone, text: string) {
+  services.sender.sendMessage('qr', text);
+  return services.qrCarousel.store.getState().selection?.message.id;
+}
+
+describe('by mesh', () => {
+  it('continues a running broadcast when the same message is sent again', async () => {
+    const [phone, neighbour] = createPhoneChain(2);
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(2);
+
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(2);
+
+    expect(getInboxEntries(neighbour)).toHaveLength(1);
+  });
+
+  it('makes a new message of a text that was stopped', async () => {
+    const [phone, neighbour] = createPhoneChain(2);
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(2);
+    phone.services.broadcast.stopBroadcast();
+
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(2);
+
+    expect(getInboxEntries(neighbour)).toHaveLength(2);
+  });
+});
+
+describe('by QR', () => {
+  it('keeps the id when the same text is shown again', () => {
+    const phone = createTestPhone();
+
+    expect(showQrCode(phone, 'Lost')).toBe(showQrCode(phone, 'Lost'));
+  });
+
+  it('takes a new id after "Safe"', () => {
+    const phone = createTestPhone();
+    const firstId = showQrCode(phone, 'Lost');
+    showQrCode(phone, 'Safe');
+
+    expect(showQrCode(phone, 'Lost')).not.toBe(firstId);
+  });
+
+  it('takes a new id after an hour', async () => {
+    const phone = createTestPhone();
+    const firstId = showQrCode(phone, 'Lost');
+    await advanceSeconds(3600);
+
+    expect(showQrCode(phone, 'Lost')).not.toBe(firstId);
+  });
+
+  it('takes the id of a running broadcast with the same text', () => {
+    const phone = createTestPhone();
+    phone.services.sender.sendMessage('mesh', 'Lost');
+
+    expect(showQrCode(phone, 'Lost')).toBe(phone.services.broadcast.store.getState().activeBroadcast?.id);
+  });
+});
+
+it('stops forwarding by sound when the sender is safe', async () => {
+  const [phone, neighbour] = createPhoneChain(2);
+  phone.services.sender.sendMessage('mesh', 'Injured');
+  await advanceSeconds(2);
+  neighbour.services.acousticSender.setRepeating(true);
+  neighbour.services.sender.forwardMessage('acoustic', getInboxEntries(neighbour)[0]);
+
+  phone.services.sender.sendMessage('mesh', 'Safe');
+  await advanceSeconds(2);
+
+  expect(neighbour.device.getState().playbackTitle).toBeNull();
+});
