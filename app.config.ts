@@ -63,7 +63,7 @@ const config: ExpoConfig = {
   },
 
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-iap',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
+    nsSeparator: false;
     resources: { translation: typeof en };
   }
 }

@@ -34,6 +34,8 @@ export function createI18n(language: string): I18n {
     fallbackLng: DEFAULT_LANGUAGE,
     resources: RESOURCES,
     initAsync: false,
+    // There is one namespace, and a key may contain a colon, as `30:2` does.
+    nsSeparator: false,
     // React Native renders strings as text, so HTML escaping would corrupt names such as "Tom & Jo".
     interpolation: { escapeValue: false },
   });

@@ -1,10 +1,13 @@
 import type { MessageAlert } from '../core/message/MessageAlert';
+import { isolateText } from './isolateText';
 import { joinDetails } from './joinDetails';
 import type { Translate } from './Translate';
 import { translateMessageText } from './translateMessageText';
 
 export function describeReply(t: Translate, senderTag: string | null): string {
-  return senderTag === null ? t('alerts.anonymousReply') : t('alerts.reply', { name: senderTag });
+  return senderTag === null
+    ? t('alerts.anonymousReply')
+    : t('alerts.reply', { name: isolateText(senderTag) });
 }
 
 /** The words of the banner, the notification and the screen-reader announcement. */
@@ -22,7 +25,8 @@ export function describeAlert(t: Translate, alert: MessageAlert): { title: strin
     }
     case 'safe':
       return {
-        title: senderTag === null ? t('alerts.anonymousSafe') : t('alerts.safe', { name: senderTag }),
+        title:
+          senderTag === null ? t('alerts.anonymousSafe') : t('alerts.safe', { name: isolateText(senderTag) }),
         detail: t('alerts.saved'),
       };
     case 'reply':

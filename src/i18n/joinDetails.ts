@@ -1,4 +1,6 @@
+import { isolateText } from './isolateText';
+
 /** Joins the parts of a detail line, skipping the absent ones. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? [isolateText(part)] : [])).join(' · ');
 }

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { Easing, ReduceMotion, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useTheme } from './theme';
 import { motionDurationsMs } from './tokens';
 
 const LONG_PRESS_DURATION_MS = 1000;
-const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'longpress' }];
 
 interface Props {
   label: string;
@@ -17,6 +17,7 @@ interface Props {
 
 /** A control that acts after a one-second press, or immediately on a screen reader's activation. */
 export function LongPressArea({ label, onLongPress, style, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const { playHaptic } = useTheme();
   const progress = useSharedValue(0);
   // Pressable's own long press is cancelled by 10 points of movement, which a shivering hand exceeds.
@@ -52,7 +53,7 @@ export function LongPressArea({ label, onLongPress, style, children }: Props): R
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityActions={SCREEN_READER_ACTIONS}
+      accessibilityActions={[{ name: 'activate', label: t('common.activate') }]}
       onAccessibilityAction={completePress}
       onAccessibilityTap={completePress}
       onPressIn={startPress}

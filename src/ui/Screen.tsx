@@ -1,19 +1,24 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from './tokens';
+
+const MAX_NOTICES_HEIGHT_RATIO = 0.3;
 
 interface Props {
   header?: ReactNode;
   children: ReactNode;
-  /** Pinned below the content and above the keyboard: toasts, then the actions. */
+  /** Toasts above the footer. They scroll rather than crowd out the content. */
+  notices?: ReactNode;
+  /** Actions, pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** The content is a list that scrolls by itself and sets its own margins. */
   hasOwnScroll?: boolean;
 }
 
-export function Screen({ header, children, footer, hasOwnScroll = false }: Props): ReactNode {
+export function Screen({ header, children, notices, footer, hasOwnScroll = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // A line above the footer shows that the content continues below it.
@@ -31,14 +36,24 @@ export function Screen({ header, children, footer, hasOwnScroll = false }: Props
             tabIndex={0}
             persistentScrollbar
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             style={styles.fill}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
         )}
-        <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+        <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>
+          <ScrollView
+            indicatorStyle="white"
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            style={[styles.notices, { maxHeight: height * MAX_NOTICES_HEIGHT_RATIO }]}
+          >
+            {notices}
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -48,6 +63,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
-  dividedFooter: { boxShadow: `0 -1px 0 ${colors.border}` },
+  bottom: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  notices: { flexGrow: 0 },
+  footer: { gap: spacing.sm },
+  dividedBottom: { boxShadow: `0 -1px 0 ${colors.border}` },
 });

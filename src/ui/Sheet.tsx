@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Column } from './layout';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, doubleTapGuardsMs, radii, sizes, spacing } from './tokens';
 
 interface Props {
   title: string;
@@ -70,6 +71,7 @@ export function Sheet({
             <View style={styles.actions}>{actions}</View>
           </View>
         </SlideIn>
+        <DoubleTapGuard durationMs={doubleTapGuardsMs.sheet} />
       </KeyboardAvoidingView>
     </Modal>
   );

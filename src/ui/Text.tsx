@@ -29,6 +29,7 @@ export function Text({
     <NativeText
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={textVariants[variant].maxFontScale}
+      lineBreakStrategyIOS="standard"
       numberOfLines={maxLineCount}
       style={[
         styles.text,
@@ -52,6 +53,6 @@ export const textVariantStyles = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
   uppercase: { textTransform: 'uppercase' },
 });

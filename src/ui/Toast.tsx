@@ -53,7 +53,13 @@ export function Toast({ icon, title, detail, action, accessory, isHighlighted = 
 }
 
 const styles = StyleSheet.create({
-  toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs + 2 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.xs + 2,
+  },
   content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   accessory: { marginRight: -spacing.xs - 1 },
 });

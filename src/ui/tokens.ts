@@ -30,6 +30,9 @@ export const sizes = {
 
 export const motionDurationsMs = { press: 120, transition: 200 } as const;
 
+/** A sheet confirms dialling or flashing, so it waits longer than a screen. */
+export const doubleTapGuardsMs = { screen: 350, sheet: 500 } as const;
+
 export const fontFamilies = {
   regular: 'JetBrainsMono-Regular',
   bold: 'JetBrainsMono-Bold',

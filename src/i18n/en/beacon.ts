@@ -6,8 +6,9 @@ export const beacon = {
   off: 'Off',
   light: 'Light',
   lightDetails: {
-    morse: { torch: 'Morse SOS on the camera flash', screen: 'Morse SOS on the screen' },
-    alpine: { torch: 'Six flashes, then a pause', screen: 'Six screen flashes, then a pause' },
+    morse: 'Morse SOS on the camera flash',
+    alpine: 'Six flashes, then a pause',
+    screen: 'No camera flash. Paused until the screen flashes.',
   },
   whistle: 'Whistle',
   whistleSounding: 'Sounding',

@@ -1,4 +1,7 @@
 export const common = {
+  activate: 'Activate',
+  increase: 'Increase',
+  decrease: 'Decrease',
   back: 'Back',
   backToHome: 'Back to Home',
   cancel: 'Cancel',
@@ -11,6 +14,7 @@ export const common = {
   openSettings: 'Open settings',
   percent: '{{value}}%',
   pro: 'Pro',
+  runningNow: 'Running now',
   save: 'Save',
   start: 'Start',
   stop: 'Stop',

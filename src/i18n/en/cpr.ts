@@ -1,7 +1,7 @@
 export const cpr = {
   title: 'CPR pacer',
   modeLabel: 'Method',
-  modes: { handsOnly: 'Hands only', withBreaths: '30 : 2' },
+  modes: { 'hands-only': 'Hands only', '30:2': '30 : 2' },
   when: 'Not responding and not breathing normally?',
   steps: {
     call: { title: 'Call first', detail: 'Use speakerphone, and send someone for a defibrillator.' },
@@ -9,11 +9,11 @@ export const cpr = {
       title: 'Hands on the centre of the chest',
       detail: 'Lay the person face up. Keep your arms straight.',
     },
-    handsOnly: {
+    'hands-only': {
       title: 'Push hard on every beat',
       detail: '5–6 cm deep for an adult. Do not stop until help takes over.',
     },
-    withBreaths: {
+    '30:2': {
       title: 'Push 30 times, then give 2 breaths',
       detail: '5–6 cm deep for an adult. Give breaths if you are trained.',
     },

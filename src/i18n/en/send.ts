@@ -12,6 +12,7 @@ export const send = {
   positionDoesNotFit: 'Your position does not fit. Shorten the text, or send it by mesh or QR.',
   positionTooOld:
     'Your last position is old, so it is left out until a new one is found. Mesh sends it with its age.',
+  meshCallStaysOpen: 'Your call for help by mesh stays open. Send “Safe” by mesh to close it.',
   stopsSound: 'This stops the sound that is playing now.',
   actions: { mesh: 'Send to nearby phones', acoustic: 'Play as sound', qr: 'Show QR code' },
   sendingTitle: 'Sending',

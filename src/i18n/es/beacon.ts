@@ -8,8 +8,9 @@ export const beacon: SpanishTexts['beacon'] = {
   off: 'Sin activar',
   light: 'Luz',
   lightDetails: {
-    morse: { torch: 'SOS morse con el flash', screen: 'SOS morse en pantalla' },
-    alpine: { torch: 'Seis destellos y una pausa', screen: 'Seis destellos de pantalla y una pausa' },
+    morse: 'SOS morse con el flash',
+    alpine: 'Seis destellos y una pausa',
+    screen: 'Sin flash. En pausa hasta que destelle la pantalla.',
   },
   whistle: 'Silbato',
   whistleSounding: 'Sonando',

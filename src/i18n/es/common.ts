@@ -1,6 +1,9 @@
 import type { SpanishTexts } from '../Texts';
 
 export const common: SpanishTexts['common'] = {
+  activate: 'Activar',
+  increase: 'Aumentar',
+  decrease: 'Reducir',
   back: 'Atrás',
   backToHome: 'Volver a Inicio',
   cancel: 'Cancelar',
@@ -13,6 +16,7 @@ export const common: SpanishTexts['common'] = {
   openSettings: 'Abrir Ajustes',
   percent: '{{value}}%',
   pro: 'Pro',
+  runningNow: 'En marcha',
   save: 'Guardar',
   start: 'Iniciar',
   stop: 'Detener',

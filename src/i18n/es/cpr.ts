@@ -3,7 +3,7 @@ import type { SpanishTexts } from '../Texts';
 export const cpr: SpanishTexts['cpr'] = {
   title: 'Ritmo de RCP',
   modeLabel: 'Método',
-  modes: { handsOnly: 'Solo manos', withBreaths: '30 : 2' },
+  modes: { 'hands-only': 'Solo manos', '30:2': '30 : 2' },
   when: '¿No responde y no respira con normalidad?',
   steps: {
     call: { title: 'Llama primero', detail: 'Usa el altavoz y pide que traigan un desfibrilador.' },
@@ -11,11 +11,11 @@ export const cpr: SpanishTexts['cpr'] = {
       title: 'Manos en el centro del pecho',
       detail: 'Pon a la persona boca arriba. Mantén tus brazos rectos.',
     },
-    handsOnly: {
+    'hands-only': {
       title: 'Comprime fuerte al ritmo',
       detail: 'Hunde 5–6 cm en un adulto. No pares hasta que te releven.',
     },
-    withBreaths: {
+    '30:2': {
       title: 'Comprime 30 veces y da 2 respiraciones',
       detail: 'Hunde 5–6 cm en un adulto. Da respiraciones si tienes formación.',
     },

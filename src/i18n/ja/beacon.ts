@@ -8,8 +8,9 @@ export const beacon: JapaneseTexts['beacon'] = {
   off: 'オフ',
   light: 'ライト',
   lightDetails: {
-    morse: { torch: 'カメラのライトでSOS', screen: '画面の光でSOS' },
-    alpine: { torch: '6回光って休止', screen: '画面が6回光って休止' },
+    morse: 'カメラのライトでSOS',
+    alpine: '6回光って休止',
+    screen: 'ライトが使えません。画面を点滅させるまで停止中です。',
   },
   whistle: 'ホイッスル',
   whistleSounding: '鳴っています',

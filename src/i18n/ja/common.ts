@@ -1,6 +1,9 @@
 import type { JapaneseTexts } from '../Texts';
 
 export const common: JapaneseTexts['common'] = {
+  activate: '実行',
+  increase: '上げる',
+  decrease: '下げる',
   back: '戻る',
   backToHome: 'ホームに戻る',
   cancel: 'キャンセル',
@@ -13,6 +16,7 @@ export const common: JapaneseTexts['common'] = {
   openSettings: '設定を開く',
   percent: '{{value}}%',
   pro: 'Pro',
+  runningNow: '実行中',
   save: '保存',
   start: '開始',
   stop: '停止',

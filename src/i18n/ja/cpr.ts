@@ -3,16 +3,16 @@ import type { JapaneseTexts } from '../Texts';
 export const cpr: JapaneseTexts['cpr'] = {
   title: '心肺蘇生のリズム',
   modeLabel: '方法',
-  modes: { handsOnly: '胸骨圧迫のみ', withBreaths: '30 : 2' },
+  modes: { 'hands-only': '胸骨圧迫のみ', '30:2': '30 : 2' },
   when: '反応も、普段どおりの\n呼吸もないときは',
   steps: {
     call: { title: 'まず通報する', detail: 'スピーカーで通話し、周りの人にAEDを頼みます。' },
     position: { title: '胸の真ん中に両手を置く', detail: 'あお向けに寝かせます。ひじはまっすぐ伸ばします。' },
-    handsOnly: {
+    'hands-only': {
       title: 'リズムに合わせて強く押す',
       detail: '成人は深さ5〜6cm。救助者と交代するまで続けます。',
     },
-    withBreaths: {
+    '30:2': {
       title: '30回押して、人工呼吸を2回',
       detail: '成人は深さ5〜6cm。人工呼吸は訓練を受けた人のみ。',
     },

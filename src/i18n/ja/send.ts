@@ -14,6 +14,7 @@ export const send: JapaneseTexts['send'] = {
   positionDoesNotFit: '現在地が入りきりません。文章を短くするか、メッシュかQRで送ってください。',
   positionTooOld:
     '現在地の情報が古いため、更新されるまで含めません。メッシュなら、取得時刻を添えて送れます。',
+  meshCallStaysOpen: 'メッシュの救助要請は続いています。終えるにはメッシュで「無事です」を送ってください。',
   stopsSound: '再生中の音は止まります。',
   actions: { mesh: '近くのスマホに送信', acoustic: '音波で送信', qr: 'QRコードを表示' },
   sendingTitle: '送信中',

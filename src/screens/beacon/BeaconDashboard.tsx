@@ -7,11 +7,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import {
-  type BeaconSession,
-  getDistressBroadcast,
-  needsFullScreen,
-} from '../../services/createBeaconService';
+import { type BeaconSession, needsFullScreen } from '../../services/createBeaconService';
+import { getDistressBroadcast } from '../../services/mesh/broadcastSelectors';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';

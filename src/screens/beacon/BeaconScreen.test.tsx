@@ -60,6 +60,12 @@ describe('while running', () => {
     expect(screen.getByText('Reached 1 · 1 in range now')).toBeOnTheScreen();
   });
 
+  it('says when the message has no position', async () => {
+    await startBeacon({ location: null });
+
+    expect(screen.getByText(/Without position/)).toBeOnTheScreen();
+  });
+
   it('counts down the silence of the whistle', async () => {
     await startBeacon();
 

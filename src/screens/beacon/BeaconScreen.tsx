@@ -57,7 +57,7 @@ export function BeaconScreen(): ReactNode {
         actions={<Button label={t('common.backToHome')} onPress={returnHome} />}
       >
         <EmptyState icon={Radio} title={t('beacon.stoppedTitle')} body={t('beacon.stoppedBody')} />
-        {isSafeOffered && <SafeOfferSheet onDecline={returnHome} />}
+        {isSafeOffered && <SafeOfferSheet onDecline={returnHome} onSent={() => router.replace('/sending')} />}
       </AppScreen>
     );
   }

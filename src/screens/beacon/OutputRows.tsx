@@ -4,14 +4,15 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { getRemainingGapMs } from '../../core/signal/pattern';
 import { getSignalPattern } from '../../core/signal/soundSignal';
 import { SECOND_MS } from '../../core/time';
-import {
-  type BeaconSession,
-  getDistressBroadcast,
-  isWhistlePlaying,
-} from '../../services/createBeaconService';
+import { joinDetails } from '../../i18n/joinDetails';
+import { translateMessageText } from '../../i18n/translateMessageText';
+import type { BeaconSession } from '../../services/createBeaconService';
+import { isWhistlePlaying } from '../../services/createBeaconWhistle';
+import { getDistressBroadcast } from '../../services/mesh/broadcastSelectors';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useClockValue } from '../shared/useClockValue';
 import { useMeshStatus } from '../shared/useMeshStatus';
@@ -32,7 +33,11 @@ export function LightRow({
     <SwitchRow
       icon={Flashlight}
       title={t('beacon.light')}
-      detail={lightOutput === 'off' ? t('beacon.off') : t(`beacon.lightDetails.${pattern}.${lightOutput}`)}
+      detail={
+        lightOutput === 'off'
+          ? t('beacon.off')
+          : t(`beacon.lightDetails.${lightOutput === 'screen' ? 'screen' : pattern}`)
+      }
       isOn={lightOutput !== 'off'}
       onChange={beacon.setLightEnabled}
     />
@@ -67,16 +72,20 @@ export function WhistleRow(): ReactNode {
 export function BroadcastRow(): ReactNode {
   const { t } = useTranslation();
   const { beacon, broadcast } = useServices();
-  const reachedCount = useStore(
-    broadcast.store,
-    (state) => getDistressBroadcast(state)?.acknowledgedPeerCount,
-  );
+  const distressBroadcast = useStore(broadcast.store, getDistressBroadcast);
   const { isRunning, peerCount, title } = useMeshStatus();
 
   function getDetail(): string {
-    if (reachedCount === undefined) return t('beacon.off');
-    if (!isRunning || reachedCount + peerCount === 0) return title;
-    return t('beacon.reached', { reachedCount, peerCount });
+    if (!distressBroadcast) return t('beacon.off');
+    const { acknowledgedPeerCount: reachedCount, location, text } = distressBroadcast;
+    const progress =
+      isRunning && reachedCount + peerCount > 0 ? t('beacon.reached', { reachedCount, peerCount }) : title;
+    // The second line says where the message differs from the SOS with a position that the user expects.
+    const differences = joinDetails(
+      text !== TEMPLATE_TEXTS.sos && translateMessageText(t, text),
+      !location && t('send.withoutPosition'),
+    );
+    return [progress, differences].filter(Boolean).join('\n');
   }
 
   return (
@@ -84,7 +93,7 @@ export function BroadcastRow(): ReactNode {
       icon={Waypoints}
       title={t('beacon.nearbyPhones')}
       detail={getDetail()}
-      isOn={reachedCount !== undefined}
+      isOn={distressBroadcast !== null}
       onChange={beacon.setBroadcastEnabled}
     />
   );

@@ -9,7 +9,6 @@ import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { MODE_KEYS } from './modeKeys';
 
 export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {
   const steps = [
     { name: 'call', icon: Phone },
     { name: 'position', icon: Hand },
-    { name: MODE_KEYS[mode], icon: HeartPulse },
+    { name: mode, icon: HeartPulse },
   ] as const;
 
   return (

@@ -15,7 +15,6 @@ import { ElapsedTime } from '../shared/ElapsedTime';
 import { useServices } from '../shared/useServices';
 import { CprInstructions } from './CprInstructions';
 import { CprPacer } from './CprPacer';
-import { MODE_KEYS } from './modeKeys';
 
 export function CprScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +67,7 @@ export function CprScreen(): ReactNode {
     >
       <SegmentedControl
         label={t('cpr.modeLabel')}
-        segments={CPR_MODES.map((value) => ({ value, label: t(`cpr.modes.${MODE_KEYS[value]}`) }))}
+        segments={CPR_MODES.map((value) => ({ value, label: t(`cpr.modes.${value}`) }))}
         value={mode}
         onChange={changeMode}
       />

@@ -147,6 +147,15 @@ describe('an interrupted broadcast', () => {
     expect(phone.services.broadcast.store.getState().activeBroadcast).toMatchObject({ id, text: 'Injured' });
   });
 
+  it('offers "Safe" when it is dismissed', async () => {
+    const { phone, id } = await restartDuringBroadcast();
+    await pressControl('Dismiss');
+
+    await pressControl('Send “Safe”');
+
+    expect(phone.services.broadcast.store.getState().activeBroadcast).toMatchObject({ id, text: 'Safe' });
+  });
+
   it('is not offered again after it was dismissed', async () => {
     const { phone } = await restartDuringBroadcast();
     await pressControl('Dismiss');
@@ -155,4 +164,14 @@ describe('an interrupted broadcast', () => {
 
     expect(screen.queryByText('Sending was interrupted')).toBeNull();
   });
+});
+
+it('says when the saved data could not be opened', async () => {
+  const phone = createPhone();
+  phone.hardware.databaseFile.run('PRAGMA user_version = 999');
+
+  await relaunchApp(phone);
+  await pressControl('I understand');
+
+  expect(screen.getByText('Saved data could not be opened')).toBeOnTheScreen();
 });

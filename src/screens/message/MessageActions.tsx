@@ -49,7 +49,7 @@ export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
   if (entry.isSafe) return <CallButton />;
   return (
     <>
-      <Pair>
+      <Pair isAlwaysSideBySide>
         <Button
           icon={Forward}
           label={t('message.forward.title')}

@@ -79,3 +79,17 @@ it('locks the maker on the free tier', async () => {
 
   expect(getControl('Make your own code')).toHaveAccessibleName('Make your own code, Pro');
 });
+
+it('closes a forwarded code when its sender is safe', async () => {
+  const { services } = await renderApp();
+  await applyChange(() => services.inbox.receiveMessage(createIncomingMessage({ sequence: 1 })));
+  await pressControl('Injured');
+  await pressControl('Pass on');
+  await pressControl('QR');
+
+  await applyChange(() =>
+    services.inbox.receiveMessage(createIncomingMessage({ sequence: 2, text: 'Safe' })),
+  );
+
+  expect(screen.getByText('Safe now')).toBeOnTheScreen();
+});

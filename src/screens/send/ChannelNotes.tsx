@@ -14,15 +14,17 @@ import { useServices } from '../shared/useServices';
 /** Says exactly what QR or sound will carry, where that differs from what the user chose. */
 function PayloadNotes({ channel, text }: { channel: 'acoustic' | 'qr'; text: string }): ReactNode {
   const { t } = useTranslation();
-  const { location, settings, sound } = useServices();
+  const { broadcast, location, settings, sound } = useServices();
   const isShared = useStore(settings.store, (state) => state.locationIncluded) && !isSafeText(text);
   const fix = useStore(location.store, (state) => (isShared ? state.fix : null));
   const isFixFresh = useClockValue((clock) => getFreshCoordinates(fix, clock.getTimeMs()) !== null);
   const isSoundPlaying = useStore(sound.store, (state) => state.session !== null);
+  const hasOpenCall = useStore(broadcast.store, (state) => state.openMessages.length > 0);
   const composed = channel === 'acoustic' ? composeAcousticText(text, isFixFresh ? fix : null) : null;
 
   return (
     <>
+      {isSafeText(text) && hasOpenCall && <Callout isWarning text={t('send.meshCallStaysOpen')} />}
       {composed?.isValid && <Callout icon={AudioLines} title={composed.text} text={t('send.exactText')} />}
       {composed?.isValid && isFixFresh && !composed.hasLocation && (
         <Callout isWarning text={t('send.positionDoesNotFit')} />

@@ -139,6 +139,15 @@ describe('free text', () => {
     expect(getInboxEntries(neighbour)).toMatchObject([{ text: 'Two of us at the café' }]);
   });
 
+  it('counts as the template when it is "safe" in another letter case', async () => {
+    const { neighbour } = await openSend({ isPro: true });
+    await typeText('Your message', 'safe.');
+
+    await sendByMesh();
+
+    expect(getInboxEntries(neighbour)).toMatchObject([{ isSafe: true }]);
+  });
+
   it('travels by QR', async () => {
     const { phone } = await openSend({ isPro: true });
     await typeText('Your message', '北の門にいます');
@@ -200,4 +209,15 @@ describe('free text', () => {
 
     expect(screen.getByDisplayValue('At the north gate')).toBeOnTheScreen();
   });
+});
+
+it('says that "Safe" by QR leaves a mesh call for help open', async () => {
+  await openSend();
+  await sendByMesh();
+  await pressControl('Back');
+
+  await pressControl('Safe', 'radio');
+  await pressControl('QR', 'radio');
+
+  expect(screen.getByText(/^Your call for help by mesh stays open/)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { TEMPLATE_TEXTS, type TemplateId } from '../../core/message/templates';
 import { countCodePoints, normalizeText, type ParsedText, type TextError } from '../../core/message/text';
 import { describeTextError } from '../../i18n/describeTextError';
 import type { Translate } from '../../i18n/Translate';
+import { convertToWireText } from '../../i18n/translateMessageText';
 import { useServices } from '../shared/useServices';
 
 export interface Composer {
@@ -46,7 +47,7 @@ export function useComposer(channel: Channel): Composer {
   const [isEmptyErrorShown, setIsEmptyErrorShown] = useState(false);
 
   const parsed = parseComposedText(channel, freeText);
-  const validFreeText = parsed.isValid ? parsed.text : null;
+  const validFreeText = parsed.isValid ? convertToWireText(t, parsed.text) : null;
   const isErrorShown =
     templateId === null && !parsed.isValid && (parsed.error.reason !== 'empty' || isEmptyErrorShown);
 

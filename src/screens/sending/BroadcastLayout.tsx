@@ -6,15 +6,15 @@ import type { ActiveBroadcast } from '../../services/mesh/BroadcastService';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LongPressButton } from '../../ui/LongPressButton';
-import type { Activity } from '../shared/ActivityBars';
 import { AppScreen } from '../shared/AppScreen';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { goBack } from '../shared/goBack';
+import type { ActivityId } from '../shared/useActivities';
 import { BroadcastProgress } from './BroadcastProgress';
 
 interface Props {
   title: string;
-  activity: Activity;
+  activity: ActivityId;
   broadcast: ActiveBroadcast | null;
   onStop: () => void;
 }

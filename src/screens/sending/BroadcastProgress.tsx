@@ -8,6 +8,7 @@ import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { MeshWarning } from '../shared/MeshWarning';
 import { ReplyCards } from '../shared/ReplyCards';
 import { getMessageIcon } from '../shared/templateIcons';
@@ -32,6 +33,7 @@ export function BroadcastProgress({ broadcast }: { broadcast: ActiveBroadcast })
         title={translateMessageText(t, text)}
         detail={joinDetails(senderTag, t(location ? 'send.withPosition' : 'send.withoutPosition'))}
       />
+      {isOwnCallForHelp && !location && <LocationSwitchRow />}
       <MeshWarning />
       <ReplyCards replies={replies} />
       <Column align="center" justify="center" isFlexible>

@@ -91,3 +91,12 @@ it('shows the running broadcast on other screens', async () => {
 
   expect(getControl('Sending by mesh')).toBeOnTheScreen();
 });
+
+it('adds the position to a running broadcast that has none', async () => {
+  const [, neighbour] = await startSending(2);
+
+  await pressControl('Include my position', 'switch');
+  await advanceTime(3000);
+
+  expect(getInboxEntries(neighbour)).toMatchObject([{ location: { lat: 46.55832 } }]);
+});

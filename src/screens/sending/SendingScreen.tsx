@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isSafeText } from '../../core/message/templates';
+import { getOwnBroadcast } from '../../services/mesh/broadcastSelectors';
 import { goBack } from '../shared/goBack';
 import { SafeOfferSheet } from '../shared/SafeOfferSheet';
 import { useServices } from '../shared/useServices';
@@ -10,9 +11,7 @@ import { BroadcastLayout } from './BroadcastLayout';
 export function SendingScreen(): ReactNode {
   const { t } = useTranslation();
   const { broadcast } = useServices();
-  const ownBroadcast = useStore(broadcast.store, ({ activeBroadcast }) =>
-    activeBroadcast?.isForwarded ? null : activeBroadcast,
-  );
+  const ownBroadcast = useStore(broadcast.store, getOwnBroadcast);
   const [isSafeOffered, setIsSafeOffered] = useState(false);
 
   function stopBroadcast(): void {
@@ -29,7 +28,7 @@ export function SendingScreen(): ReactNode {
         broadcast={ownBroadcast}
         onStop={stopBroadcast}
       />
-      {isSafeOffered && !ownBroadcast && <SafeOfferSheet onDecline={goBack} />}
+      {isSafeOffered && <SafeOfferSheet onDecline={goBack} onSent={() => setIsSafeOffered(false)} />}
     </>
   );
 }

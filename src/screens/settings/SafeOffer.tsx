@@ -14,10 +14,9 @@ import { useServices } from '../shared/useServices';
 /** Precedes the deletion while a call for help is open, because deleting destroys the key that signs "Safe". */
 export function SafeOffer({ onSkip }: { onSkip: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { beacon, sender } = useServices();
+  const { sender } = useServices();
 
   function sendSafe(): void {
-    beacon.stopBeacon();
     sender.sendMessage('mesh', TEMPLATE_TEXTS.safe);
   }
 

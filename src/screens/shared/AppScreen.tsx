@@ -1,11 +1,14 @@
-import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { type Activity, ActivityBars } from './ActivityBars';
+import { doubleTapGuardsMs } from '../../ui/tokens';
+import { ActivityBar } from './ActivityBar';
 import { AlertOutlet } from './AlertOutlet';
 import { goBack } from './goBack';
 import { ToastOutlet } from './ToastOutlet';
+import type { ActivityId } from './useActivities';
 
 interface Props {
   title: string;
@@ -15,8 +18,8 @@ interface Props {
   /** Pinned buttons, the primary one last. */
   actions?: ReactNode;
   hasOwnScroll?: boolean;
-  /** The activity that this screen controls itself, and that therefore gets no bar here. */
-  ownActivity?: Activity;
+  /** The activity that this screen controls itself, and that therefore is left out of its bar. */
+  ownActivity?: ActivityId;
 }
 
 /** A screen with the app's header, and with toasts, alerts and running activities above its actions. */
@@ -30,26 +33,29 @@ export function AppScreen({
   ownActivity,
 }: Props): ReactNode {
   const isFocused = useIsFocused();
+  // Home is not opened by a tap, and its SOS button must respond from the first frame.
+  const [wasPushed] = useState(() => router.canGoBack());
   return (
-    <Screen
-      header={
-        <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
-      }
-      hasOwnScroll={hasOwnScroll}
-      footer={
-        <>
-          {isFocused && (
+    <>
+      <Screen
+        header={
+          <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
+        }
+        hasOwnScroll={hasOwnScroll}
+        notices={
+          isFocused && (
             <>
               <ToastOutlet />
               <AlertOutlet />
-              <ActivityBars ownActivity={ownActivity} />
+              <ActivityBar ownActivity={ownActivity} />
             </>
-          )}
-          {actions}
-        </>
-      }
-    >
-      {children}
-    </Screen>
+          )
+        }
+        footer={actions}
+      >
+        {children}
+      </Screen>
+      {wasPushed && <DoubleTapGuard durationMs={doubleTapGuardsMs.screen} />}
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +6,19 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { useServices } from './useServices';
 
-/** Shown after a call for help stops. Accepting replaces the current screen with the sending screen. */
-export function SafeOfferSheet({ onDecline }: { onDecline: () => void }): ReactNode {
+interface Props {
+  onDecline: () => void;
+  onSent: () => void;
+}
+
+/** Shown after a call for help stops. */
+export function SafeOfferSheet({ onDecline, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const { sender } = useServices();
 
   function sendSafe(): void {
     sender.sendMessage('mesh', TEMPLATE_TEXTS.safe);
-    router.replace('/sending');
+    onSent();
   }
 
   return (

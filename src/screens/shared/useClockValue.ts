@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { SECOND_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import { useServices } from './useServices';
@@ -13,9 +13,16 @@ export function useClockValue<Value extends string | number | boolean | null | u
 ): Value {
   const { clock } = useServices().ports;
   const isFocused = useIsFocused();
-  const subscribe = useCallback(
-    (onTick: () => void) => (isFocused ? clock.startInterval(onTick, SECOND_MS) : () => undefined),
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const value = getValue(clock);
+  const renderIfChanged = useEffectEvent(() => {
+    if (getValue(clock) !== value) requestRender();
+  });
+
+  useEffect(
+    () => (isFocused ? clock.startInterval(() => renderIfChanged(), SECOND_MS) : undefined),
     [clock, isFocused],
   );
-  return useSyncExternalStore(subscribe, () => getValue(clock));
+
+  return value;
 }

@@ -1,0 +1,9 @@
+import { joinDetails } from './joinDetails';
+
+it('skips absent parts', () => {
+  expect(joinDetails('Trail2', null, false, '', 'Mesh')).toBe('Trail2 · Mesh');
+});
+
+it('isolates a right-to-left part', () => {
+  expect(joinDetails('مريم 12', 'Mesh')).toBe('\u2068مريم 12\u2069 · Mesh');
+});

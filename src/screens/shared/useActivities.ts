@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Radio from 'lucide-react-native/icons/radio';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getSignalId } from '../../core/signal/soundSignal';
+import { isWhistlePlaying } from '../../services/createBeaconWhistle';
+import { getOwnBroadcast } from '../../services/mesh/broadcastSelectors';
+import { useServices } from './useServices';
+
+export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message';
+
+/** Something that continues across screens. */
+export interface Activity {
+  id: ActivityId;
+  icon: LucideIcon;
+  title: string;
+  route: string;
+  /** Only audio has it, so at most one activity does. A call for help stops by a long press on its own screen. */
+  onStop?: () => void;
+}
+
+const SOUND_ROUTES = { sound: '/sounds', cpr: '/cpr', tone: '/tone', metronome: '/tone' };
+
+export function useActivities(): Activity[] {
+  const { t } = useTranslation();
+  const { acousticSender, beacon, broadcast, sound } = useServices();
+  const isBeaconOn = useStore(beacon.store, (state) => state.session !== null);
+  const isBroadcasting = useStore(broadcast.store, (state) => getOwnBroadcast(state) !== null);
+  const isForwarding = useStore(broadcast.store, (state) => state.forwardedBroadcast !== null);
+  const isPlayingMessage = useStore(acousticSender.store, (state) => state.isPlaying);
+  const soundState = useStore(sound.store);
+  const signal = isBeaconOn && isWhistlePlaying(soundState) ? undefined : soundState.session?.signal;
+
+  const activities: Activity[] = [];
+  if (isBeaconOn) {
+    activities.push({ id: 'beacon', icon: Radio, title: t('beacon.title'), route: '/beacon' });
+  } else if (isBroadcasting) {
+    activities.push({ id: 'broadcast', icon: Waypoints, title: t('send.broadcasting'), route: '/sending' });
+  }
+  if (isForwarding) {
+    activities.push({ id: 'forwarding', icon: Waypoints, title: t('send.forwarding'), route: '/forwarding' });
+  }
+  if (signal) {
+    const title = t(`sounds.names.${getSignalId(signal)}`);
+    activities.push({
+      id: 'sound',
+      icon: Volume2,
+      title,
+      route: SOUND_ROUTES[signal.kind],
+      onStop: sound.stopSound,
+    });
+  }
+  if (isPlayingMessage) {
+    const title = t('acoustic.playingTitle');
+    const onStop = acousticSender.stopSending;
+    activities.push({ id: 'acoustic-message', icon: AudioLines, title, route: '/send-sound', onStop });
+  }
+  return activities;
+}
