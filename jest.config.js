@@ -11,7 +11,6 @@ const TRANSFORMED_PACKAGES = [
   'geolib',
   'lucide-react-native',
   'pure-rand',
-  'reanimated-color-picker',
   'standard-navigation',
   'uuid',
 ];
@@ -42,7 +41,9 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // The first screen test of a run compiles React Native.
+  testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

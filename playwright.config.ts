@@ -40,6 +40,12 @@ export default defineConfig({
       use: { viewport: { width: 1440, height: 900 } },
     },
     {
+      name: 'accessibility',
+      testDir: 'test/screenshots',
+      testMatch: '*.spec.ts',
+      use: { viewport: { width: 390, height: 844 } },
+    },
+    {
       name: 'screenshots',
       testDir: 'test/screenshots',
       testMatch: '*.spec.ts',

@@ -6,11 +6,13 @@ import {
   applyChange,
   createPhone,
   createPhones,
+  longPressControl,
   pressControl,
   renderApp,
 } from '../support/renderApp';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+/** Every phone here is on the free tier, and the store is unreachable in airplane mode. */
 const AIRPLANE_MODE = { isAirplaneModeOn: true, isWifiOn: false, isBluetoothOn: false };
 
 const sendNetworkRequest = jest.fn();
@@ -76,4 +78,15 @@ it('delivers by mesh once the short-range radios are turned back on', async () =
   await advanceTime(2000);
 
   expect(getInboxEntries(phoneB)).toMatchObject([{ text: 'SOS – need help', channel: 'mesh' }]);
+});
+
+it('runs the beacon', async () => {
+  const phone = await renderApp('/', createPhone(AIRPLANE_MODE));
+
+  await longPressControl('Hold for SOS');
+
+  expect(phone.device.getState()).toMatchObject({
+    playbackTitle: 'Rescue whistle',
+    torchPattern: expect.any(Object),
+  });
 });

@@ -1,3 +1,4 @@
+// Installing the fake timers again discards the timers of the previous test.
 beforeEach(() => {
   // React's asynchronous `act` waits for these, and never settles if they are faked.
   jest.useFakeTimers({
@@ -6,7 +7,6 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  jest.clearAllTimers();
+afterAll(() => {
   jest.useRealTimers();
 });

@@ -1,4 +1,15 @@
 import 'react-native-gesture-handler/jestSetup';
+// The pure entry registers no cleanup, so the hook below runs before the library's own.
+import { act, cleanupAsync } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
+const FLUSH_DURATION_MS = 50;
+
 setUpTests();
+
+// Under Jest, Reanimated registers and removes its frame callbacks in timers, which must run in that order.
+afterEach(async () => {
+  await act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
+  await cleanupAsync();
+  await act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
+});

@@ -11,9 +11,8 @@ const VARIANTS: Record<string, Variant> = {
   'text-200': { ...DEFAULT_VARIANT, fontScale: 2 },
 };
 
-/** Returns the variants in the comma-separated SCREENSHOT_VARIANTS, all by default, or none if AXE_ONLY is 1. */
+/** Returns the variants in the comma-separated SCREENSHOT_VARIANTS, or all of them. */
 export function getSelectedVariants(): [string, Variant][] {
-  if (process.env.AXE_ONLY === '1') return [];
   const names = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
   return names.map((name) => {
     const variant = VARIANTS[name];
