@@ -3,10 +3,10 @@ import { simulateTrace } from '../meshSimulation/simulateTrace';
 import { parseTrace } from '../meshSimulation/trace';
 
 async function printSimulation([tracePath, ...extraArguments]: string[]): Promise<void> {
-  if (tracePath === undefined || extraArguments.length > 0) {
+  if (tracePath === undefined || tracePath === '--help' || extraArguments.length > 0) {
     throw new Error('usage: npm run -s simulate:mesh -- TRACE.json');
   }
-  const trace = parseTrace(await readFile(tracePath, 'utf8'));
+  const trace = parseTrace(new TextDecoder().decode(await readFile(tracePath)));
   console.log(JSON.stringify(await simulateTrace(trace)));
 }
 
