@@ -2,7 +2,7 @@ import type { AudioOutput, Playback, PlaybackRequest } from '../../src/ports/Aud
 import type { CancelTimer, Clock } from '../../src/ports/Clock';
 import { type FakeDevice, subscribeToDeviceValue } from './fakeDevice';
 
-/** Emits the clip from `positionMs` and returns the function that silences it. */
+/** Emits the clip from `positionMs` and returns the function that stops it. */
 export type FakeLoudspeaker = (request: PlaybackRequest, positionMs: number) => () => void;
 
 /** `isCallActive` interrupts playback. As on a phone, it continues only after a call to `resume`. */
@@ -14,7 +14,7 @@ export function createFakeAudioOutput(
   function startPlayback(request: PlaybackRequest): Playback {
     const durationMs = (request.clip.samples.length / request.clip.sampleRateHz) * 1000;
     let pausedPositionMs = 0;
-    let activeRun: { originMs: number; silence: () => void; cancelFinish?: CancelTimer } | null = null;
+    let activeRun: { originMs: number; stopEmission: () => void; cancelFinish?: CancelTimer } | null = null;
 
     function getPositionMs(): number {
       if (!activeRun) return pausedPositionMs;
@@ -24,7 +24,7 @@ export function createFakeAudioOutput(
 
     function pausePlayback(): void {
       pausedPositionMs = getPositionMs();
-      activeRun?.silence();
+      activeRun?.stopEmission();
       activeRun?.cancelFinish?.();
       activeRun = null;
       device.setState({ playbackTitle: null });
@@ -33,7 +33,7 @@ export function createFakeAudioOutput(
     function continuePlayback(): void {
       activeRun = {
         originMs: clock.getMonotonicMs() - pausedPositionMs,
-        silence: emitClip(request, pausedPositionMs),
+        stopEmission: emitClip(request, pausedPositionMs),
       };
       if (!request.isLooping) {
         activeRun.cancelFinish = clock.startTimeout(() => {

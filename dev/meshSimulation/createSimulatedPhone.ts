@@ -16,11 +16,7 @@ export interface SimulatedPhone extends BaseServices, MeshServices {
   closeDatabase: () => void;
 }
 
-function doNothing(): void {
-  // A simulated phone has no speaker, microphone or user.
-}
-
-/** Starts the app's services with the mesh on. Any error that they log ends the simulation. */
+/** Starts the app's services with the mesh on and no audio. Any error that they log ends the simulation. */
 export function createSimulatedPhone(
   sqlJs: SqlJsStatic,
   ports: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
@@ -29,9 +25,9 @@ export function createSimulatedPhone(
   const device = createFakeDevice();
   const file = new sqlJs.Database();
   const base = createBaseServices({
-    ...createFakeSystemPorts(device, doNothing),
+    ...createFakeSystemPorts(device, () => undefined),
     platform: device.getState().platform,
-    audioOutput: createFakeAudioOutput(device, ports.clock, () => doNothing),
+    audioOutput: createFakeAudioOutput(device, ports.clock, () => () => undefined),
     billingClient: createFakeBillingClient({
       account: createFakeBillingAccount(),
       clock: ports.clock,
@@ -44,7 +40,7 @@ export function createSimulatedPhone(
         throw new Error(`${operation} failed`, { cause: error });
       },
     },
-    microphone: createFakeMicrophone(device, () => doNothing),
+    microphone: createFakeMicrophone(device, () => () => undefined),
     QrCamera: () => null,
     torch: createFakeTorch(device, ports.clock),
     ...ports,

@@ -1,8 +1,12 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { WaveFile } from 'wavefile';
 import { readWavFile } from './acoustic/readWavFile';
+
+/** The byte offset of the sample rate in a WAV header. */
+const SAMPLE_RATE_OFFSET = 24;
 
 let directory;
 let file;
@@ -22,7 +26,7 @@ beforeAll(() => {
 afterAll(() => rmSync(directory, { recursive: true }));
 
 it('encodes at 48 kHz', () => {
-  expect(readWavFile(file).sampleRateHz).toBe(48_000);
+  expect(readFileSync(file).readUInt32LE(SAMPLE_RATE_OFFSET)).toBe(48_000);
 });
 
 it('decodes a file to one JSON line', () => {
@@ -31,6 +35,22 @@ it('decodes a file to one JSON line', () => {
     messages: ['HELP AT CAMP 2'],
     failureCount: 0,
     cpuMs: expect.any(Number),
+  });
+});
+
+it('mixes the channels of a stereo file', () => {
+  const stereoFile = join(directory, 'stereo.wav');
+  const wav = new WaveFile();
+  wav.fromScratch(2, 48_000, '32f', [Float32Array.of(0, 0.5), Float32Array.of(1, -0.25)]);
+  writeFileSync(stereoFile, wav.toBuffer());
+
+  expect(Array.from(readWavFile(stereoFile).samples)).toEqual([0.5, 0.125]);
+});
+
+it('names the character that it cannot encode', () => {
+  expect(runTool('encode', '--out', join(directory, 'refused.wav'), 'Hütte')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('contains "ü" (U+00FC)'),
   });
 });
 

@@ -4,15 +4,12 @@ import { encodeTransmission, type FrameSelection } from '../../src/core/acoustic
 import { encodeWav } from '../../src/core/encodeWav';
 import { decodeRecording } from './acoustic/decodeRecording';
 import { readWavFile } from './acoustic/readWavFile';
+import { getErrorMessage, runCommandLine } from './commandLine';
 
 const OUTPUT_RATE_HZ = 48_000;
 const FRAME_SELECTIONS: readonly FrameSelection[] = ['basic', 'long-range', 'both'];
 const USAGE = `Usage: npm run -s acoustic -- encode [--frame ${FRAME_SELECTIONS.join('|')}] --out FILE.wav TEXT
        npm run -s acoustic -- decode FILE.wav...`;
-
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
 
 function runEncodeCommand(args: string[]): void {
   const { values, positionals } = parseArgs({
@@ -50,9 +47,4 @@ function runCommand([command, ...args]: string[]): void {
   else throw new Error(USAGE);
 }
 
-try {
-  runCommand(process.argv.slice(2));
-} catch (error) {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
-}
+void runCommandLine(runCommand);

@@ -2,7 +2,7 @@ import packageJson from '../../package.json';
 import licences from '../../src/screens/licences/licences.json';
 import { collectLicences } from './collectLicences';
 
-describe('licences.json (update it with `node --import tsx dev/tools/writeLicences.ts`)', () => {
+describe('licences.json (update it with `npm run licences`)', () => {
   it('names the font and every dependency once', () => {
     const expectedNames = ['JetBrains Mono', ...Object.keys(packageJson.dependencies)];
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { encodeWav } from '../../src/core/encodeWav';
 import { SOUND_IDS } from '../../src/core/signal/sounds';
 import { renderSignal } from '../../src/core/signal/soundSignal';
+import { getErrorMessage } from './commandLine';
 
 const USAGE = 'Usage: npm run -s render:sounds -- DIRECTORY\nWrites the loop of each sound as <id>.wav.';
 
@@ -28,7 +29,7 @@ function runCommand([outputDirectory, ...extraArguments]: string[]): number {
     writeSounds(outputDirectory);
     return 0;
   } catch (error) {
-    console.error(`Cannot write to DIRECTORY "${outputDirectory}": ${String(error)}`);
+    console.error(`Cannot write to DIRECTORY "${outputDirectory}": ${getErrorMessage(error)}`);
     return 1;
   }
 }

@@ -1,16 +1,23 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { simulateTrace } from '../meshSimulation/simulateTrace';
-import { parseTrace } from '../meshSimulation/trace';
+import { parseTrace, type Trace } from '../meshSimulation/trace';
+import { getErrorMessage, runCommandLine } from './commandLine';
 
-async function printSimulation([tracePath, ...extraArguments]: string[]): Promise<void> {
-  if (tracePath === undefined || tracePath === '--help' || extraArguments.length > 0) {
-    throw new Error('usage: npm run -s simulate:mesh -- TRACE.json');
+const USAGE = 'Usage: npm run -s simulate:mesh -- TRACE.json';
+
+function readTrace(tracePath: string): Trace {
+  try {
+    // Unlike the `utf8` option, TextDecoder removes a byte order mark.
+    return parseTrace(new TextDecoder().decode(readFileSync(tracePath)));
+  } catch (error) {
+    throw new Error(`Cannot read the trace "${tracePath}": ${getErrorMessage(error)}`);
   }
-  const trace = parseTrace(new TextDecoder().decode(await readFile(tracePath)));
-  console.log(JSON.stringify(await simulateTrace(trace)));
 }
 
-printSimulation(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Error && !error.cause ? error.message : error);
-  process.exitCode = 1;
-});
+async function runCommand([tracePath, ...extraArguments]: string[]): Promise<void> {
+  if (tracePath === undefined || extraArguments.length > 0) throw new Error(USAGE);
+  if (tracePath === '--help') console.log(USAGE);
+  else console.log(JSON.stringify(await simulateTrace(readTrace(tracePath))));
+}
+
+void runCommandLine(runCommand);

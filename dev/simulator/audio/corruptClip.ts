@@ -1,14 +1,14 @@
 import { createAcousticReceiver } from '../../../src/core/acoustic/createAcousticReceiver';
 import type { AudioClip } from '../../../src/ports/AudioOutput';
 import { createCorruptedTransmission } from '../../fakes/createCorruptedTransmission';
-import { toFloatSamples } from './createSoundMixer';
+import { convertToFloatSamples } from './createSoundMixer';
 
 function decodeClip({ samples, sampleRateHz }: AudioClip): string | undefined {
   const texts: string[] = [];
   const receiver = createAcousticReceiver((event) => {
     if (event.type === 'message') texts.push(event.text);
   });
-  receiver.pushSamples(toFloatSamples(samples), sampleRateHz);
+  receiver.pushSamples(convertToFloatSamples(samples), sampleRateHz);
   return texts[0];
 }
 

@@ -6,11 +6,11 @@ import { type FakeDevice, subscribeToDeviceValue } from '../../fakes/fakeDevice'
 import type { Environment } from '../sharedStores';
 import { openAudioChannel } from './audioChannel';
 import { corruptClip } from './corruptClip';
-import { type Sound, toFloatSamples } from './createSoundMixer';
+import { type Sound, convertToFloatSamples } from './createSoundMixer';
 
 function createAudioBuffer({ samples, sampleRateHz }: AudioClip): AudioBuffer {
   const buffer = new AudioBuffer({ length: samples.length, sampleRate: sampleRateHz });
-  buffer.copyToChannel(toFloatSamples(samples), 0);
+  buffer.copyToChannel(convertToFloatSamples(samples), 0);
   return buffer;
 }
 

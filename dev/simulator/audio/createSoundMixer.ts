@@ -31,7 +31,7 @@ interface ActiveSound extends Sound {
   endPositionMs: number;
 }
 
-export function toFloatSamples(samples: Int16Array): Float32Array<ArrayBuffer> {
+export function convertToFloatSamples(samples: Int16Array): Float32Array<ArrayBuffer> {
   return new Float32Array(samples).map((sample) => sample / INT16_FULL_SCALE);
 }
 

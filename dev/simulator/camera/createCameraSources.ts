@@ -8,7 +8,7 @@ import { rasterizeQrCode } from './rasterizeQrCode';
 export interface CameraSource {
   /** Resolves with null while nothing is in view. */
   captureFrame: () => Promise<ImageBitmapSource | null>;
-  close: () => void;
+  closeSource: () => void;
 }
 
 export type CameraSources = Record<Peripherals['cameraSource'], () => CameraSource>;
@@ -25,7 +25,7 @@ function openWebcam(): CameraSource {
       return video;
     },
     // `captureFrame` reports a refused stream.
-    close: () =>
+    closeSource: () =>
       void stream.then(
         (openStream) => openStream.getTracks().forEach((track) => track.stop()),
         () => undefined,
@@ -52,7 +52,7 @@ export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peri
         channel.emit({ type: 'request' });
         return url ? loadImage(url) : null;
       },
-      close: channel.subscribe((message) => {
+      closeSource: channel.subscribe((message) => {
         if (message.type === 'picture') urls[message.phoneId] = message.url;
       }),
     };
@@ -64,7 +64,7 @@ export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peri
         const url = peripherals.getState().cameraImageUrl;
         return url ? loadImage(url) : null;
       },
-      close: () => undefined,
+      closeSource: () => undefined,
     };
   }
 

@@ -52,7 +52,7 @@ export function createSimulatedCamera(phoneId: PhoneId, { device, peripherals }:
       scanFrames().catch((error: unknown) => reportError(error));
       return () => {
         isOpen = false;
-        source.close();
+        source.closeSource();
       };
     }, [sourceName]);
 

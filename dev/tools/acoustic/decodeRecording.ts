@@ -1,4 +1,5 @@
 import { createAcousticReceiver } from '../../../src/core/acoustic/createAcousticReceiver';
+import { getCpuTimeMs } from '../getCpuTimeMs';
 import type { Recording } from './readWavFile';
 
 const BUFFERS_PER_SECOND = 10;
@@ -9,12 +10,6 @@ export interface DecodingResult {
   messages: string[];
   failureCount: number;
   cpuMs: number;
-}
-
-/** Returns the CPU time of this process, which unlike wall time does not depend on other processes. */
-export function getCpuTimeMs(): number {
-  const { user, system } = process.cpuUsage();
-  return (user + system) / 1000;
 }
 
 export function splitIntoBuffers({ samples, sampleRateHz }: Recording): Float32Array[] {

@@ -2,7 +2,7 @@ import { areCoordinatesValid, type Coordinates } from '../geo/location';
 import { appendLocationSuffix, splitLocationSuffix } from '../message/locationSuffix';
 import { TEMPLATE_TEXTS } from '../message/templates';
 import { normalizeText, parseText, type TextError } from '../message/text';
-import { isPrintableCode, MAX_FRAME_TEXT_LENGTH } from './frameText';
+import { findUnsupportedCharacter, MAX_FRAME_TEXT_LENGTH } from './frameText';
 
 export const MAX_ACOUSTIC_TEXT_LENGTH = MAX_FRAME_TEXT_LENGTH;
 
@@ -38,7 +38,7 @@ function convertTypography(text: string): string {
 /** Converts typed text or a template to printable ASCII, and appends the location if it fits. */
 export function composeAcousticText(input: string, coordinates: Coordinates | null): ComposedAcousticText {
   const text = convertTypography(normalizeText(input));
-  const character = Array.from(text).find((candidate) => !isPrintableCode(candidate.charCodeAt(0)));
+  const character = findUnsupportedCharacter(text);
   if (character !== undefined) return { isValid: false, error: { reason: 'forbidden-character', character } };
 
   const parsed = parseText(text, MAX_ACOUSTIC_TEXT_LENGTH);

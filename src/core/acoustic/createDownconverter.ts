@@ -43,9 +43,9 @@ export function createDownconverter(onBlock: (block: Float64Array) => void): Dow
       imaginarySum += sample * (imaginary[tap] ?? 0);
     }
     // One NaN would otherwise stay in the noise estimate for ever.
-    const isFinite = Number.isFinite(realSum);
-    block[blockOffset++] = isFinite ? realSum : 0;
-    block[blockOffset++] = isFinite ? imaginarySum : 0;
+    const isSumFinite = Number.isFinite(realSum);
+    block[blockOffset++] = isSumFinite ? realSum : 0;
+    block[blockOffset++] = isSumFinite ? imaginarySum : 0;
     if (blockOffset < block.length) return;
     blockOffset = 0;
     onBlock(block);

@@ -2,7 +2,7 @@ const REPORTS_PER_SECOND = 10;
 /** The RMS levels that read as 0 and 1. */
 const MIN_LEVEL_DBFS = -70;
 const MAX_LEVEL_DBFS = -10;
-/** A meter does not need every sample. */
+/** The level is estimated from one sample in this many, which saves CPU time. */
 const SAMPLE_STRIDE = 5;
 
 export interface LevelMeter {

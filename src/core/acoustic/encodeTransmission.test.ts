@@ -64,4 +64,11 @@ describe('encodeTransmission', () => {
   it.each(['', 'x'.repeat(33), 'café', 'a\nb', '🆘'])('refuses %j', (text) => {
     expect(() => encodeTransmission(text)).toThrow('text must be 1 to 32 printable ASCII characters');
   });
+
+  it.each([
+    ['help 🆘', 'contains "🆘" (U+1F198)'],
+    ['x'.repeat(33), 'has 33'],
+  ])('names the cause of refusing %j', (text, expectedCause) => {
+    expect(() => encodeTransmission(text)).toThrow(expectedCause);
+  });
 });

@@ -2,7 +2,7 @@ export const MAX_FRAME_TEXT_LENGTH = 32;
 export const FIRST_PRINTABLE_CODE = 0x20;
 const LAST_PRINTABLE_CODE = 0x7e;
 
-export function isPrintableCode(code: number): boolean {
+function isPrintableCode(code: number): boolean {
   return code >= FIRST_PRINTABLE_CODE && code <= LAST_PRINTABLE_CODE;
 }
 
@@ -10,15 +10,29 @@ export function isValidTextLength(length: number): boolean {
   return length >= 1 && length <= MAX_FRAME_TEXT_LENGTH;
 }
 
+function createTextError(text: string, problem: string): RangeError {
+  return new RangeError(
+    `text must be 1 to ${MAX_FRAME_TEXT_LENGTH} printable ASCII characters; ${JSON.stringify(text)} ${problem}`,
+  );
+}
+
+function formatCodePoint(character: string): string {
+  return `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
+}
+
+/** Returns the first character that is not printable ASCII. */
+export function findUnsupportedCharacter(text: string): string | undefined {
+  return Array.from(text).find((character) => !isPrintableCode(character.charCodeAt(0)));
+}
+
 /** Returns the length byte and the character codes: the bytes that the CRC of either frame covers. */
 export function encodePayload(text: string): Uint8Array {
-  const codes = Array.from(text, (character) => character.charCodeAt(0));
-  if (!isValidTextLength(codes.length) || !codes.every(isPrintableCode)) {
-    throw new RangeError(
-      `text must be 1 to ${MAX_FRAME_TEXT_LENGTH} printable ASCII characters; received ${JSON.stringify(text)}`,
-    );
+  const character = findUnsupportedCharacter(text);
+  if (character !== undefined) {
+    throw createTextError(text, `contains ${JSON.stringify(character)} (${formatCodePoint(character)})`);
   }
-  return Uint8Array.of(codes.length, ...codes);
+  if (!isValidTextLength(text.length)) throw createTextError(text, `has ${text.length}`);
+  return Uint8Array.of(text.length, ...new TextEncoder().encode(text));
 }
 
 /** Returns null when a code is not printable ASCII. */

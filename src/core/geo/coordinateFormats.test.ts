@@ -3,7 +3,8 @@ import { toPoint } from 'mgrs';
 import { formatDecimalDegrees, formatDegreesAndMinutes, formatMgrs } from './coordinateFormats';
 import { getDistanceMeters } from './direction';
 
-const degrees = (min, max) => fc.integer({ min: min * 1e7, max: max * 1e7 }).map((value) => value / 1e7);
+const createDegreesArbitrary = (min, max) =>
+  fc.integer({ min: min * 1e7, max: max * 1e7 }).map((value) => value / 1e7);
 
 describe('formatDecimalDegrees', () => {
   it.each([
@@ -31,7 +32,7 @@ describe('formatDegreesAndMinutes', () => {
 
   it('prints minutes below 60 that equal the input within rounding', () => {
     fc.assert(
-      fc.property(degrees(0, 180), (lon) => {
+      fc.property(createDegreesArbitrary(0, 180), (lon) => {
         const [, whole, minutes] = /^(\d+)° ([0-5]\d\.\d{3})′ E$/.exec(
           formatDegreesAndMinutes({ lat: 0, lon }).lines[1],
         );
@@ -57,7 +58,7 @@ describe('formatMgrs', () => {
 
   it('names a square within 3 m of any other location', () => {
     fc.assert(
-      fc.property(degrees(-80, 84), degrees(-180, 180), (lat, lon) => {
+      fc.property(createDegreesArbitrary(-80, 84), createDegreesArbitrary(-180, 180), (lat, lon) => {
         const [decodedLon, decodedLat] = toPoint(formatMgrs({ lat, lon }).text.replaceAll(' ', ''));
 
         expect(getDistanceMeters({ lat, lon }, { lat: decodedLat, lon: decodedLon })).toBeLessThan(3);

@@ -11,21 +11,21 @@ function decodeContents(contents) {
   return decodePayload(contents.map((content) => assembler.addPart(decodePart(content), 0)).at(-1).payload);
 }
 
-const createText = (characters, maxLength) =>
+const createTextArbitrary = (characters, maxLength) =>
   fc.string({ unit: fc.constantFrom(...characters), minLength: 1, maxLength, size: 'max' });
-const degrees = (max) =>
+const createDegreesArbitrary = (max) =>
   fc.oneof(
     fc.constantFrom(0, max, -max),
     fc.integer({ min: -max * 1e5, max: max * 1e5 }).map((value) => value / 1e5),
   );
 const messages = fc.record({
-  id: createText('aZ09-_.~', 64),
-  senderTag: fc.option(createText('a@山🆘', 16)),
+  id: createTextArbitrary('aZ09-_.~', 64),
+  senderTag: fc.option(createTextArbitrary('a@山🆘', 16)),
   ts: fc.maxSafeInteger(),
   text: fc
-    .oneof(createText('a|@ ,.1é遭🆘', 140), createText('|遭🆘', 140))
+    .oneof(createTextArbitrary('a|@ ,.1é遭🆘', 140), createTextArbitrary('|遭🆘', 140))
     .filter((text) => text.trim() !== ''),
-  location: fc.option(fc.record({ lat: degrees(90), lon: degrees(180) })),
+  location: fc.option(fc.record({ lat: createDegreesArbitrary(90), lon: createDegreesArbitrary(180) })),
 });
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const MESSAGE = { id: 'a', senderTag: null, ts: 0, text: 'Lost', location: null };
@@ -63,10 +63,19 @@ describe('createMessageCodes', () => {
     );
   });
 
-  it('keeps each code within 300 bytes and splits no code point', () => {
+  it('keeps each code within 300 bytes', () => {
     fc.assert(
       fc.property(messages.map(createContents), (contents) =>
-        contents.every((content) => Buffer.byteLength(content) <= 300 && content.isWellFormed()),
+        contents.every((content) => Buffer.byteLength(content) <= 300),
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('splits no code point', () => {
+    fc.assert(
+      fc.property(messages.map(createContents), (contents) =>
+        contents.every((content) => content.isWellFormed()),
       ),
       PROPERTY_OPTIONS,
     );

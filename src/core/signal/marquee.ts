@@ -10,7 +10,7 @@ export const MAX_MARQUEE_TEXT_LENGTH = 40;
 /** In multiples of the font size, so that the reading rate is the same on every phone. */
 const EMS_PER_SECOND: Record<MarqueeSpeed, number> = { 1: 0.5, 2: 0.8, 3: 1.2, 4: 1.8, 5: 2.7 };
 
-/** Text without accents or descenders, which can be larger than the height that it has. */
+/** Text without accents or descenders (Q has one), whose font size can exceed `heightPoints`. */
 const CAPITALS_ONLY = /^[A-PR-Z0-9 !?.:+-]+$/;
 const CAPITALS_FONT_SIZE_PER_HEIGHT = 1.2;
 const MIXED_FONT_SIZE_PER_HEIGHT = 0.82;

@@ -119,12 +119,13 @@ describe('timing', () => {
     expect(measurePeak(sliceSamples(samples, 5, 1))).toBeGreaterThan(28_500);
   });
 
-  it('paces hands-only CPR with 100 even beats in a loop of 60 s', () => {
-    const samples = renderSound('cpr-pacer');
+  it('renders hands-only CPR as a loop of 60 s', () => {
+    expect(renderSound('cpr-pacer').length / SAMPLES_PER_MS).toBe(60_000);
+  });
 
-    const startTimesMs = measurePulses(samples).map((pulse) => pulse.startMs);
+  it('paces hands-only CPR with 100 even beats', () => {
+    const startTimesMs = measurePulses(renderSound('cpr-pacer')).map((pulse) => pulse.startMs);
 
-    expect(samples.length / SAMPLES_PER_MS).toBe(60_000);
     expect(startTimesMs).toEqual(Array.from({ length: 100 }, (_, index) => index * 600));
   });
 
@@ -166,11 +167,12 @@ describe('frequency', () => {
     expect(Math.abs(frequencyHz - 3150)).toBeLessThan(10);
   });
 
-  it('gives the horn a third harmonic and no second', () => {
-    const samples = renderSound('low-horn');
+  it('gives the horn a third harmonic', () => {
+    expect(measureBandLevelDb(renderSound('low-horn'), 1540, 1580)).toBeGreaterThan(-12);
+  });
 
-    expect(measureBandLevelDb(samples, 1540, 1580)).toBeGreaterThan(-12);
-    expect(measureBandLevelDb(samples, 1020, 1060)).toBeLessThan(-60);
+  it('gives the horn no second harmonic', () => {
+    expect(measureBandLevelDb(renderSound('low-horn'), 1020, 1060)).toBeLessThan(-60);
   });
 
   it.each([200, 441, 7993])('plays a tone of %i Hz', (frequencyHz) => {

@@ -3,7 +3,7 @@ import type { FakeBillingAccountState } from '../../../dev/fakes/createFakeBilli
 import type { FakeDeviceInputs } from '../../../dev/fakes/fakeDevice';
 import type { SimulatedPhone } from '../../../dev/simulator/phone/SimulatedPhone';
 import type { PhoneCommand } from '../../../dev/simulator/phoneCommands';
-import type { Environment, Peripherals } from '../../../dev/simulator/sharedStores';
+import type { Environment } from '../../../dev/simulator/sharedStores';
 import type { IncomingMessage } from '../../../src/core/message/message';
 import { createIncomingMessage } from '../../support/createIncomingMessage';
 
@@ -64,8 +64,6 @@ export function createPhone(page: Page, frame: Frame) {
       evaluate(({ device }, value) => device.setState(value), mergeDeviceChanges(await getDevice(), changes)),
     setBillingAccount: (changes: Partial<FakeBillingAccountState>) =>
       evaluate(({ billingAccount }, value) => billingAccount.setState(value), changes),
-    setPeripherals: (changes: Partial<Peripherals>) =>
-      evaluate(({ peripherals }, value) => peripherals.setState(value), changes),
     setEnvironment: (changes: Partial<Environment>) =>
       evaluate(({ environment }, value) => environment.setState(value), changes),
     /** Delivers a raw mesh frame: a string as UTF-8, any other object as JSON. */

@@ -11,7 +11,7 @@ const BEAM_WIDTH = 256;
 /** A path this far below the best one, in nats, is dropped even when the beam has room. */
 const MAX_SCORE_DEFICIT = 9;
 
-/** One guess at the values of a frame so far, as a linked list from the last value to the first. */
+/** One hypothesis of the values of a frame so far, as a linked list from the last value to the first. */
 export interface Path {
   parent: Path | null;
   value: number;

@@ -7,7 +7,7 @@ import { LOOKAHEAD_ROW_COUNT } from './roomModels';
 
 /** Probability that a symbol is lost, so that its strongest tone is unrelated to the frame. */
 const ERASURE_PROBABILITY = 0.01;
-/** The decoder gives up when its score falls this far below its peak, in nats. */
+/** The decoder stops when its score falls this far below its peak, in nats. */
 const MAX_SCORE_DROP = 18;
 /** The text length is trusted once a path has gained this much since the sync tones. */
 const MIN_LENGTH_SCORE_GAIN = 6;
@@ -28,7 +28,7 @@ export interface FrameDecoder {
   startRow: number;
   status: Readonly<DecoderStatus>;
   /** Consumes every symbol that is complete at `newestRow`. */
-  advance: (newestRow: number) => void;
+  consumeSymbols: (newestRow: number) => void;
 }
 
 export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCandidate): FrameDecoder {
@@ -82,11 +82,11 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
       if (isPathComplete(path, valueIndex + 1)) status.text ??= decodePath(path);
       else paths.push(path);
     }
-    const isHopeless = status.score < Math.max(0, status.peakScore - MAX_SCORE_DROP);
-    status.isFinished = status.text !== null || paths.length === 0 || isHopeless;
+    const isScoreTooLow = status.score < Math.max(0, status.peakScore - MAX_SCORE_DROP);
+    status.isFinished = status.text !== null || paths.length === 0 || isScoreTooLow;
   }
 
-  function advance(newestRow: number): void {
+  function consumeSymbols(newestRow: number): void {
     while (!status.isFinished && getNextRow() + LOOKAHEAD_ROW_COUNT <= newestRow) {
       scoreTones();
       const syncTone = SYNC_TONES[status.symbolCount];
@@ -96,7 +96,7 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
     }
   }
 
-  return { startRow, status, advance };
+  return { startRow, status, consumeSymbols };
 }
 
 export function getFrameSymbolCount({ textLength }: DecoderStatus): number {

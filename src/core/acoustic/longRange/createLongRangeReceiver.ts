@@ -19,7 +19,7 @@ const MAX_DECODER_DEFICIT = 12;
 /** The score at which a frame counts as detected, so that it shows progress and can fail. */
 const DETECTION_SCORE = 26;
 
-/** Returns the decoders that are worth their CPU time. */
+/** Returns the best unfinished decoders, without those that a decoder of the same frame has outscored. */
 function selectDecoders(decoders: readonly FrameDecoder[]): FrameDecoder[] {
   const isOutscored = ({ startRow, status }: FrameDecoder): boolean =>
     decoders.some(
@@ -48,8 +48,8 @@ export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
     for (const detectSync of syncDetectors) {
       decoders.push(...detectSync(newestRow).map((candidate) => createFrameDecoder(spectrogram, candidate)));
     }
-    for (const { advance, status } of decoders) {
-      advance(newestRow);
+    for (const { consumeSymbols, status } of decoders) {
+      consumeSymbols(newestRow);
       if (status.peakScore > (detectedStatus?.peakScore ?? DETECTION_SCORE)) detectedStatus = status;
     }
   }

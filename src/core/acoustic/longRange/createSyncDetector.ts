@@ -4,13 +4,13 @@ import type { DopplerGrid } from './dopplerGrid';
 import { SYNC_TONES } from './longRangeFrame';
 import { LOOKAHEAD_ROW_COUNT, type RoomModel } from './roomModels';
 
-/** The smallest log-likelihood ratio of the sync tones that is worth a decoding attempt. */
+/** The smallest log-likelihood ratio of the sync tones that starts a decoder. */
 const MIN_SYNC_SCORE = 6;
 /** Candidates are collected until the best one is this many rows old. */
 const PEAK_HOLD_ROW_COUNT = 3;
 const DETECTION_DELAY_ROWS = (SYNC_TONES.length - 1) * ROWS_PER_SYMBOL + LOOKAHEAD_ROW_COUNT;
 
-/** One guess at a frame's timing, Doppler shift and room. */
+/** One hypothesis of a frame's timing, Doppler shift and room. */
 export interface SyncCandidate {
   /** The row of the first sync tone. */
   startRow: number;
