@@ -40,6 +40,16 @@ describe('startBeacon', () => {
     expect(phone.services.broadcast.store.getState().activeBroadcast?.text).toBe('Injured');
   });
 
+  it('turns the mesh on for a call for help that is already being broadcast', () => {
+    const [{ services }] = createPhoneChain(1);
+    services.sender.sendMessage('mesh', 'Injured');
+    services.settings.updateSettings({ meshEnabled: false });
+
+    services.beacon.startBeacon();
+
+    expect(services.settings.store.getState().meshEnabled).toBe(true);
+  });
+
   it('runs light and whistle when every permission is refused', async () => {
     const { getDevice } = await startBeacon({ permissionAnswer: 'refused' });
 

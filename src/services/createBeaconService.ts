@@ -14,6 +14,7 @@ import { createBeaconWhistle, isWhistlePlaying } from './createBeaconWhistle';
 import type { LocationService } from './location/createLocationService';
 import { getDistressBroadcast, isSendingSafe } from './mesh/broadcastSelectors';
 import type { BroadcastService } from './mesh/BroadcastService';
+import { enableMesh } from './mesh/enableMesh';
 import type { Sender } from './sending/createSender';
 import type { SignalServices } from './signals/createSignalServices';
 import type { TorchLease } from './signals/createTorchService';
@@ -39,7 +40,7 @@ export interface BeaconService {
   store: StoreApi<BeaconState>;
   /** Switches every output on, continuing an interrupted beacon or broadcast. Does nothing while running. */
   startBeacon: () => void;
-  /** Continues the interrupted beacon with the switches that it had. */
+  /** Continues the interrupted beacon with its light, whistle and power-saving switches. It always broadcasts. */
   resumeBeacon: () => void;
   stopBeacon: () => void;
   dismissInterruptedBeacon: () => void;
@@ -53,6 +54,12 @@ interface Dependencies extends Pick<SignalServices, 'audio' | 'battery' | 'light
   broadcast: BroadcastService;
   location: LocationService;
   sender: Sender;
+}
+
+interface Outputs {
+  isLightEnabled: boolean;
+  isWhistleEnabled: boolean;
+  isBroadcastEnabled: boolean;
 }
 
 const DEFAULT_SWITCHES: BeaconSwitches = {
@@ -122,8 +129,12 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
 
   function setBroadcastEnabled(isEnabled: boolean): void {
     const state = broadcast.store.getState();
-    if (isEnabled === (getDistressBroadcast(state) !== null)) return;
-    if (!isEnabled) broadcast.pauseBroadcast();
+    const isBroadcasting = getDistressBroadcast(state) !== null;
+    if (!isEnabled) {
+      if (isBroadcasting) broadcast.pauseBroadcast();
+      return;
+    }
+    if (isBroadcasting) enableMesh(base.settings);
     else if (state.interruptedBroadcast) broadcast.resumeBroadcast();
     else sender.sendMessage('mesh', TEMPLATE_TEXTS.sos);
   }
@@ -151,7 +162,7 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   }
 
   /** An output that throws must not keep the others from changing. */
-  function setOutputs(isLightEnabled: boolean, isWhistleEnabled: boolean, isBroadcastEnabled: boolean): void {
+  function setOutputs({ isLightEnabled, isWhistleEnabled, isBroadcastEnabled }: Outputs): void {
     const changes = [
       () => setLightEnabled(isLightEnabled),
       () => setWhistleEnabled(isWhistleEnabled),
@@ -182,7 +193,7 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
     });
     light.stopLight();
     releaseFunctions = [display.acquireLock('awake'), battery.startMonitoring()];
-    setOutputs(switches.isLightEnabled, switches.isWhistleEnabled, true);
+    setOutputs({ ...switches, isBroadcastEnabled: true });
     screenReader.announceText(t('beacon.announcements.started'));
     saveRecord({ ...switches, startedAt });
     void requestLocationIfUndetermined();
@@ -204,13 +215,13 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
 
   function stopBeacon(): void {
     if (!store.getState().session) return;
-    setOutputs(false, false, false);
+    setOutputs({ isLightEnabled: false, isWhistleEnabled: false, isBroadcastEnabled: false });
     releaseFunctions.forEach((release) => release());
     clearState();
     screenReader.announceText(t('beacon.announcements.stopped'));
   }
 
-  // Helpers who read "Safe" must not go on seeing and hearing a call for help.
+  // The light and the whistle would contradict a broadcast "Safe".
   broadcast.store.subscribe((state, previousState) => {
     if (!isSendingSafe(state) || isSendingSafe(previousState)) return;
     if (store.getState().session) stopBeacon();

@@ -19,6 +19,33 @@ describe('by mesh', () => {
     expect(getInboxEntries(neighbour)).toHaveLength(1);
   });
 
+  it('resumes an interrupted broadcast when the same message is sent again', async () => {
+    const [phone, neighbour] = createPhoneChain(2);
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(2);
+    phone.restartApp();
+
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(5);
+
+    expect(getInboxEntries(neighbour)).toMatchObject([
+      { id: phone.services.broadcast.store.getState().activeBroadcast?.id },
+    ]);
+  });
+
+  it('gives a resumed broadcast the current fix', async () => {
+    const { broadcast, location, sender } = createTestPhone().services;
+    sender.sendMessage('mesh', 'Injured');
+    broadcast.pauseBroadcast();
+    await location.requestPermission();
+    location.startTracking();
+    await advanceSeconds(3);
+
+    sender.sendMessage('mesh', 'Injured');
+
+    expect(broadcast.store.getState().activeBroadcast?.location).toMatchObject({ lat: 46.55832 });
+  });
+
   it('makes a new message of a text that was stopped', async () => {
     const [phone, neighbour] = createPhoneChain(2);
     phone.services.sender.sendMessage('mesh', 'Injured');
@@ -60,6 +87,28 @@ describe('by QR', () => {
     phone.services.sender.sendMessage('mesh', 'Lost');
 
     expect(showQrCode(phone, 'Lost')).toBe(phone.services.broadcast.store.getState().activeBroadcast?.id);
+  });
+
+  it('takes the id of a paused broadcast with the same text', () => {
+    const phone = createTestPhone();
+    const { broadcast, sender } = phone.services;
+    sender.sendMessage('mesh', 'Lost');
+    broadcast.pauseBroadcast();
+
+    expect(showQrCode(phone, 'Lost')).toBe(broadcast.store.getState().interruptedBroadcast?.id);
+  });
+
+  it('delivers a running "Safe" to a phone that scanned the call for help', () => {
+    const { qrCarousel, sender } = createTestPhone().services;
+    const scanningPhone = createTestPhone();
+
+    for (const text of ['Injured', 'Safe']) {
+      sender.sendMessage('mesh', text);
+      sender.selectDefaultQrMessage();
+      scanningPhone.services.qrScanner.handleScan(qrCarousel.store.getState().codes[0].content);
+    }
+
+    expect(getInboxEntries(scanningPhone)).toContainEqual(expect.objectContaining({ text: 'Safe' }));
   });
 });
 

@@ -8,8 +8,8 @@ import type { TextError } from '../../core/message/text';
 import { convertToUnixSeconds } from '../../core/time';
 import type { BaseServices } from '../createBaseServices';
 import type { LocationService } from '../location/createLocationService';
-import { getOwnBroadcast } from '../mesh/broadcastSelectors';
-import type { BroadcastService, OutgoingMessage } from '../mesh/BroadcastService';
+import { getDistressBroadcast, isSendingSafe } from '../mesh/broadcastSelectors';
+import type { BroadcastRequest, BroadcastService, OutgoingMessage } from '../mesh/BroadcastService';
 import { enableMesh } from '../mesh/enableMesh';
 import type { AcousticSender } from './createAcousticSender';
 import type { QrCarousel } from './createQrCarousel';
@@ -39,6 +39,8 @@ interface Dependencies {
   qrCarousel: QrCarousel;
 }
 
+type Draft = Omit<BroadcastRequest, 'locationFix'>;
+
 const STARTED: SendResult = { isStarted: true };
 
 export function createSender(base: BaseServices, dependencies: Dependencies): Sender {
@@ -63,44 +65,59 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
     qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
   }
 
-  function sendMessage(channel: Channel, text: string): SendResult {
-    const { locationIncluded, senderTag: tag } = settings.store.getState();
-    const senderTag = tag === '' ? null : tag;
-    const isLocationShared = locationIncluded && !isSafeText(text);
+  /**
+   * Returns the running or interrupted call for help that `draft` repeats. A second id for it would show
+   * as a second person in distress.
+   */
+  function findRepeatedBroadcast({ text, senderTag }: Draft): OutgoingMessage | null {
+    const state = broadcast.store.getState();
+    const current = getDistressBroadcast(state) ?? state.interruptedBroadcast;
+    return current?.text === text && current.senderTag === senderTag ? current : null;
+  }
 
-    const ownBroadcast = getOwnBroadcast(broadcast.store.getState());
-    // A second id for a running call for help would show as a second person in distress.
-    const isBroadcasting =
-      !isSafeText(text) && ownBroadcast?.text === text && ownBroadcast.senderTag === senderTag;
+  function broadcastDraft(draft: Draft): void {
+    const locationFix = draft.isLocationShared ? location.store.getState().fix : null;
+    if (!findRepeatedBroadcast(draft)) {
+      broadcast.startBroadcast({ ...draft, locationFix });
+      return;
+    }
+    enableMesh(settings);
+    broadcast.resumeBroadcast();
+    if (locationFix) broadcast.updateLocation(locationFix);
+  }
+
+  function selectDraft(draft: Draft): void {
+    const repeatedBroadcast = findRepeatedBroadcast(draft);
+    if (repeatedBroadcast) {
+      selectBroadcast(repeatedBroadcast);
+      return;
+    }
+    const { text, senderTag, isLocationShared } = draft;
+    // Before the new record, which may have the same id as the one that this ends.
+    qrCarousel.selectMessage(null);
+    const sentRecord = startSentRecord(base, 'qr', text);
+    const ts = convertToUnixSeconds(clock.getTimeMs());
+    const message = { id: sentRecord.id, senderTag, ts, text, location: getCoordinates(isLocationShared) };
+    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false, sentRecord });
+  }
+
+  function sendMessage(channel: Channel, text: string): SendResult {
+    const { locationIncluded, senderTag } = settings.store.getState();
+    const draft: Draft = {
+      text,
+      senderTag: senderTag === '' ? null : senderTag,
+      isLocationShared: locationIncluded && !isSafeText(text),
+    };
 
     switch (channel) {
       case 'acoustic':
-        return playText(text, getCoordinates(isLocationShared), null);
-      case 'mesh': {
-        const locationFix = isLocationShared ? location.store.getState().fix : null;
-        if (isBroadcasting) enableMesh(settings);
-        else broadcast.startBroadcast({ text, senderTag, isLocationShared, locationFix });
+        return playText(text, getCoordinates(draft.isLocationShared), null);
+      case 'mesh':
+        broadcastDraft(draft);
         return STARTED;
-      }
-      case 'qr': {
-        if (isBroadcasting) {
-          selectBroadcast(ownBroadcast);
-          return STARTED;
-        }
-        // Before the new record, which may have the same id as the one that this ends.
-        qrCarousel.selectMessage(null);
-        const sentRecord = startSentRecord(base, channel, text);
-        const ts = convertToUnixSeconds(clock.getTimeMs());
-        const message = {
-          id: sentRecord.id,
-          senderTag,
-          ts,
-          text,
-          location: getCoordinates(isLocationShared),
-        };
-        qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false, sentRecord });
+      case 'qr':
+        selectDraft(draft);
         return STARTED;
-      }
     }
   }
 
@@ -120,9 +137,11 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
   }
 
   function selectDefaultQrMessage(): void {
-    const ownBroadcast = getOwnBroadcast(broadcast.store.getState());
-    if (ownBroadcast) selectBroadcast(ownBroadcast);
-    else sendMessage('qr', TEMPLATE_TEXTS.sos);
+    const state = broadcast.store.getState();
+    const distressBroadcast = getDistressBroadcast(state);
+    if (distressBroadcast) selectBroadcast(distressBroadcast);
+    // "Safe" takes a new id, because a scanner discards an unsigned "Safe" for an id that it holds.
+    else sendMessage('qr', isSendingSafe(state) ? TEMPLATE_TEXTS.safe : TEMPLATE_TEXTS.sos);
   }
 
   function setLocationIncluded(isIncluded: boolean): void {
