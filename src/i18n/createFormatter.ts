@@ -6,18 +6,17 @@ export interface Formatter {
   formatNumber: (value: number) => string;
   /** Such as `340 m` or `1.2 km`. */
   formatDistance: (meters: number) => string;
-  /** Whole metres or feet, for an altitude or an accuracy. */
+  /** Whole metres or feet, for an altitude. */
   formatShortLength: (meters: number) => string;
-  formatTime: (timeMs: number) => string;
+  /** Such as `±8 m`. */
+  formatAccuracy: (meters: number) => string;
   formatDateTime: (timeMs: number) => string;
 }
 
 export function createFormatter(t: Translate, locale: string, isMetric: boolean): Formatter {
   // Each Intl object is created on first use, because construction is slow on Android.
   let numberFormat: Intl.NumberFormat | undefined;
-  let timeFormat: Intl.DateTimeFormat | undefined;
   let dateTimeFormat: Intl.DateTimeFormat | undefined;
-  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
 
   function formatNumber(value: number): string {
     numberFormat ??= new Intl.NumberFormat(locale);
@@ -32,12 +31,14 @@ export function createFormatter(t: Translate, locale: string, isMetric: boolean)
     formatNumber,
     formatDistance: (meters) => formatLength(convertToDistanceUnit(meters, isMetric)),
     formatShortLength: (meters) => formatLength(convertToSmallUnit(meters, isMetric)),
-    formatTime: (timeMs) => {
-      timeFormat ??= new Intl.DateTimeFormat(locale, timeOptions);
-      return timeFormat.format(timeMs);
-    },
+    formatAccuracy: (meters) => `±${formatLength(convertToSmallUnit(meters, isMetric))}`,
     formatDateTime: (timeMs) => {
-      dateTimeFormat ??= new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', ...timeOptions });
+      dateTimeFormat ??= new Intl.DateTimeFormat(locale, {
+        day: 'numeric',
+        month: 'short',
+        hour: 'numeric',
+        minute: '2-digit',
+      });
       return dateTimeFormat.format(timeMs);
     },
   };

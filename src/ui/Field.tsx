@@ -9,7 +9,7 @@ import { colors, fontFamilies, radii, sizes, spacing, textVariants } from './tok
 
 interface Props extends Pick<
   TextInputProps,
-  'autoCapitalize' | 'autoFocus' | 'inputMode' | 'multiline' | 'onBlur' | 'onFocus' | 'placeholder'
+  'autoCapitalize' | 'autoFocus' | 'inputMode' | 'multiline' | 'onFocus' | 'placeholder'
 > {
   label: string;
   value: string;
@@ -33,7 +33,6 @@ export function Field({
   hint,
   error,
   isCompact = false,
-  onBlur,
   onFocus,
   ...inputProps
 }: Props): ReactNode {
@@ -67,10 +66,7 @@ export function Field({
           setIsFocused(true);
           onFocus?.(event);
         }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setIsFocused(false)}
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance="dark"

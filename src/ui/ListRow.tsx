@@ -14,18 +14,9 @@ interface Props extends RowContentProps {
   badge?: string;
   /** Makes the row a button, with a chevron unless `trailing` is given. */
   onPress?: () => void;
-  isDisabled?: boolean;
 }
 
-export function ListRow({
-  value,
-  badge,
-  onPress,
-  isDisabled,
-  trailing,
-  detail,
-  ...contentProps
-}: Props): ReactNode {
+export function ListRow({ value, badge, onPress, trailing, detail, ...contentProps }: Props): ReactNode {
   const { isTextLarge } = useTheme();
   const isValueBelow = isTextLarge && value !== undefined;
   const content = (
@@ -44,12 +35,7 @@ export function ListRow({
 
   if (!onPress) return <View style={listRowStyles.row}>{content}</View>;
   return (
-    <Touchable
-      label={[contentProps.title, detail, value, badge]}
-      onPress={onPress}
-      isDisabled={isDisabled}
-      style={listRowStyles.row}
-    >
+    <Touchable label={[contentProps.title, detail, value, badge]} onPress={onPress} style={listRowStyles.row}>
       {content}
     </Touchable>
   );

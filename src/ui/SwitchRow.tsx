@@ -8,10 +8,9 @@ import { Touchable } from './Touchable';
 interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...contentProps }: Props): ReactNode {
+export function SwitchRow({ isOn, onChange, ...contentProps }: Props): ReactNode {
   const { playHaptic } = useTheme();
 
   function toggleSwitch(): void {
@@ -25,7 +24,6 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...contentProps }: Props
       aria-checked={isOn}
       label={[contentProps.title, contentProps.detail]}
       onPress={toggleSwitch}
-      isDisabled={isDisabled}
       style={listRowStyles.row}
     >
       <RowContent

@@ -8,7 +8,7 @@ interface Props {
   variant?: TextVariant;
   tone?: Tone;
   weight?: FontWeight;
-  align?: 'left' | 'center' | 'right';
+  align?: 'left' | 'center';
   isUppercase?: boolean;
   isHeading?: boolean;
   maxLineCount?: number;

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
 import { type Spacing, spacing } from './tokens';
 
-const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end', stretch: 'stretch' } as const;
+const ALIGNMENTS = { start: 'flex-start', center: 'center', stretch: 'stretch' } as const;
 const JUSTIFICATIONS = {
   start: 'flex-start',
   center: 'center',
-  end: 'flex-end',
   between: 'space-between',
 } as const;
 
@@ -41,18 +40,13 @@ export function Row({
   align = 'center',
   justify = 'start',
   isFlexible = false,
-  isWrapping = false,
-}: StackProps & { isWrapping?: boolean }): ReactNode {
+}: StackProps): ReactNode {
   const layout = {
     gap: spacing[gap],
     alignItems: ALIGNMENTS[align],
     justifyContent: JUSTIFICATIONS[justify],
   };
-  return (
-    <View style={[styles.row, layout, isFlexible && styles.flexible, isWrapping && styles.wrapping]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.row, layout, isFlexible && styles.flexible]}>{children}</View>;
 }
 
 interface PairProps {
@@ -76,7 +70,6 @@ export function Pair({ children: [first, second], isAlwaysSideBySide = false }: 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   flexible: { flexGrow: 1, flexShrink: 1 },
-  wrapping: { flexWrap: 'wrap' },
   pair: { gap: spacing.sm },
   half: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 export const colors = {
   background: '#000000',
   surface: '#0C0C0E',
-  pressedSurface: '#1F1F23',
   border: '#2E2E33',
   divider: '#1F1F23',
   text: '#F4F4F5',

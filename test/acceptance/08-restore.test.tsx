@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getControl, pressControl, renderApp } from '../support/renderApp';
+import { getControl, pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 async function purchaseAndReinstall() {
   const phone = await renderApp('/pro');
   await pressControl('Buy Pro · €4.99');
   phone.hardware.eraseDatabaseFile();
-  phone.restartApp();
-  await renderApp('/', phone);
+  await relaunchApp(phone);
   await pressControl('I understand');
   await pressControl('Settings');
   return phone;
@@ -32,8 +31,7 @@ it('keeps restored pro after a restart without the store', async () => {
   await pressControl('Restore purchases');
 
   phone.hardware.billingAccount.setState({ isReachable: false });
-  phone.restartApp();
-  await renderApp('/settings', phone);
+  await relaunchApp(phone, '/settings');
 
   expect(screen.getByText('Pro is unlocked')).toBeOnTheScreen();
 });

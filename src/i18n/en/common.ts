@@ -77,4 +77,11 @@ export const common = {
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
+  presets: {
+    title: 'Presets',
+    save: 'Save as preset',
+    saved: 'Preset saved',
+    delete: 'Delete {{name}}',
+    deleted: 'Preset deleted',
+  },
 } as const;

@@ -10,11 +10,4 @@ export const marquee = {
   hint: 'Turn the phone sideways.\nHold the screen to stop.',
   presetsEmpty: 'Write your own text, then save it to bring it back with one tap.',
   announcements: { started: 'The screen is showing: {{text}}', stopped: 'The marquee has stopped.' },
-  presets: {
-    title: 'Presets',
-    save: 'Save as preset',
-    saved: 'Preset saved',
-    delete: 'Delete {{name}}',
-    deleted: 'Preset deleted',
-  },
 } as const;

@@ -81,4 +81,11 @@ export const common: SpanishTexts['common'] = {
     days_many: 'hace {{count}} de días',
     days_other: 'hace {{count}} días',
   },
+  presets: {
+    title: 'Preajustes',
+    save: 'Guardar preajuste',
+    saved: 'Preajuste guardado',
+    delete: 'Borrar {{name}}',
+    deleted: 'Preajuste borrado',
+  },
 };

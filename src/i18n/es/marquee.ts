@@ -12,11 +12,4 @@ export const marquee: SpanishTexts['marquee'] = {
   hint: 'Pon el teléfono de lado.\nUn toque largo detiene el letrero.',
   presetsEmpty: 'Escribe tu texto y guárdalo para usarlo con un toque.',
   announcements: { started: 'La pantalla muestra: {{text}}', stopped: 'El letrero se detuvo.' },
-  presets: {
-    title: 'Preajustes',
-    save: 'Guardar preajuste',
-    saved: 'Preajuste guardado',
-    delete: 'Borrar {{name}}',
-    deleted: 'Preajuste borrado',
-  },
 };

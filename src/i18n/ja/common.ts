@@ -72,4 +72,11 @@ export const common: JapaneseTexts['common'] = {
   },
   length: { meter: '{{value}} m', kilometer: '{{value}} km', foot: '{{value}} ft', mile: '{{value}} mi' },
   age: { now: 'たった今', minutes: '{{count}}分前', hours: '{{count}}時間前', days_other: '{{count}}日前' },
+  presets: {
+    title: 'プリセット',
+    save: 'プリセットに保存',
+    saved: 'プリセットを保存しました',
+    delete: '{{name}}を削除',
+    deleted: 'プリセットを削除しました',
+  },
 };

@@ -12,11 +12,4 @@ export const marquee: JapaneseTexts['marquee'] = {
   hint: 'スマホを横向きにしてください。\n画面を長押しすると止まります。',
   presetsEmpty: '文字を入力して保存すると、1回のタップで呼び出せます。',
   announcements: { started: '画面に表示中：{{text}}', stopped: '電光掲示板を停止しました。' },
-  presets: {
-    title: 'プリセット',
-    save: 'プリセットに保存',
-    saved: 'プリセットを保存しました',
-    delete: '{{name}}を削除',
-    deleted: 'プリセットを削除しました',
-  },
 };

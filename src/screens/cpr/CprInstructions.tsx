@@ -7,13 +7,11 @@ import type { CprMode } from '../../core/signal/cpr';
 import { Column } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {
   const { t } = useTranslation();
-  const { isTextLarge } = useTheme();
-  const isCompact = useIsCompactHeight() || isTextLarge;
+  const isCompact = useIsCompactLayout();
   const steps = [
     { name: 'call', icon: Phone },
     { name: 'position', icon: Hand },

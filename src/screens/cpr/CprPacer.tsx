@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CprMode } from '../../core/signal/cpr';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { useServices } from '../shared/useServices';
 import { BeatRing } from './BeatRing';
@@ -14,8 +13,7 @@ import { useCprBeat } from './useCprBeat';
 
 export function CprPacer({ mode }: { mode: CprMode }): ReactNode {
   const { t } = useTranslation();
-  const { isTextLarge } = useTheme();
-  const isCompact = useIsCompactHeight() || isTextLarge;
+  const isCompact = useIsCompactLayout();
   const isAudible = useStore(
     useServices().audio.store,
     ({ playbackStatus, volumeStatus }) =>

@@ -106,12 +106,20 @@ it('stops after a long press', async () => {
   expect(phone.device.getState().playbackTitle).toBeNull();
 });
 
-it('keeps the sound but not the haptic beat after the user leaves', async () => {
+it('keeps the sound after the user leaves', async () => {
   const phone = await startPacer();
   await pressControl('Back');
 
   await advanceTime(3000);
 
   expect(phone.device.getState().playbackTitle).toBe('CPR pacer');
+});
+
+it('stops the haptic beat after the user leaves', async () => {
+  const phone = await startPacer();
+
+  await pressControl('Back');
+  await advanceTime(3000);
+
   expect(countHapticBeats(phone)).toBe(0);
 });

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../ui/Badge';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useMeshStatus } from '../shared/useMeshStatus';
@@ -12,18 +11,13 @@ export function MeshBadge(): ReactNode {
   const { t } = useTranslation();
   const { status, peerCount, title } = useMeshStatus();
   const text = t(`mesh.badges.${status}`, { count: peerCount });
-  const isConnected = status === 'connected';
   return (
     <Touchable
       label={[text, title !== text && title]}
       onPress={() => router.navigate('/receive')}
       style={styles.target}
     >
-      <Badge
-        text={text}
-        tone={isConnected ? 'primary' : 'secondary'}
-        leading={<StatusDot isActive={isConnected} />}
-      />
+      <StatusBadge text={text} isActive={status === 'connected'} />
     </Touchable>
   );
 }

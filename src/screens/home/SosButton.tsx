@@ -13,11 +13,11 @@ import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useServices } from '../shared/useServices';
 
 function SosButtonContent({ title, detail }: { title: string; detail: string }): ReactNode {
-  const { isTextLarge } = useTheme();
-  const isCompact = useIsCompactHeight() || isTextLarge;
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <Column gap="xs" isFlexible>

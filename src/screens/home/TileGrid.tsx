@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { resolveTileLayout, TILE_IDS, type TileId } from '../../core/tileLayout';
-import { formatAge } from '../../i18n/formatTime';
 import { MAX_UNREAD_COUNT } from '../../services/inbox/createInboxService';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { useClockValue } from '../shared/useClockValue';
+import { useAgeText } from '../shared/useAgeText';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
 import { Tile } from './Tile';
@@ -30,9 +29,7 @@ function InboxTile({ isCompact }: { isCompact: boolean }): ReactNode {
   const { inbox } = useServices();
   const unreadCount = useStore(inbox.store, (state) => state.unreadCount);
   const latestReceivedAt = useStore(inbox.store, (state) => state.latestReceivedAt);
-  const latestAge = useClockValue((clock) =>
-    latestReceivedAt === null ? undefined : formatAge(t, clock.getTimeMs() - latestReceivedAt),
-  );
+  const latestAge = useAgeText(latestReceivedAt);
   const badge = {
     text: unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`,
     label: t('home.unreadCount', { count: unreadCount }),

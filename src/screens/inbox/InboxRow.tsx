@@ -22,7 +22,7 @@ import { describeChannel, describeEntryAge } from '../shared/describeEntry';
 import { useClockValue } from '../shared/useClockValue';
 import { useDeleteEntry } from '../shared/useDeleteEntry';
 import { useReplies } from '../shared/useReplies';
-import { usePositionSummary } from './usePositionSummary';
+import { useLocationSummary } from './useLocationSummary';
 
 interface StatusLine {
   icon: LucideIcon;
@@ -31,12 +31,12 @@ interface StatusLine {
 
 function useStatusLines(entry: InboxEntry): StatusLine[] {
   const { t } = useTranslation();
-  const positionSummary = usePositionSummary(entry.location);
+  const locationSummary = useLocationSummary(entry.location);
   const replies = useReplies(entry.id);
   if (entry.isSafe) return isSafeText(entry.text) ? [] : [{ icon: CircleCheck, text: t('inbox.safeNow') }];
 
   const lines: StatusLine[] = [];
-  if (positionSummary !== null) lines.push({ icon: Navigation, text: positionSummary });
+  if (locationSummary !== null) lines.push({ icon: Navigation, text: locationSummary });
   if (replies.length > 0) {
     const isOnlyOwn = replies.every(({ isOwn }) => isOwn);
     const text = isOnlyOwn ? t('inbox.ownReply') : t('inbox.comingCount', { count: replies.length });

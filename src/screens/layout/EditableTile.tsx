@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { TILE_REGISTRY } from '../shared/tileRegistry';
 import type { LayoutEditor } from './useLayoutEditor';
 
@@ -25,7 +25,7 @@ interface Props {
 export function EditableTile({ id, editor, isSelected, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
-  const isCompact = useIsCompactHeight() || isTextLarge;
+  const isCompact = useIsCompactLayout();
   const cardStyle = useCardStyle(isSelected);
   const index = editor.orderedIds.indexOf(id);
   const isHidden = editor.isHidden(id);

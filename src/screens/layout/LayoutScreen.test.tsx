@@ -5,6 +5,7 @@ import {
   createPhone,
   getControl,
   pressControl,
+  relaunchApp,
   renderApp,
 } from '../../../test/support/renderApp';
 
@@ -12,8 +13,7 @@ import {
 beforeEach(() => ScrollView.prototype.getScrollableNode.mockReturnValue(1));
 
 async function openEditor(settings = {}) {
-  const phone = createPhone();
-  await phone.services.billing.purchasePro();
+  const phone = createPhone({ isPro: true });
   phone.services.settings.updateSettings(settings);
   return renderApp('/settings/layout', phone);
 }
@@ -38,8 +38,7 @@ it('shows a moved tile at its new position on Home after a restart', async () =>
 
   await pressControl('Morse SOS', 'radio');
   await pressControl('Earlier');
-  phone.restartApp();
-  await renderApp('/', phone);
+  await relaunchApp(phone);
 
   expect(getHomeTileNames()).toEqual(['Morse SOS', 'Strobe', 'Steady']);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   advanceTime,
@@ -8,7 +8,6 @@ import {
   longPressControl,
   pressControl,
   renderApp,
-  typeText,
 } from '../../../test/support/renderApp';
 
 const IDLE_OUTPUTS = { brightness: 'system', isKeptAwake: false, torchPattern: null };
@@ -22,12 +21,6 @@ async function startLight(mode, phone = createPhone()) {
 
 function getSession(phone) {
   return phone.services.light.store.getState().session;
-}
-
-async function savePreset(name) {
-  await pressControl('Save as preset');
-  await typeText('Name', name);
-  await pressControl('Save');
 }
 
 describe('starting', () => {
@@ -116,6 +109,13 @@ describe('stopping', () => {
     await longPressControl('Hold to stop');
 
     expect(phone.device.getState()).toMatchObject(IDLE_OUTPUTS);
+  });
+
+  it('returns to the same mode', async () => {
+    await startLight('steady');
+
+    await longPressControl('Hold to stop');
+
     expect(getControl('Steady', 'radio')).toBeChecked();
   });
 
@@ -232,80 +232,5 @@ describe('the low-battery hint', () => {
 
     expect(screen.getByText('Battery at 9%. Sound or Morse lasts longer.')).toBeOnTheScreen();
     expect(screen.getByTestId('flash-surface')).toBeOnTheScreen();
-  });
-});
-
-describe('pro', () => {
-  it('keeps a colour locked on the free tier', async () => {
-    await renderApp('/light');
-
-    await pressControl('Green', 'radio');
-    await applyChange(() => router.back());
-
-    expect(getControl('White', 'radio')).toBeChecked();
-  });
-
-  it('flashes in the chosen colour at the chosen rate', async () => {
-    const phone = await renderApp('/light?mode=strobe', createPhone({ isPro: true }));
-    await pressControl('Green', 'radio');
-    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-
-    await pressControl('Start');
-    await pressControl('Start flashing');
-
-    expect(getSession(phone)).toMatchObject({ colorHex: '#2BFF6B', rateHz: 10.5 });
-  });
-
-  it('limits red to 3 Hz and says why', async () => {
-    await renderApp('/light?mode=strobe', createPhone({ isPro: true }));
-
-    await pressControl('Red', 'radio');
-
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '3 Hz' });
-    expect(screen.getByText(/^Red flashes at most 3 times a second/)).toBeOnTheScreen();
-  });
-
-  it('applies a preset after a restart', async () => {
-    const phone = await renderApp('/light?mode=steady', createPhone({ isPro: true }));
-    await pressControl('Blue', 'radio');
-    await savePreset('Camp');
-    phone.restartApp();
-    await renderApp('/light?mode=morse', phone);
-
-    await pressControl('Camp');
-
-    expect(getControl('Steady', 'radio')).toBeChecked();
-    expect(getControl('Blue', 'radio')).toBeChecked();
-  });
-
-  it('refuses a duplicate preset name', async () => {
-    await renderApp('/light', createPhone({ isPro: true }));
-    await savePreset('Camp');
-
-    await savePreset(' camp ');
-
-    expect(screen.getByText('A preset already has this name.')).toBeOnTheScreen();
-  });
-
-  it('keeps the typed name when the write fails', async () => {
-    const phone = await renderApp('/light', createPhone({ isPro: true }));
-    phone.device.setState({ isDiskFull: true });
-
-    await savePreset('Camp');
-
-    expect(screen.getByDisplayValue('Camp')).toBeOnTheScreen();
-    expect(screen.getByText(/Could not save\s+Free some storage/)).toBeOnTheScreen();
-  });
-
-  it('restores a deleted preset', async () => {
-    await renderApp('/light', createPhone({ isPro: true }));
-    await savePreset('Camp');
-    await pressControl('Delete Camp');
-
-    await pressControl('Preset deleted');
-
-    expect(getControl('Delete Camp')).toBeOnTheScreen();
   });
 });

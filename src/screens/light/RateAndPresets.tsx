@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { useStore } from 'zustand';
 import { isFlashingMode, isRateAdjustable, isSaturatedRed, listRatesHz } from '../../core/signal/light';
 import { joinDetails } from '../../i18n/joinDetails';
 import { Callout } from '../../ui/Callout';
-import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Slider } from '../../ui/Slider';
+import { LockedRow } from '../shared/LockedRow';
 import { PresetList } from '../shared/PresetList';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
@@ -24,23 +23,13 @@ export function RateAndPresets({
 }: Pick<LightSetup, 'settings' | 'setRateHz' | 'applyPreset'>): ReactNode {
   const { t } = useTranslation();
   const formatRate = useFormatRate();
-  const { isPro, proBadge } = useProGate();
+  const { isPro } = useProGate();
   const { presets } = useServices();
   const lightPresets = useStore(presets.store, (state) => state.lightPresets);
   const [isSaving, setIsSaving] = useState(false);
   const { mode, colorHex, rateHz } = settings;
 
-  if (!isPro) {
-    return (
-      <ListRow
-        icon={SlidersHorizontal}
-        iconTone="secondary"
-        title={t('light.locked')}
-        badge={proBadge}
-        onPress={() => router.navigate('/pro')}
-      />
-    );
-  }
+  if (!isPro) return <LockedRow icon={SlidersHorizontal} title={t('light.locked')} />;
   return (
     <>
       {isRateAdjustable(mode) && (

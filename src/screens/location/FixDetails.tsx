@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDecimalDegrees, formatDegreesAndMinutes, formatMgrs } from '../../core/geo/coordinateFormats';
 import type { LocationFix } from '../../core/geo/location';
-import { formatAge } from '../../i18n/formatTime';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useClockValue } from '../shared/useClockValue';
+import { useAgeText } from '../shared/useAgeText';
 import { useFormatter } from '../shared/useFormatter';
 import { CoordinateCard } from './CoordinateCard';
 
 export function FixDetails({ fix }: { fix: LocationFix }): ReactNode {
   const { t } = useTranslation();
-  const { formatShortLength } = useFormatter();
-  const age = useClockValue((clock) => formatAge(t, clock.getTimeMs() - fix.timeMs));
+  const { formatAccuracy, formatShortLength } = useFormatter();
+  const age = useAgeText(fix.timeMs);
   const { accuracyMeters, altitudeMeters } = fix;
   const mgrs = formatMgrs(fix);
 
@@ -23,7 +22,7 @@ export function FixDetails({ fix }: { fix: LocationFix }): ReactNode {
         <CoordinateCard format="decimal" coordinates={formatDecimalDegrees(fix)} />
         <DetailRow
           label={t('location.accuracy')}
-          value={accuracyMeters === null ? t('location.unknown') : `±${formatShortLength(accuracyMeters)}`}
+          value={accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters)}
         />
         <DetailRow
           label={t('location.altitude')}

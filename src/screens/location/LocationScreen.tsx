@@ -2,16 +2,16 @@ import { useFocusEffect } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusBadge } from '../../ui/StatusBadge';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
+import { useDisplayLock } from '../shared/useDisplayLock';
 import { type LocationProblem, useLocationProblem } from '../shared/useLocationProblem';
 import { useServices } from '../shared/useServices';
 import { FixDetails } from './FixDetails';
@@ -23,19 +23,19 @@ function MissingFix({ problem: { type, title, body } }: { problem: LocationProbl
 
 export function LocationScreen(): ReactNode {
   const { t } = useTranslation();
-  const { display, location } = useServices();
+  const { location } = useServices();
   const { status, fix } = useStore(location.store);
   const problem = useLocationProblem();
   const isLive = status === 'located' && problem?.type !== 'stale';
 
   useFocusEffect(location.startTracking);
   // A first fix can take minutes, and the screen must not sleep while the user reads it out.
-  useFocusEffect(useCallback(() => display.acquireLock('awake'), [display]));
+  useDisplayLock('awake');
 
   return (
     <AppScreen
       title={t('location.title')}
-      headerAccessory={isLive && <Badge text={t('location.live')} tone="primary" leading={<StatusDot />} />}
+      headerAccessory={isLive && <StatusBadge text={t('location.live')} />}
       actions={
         <>
           <CallButton />

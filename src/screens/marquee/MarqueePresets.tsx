@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ListRow } from '../../ui/ListRow';
+import { LockedRow } from '../shared/LockedRow';
 import { PresetList } from '../shared/PresetList';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
@@ -16,27 +15,17 @@ export function MarqueePresets({
   submitText,
 }: Pick<MarqueeSetup, 'message' | 'speed' | 'applyPreset' | 'submitText'>): ReactNode {
   const { t } = useTranslation();
-  const { isPro, proBadge } = useProGate();
+  const { isPro } = useProGate();
   const { presets, toasts } = useServices();
   const marqueePresets = useStore(presets.store, (state) => state.marqueePresets);
 
   function savePreset(): void {
     const text = submitText();
     if (text === null || !presets.saveMarqueePreset({ text, speed }).isSaved) return;
-    toasts.showToast({ tone: 'success', title: t('marquee.presets.saved') });
+    toasts.showToast({ tone: 'success', title: t('common.presets.saved') });
   }
 
-  if (!isPro) {
-    return (
-      <ListRow
-        icon={Type}
-        iconTone="secondary"
-        title={t('marquee.locked')}
-        badge={proBadge}
-        onPress={() => router.navigate('/pro')}
-      />
-    );
-  }
+  if (!isPro) return <LockedRow icon={Type} title={t('marquee.locked')} />;
   return (
     <PresetList
       presets={marqueePresets}

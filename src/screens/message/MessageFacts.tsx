@@ -4,25 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { InboxEntry, MessageLocation } from '../../core/message/message';
 import { SECOND_MS } from '../../core/time';
-import { formatAge } from '../../i18n/formatTime';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { describeChannel } from '../shared/describeEntry';
-import { useClockValue } from '../shared/useClockValue';
+import { useAgeText } from '../shared/useAgeText';
 import { useCopyText } from '../shared/useCopyText';
 import { useFormatter } from '../shared/useFormatter';
 
-function PositionRows({ location }: { location: MessageLocation }): ReactNode {
+function LocationRows({ location }: { location: MessageLocation }): ReactNode {
   const { t } = useTranslation();
-  const { formatShortLength } = useFormatter();
+  const { formatAccuracy } = useFormatter();
   const copyText = useCopyText();
   const { accuracyMeters, locatedAt } = location;
-  const age = useClockValue((clock) =>
-    locatedAt === null ? null : formatAge(t, clock.getTimeMs() - locatedAt),
-  );
-  const accuracy = accuracyMeters === null ? t('location.unknown') : `±${formatShortLength(accuracyMeters)}`;
-  const isQualityUnknown = accuracyMeters === null && age === null;
+  const age = useAgeText(locatedAt);
+  const accuracy = accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters);
+  const isQualityUnknown = accuracyMeters === null && locatedAt === null;
   const { text } = formatDecimalDegrees(location);
 
   return (
@@ -56,7 +53,7 @@ export function MessageFacts({ entry }: { entry: InboxEntry }): ReactNode {
   const { formatDateTime } = useFormatter();
   return (
     <Column>
-      {entry.location && <PositionRows location={entry.location} />}
+      {entry.location && <LocationRows location={entry.location} />}
       <DetailRow label={t('message.cameBy')} value={describeChannel(t, entry)} />
       <SentRow entry={entry} />
       <DetailRow label={t('message.received')} value={formatDateTime(entry.receivedAt)} />

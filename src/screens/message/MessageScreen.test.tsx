@@ -214,11 +214,18 @@ describe('passing on', () => {
   });
 });
 
-it('deletes the message and offers Undo', async () => {
+it('deletes the message', async () => {
   const { services } = await renderMessage();
 
   await pressControl('Delete message');
 
   expect(services.inbox.getEntry('message-1')).toBeUndefined();
+});
+
+it('offers Undo after a deletion', async () => {
+  await renderMessage();
+
+  await pressControl('Delete message');
+
   expect(screen.getByText('Undo')).toBeOnTheScreen();
 });

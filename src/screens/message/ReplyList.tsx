@@ -2,16 +2,15 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeReply } from '../../i18n/describeAlert';
-import { formatAge } from '../../i18n/formatTime';
 import type { Reply } from '../../services/mesh/createReplyService';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useClockValue } from '../shared/useClockValue';
+import { useAgeText } from '../shared/useAgeText';
 import { useReplies } from '../shared/useReplies';
 
 function ReplyRow({ reply: { isOwn, receivedAt, senderTag } }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
-  const age = useClockValue((clock) => formatAge(t, clock.getTimeMs() - receivedAt));
+  const age = useAgeText(receivedAt);
   return (
     <ListRow
       icon={Footprints}

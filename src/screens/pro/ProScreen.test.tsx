@@ -102,8 +102,7 @@ it('reports an approval that arrives after the screen was closed', async () => {
 });
 
 it('offers no purchase to a deep link with pro', async () => {
-  const phone = createPhone();
-  await phone.services.billing.purchasePro();
+  const phone = createPhone({ isPro: true });
 
   await renderApp('/pro', phone);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { useTheme } from '../../ui/theme';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
 import { useServices } from '../shared/useServices';
 
@@ -32,7 +32,7 @@ export function PurchaseActions(): ReactNode {
   const { billing } = useServices();
   const activity = useStore(billing.store, (state) => state.activity);
   const { isTextLarge } = useTheme();
-  const isCompact = useIsCompactHeight() || isTextLarge;
+  const isCompact = useIsCompactLayout();
 
   return (
     <>

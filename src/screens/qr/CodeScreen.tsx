@@ -2,9 +2,8 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { QrCode } from '../../core/qr/qrCode';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes, spacing } from '../../ui/tokens';
 import { AppScreen } from '../shared/AppScreen';
 import { goBack } from '../shared/goBack';
@@ -28,7 +27,7 @@ export function CodeScreen({ codes, text, actions, children }: Props): ReactNode
   return (
     <AppScreen
       title={t('qr.title')}
-      headerAccessory={<Badge text={t('qr.showing')} tone="primary" leading={<StatusDot />} />}
+      headerAccessory={<StatusBadge text={t('qr.showing')} />}
       hasOwnScroll
       actions={
         <>

@@ -54,13 +54,20 @@ it('adds the position once location is allowed', async () => {
   expect(screen.getByText('Your position is included')).toBeOnTheScreen();
 });
 
-it('restores the brightness and clears the selection on Done', async () => {
-  const { device, services } = await renderCarousel();
+it('restores the brightness on Done', async () => {
+  const { device } = await renderCarousel();
   expect(device.getState().brightness).toBe('maximum');
 
   await pressControl('Done');
 
   expect(device.getState().brightness).toBe('system');
+});
+
+it('clears the selection on Done', async () => {
+  const { services } = await renderCarousel();
+
+  await pressControl('Done');
+
   expect(services.qrCarousel.store.getState().selection).toBeNull();
 });
 

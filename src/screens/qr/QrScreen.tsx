@@ -6,14 +6,13 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { AppScreen } from '../shared/AppScreen';
 import { MessageHeading } from '../shared/MessageHeading';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
 import { CodeScreen } from './CodeScreen';
-import { PositionStatus } from './PositionStatus';
+import { LocationStatus } from './LocationStatus';
 import { useCarouselSession } from './useCarouselSession';
 
 function MakerButton(): ReactNode {
@@ -30,8 +29,7 @@ function MakerButton(): ReactNode {
 
 export function QrScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isTextLarge } = useTheme();
-  const isMakerPinned = !useIsCompactHeight() && !isTextLarge;
+  const isMakerPinned = !useIsCompactLayout();
   const { selection, codes } = useStore(useServices().qrCarousel.store);
   useCarouselSession();
   if (!selection) return <AppScreen title={t('qr.title')}>{null}</AppScreen>;
@@ -49,7 +47,7 @@ export function QrScreen(): ReactNode {
           message.senderTag ?? t('common.senderTag.none'),
         )}
       />
-      <PositionStatus selection={selection} />
+      <LocationStatus selection={selection} />
       <Text variant="detail" align="center">
         {t(codes.length > 1 ? 'qr.instructionForParts' : 'qr.instruction')}
       </Text>

@@ -82,11 +82,17 @@ it('opens the choice of emergency number', async () => {
   expect(getControl('112', 'radio')).toBeChecked();
 });
 
-it('shows the progress and then the result of a test', async () => {
+it('shows the progress of a test', async () => {
   await renderApp(ROUTE);
 
   await pressControl('Test the speaker');
+
   expect(screen.getByText('Playing a chime')).toBeOnTheScreen();
+});
+
+it('shows the result of a test', async () => {
+  await renderApp(ROUTE);
+  await pressControl('Test the speaker');
   await advanceTime(2000);
 
   expect(screen.getByText(/If you heard nothing/)).toBeOnTheScreen();

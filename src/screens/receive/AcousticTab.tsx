@@ -8,8 +8,7 @@ import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/layout';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { LabelledProgress } from '../shared/LabelledProgress';
 import { useAllowPermission } from '../shared/useAllowPermission';
@@ -62,12 +61,10 @@ export function AcousticTab(): ReactNode {
   return (
     <>
       <Card isFlexible>
-        <Row gap="sm">
-          <StatusDot isActive={status === 'listening'} />
-          <Text variant="label" tone="secondary">
-            {t(status === 'listening' ? 'acoustic.microphoneOn' : 'acoustic.microphoneStarting')}
-          </Text>
-        </Row>
+        <StatusLabel
+          text={t(status === 'listening' ? 'acoustic.microphoneOn' : 'acoustic.microphoneStarting')}
+          isActive={status === 'listening'}
+        />
         <LevelMeter />
         <IncomingProgress />
       </Card>

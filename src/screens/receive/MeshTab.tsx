@@ -8,10 +8,9 @@ import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Column, Row } from '../../ui/layout';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { PeerCount } from '../shared/PeerCount';
 import { useMeshStatus } from '../shared/useMeshStatus';
 import { useServices } from '../shared/useServices';
 
@@ -19,31 +18,17 @@ export function MeshTab(): ReactNode {
   const { t } = useTranslation();
   const { isRunning, peerCount, title, body } = useMeshStatus();
   const relayedMessageCount = useStore(useServices().mesh.store, (state) => state.relayedMessageCount);
-  const isCompactHeight = useIsCompactHeight();
   if (!isRunning) return <EmptyState icon={Waypoints} title={title} body={body} />;
 
   return (
     <>
       <Card isFlexible>
-        <Row gap="sm">
-          <StatusDot />
-          <Text variant="label" tone="secondary">
-            {t('receive.listening')}
-          </Text>
-        </Row>
-        <Column align="center" justify="center" isFlexible>
-          <Text variant={isCompactHeight ? 'display' : 'hero'} tone={peerCount > 0 ? 'accent' : 'secondary'}>
-            {peerCount}
-          </Text>
-          <Text variant={isCompactHeight ? 'title' : 'headline'} align="center">
-            {peerCount > 0 ? t('receive.phonesInRange', { count: peerCount }) : title}
-          </Text>
-          {relayedMessageCount > 0 && (
-            <Text variant="detail" tone="secondary" align="center">
-              {t('receive.carrying', { count: relayedMessageCount })}
-            </Text>
-          )}
-        </Column>
+        <StatusLabel text={t('receive.listening')} />
+        <PeerCount
+          count={peerCount}
+          title={peerCount > 0 ? t('receive.phonesInRange', { count: peerCount }) : title}
+          detail={relayedMessageCount > 0 ? t('receive.carrying', { count: relayedMessageCount }) : undefined}
+        />
         <Text variant="detail" tone="secondary">
           {body}
         </Text>

@@ -19,12 +19,12 @@ function PayloadNotes({ channel, text }: { channel: 'acoustic' | 'qr'; text: str
   const fix = useStore(location.store, (state) => (isShared ? state.fix : null));
   const isFixFresh = useClockValue((clock) => getFreshCoordinates(fix, clock.getTimeMs()) !== null);
   const isSoundPlaying = useStore(sound.store, (state) => state.session !== null);
-  const hasOpenCall = useStore(broadcast.store, (state) => state.openMessages.length > 0);
+  const hasOpenMessage = useStore(broadcast.store, (state) => state.openMessages.length > 0);
   const composed = channel === 'acoustic' ? composeAcousticText(text, isFixFresh ? fix : null) : null;
 
   return (
     <>
-      {isSafeText(text) && hasOpenCall && <Callout isWarning text={t('send.meshCallStaysOpen')} />}
+      {isSafeText(text) && hasOpenMessage && <Callout isWarning text={t('send.meshCallStaysOpen')} />}
       {composed?.isValid && <Callout icon={AudioLines} title={composed.text} text={t('send.exactText')} />}
       {composed?.isValid && isFixFresh && !composed.hasLocation && (
         <Callout isWarning text={t('send.positionDoesNotFit')} />

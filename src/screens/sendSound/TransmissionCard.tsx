@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
-import { StatusDot } from '../../ui/StatusDot';
+import { Column } from '../../ui/layout';
+import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { LabelledProgress } from '../shared/LabelledProgress';
@@ -17,12 +17,7 @@ export function TransmissionCard({ text }: { text: string }): ReactNode {
 
   return (
     <Card isFlexible isHighlighted={isPlaying}>
-      <Row gap="sm">
-        <StatusDot isActive={isPlaying} />
-        <Text variant="label" tone="secondary">
-          {t(`acoustic.statuses.${isPlaying ? 'playing' : idleStatus}`)}
-        </Text>
-      </Row>
+      <StatusLabel text={t(`acoustic.statuses.${isPlaying ? 'playing' : idleStatus}`)} isActive={isPlaying} />
       <Column justify="center" gap="sm" isFlexible>
         <Text variant={isTextLarge ? 'title' : 'headline'} align="center">
           {text}

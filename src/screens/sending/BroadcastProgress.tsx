@@ -5,11 +5,9 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import type { ActiveBroadcast } from '../../services/mesh/BroadcastService';
 import { CardRow } from '../../ui/CardRow';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { MeshWarning } from '../shared/MeshWarning';
+import { PeerCount } from '../shared/PeerCount';
 import { ReplyCards } from '../shared/ReplyCards';
 import { getMessageIcon } from '../shared/templateIcons';
 import { useMeshStatus } from '../shared/useMeshStatus';
@@ -21,10 +19,9 @@ export function BroadcastProgress({ broadcast }: { broadcast: ActiveBroadcast })
   const { t } = useTranslation();
   const { id, text, senderTag, location, isForwarded, acknowledgedPeerCount, nextRepeatAtMs } = broadcast;
   const mesh = useMeshStatus();
-  const isCompactHeight = useIsCompactHeight();
   const isOwnCallForHelp = !isForwarded && !isSafeText(text);
   const replies = useRepliesToOwnMessage(isOwnCallForHelp ? id : undefined);
-  const isAlone = acknowledgedPeerCount === 0 && mesh.status === 'searching';
+  const hasNoPeers = acknowledgedPeerCount === 0 && mesh.status === 'searching';
 
   return (
     <>
@@ -36,22 +33,11 @@ export function BroadcastProgress({ broadcast }: { broadcast: ActiveBroadcast })
       {isOwnCallForHelp && !location && <LocationSwitchRow />}
       <MeshWarning />
       <ReplyCards replies={replies} />
-      <Column align="center" justify="center" isFlexible>
-        <Text
-          variant={isCompactHeight ? 'display' : 'hero'}
-          tone={acknowledgedPeerCount > 0 ? 'accent' : 'secondary'}
-        >
-          {acknowledgedPeerCount}
-        </Text>
-        <Text variant={isCompactHeight ? 'title' : 'headline'} align="center">
-          {isAlone ? mesh.title : t('send.phonesReached', { count: acknowledgedPeerCount })}
-        </Text>
-        {isAlone && isOwnCallForHelp && (
-          <Text variant="detail" tone="secondary" align="center">
-            {t('send.useLightAndSound')}
-          </Text>
-        )}
-      </Column>
+      <PeerCount
+        count={acknowledgedPeerCount}
+        title={hasNoPeers ? mesh.title : t('send.phonesReached', { count: acknowledgedPeerCount })}
+        detail={hasNoPeers && isOwnCallForHelp ? t('send.useLightAndSound') : undefined}
+      />
       <DeliverySteps
         acknowledgedPeerCount={acknowledgedPeerCount}
         replyCount={isOwnCallForHelp ? replies.length : null}

@@ -12,7 +12,8 @@ import { Statement } from '../../ui/Statement';
 import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
-import { SafeDelivery, SafeOffer } from './SafeOffer';
+import { SafeDelivery } from './SafeDelivery';
+import { SafeOffer } from './SafeOffer';
 
 /** After a successful deletion the root layout replaces this screen with the notice. */
 export function DeleteDataScreen(): ReactNode {

@@ -6,6 +6,7 @@ import {
   getControl,
   platform,
   pressControl,
+  relaunchApp,
   renderApp,
   typeText,
 } from '../../../test/support/renderApp';
@@ -138,14 +139,12 @@ describe('pro', () => {
   });
 
   it('keeps the chosen accent colour after a restart', async () => {
-    const phone = createPhone();
-    await phone.services.billing.purchasePro();
+    const phone = createPhone({ isPro: true });
     await renderApp('/settings', phone);
 
     await pressControl('Accent colour');
     await pressControl('Cyan', 'radio');
-    phone.restartApp();
-    await renderApp('/settings', phone);
+    await relaunchApp(phone, '/settings');
 
     expect(getControl('Accent colour, Cyan')).toBeOnTheScreen();
   });

@@ -42,14 +42,14 @@ export function PresetList<Preset extends { id: string }>({
     if (!onDelete(preset.id)) return;
     toasts.showToast({
       tone: 'success',
-      title: t('marquee.presets.deleted'),
+      title: t('common.presets.deleted'),
       detail: describePreset(preset).title,
       action: { label: t('common.undo'), onPress: () => onRestore(preset) },
     });
   }
 
   return (
-    <Section title={t('marquee.presets.title')}>
+    <Section title={t('common.presets.title')}>
       <Column>
         {presets.length === 0 && (
           <Text variant="detail" tone="secondary">
@@ -69,14 +69,14 @@ export function PresetList<Preset extends { id: string }>({
               </Touchable>
               <IconButton
                 icon={Trash}
-                label={t('marquee.presets.delete', { name: content.title })}
+                label={t('common.presets.delete', { name: content.title })}
                 onPress={() => deletePreset(preset)}
               />
             </View>
           );
         })}
       </Column>
-      {onSave && <Button icon={Plus} label={t('marquee.presets.save')} onPress={onSave} />}
+      {onSave && <Button icon={Plus} label={t('common.presets.save')} onPress={onSave} />}
     </Section>
   );
 }

@@ -2,17 +2,16 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeReply } from '../../i18n/describeAlert';
-import { formatAge } from '../../i18n/formatTime';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { Reply } from '../../services/mesh/createReplyService';
 import { CardRow } from '../../ui/CardRow';
-import { useClockValue } from './useClockValue';
+import { useAgeText } from './useAgeText';
 
 const MAX_CARD_COUNT = 3;
 
 function ReplyCard({ reply }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
-  const age = useClockValue((clock) => formatAge(t, clock.getTimeMs() - reply.receivedAt));
+  const age = useAgeText(reply.receivedAt);
   return (
     <CardRow
       isHighlighted

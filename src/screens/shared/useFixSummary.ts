@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../core/geo/location';
-import { formatAge } from '../../i18n/formatTime';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useClockValue } from './useClockValue';
+import { useAgeText } from './useAgeText';
 import { useFormatter } from './useFormatter';
 
 /** Returns the accuracy and age that accompany every position, such as "±8 m · just now". */
 export function useFixSummary(fix: LocationFix | null, hasAltitude = false): string | undefined {
   const { t } = useTranslation();
-  const { formatShortLength } = useFormatter();
-  const age = useClockValue((clock) => fix && formatAge(t, clock.getTimeMs() - fix.timeMs));
+  const { formatAccuracy, formatShortLength } = useFormatter();
+  const age = useAgeText(fix?.timeMs ?? null);
   if (!fix) return undefined;
 
   const { accuracyMeters, altitudeMeters } = fix;
   return joinDetails(
-    accuracyMeters === null ? t('common.position.unknownAccuracy') : `±${formatShortLength(accuracyMeters)}`,
+    accuracyMeters === null ? t('common.position.unknownAccuracy') : formatAccuracy(accuracyMeters),
     hasAltitude && altitudeMeters !== null && formatShortLength(altitudeMeters),
     age,
   );

@@ -77,6 +77,15 @@ it.each([
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
 });
 
+it('clears the error when the typed value changes', async () => {
+  await playTone();
+  await typeFrequency('');
+
+  await typeText('Frequency', '500');
+
+  expect(screen.queryByText('Type a number first.')).toBeNull();
+});
+
 it('disables the step button at the limit', async () => {
   await playTone();
 

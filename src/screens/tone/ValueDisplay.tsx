@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalPattern } from '../../core/signal/soundSignal';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { SignalPattern } from '../../ui/SignalPattern';
-import { StatusDot } from '../../ui/StatusDot';
+import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useFormatter } from '../shared/useFormatter';
@@ -32,12 +32,11 @@ export function ValueDisplay({ kind, value, isPlaying }: Props): ReactNode {
 
   return (
     <Card isFlexible isHighlighted={isPlaying}>
-      <Row gap="sm">
-        <StatusDot isActive={status === 'playing'} />
-        <Text variant="label" tone={isPlaying ? 'accent' : 'secondary'}>
-          {t(`sounds.statuses.${status}`)}
-        </Text>
-      </Row>
+      <StatusLabel
+        text={t(`sounds.statuses.${status}`)}
+        isActive={status === 'playing'}
+        tone={isPlaying ? 'accent' : 'secondary'}
+      />
       <Column isFlexible align="center" justify="center">
         <Text variant={isCompactHeight ? 'value' : 'display'}>{formatNumber(value)}</Text>
         <Text variant="title" tone="secondary">

@@ -24,6 +24,11 @@ export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
     unit: t(`sounds.practice.${kind}.unit`),
   };
 
+  function changeInput(nextInput: string): void {
+    setInput(nextInput);
+    setError(undefined);
+  }
+
   function submitValue(): void {
     const parsed = parseValue(input);
     if (!parsed.isValid) {
@@ -47,7 +52,7 @@ export function ValueSheet({ kind, onSubmit, onClose }: Props): ReactNode {
         inputMode="numeric"
         label={t(`sounds.practice.${kind}.label`)}
         value={input}
-        onChange={setInput}
+        onChange={changeInput}
         onSubmit={submitValue}
         hint={t('sounds.practice.range', limits)}
         error={error && t(`sounds.practice.errors.${error.reason}`, limits)}

@@ -11,8 +11,7 @@ import {
 const DENSE_TEXT = '救'.repeat(400);
 
 async function renderMaker() {
-  const phone = createPhone();
-  await phone.services.billing.purchasePro();
+  const phone = createPhone({ isPro: true });
   await renderApp('/qr', phone);
   await pressControl('Make your own code');
   return phone;
@@ -31,12 +30,19 @@ it('is locked on the free tier', async () => {
 });
 
 describe('typing', () => {
-  it('counts code points and draws no code', async () => {
+  it('counts code points', async () => {
     await renderMaker();
 
     await typeText('Text', '🆘 hut');
 
     expect(screen.getByText('5/500')).toBeOnTheScreen();
+  });
+
+  it('draws no code', async () => {
+    await renderMaker();
+
+    await typeText('Text', '🆘 hut');
+
     expect(screen.queryByTestId('qr-code')).toBeNull();
   });
 

@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createNumberedCodes, isSingleCodeDense, type SavedQrCode } from '../../../core/qr/maker';
 import { createQrCode } from '../../../core/qr/qrCode';
@@ -9,7 +8,7 @@ import { Callout } from '../../../ui/Callout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { goBack } from '../../shared/goBack';
-import { useServices } from '../../shared/useServices';
+import { useDisplayLock } from '../../shared/useDisplayLock';
 import { CodeScreen } from '../CodeScreen';
 import { useDeleteCode } from './useDeleteCode';
 
@@ -17,14 +16,13 @@ type Layout = 'single' | 'parts';
 
 export function SavedCodeScreen({ code }: { code: SavedQrCode }): ReactNode {
   const { t } = useTranslation();
-  const { display } = useServices();
   const deleteCode = useDeleteCode();
   const { text } = code;
   const isDense = isSingleCodeDense(text);
   const [layout, setLayout] = useState<Layout>(isDense ? 'parts' : 'single');
   const codes = useMemo(() => ({ single: [createQrCode(text)], parts: createNumberedCodes(text) }), [text]);
 
-  useFocusEffect(useCallback(() => display.acquireLock('bright'), [display]));
+  useDisplayLock('bright');
 
   function deleteAndClose(): void {
     if (deleteCode(code)) goBack();

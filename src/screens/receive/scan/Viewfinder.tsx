@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Badge } from '../../../ui/Badge';
-import { StatusDot } from '../../../ui/StatusDot';
+import { StatusBadge } from '../../../ui/StatusBadge';
 import { useTheme } from '../../../ui/theme';
 import { colors, radii, spacing } from '../../../ui/tokens';
 import { useServices } from '../../shared/useServices';
@@ -31,7 +30,7 @@ export function Viewfinder(): ReactNode {
       </View>
       {!isTextLarge && (
         <View style={styles.status}>
-          <Badge text={t('qr.scan.cameraOn')} tone="primary" leading={<StatusDot />} />
+          <StatusBadge text={t('qr.scan.cameraOn')} />
         </View>
       )}
     </View>

@@ -24,7 +24,7 @@ function StatusLine({ isIncluded, text }: { isIncluded: boolean; text: string })
   );
 }
 
-function PendingPosition(): ReactNode {
+function PendingLocation(): ReactNode {
   const { t } = useTranslation();
   const action = useLocationProblem()?.action;
   if (!action) return <StatusLine isIncluded={false} text={t('qr.position.searching')} />;
@@ -33,13 +33,13 @@ function PendingPosition(): ReactNode {
   );
 }
 
-export function PositionStatus({ selection }: { selection: CarouselSelection }): ReactNode {
+export function LocationStatus({ selection }: { selection: CarouselSelection }): ReactNode {
   const { t } = useTranslation();
   if (selection.message.location) {
     return (
       <StatusLine isIncluded text={t(selection.isForwarded ? 'qr.position.forwarded' : 'qr.position.own')} />
     );
   }
-  if (canUpdateLocation(selection)) return <PendingPosition />;
+  if (canUpdateLocation(selection)) return <PendingLocation />;
   return <StatusLine isIncluded={false} text={t('qr.position.none')} />;
 }

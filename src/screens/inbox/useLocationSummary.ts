@@ -9,7 +9,7 @@ import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 
 /** Gives a distance only from a fresh and precise fix, because a row has no room to qualify it. */
-export function usePositionSummary(senderLocation: MessageLocation | null): string | null {
+export function useLocationSummary(senderLocation: MessageLocation | null): string | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const fix = useStore(useServices().location.store, (state) => state.fix);
