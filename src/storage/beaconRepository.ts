@@ -2,7 +2,7 @@ import type { Database } from '../ports/Database';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from './recoveryRepository';
 import { runTransaction } from './runTransaction';
 
-/** The user's switches on the beacon screen. The mesh switch is kept with the broadcast. */
+/** The user's switches on the beacon screen. A resumed beacon always broadcasts. */
 export interface BeaconSwitches {
   isLightEnabled: boolean;
   isWhistleEnabled: boolean;

@@ -37,3 +37,14 @@ describeScreen(
     await phone.getByRole('button', { name: 'Hold for controls' }).click(LONG_PRESS);
   },
 );
+
+describeScreen(
+  'beacon-no-flash-controls',
+  { device: { hasTorch: false, location: null } },
+  async (phone, { captureState }) => {
+    await phone.getByRole('button', { name: 'Hold for SOS' }).click(LONG_PRESS);
+    await captureState('beacon-no-flash');
+
+    await phone.getByRole('button', { name: 'Hold for controls' }).click(LONG_PRESS);
+  },
+);

@@ -1,3 +1,4 @@
+import { expect } from '../e2e/support/fixtures';
 import { describeScreen } from './support/describeScreen';
 
 describeScreen('notice', { isNoticeAcknowledged: false }, async (phone) => {
@@ -27,3 +28,36 @@ describeScreen('home-call', {}, async (phone, { captureState, openPhone }) => {
 
   await phone.getByRole('button', { name: 'Call 112' }).click();
 });
+
+describeScreen('activity-list', { route: '/inbox' }, async (phone, { captureState }) => {
+  await phone.evaluate(({ services }) => {
+    services.beacon.startBeacon();
+    services.sound.startSound({ kind: 'cpr', mode: 'hands-only' });
+  });
+  await phone.receiveMessage({ text: 'Injured', sequence: 1 });
+  await phone.getByRole('button', { name: /^Injured.*Mesh/ }).click();
+  await phone.receiveMessage({ id: 'second', text: 'Lost' });
+  await captureState('message-with-notices');
+
+  await phone.getByRole('button', { name: /^CPR pacer/ }).click();
+});
+
+describeScreen('not-found', { route: '/no-such-route' });
+
+describeScreen(
+  'error',
+  { device: { permissions: { camera: 'granted' } } },
+  async (phone, { browserErrors }) => {
+    await phone.evaluate(({ services }) => {
+      services.ports.QrCamera = () => {
+        throw new Error('deliberate render failure');
+      };
+    });
+    await phone.getByRole('button', { name: /^Receive/ }).click();
+    await phone.getByRole('tab', { name: 'Scan QR' }).click();
+    await phone.getByText('This screen stopped working').waitFor();
+
+    // React logs the error that the boundary caught.
+    expect(browserErrors.splice(0)).toEqual([expect.stringContaining('deliberate render failure')]);
+  },
+);

@@ -124,3 +124,15 @@ it('stops forwarding by sound when the sender is safe', async () => {
 
   expect(neighbour.device.getState().playbackTitle).toBeNull();
 });
+
+it('stops the user\'s own acoustic call for help when they send "Safe"', async () => {
+  const phone = createTestPhone();
+  phone.services.acousticSender.setRepeating(true);
+  phone.services.sender.sendMessage('acoustic', 'Injured');
+  await advanceSeconds(1);
+
+  phone.services.sender.sendMessage('mesh', 'Safe');
+  await advanceSeconds(1);
+
+  expect(phone.device.getState().playbackTitle).toBeNull();
+});

@@ -109,6 +109,10 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
       isLocationShared: locationIncluded && !isSafeText(text),
     };
 
+    // The user's own call for help must not go on playing after "Safe".
+    if (isSafeText(text) && acousticSender.store.getState().message?.forwardedId === null)
+      acousticSender.resetState();
+
     switch (channel) {
       case 'acoustic':
         return playText(text, getCoordinates(draft.isLocationShared), null);

@@ -11,6 +11,8 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SETTLE_DURATION_MS = 350;
 
 interface ScreenContext {
+  /** A state that logs an error on purpose must remove it from this list. */
+  browserErrors: string[];
   /** Opens another phone in a window of its own, for example as a mesh peer. */
   openPhone: (setup: SinglePhoneSetup) => Promise<Phone>;
   /** Captures an intermediate state under its own name. */
@@ -54,9 +56,13 @@ export function describeScreen(
   setup: SinglePhoneSetup = {},
   reachState?: (phone: Phone, context: ScreenContext) => Promise<unknown>,
 ) {
-  test(name, async ({ openPhone }) => {
+  test(name, async ({ browserErrors, openPhone }) => {
     const phone = await openPhone(setup);
-    await reachState?.(phone, { openPhone, captureState: (stateName) => captureState(phone, stateName) });
+    await reachState?.(phone, {
+      browserErrors,
+      openPhone,
+      captureState: (stateName) => captureState(phone, stateName),
+    });
     await captureState(phone, name);
   });
 }
