@@ -51,9 +51,11 @@ export function Field({
           {label}
         </Text>
         {counter !== undefined && (
-          <Text variant="caption" tone={error === undefined ? 'secondary' : 'accent'}>
-            {counter}
-          </Text>
+          <View>
+            <Text variant="caption" tone={error === undefined ? 'secondary' : 'accent'}>
+              {counter}
+            </Text>
+          </View>
         )}
       </Row>
       <TextInput

@@ -6,15 +6,17 @@ import { Icon } from './Icon';
 import { LongPressArea } from './LongPressArea';
 import { ProgressFill } from './ProgressFill';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { colors } from './tokens';
 
 interface Props {
   label: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
   onLongPress: () => void;
 }
 
 export function LongPressButton({ label, icon, onLongPress }: Props): ReactNode {
+  const { isTextLarge } = useTheme();
   return (
     <LongPressArea
       label={label}
@@ -24,7 +26,7 @@ export function LongPressButton({ label, icon, onLongPress }: Props): ReactNode 
       {(progress) => (
         <>
           <ProgressFill progress={progress} color={colors.border} />
-          <Icon icon={icon} />
+          {icon && !isTextLarge && <Icon icon={icon} />}
           <Text variant="action" align="center">
             {label}
           </Text>

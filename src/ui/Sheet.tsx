@@ -88,6 +88,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xl },
-  actions: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  actions: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: sizes.screenMargin },
 });

@@ -4,7 +4,6 @@ import { useCardStyle } from './Card';
 import { RowContent, type RowContentProps } from './RowContent';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
-import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -18,22 +17,14 @@ interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
 
 /** A short report above a screen's actions. */
 export function Toast({ icon, title, detail, action, accessory, isHighlighted = true }: Props): ReactNode {
-  const { isTextLarge } = useTheme();
   const cardStyle = useCardStyle(isHighlighted);
   const actionText = action && !accessory && (
     <Text variant="label" tone="accent">
       {action.label}
     </Text>
   );
-  // At a large text size the detail would leave no room for the screen. A screen reader still gets it.
   const content = (
-    <RowContent
-      icon={icon}
-      title={title}
-      maxTitleLineCount={2}
-      detail={isTextLarge ? undefined : detail}
-      trailing={actionText}
-    />
+    <RowContent icon={icon} title={title} maxTitleLineCount={2} detail={detail} trailing={actionText} />
   );
 
   return (

@@ -20,7 +20,6 @@ import type { PhoneId } from '../phoneIds';
 import { openEnvironmentStore, openPhoneStores } from '../sharedStores';
 import { createCommandHandler } from './createCommandHandler';
 import { createSimulatedPorts } from './createSimulatedPorts';
-import { emulateFallbackWeight } from './emulateFallbackWeight';
 import { emulateFontScale } from './emulateFontScale';
 import { openDatabaseFile } from './openDatabaseFile';
 import { patchHistory } from './patchHistory';
@@ -91,7 +90,6 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
   reportEntitlement();
   patchHistory(phoneId);
   emulateFontScale(device);
-  emulateFallbackWeight();
   document.title = `Phone ${phoneId}`;
   window.simulatedPhone = {
     ...stores,

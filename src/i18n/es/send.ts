@@ -14,8 +14,7 @@ export const send: SpanishTexts['send'] = {
   positionDoesNotFit: 'Tu ubicación no cabe. Acorta el texto o envíalo por malla o QR.',
   positionTooOld:
     'Tu última ubicación es antigua y no se incluye hasta tener una nueva. La malla sí la envía, con su hora.',
-  meshCallStaysOpen:
-    'Tu llamada de auxilio por malla sigue abierta. Envía “A salvo” por malla para cerrarla.',
+  meshCallStaysOpen: 'Tu petición de ayuda por malla sigue abierta. Envía “A salvo” por malla para cerrarla.',
   stopsSound: 'Esto detiene el sonido actual.',
   actions: { mesh: 'Enviar por malla', acoustic: 'Enviar por sonido', qr: 'Mostrar código QR' },
   sendingTitle: 'Enviando',

@@ -32,7 +32,11 @@ export function CprScreen(): ReactNode {
   }
 
   const mainAction = isRunning ? (
-    <LongPressButton icon={Square} label={t('common.holdToStop')} onLongPress={sound.stopSound} />
+    <LongPressButton
+      icon={isCompactHeight ? undefined : Square}
+      label={t('common.holdToStop')}
+      onLongPress={sound.stopSound}
+    />
   ) : (
     <Button
       variant="primary"

@@ -18,6 +18,9 @@ type ListItem = SectionItem | InboxEntry;
 /** Keeps a scrolled list still when a message arrives, but shows the message if the list is at its top. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.rescueTarget };
 
+/** About one screenful. FlashList's default of 2 fills the screen in several render and layout passes. */
+const FIRST_RENDER = { initialDrawBatchSize: 10 };
+
 function createItems(entries: readonly InboxEntry[]): ListItem[] {
   const helpEntries = entries.filter(({ isSafe }) => !isSafe);
   const safeEntries = entries.filter(({ isSafe }) => isSafe);
@@ -62,6 +65,7 @@ export function InboxList({ entries }: { entries: readonly InboxEntry[] }): Reac
       getItemType={getItemType}
       onEndReached={inbox.loadNextPage}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      overrideProps={FIRST_RENDER}
       indicatorStyle="white"
     />
   );

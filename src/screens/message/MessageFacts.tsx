@@ -9,6 +9,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { describeChannel } from '../shared/describeEntry';
 import { useAgeText } from '../shared/useAgeText';
+import { useCoordinatesText } from '../shared/useCoordinatesText';
 import { useCopyText } from '../shared/useCopyText';
 import { useFormatter } from '../shared/useFormatter';
 
@@ -21,12 +22,13 @@ function LocationRows({ location }: { location: MessageLocation }): ReactNode {
   const accuracy = accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters);
   const isQualityUnknown = accuracyMeters === null && locatedAt === null;
   const { text } = formatDecimalDegrees(location);
+  const displayText = useCoordinatesText(location);
 
   return (
     <>
       <DetailRow
         label={t('message.position')}
-        value={text}
+        value={displayText}
         action={{ label: t('location.copy'), icon: Copy, onPress: () => copyText(text) }}
       />
       <DetailRow

@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
 import type { IncomingMessage } from '../../../core/message/message';
 import { translateMessageText } from '../../../i18n/translateMessageText';
@@ -13,6 +12,7 @@ import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useCoordinatesText } from '../../shared/useCoordinatesText';
 import { useServices } from '../../shared/useServices';
 
 function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): ReactNode {
@@ -39,12 +39,13 @@ function UnsavedMessageCard({
   message: IncomingMessage;
 }): ReactNode {
   const { t } = useTranslation();
+  const coordinatesText = useCoordinatesText(location);
   return (
     <Card isHighlighted>
       <Section title={t('qr.scan.saveFailed')} gap="xs">
         <Text variant="title">{translateMessageText(t, text)}</Text>
         <Text tone="secondary">{senderTag ?? t('common.senderTag.none')}</Text>
-        {location && <Text weight="bold">{formatDecimalDegrees(location).text}</Text>}
+        {location && <Text weight="bold">{coordinatesText}</Text>}
       </Section>
     </Card>
   );
