@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from './theme';
 import { type Spacing, spacing } from './tokens';
 
@@ -19,34 +19,26 @@ interface StackProps {
   isFlexible?: boolean;
 }
 
-export function Column({
-  children,
+function getStackStyle({
   gap = 'none',
   align = 'stretch',
   justify = 'start',
   isFlexible = false,
-}: StackProps): ReactNode {
+}: StackProps): StyleProp<ViewStyle> {
   const layout = {
     gap: spacing[gap],
     alignItems: ALIGNMENTS[align],
     justifyContent: JUSTIFICATIONS[justify],
   };
-  return <View style={[layout, isFlexible && styles.flexible]}>{children}</View>;
+  return [layout, isFlexible && styles.flexible];
 }
 
-export function Row({
-  children,
-  gap = 'none',
-  align = 'center',
-  justify = 'start',
-  isFlexible = false,
-}: StackProps): ReactNode {
-  const layout = {
-    gap: spacing[gap],
-    alignItems: ALIGNMENTS[align],
-    justifyContent: JUSTIFICATIONS[justify],
-  };
-  return <View style={[styles.row, layout, isFlexible && styles.flexible]}>{children}</View>;
+export function Column({ children, ...layoutProps }: StackProps): ReactNode {
+  return <View style={getStackStyle(layoutProps)}>{children}</View>;
+}
+
+export function Row({ children, align = 'center', ...layoutProps }: StackProps): ReactNode {
+  return <View style={[styles.row, getStackStyle({ align, ...layoutProps })]}>{children}</View>;
 }
 
 interface PairProps {
