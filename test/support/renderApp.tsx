@@ -75,6 +75,10 @@ export async function longPressControl(name: string, durationMs = 1000) {
   await advanceTime();
 }
 
+export async function runAccessibilityAction(control: ReturnType<typeof getControl>, actionName: string) {
+  await applyChange(() => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
 export async function typeText(fieldLabel: string, text: string) {
   const fields = screen.getAllByLabelText(fieldLabel).filter(({ type }) => type === 'TextInput');
   await applyChange(() => fireEvent.changeText(fields[0], text));

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getInboxEntries } from '../../../test/support/phoneQueries';
 import {
   advanceTime,
-  applyChange,
   createPhones,
   getControl,
   longPressControl,
   pressControl,
   relaunchApp,
   renderApp,
+  runAccessibilityAction,
 } from '../../../test/support/renderApp';
 
 async function startBeacon(options: Parameters<typeof createPhones>[1] = {}) {
@@ -37,11 +37,7 @@ describe('starting', () => {
   it('starts from a screen-reader action', async () => {
     const phone = await renderApp();
 
-    await applyChange(() =>
-      fireEvent(getControl('Hold for SOS'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'activate' },
-      }),
-    );
+    await runAccessibilityAction(getControl('Hold for SOS'), 'activate');
 
     expect(phone.services.beacon.store.getState().session).not.toBeNull();
   });

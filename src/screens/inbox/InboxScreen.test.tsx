@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setFakePermission } from '../../../dev/fakes/fakeDevice';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
@@ -10,6 +10,7 @@ import {
   getControl,
   pressControl,
   renderApp,
+  runAccessibilityAction,
 } from '../../../test/support/renderApp';
 
 const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAt: null };
@@ -22,10 +23,7 @@ function createPhoneWithMessages(...messages) {
 
 const renderInbox = (...messages) => renderApp('/inbox', createPhoneWithMessages(...messages));
 
-const runDeleteAction = (name) =>
-  applyChange(() =>
-    fireEvent(getControl(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-  );
+const runDeleteAction = (name) => runAccessibilityAction(getControl(name), 'delete');
 
 describe('an empty inbox', () => {
   it('says how many phones are in range', async () => {

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import {
-  applyChange,
   createPhone,
   getControl,
   pressControl,
   relaunchApp,
   renderApp,
+  runAccessibilityAction,
 } from '../../../test/support/renderApp';
 
 // The preset's ScrollView has no native tag, which the grid's auto-scroll subscribes to.
@@ -46,11 +46,7 @@ it('shows a moved tile at its new position on Home after a restart', async () =>
 it('moves a tile by a screen-reader action and announces it', async () => {
   const { hardware } = await openEditor();
 
-  await applyChange(() =>
-    fireEvent(getControl('Strobe', 'radio'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveLater' },
-    }),
-  );
+  await runAccessibilityAction(getControl('Strobe', 'radio'), 'moveLater');
 
   expect(hardware.systemEvents).toContainEqual({
     type: 'announcement',

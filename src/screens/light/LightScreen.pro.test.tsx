@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   applyChange,
@@ -8,6 +8,7 @@ import {
   relaunchApp,
   renderApp,
   typeText,
+  runAccessibilityAction,
 } from '../../../test/support/renderApp';
 
 async function savePreset(name) {
@@ -28,9 +29,7 @@ it('keeps a colour locked on the free tier', async () => {
 it('flashes in the chosen colour at the chosen rate', async () => {
   const phone = await renderApp('/light?mode=strobe', createPhone({ isPro: true }));
   await pressControl('Green', 'radio');
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await runAccessibilityAction(screen.getByRole('adjustable'), 'increment');
 
   await pressControl('Start');
   await pressControl('Start flashing');
