@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { TouchBlocker } from './TouchBlocker';
 
 /**
  * Covers its parent for `durationMs` after mounting. The second half of a double tap would otherwise
@@ -13,5 +13,5 @@ export function DoubleTapGuard({ durationMs }: { durationMs: number }): ReactNod
     return () => clearTimeout(timer);
   }, [durationMs]);
 
-  return isActive && <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />;
+  return isActive && <TouchBlocker />;
 }

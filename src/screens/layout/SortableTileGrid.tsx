@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { EditableTile } from './EditableTile';
+import { GridLayoutGuard } from './GridLayoutGuard';
 import type { LayoutEditor } from './useLayoutEditor';
 
 /** As on Home. */
@@ -50,12 +51,15 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
           onDragStart={() => playHaptic('selection')}
           onDragEnd={dropTile}
           renderItem={({ item: id }) => (
-            <EditableTile
-              id={id}
-              editor={editor}
-              isSelected={id === selectedId}
-              onSelect={() => onSelect(id)}
-            />
+            <>
+              <EditableTile
+                id={id}
+                editor={editor}
+                isSelected={id === selectedId}
+                onSelect={() => onSelect(id)}
+              />
+              <GridLayoutGuard />
+            </>
           )}
         />
       </View>

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Covers its parent, so that no sibling receives a touch. Screen-reader actions are unaffected. */
+export function TouchBlocker(): ReactNode {
+  return <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />;
+}
