@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { createDevicePorts } from './src/adapters/createDevicePorts';
-import { registerMeshHeadlessTask } from './src/adapters/registerMeshHeadlessTask';
+import { registerTimerTask } from './src/adapters/registerTimerTask';
 import { AppRoot } from './src/AppRoot';
 import { createServices } from './src/services/createServices';
 
-registerMeshHeadlessTask();
+registerTimerTask();
 
 // The services live outside React, because on Android the mesh outlives the activity.
 const services = createServices(createDevicePorts());

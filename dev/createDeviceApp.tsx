@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
 import { createDevicePorts } from '../src/adapters/createDevicePorts';
-import { registerMeshHeadlessTask } from '../src/adapters/registerMeshHeadlessTask';
+import { registerTimerTask } from '../src/adapters/registerTimerTask';
 import { AppRoot } from '../src/AppRoot';
 import { createServices } from '../src/services/createServices';
 import { createFakeBillingAccount, createFakeBillingClient } from './fakes/createFakeBillingClient';
 
 /** The app on a phone's real adapters, except that purchases need no store account. */
 export function createDeviceApp(): ComponentType {
-  registerMeshHeadlessTask();
+  registerTimerTask();
   const ports = createDevicePorts();
   const billingClient = createFakeBillingClient({
     account: createFakeBillingAccount(),

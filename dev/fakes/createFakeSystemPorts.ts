@@ -19,6 +19,7 @@ export type FakeSystemEvent =
 type SystemPorts = Pick<
   Ports,
   | 'appLifecycle'
+  | 'backgroundTimers'
   | 'battery'
   | 'clipboard'
   | 'display'
@@ -67,6 +68,7 @@ export function createFakeSystemPorts(
       getStatus: () => device.getState().appStatus,
       subscribe: (listener) => subscribeToDeviceValue(device, 'appStatus', listener),
     },
+    backgroundTimers: { setEnabled: (isEnabled) => updateDevice({ areBackgroundTimersEnabled: isEnabled }) },
     battery: {
       readBattery: () => {
         const { batteryPercent, isCharging } = device.getState();

@@ -37,6 +37,7 @@ export interface FakeDeviceInputs {
 export interface FakeDeviceOutputs {
   brightness: 'system' | 'maximum' | 'minimum';
   isKeptAwake: boolean;
+  areBackgroundTimersEnabled: boolean;
   /** Null while the torch is off. */
   torchPattern: { durationsMs: readonly number[]; startedAtMonotonicMs: number } | null;
   playbackTitle: string | null;
@@ -90,6 +91,7 @@ export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {
 export const IDLE_DEVICE_OUTPUTS: FakeDeviceOutputs = {
   brightness: 'system',
   isKeptAwake: false,
+  areBackgroundTimersEnabled: false,
   torchPattern: null,
   playbackTitle: null,
   isMicrophoneOpen: false,

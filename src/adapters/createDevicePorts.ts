@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import type { Ports } from '../ports/Ports';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createAudioOutput } from './createAudioOutput';
+import { createBackgroundTimers } from './createBackgroundTimers';
 import { createBattery } from './createBattery';
 import { createBillingClient } from './createBillingClient';
 import { createClipboard } from './createClipboard';
@@ -31,6 +32,7 @@ export function createDevicePorts(): Ports {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appLifecycle: createAppLifecycle(),
     audioOutput: createAudioOutput({ clock, logger }),
+    backgroundTimers: createBackgroundTimers(),
     battery: createBattery(),
     billingClient: createBillingClient(clock),
     clipboard: createClipboard(),

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioOutput } from './AudioOutput';
+import type { BackgroundTimers } from './BackgroundTimers';
 import type { Battery } from './Battery';
 import type { BillingClient } from './BillingClient';
 import type { Clipboard } from './Clipboard';
@@ -28,6 +29,7 @@ export interface Ports {
   platform: PhonePlatform;
   appLifecycle: AppLifecycle;
   audioOutput: AudioOutput;
+  backgroundTimers: BackgroundTimers;
   battery: Battery;
   billingClient: BillingClient;
   clipboard: Clipboard;

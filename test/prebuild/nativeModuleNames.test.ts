@@ -26,6 +26,7 @@ function getBindingMethods(binding, platform) {
 }
 
 describe.each([
+  ['background-timers', 'android', '.kt'],
   ['backup-exclusion', 'ios', '.swift'],
   ['nearby-mesh', 'ios', '.swift'],
   ['nearby-mesh', 'android', '.kt'],
@@ -83,11 +84,12 @@ describe('nearby-mesh status values', () => {
   });
 });
 
-it('starts the Headless JS task under the key that JS registers', () => {
-  const adapter = readFileSync(`${PROJECT_DIRECTORY}/src/adapters/registerMeshHeadlessTask.ts`, 'utf8');
-  const [registeredKey] = findCaptures(adapter, /HEADLESS_TASK_KEY = '(\w+)'/g);
+it.each(['background-timers', 'nearby-mesh'])(
+  '%s starts the Headless JS task under the key that JS registers',
+  (moduleName) => {
+    const adapter = readFileSync(`${PROJECT_DIRECTORY}/src/adapters/registerTimerTask.ts`, 'utf8');
+    const [registeredKey] = findCaptures(adapter, /HEADLESS_TASK_KEY = '(\w+)'/g);
 
-  expect(readSource('nearby-mesh', 'BackgroundExecution.kt')).toContain(
-    `HEADLESS_TASK_KEY = "${registeredKey}"`,
-  );
-});
+    expect(readSource(moduleName, '.kt')).toContain(`HEADLESS_TASK_KEY = "${registeredKey}"`);
+  },
+);

@@ -37,7 +37,7 @@ describe('Android', () => {
 
   it('links the local modules', () => {
     expect(project.androidModuleNames).toEqual(
-      expect.arrayContaining(['nearby-mesh', 'system-volume', 'torch']),
+      expect.arrayContaining(['background-timers', 'nearby-mesh', 'system-volume', 'torch']),
     );
   });
 

@@ -32,6 +32,47 @@ it('makes no audio, volume, microphone or torch call at launch', async () => {
   expect(calls.flatMap((call) => call.mock.calls)).toEqual([]);
 });
 
+describe('background timers', () => {
+  it('run during playback', async () => {
+    const { device } = await startPlayback();
+
+    expect(device.getState().areBackgroundTimersEnabled).toBe(true);
+  });
+
+  it('run while a call prevents playback from starting', async () => {
+    const { device } = await startPlayback({ isCallActive: true });
+
+    expect(device.getState()).toMatchObject({ playbackTitle: null, areBackgroundTimersEnabled: true });
+  });
+
+  it('run after another playback takes over', async () => {
+    const { audio, device } = await startPlayback();
+
+    audio.acquirePlayback(createPlaybackClient());
+
+    expect(device.getState().areBackgroundTimersEnabled).toBe(true);
+  });
+
+  it('stop on release', async () => {
+    const { lease, device } = await startPlayback();
+
+    lease.release();
+
+    expect(device.getState().areBackgroundTimersEnabled).toBe(false);
+  });
+
+  it('do not prevent playback when they fail', async () => {
+    const hardware = createTestHardware();
+    const ports = hardware.createPorts();
+    jest.spyOn(ports.backgroundTimers, 'setEnabled').mockRejectedValue(new Error('React context lost'));
+
+    startSignals(hardware, ports).audio.acquirePlayback(createPlaybackClient());
+    await flushPromises();
+
+    expect(hardware.device.getState().playbackTitle).toBe('Clip');
+  });
+});
+
 describe('playback', () => {
   it('plays at full volume and keeps the display awake', async () => {
     const { audio, device } = await startPlayback();

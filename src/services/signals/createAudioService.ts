@@ -65,7 +65,7 @@ interface Owner {
 const IDLE_STATE: AudioState = { playbackStatus: null, volumeStatus: null };
 
 export function createAudioService(base: BaseServices): AudioService {
-  const { ports, display } = base;
+  const { ports, display, errorReporter } = base;
   const store = createStore(() => IDLE_STATE);
   const enqueueTask = createSerialQueue(ports.logger);
   let owner: Owner | null = null;
@@ -81,6 +81,11 @@ export function createAudioService(base: BaseServices): AudioService {
     if (state.playbackStatus === null || state.volumeStatus === volumeStatus) return;
     // Before the volume is raised, a reading would show a warning that is about to disappear.
     if (getVolumePolicy() !== 'hold') store.setState({ volumeStatus });
+  }
+
+  /** Timers resume a silenced player and end a single acoustic transmission, also in the background. */
+  function setBackgroundTimersEnabled(isEnabled: boolean): void {
+    errorReporter.logRejection('setBackgroundTimersEnabled', ports.backgroundTimers.setEnabled(isEnabled));
   }
 
   function releaseDevice(releasingOwner: Owner): void {
@@ -100,6 +105,7 @@ export function createAudioService(base: BaseServices): AudioService {
   function acquirePlayback(client: PlaybackClient): PlaybackLease {
     const releaseLock = display.acquireLock('awake');
     const evictedOwner = evictOwner();
+    setBackgroundTimersEnabled(true);
     const cancelPolling = ports.clock.startInterval(volume.applyPolicy, VOLUME_POLL_INTERVAL_MS);
     const playback = startRecoveringPlayback(ports, enqueueTask, {
       ...client,
@@ -120,6 +126,7 @@ export function createAudioService(base: BaseServices): AudioService {
       stopDevice: () => {
         playback.stop();
         cancelPolling();
+        setBackgroundTimersEnabled(false);
         releaseLock();
         volume.applyPolicy();
       },

@@ -1,13 +1,13 @@
 import { AppRegistry, Platform } from 'react-native';
 
-/** Equals `HEADLESS_TASK_KEY` in the nearby-mesh module's `BackgroundExecution.kt`. */
-const HEADLESS_TASK_KEY = 'NearbyMesh';
+/** Equals `HEADLESS_TASK_KEY` in the Kotlin of the nearby-mesh and background-timers modules. */
+const HEADLESS_TASK_KEY = 'BackgroundTimers';
 
 /**
  * Android runs JS timers in the background only while a Headless JS task is active. This task does no
- * work and never settles; the native module starts and finishes it with the foreground service.
+ * work and never settles; each native module starts and finishes its own instance.
  */
-export function registerMeshHeadlessTask(): void {
+export function registerTimerTask(): void {
   if (Platform.OS !== 'android') return;
   AppRegistry.registerHeadlessTask(HEADLESS_TASK_KEY, () => () => new Promise<void>(() => undefined));
 }

@@ -1,10 +1,10 @@
 import { AppRegistry, Platform } from 'react-native';
-import { registerMeshHeadlessTask } from './registerMeshHeadlessTask';
+import { registerTimerTask } from './registerTimerTask';
 
 function getRegistrations(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
-  registerMeshHeadlessTask();
+  registerTimerTask();
   return registerHeadlessTask.mock.calls;
 }
 
