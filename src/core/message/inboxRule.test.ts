@@ -29,6 +29,14 @@ describe('a message without an entry', () => {
     expect(entry).toMatchObject({ text: 'Lost', senderTag: null });
   });
 
+  it.each(['\0', ' ', '\u200B'])('has a question mark in place of the blank text %j', (text) => {
+    expect(decideChange({ text }).entry.text).toBe('?');
+  });
+
+  it('has no tag if the tag is invisible', () => {
+    expect(decideChange({ senderTag: '\u200B' }).entry.senderTag).toBeNull();
+  });
+
   it('is kept without its invalid coordinates', () => {
     expect(decideChange({ location: { ...LOCATION, lat: 91 } }).entry.location).toBeNull();
   });

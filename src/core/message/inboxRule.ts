@@ -2,7 +2,7 @@ import { areCoordinatesValid } from '../geo/location';
 import { appendLocationSuffix } from './locationSuffix';
 import type { InboxEntry, IncomingMessage } from './message';
 import { isSafeText } from './templates';
-import { sanitizeText } from './text';
+import { isBlankText, sanitizeSenderTag, sanitizeText } from './text';
 
 export interface InboxContext {
   /** The entry with the message's id, if there is one. */
@@ -16,13 +16,17 @@ export type InboxDecision =
   | { outcome: 'created' | 'updated' | 'marked-safe'; entry: InboxEntry }
   | { outcome: 'duplicate' | 'own-message' };
 
-function sanitizeMessage(message: IncomingMessage): IncomingMessage {
-  const senderTag = sanitizeText(message.senderTag ?? '');
+/** Replaces a text with no visible character. Every channel can carry it, so the entry can be forwarded. */
+const BLANK_TEXT_REPLACEMENT = '?';
+
+/** Returns the copy of `message` that may be displayed. */
+export function sanitizeMessage(message: IncomingMessage): IncomingMessage {
+  const text = sanitizeText(message.text);
   const { location } = message;
   return {
     ...message,
-    text: sanitizeText(message.text),
-    senderTag: senderTag === '' ? null : senderTag,
+    text: isBlankText(text) ? BLANK_TEXT_REPLACEMENT : text,
+    senderTag: sanitizeSenderTag(message.senderTag),
     location: location && areCoordinatesValid(location) ? location : null,
   };
 }

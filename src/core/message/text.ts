@@ -35,13 +35,18 @@ export function sanitizeText(text: string): string {
   return sanitizeMultilineText(text.replace(LINE_BREAKS_AND_TABS, ' '));
 }
 
+/** Whether `text` has only whitespace and invisible format characters. */
+export function isBlankText(text: string): boolean {
+  return BLANK_TEXT.test(text);
+}
+
 /** Returns the canonical form of typed text: sanitised and in NFC. */
 export function normalizeText(input: string): string {
   return sanitizeText(input).normalize('NFC');
 }
 
 function validateLength(text: string, maxLength: number): ParsedText {
-  if (BLANK_TEXT.test(text)) return { isValid: false, error: { reason: 'empty' } };
+  if (isBlankText(text)) return { isValid: false, error: { reason: 'empty' } };
   const length = countCodePoints(text);
   if (length > maxLength) return { isValid: false, error: { reason: 'too-long', length, maxLength } };
   return { isValid: true, text };
@@ -57,6 +62,12 @@ export function parseMultilineText(input: string, maxLength: number): ParsedText
   return validateLength(sanitizeMultilineText(input).normalize('NFC'), maxLength);
 }
 
+/** Returns a tag as it is displayed and sent: sanitised, or null if it is blank. */
+export function sanitizeSenderTag(senderTag: string | null): string | null {
+  const tag = sanitizeText(senderTag ?? '');
+  return isBlankText(tag) ? null : tag;
+}
+
 /** Accepts an empty tag. Refuses `|`, the QR field separator. */
 export function parseSenderTag(input: string): ParsedText {
   // NFKC on the whole tag would also decompose Thai vowels and turn ´ into a space with an accent.
@@ -65,7 +76,7 @@ export function parseSenderTag(input: string): ParsedText {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ');
-  if (BLANK_TEXT.test(tag)) return { isValid: true, text: '' };
+  if (isBlankText(tag)) return { isValid: true, text: '' };
   if (tag.includes('|')) return { isValid: false, error: { reason: 'forbidden-character', character: '|' } };
   return parseText(tag, MAX_SENDER_TAG_LENGTH);
 }

@@ -33,8 +33,7 @@ function ReplyButton({ messageId }: { messageId: string }): ReactNode {
   const hasReplied = useReplies(messageId).some(({ isOwn }) => isOwn);
 
   function sendReply(): void {
-    const { senderTag } = settings.store.getState();
-    replies.sendReply(messageId, senderTag === '' ? null : senderTag);
+    replies.sendReply(messageId, settings.store.getState().senderTag);
     playHaptic('success');
     ports.screenReader.announceText(t('inbox.ownReply'));
   }

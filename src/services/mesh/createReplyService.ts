@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Emitter } from '../../core/createEmitter';
 import { MAX_TTL, type Packet } from '../../core/mesh/packet';
-import { sanitizeText } from '../../core/message/text';
+import { sanitizeSenderTag } from '../../core/message/text';
 import { convertToUnixSeconds, DAY_MS, HOUR_MS } from '../../core/time';
 import {
   deleteOrphanedReplies,
@@ -81,7 +81,7 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
   }
 
   function receiveReply({ id, tag }: Packet, replyTo: string, writePacket: () => void): void {
-    const senderTag = sanitizeText(tag ?? '') || null;
+    const senderTag = sanitizeSenderTag(tag ?? null);
     const reply = { id, replyTo, senderTag, receivedAt: clock.getTimeMs(), isOwn: false };
     const isNew = !hasReply(database, id);
     runTransaction(database, () => {

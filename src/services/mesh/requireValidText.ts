@@ -1,4 +1,10 @@
-import { MAX_TEXT_LENGTH, type ParsedText, parseSenderTag, parseText } from '../../core/message/text';
+import {
+  MAX_TEXT_LENGTH,
+  type ParsedText,
+  parseSenderTag,
+  parseText,
+  sanitizeSenderTag,
+} from '../../core/message/text';
 
 // The composer reports invalid input to the user. Here it is a programming error, and peers would drop the packet.
 
@@ -13,6 +19,5 @@ export function requireMessageText(text: string): string {
 
 /** Returns null for an empty tag. */
 export function requireSenderTag(senderTag: string | null): string | null {
-  const tag = unwrapText('senderTag', parseSenderTag(senderTag ?? ''));
-  return tag === '' ? null : tag;
+  return sanitizeSenderTag(unwrapText('senderTag', parseSenderTag(senderTag ?? '')));
 }

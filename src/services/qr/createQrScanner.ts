@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { InboxDecision } from '../../core/message/inboxRule';
+import { type InboxDecision, sanitizeMessage } from '../../core/message/inboxRule';
 import type { IncomingMessage } from '../../core/message/message';
-import { sanitizeMultilineText, sanitizeText } from '../../core/message/text';
+import { sanitizeMultilineText } from '../../core/message/text';
 import { createPartAssembler, PART_TIMEOUT_MS, type PartProgress } from '../../core/qr/createPartAssembler';
 import { decodePart, decodePayload, type QrPart } from '../../core/qr/payload';
 import { SECOND_MS } from '../../core/time';
@@ -55,11 +55,7 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
   let cancelPartTimeout: CancelTimer | undefined;
 
   function saveMessage(message: IncomingMessage): ScanResult {
-    const senderTag = message.senderTag && sanitizeText(message.senderTag);
-    let result: ScanResult = {
-      outcome: 'save-failed',
-      message: { ...message, text: sanitizeText(message.text), senderTag },
-    };
+    let result: ScanResult = { outcome: 'save-failed', message: sanitizeMessage(message) };
     errorReporter.tryWrite('saveScannedMessage', () => {
       result = convertToResult(inbox.receiveMessage(message), message.id);
     });

@@ -4,7 +4,7 @@ import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
 import type { Coordinates } from '../../core/geo/location';
 import type { Channel, InboxEntry } from '../../core/message/message';
 import { isSafeText, TEMPLATE_TEXTS } from '../../core/message/templates';
-import type { TextError } from '../../core/message/text';
+import { sanitizeSenderTag, type TextError } from '../../core/message/text';
 import { convertToUnixSeconds } from '../../core/time';
 import type { BaseServices } from '../createBaseServices';
 import type { LocationService } from '../location/createLocationService';
@@ -105,7 +105,7 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
     const { locationIncluded, senderTag } = settings.store.getState();
     const draft: Draft = {
       text,
-      senderTag: senderTag === '' ? null : senderTag,
+      senderTag: sanitizeSenderTag(senderTag),
       isLocationShared: locationIncluded && !isSafeText(text),
     };
 
