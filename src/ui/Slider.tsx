@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
-import { getAdjacentSteps } from '../core/signal/numberInput';
+import { getAdjacentSteps } from '../core/numberRange';
 import { useTheme } from './theme';
 import { colors, sizes } from './tokens';
 

@@ -1,6 +1,6 @@
+import { clampToRange, listSteps, type NumberRange } from '../numberRange';
 import { SECOND_MS } from '../time';
 import { MORSE_SOS_PATTERN } from './distressPatterns';
-import { clampToRange, listSteps, type NumberRange } from './numberInput';
 import type { Pattern } from './pattern';
 
 export const LIGHT_MODES = ['strobe', 'morse', 'steady', 'torch'] as const;

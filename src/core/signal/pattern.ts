@@ -1,4 +1,4 @@
-import { clampToRange, type NumberRange } from './numberInput';
+import { clampToRange, type NumberRange } from '../numberRange';
 
 const DRAWN_DURATION_MS = 3000;
 const DRAWN_PERIOD_COUNT_RANGE: NumberRange = { min: 2, max: 10 };

@@ -1,6 +1,6 @@
+import { clampToRange } from '../numberRange';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { CPR_PATTERNS, type CprMode } from './cpr';
-import { clampToRange, METRONOME_TEMPO_RANGE_BPM, TONE_FREQUENCY_RANGE_HZ } from './numberInput';
 import type { Pattern } from './pattern';
 import { type SoundId, SOUNDS } from './sounds';
 import {
@@ -10,6 +10,7 @@ import {
   SAMPLE_RATE_HZ,
   type SoundDefinition,
 } from './synthesis';
+import { METRONOME_TEMPO_RANGE_BPM, TONE_FREQUENCY_RANGE_HZ } from './toneRanges';
 import { createPartialSum, createTone } from './waveforms';
 
 export type SoundSignal =

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getAdjacentSteps } from '../../core/signal/numberInput';
+import { getAdjacentSteps } from '../../core/numberRange';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Slider } from '../../ui/Slider';

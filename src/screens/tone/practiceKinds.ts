@@ -1,14 +1,12 @@
+import type { NumberRange } from '../../core/numberRange';
+import { type ParsedNumber, parseFrequencyHz, parseTempoBpm } from '../../core/signal/numberInput';
+import type { SoundSignal } from '../../core/signal/soundSignal';
 import {
   listFrequenciesHz,
   listTemposBpm,
   METRONOME_TEMPO_RANGE_BPM,
-  type NumberRange,
-  type ParsedNumber,
-  parseFrequencyHz,
-  parseTempoBpm,
   TONE_FREQUENCY_RANGE_HZ,
-} from '../../core/signal/numberInput';
-import type { SoundSignal } from '../../core/signal/soundSignal';
+} from '../../core/signal/toneRanges';
 
 export const PRACTICE_KINDS = ['tone', 'metronome'] as const;
 export type PracticeKind = (typeof PRACTICE_KINDS)[number];
