@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { LONG_PRESS } from './support/longPress';
 import type { Phone } from './support/Phone';
 
-const LONG_PRESS = { delay: 2500 };
 const LOCATED = { device: { permissions: { location: 'granted' } } } as const;
 
 async function startBeacon(phone: Phone) {

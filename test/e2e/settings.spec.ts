@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { LONG_PRESS } from './support/longPress';
 
 /** Longer than the delay after which a held tile starts to follow the pointer. */
 const DRAG_ACTIVATION_MS = 600;
@@ -40,7 +41,7 @@ test('shows the notice and an empty inbox after deleting all data', async ({ ope
   await phone.receiveMessage({ text: 'Injured' });
 
   await phone.getByRole('button', { name: 'Delete all data' }).click();
-  await phone.getByRole('button', { name: 'Hold to delete' }).click({ delay: 2500 });
+  await phone.getByRole('button', { name: 'Hold to delete' }).click(LONG_PRESS);
   await phone.getByRole('button', { name: 'I understand' }).click();
   await phone.getByRole('button', { name: 'Inbox' }).click();
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { LONG_PRESS } from './support/longPress';
 
 test('flashes from a Home tile until a long press', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -8,7 +9,7 @@ test('flashes from a Home tile until a long press', async ({ openPhone }) => {
   await expect(phone.getByTestId('flash-surface')).toHaveCSS('opacity', '0');
   await expect(phone.getByTestId('flash-surface')).toHaveCSS('opacity', '1');
 
-  await phone.getByRole('button', { name: 'Hold to stop' }).click({ delay: 2500 });
+  await phone.getByRole('button', { name: 'Hold to stop' }).click(LONG_PRESS);
 
   await expect.poll(phone.getDevice).toMatchObject({ brightness: 'system', torchPattern: null });
 });

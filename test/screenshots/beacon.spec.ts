@@ -1,6 +1,5 @@
+import { LONG_PRESS } from '../e2e/support/longPress';
 import { describeScreen } from './support/describeScreen';
-
-const LONG_PRESS = { delay: 1500 };
 
 describeScreen('home-resume', {}, async (phone, { captureState, openPhone }) => {
   await phone.getByRole('button', { name: 'Hold for SOS' }).click(LONG_PRESS);

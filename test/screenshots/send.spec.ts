@@ -1,7 +1,7 @@
+import { LONG_PRESS } from '../e2e/support/longPress';
 import { describeScreen } from './support/describeScreen';
 
 const LOCATED = { permissions: { location: 'granted' } } as const;
-const LONG_PRESS = { delay: 1500 };
 
 describeScreen(
   'send-safe-offer',

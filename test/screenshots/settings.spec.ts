@@ -1,3 +1,4 @@
+import { LONG_PRESS } from '../e2e/support/longPress';
 import type { Phone } from '../e2e/support/Phone';
 import { describeScreen } from './support/describeScreen';
 
@@ -89,7 +90,7 @@ describeScreen('delete-data-failed', { route: '/settings/delete-data' }, async (
 
   await phone.evaluate(({ services }) => services.broadcast.stopBroadcast());
   await phone.setDevice({ isDiskFull: true });
-  await phone.getByRole('button', { name: 'Hold to delete' }).click({ delay: 2500 });
+  await phone.getByRole('button', { name: 'Hold to delete' }).click(LONG_PRESS);
   await phone.getByText('Nothing was deleted').last().waitFor();
 });
 

@@ -1,3 +1,4 @@
+import { LONG_PRESS } from '../e2e/support/longPress';
 import type { Phone } from '../e2e/support/Phone';
 import { describeScreen } from './support/describeScreen';
 import { pressButton } from './support/pressButton';
@@ -7,7 +8,7 @@ function selectOption(phone: Phone, name: string) {
 }
 
 function holdToStop(phone: Phone) {
-  return phone.getByRole('button', { name: 'Hold to stop' }).click({ delay: 1500 });
+  return phone.getByRole('button', { name: 'Hold to stop' }).click(LONG_PRESS);
 }
 
 describeScreen('light-running-notes', { route: '/light?mode=morse' }, async (phone, { captureState }) => {
