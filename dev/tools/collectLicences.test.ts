@@ -1,15 +1,34 @@
 import packageJson from '../../package.json';
-import licences from '../../src/screens/licences/licences.json';
 import { collectLicences } from './collectLicences';
 
-describe('licences.json (update it with `npm run licences`)', () => {
-  it('names the font and every dependency once', () => {
-    const expectedNames = ['JetBrains Mono', ...Object.keys(packageJson.dependencies)];
+function findLicence(name, sources) {
+  return collectLicences(sources).find(({ names }) => names.includes(name));
+}
 
-    expect(licences.flatMap(({ names }) => names).sort()).toEqual(expectedNames.sort());
-  });
+it('names the font and every direct dependency once', () => {
+  const expectedNames = ['JetBrains Mono', ...Object.keys(packageJson.dependencies)];
 
-  it('holds the texts of the installed versions', () => {
-    expect(licences).toEqual(collectLicences());
-  });
+  const licences = collectLicences(['src/AppRoot.tsx', 'node_modules/react/index.js']);
+
+  expect(licences.flatMap(({ names }) => names).sort()).toEqual(expectedNames.sort());
+});
+
+it('holds the copyright notice of a bundled indirect dependency', () => {
+  const licence = findLicence('qrcode', ['node_modules/qrcode/lib/browser.js']);
+
+  expect(licence.paragraphs).toContain('Copyright (c) 2012 Ryan Day');
+});
+
+it('attributes a module of a nested installation to the innermost package', () => {
+  const licence = findLicence('semver', [
+    'node_modules/react-native-reanimated/node_modules/semver/index.js',
+  ]);
+
+  expect(licence.spdxId).toBe('ISC');
+});
+
+it('states the licence of the manifest for a package without a licence file', () => {
+  const name = '@react-native/normalize-colors';
+
+  expect(findLicence(name, [`node_modules/${name}/index.js`]).paragraphs).toEqual(['MIT License']);
 });

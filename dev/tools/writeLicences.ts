@@ -1,7 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { collectLicences } from './collectLicences';
+import { readPhoneBundles } from './readPhoneBundles';
 
 const OUTPUT_PATH = path.join(__dirname, '../../src/screens/licences/licences.json');
 
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(collectLicences(), null, 2)}\n`);
+const licences = collectLicences(readPhoneBundles().flatMap(({ sources }) => sources));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`);

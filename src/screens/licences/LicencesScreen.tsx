@@ -43,7 +43,7 @@ export function LicencesScreen(): ReactNode {
           onClose={() => setOpenLicence(null)}
           actions={<Button label={t('common.close')} onPress={() => setOpenLicence(null)} />}
         >
-          <Text variant="caption">{openLicence.text}</Text>
+          <Text variant="caption">{openLicence.paragraphs.join('\n\n')}</Text>
         </Sheet>
       )}
     </AppScreen>
