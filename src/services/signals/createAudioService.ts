@@ -105,7 +105,6 @@ export function createAudioService(base: BaseServices): AudioService {
   function acquirePlayback(client: PlaybackClient): PlaybackLease {
     const releaseLock = display.acquireLock('awake');
     const evictedOwner = evictOwner();
-    setBackgroundTimersEnabled(true);
     const cancelPolling = ports.clock.startInterval(volume.applyPolicy, VOLUME_POLL_INTERVAL_MS);
     const playback = startRecoveringPlayback(ports, enqueueTask, {
       ...client,
@@ -132,6 +131,7 @@ export function createAudioService(base: BaseServices): AudioService {
       },
     };
     owner = playbackOwner;
+    setBackgroundTimersEnabled(true);
     store.setState({ playbackStatus: 'starting' });
     evictedOwner?.onTakeover();
     return { getPositionMs: playback.getPositionMs, release: () => releaseDevice(playbackOwner) };
