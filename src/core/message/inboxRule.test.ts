@@ -29,9 +29,12 @@ describe('a message without an entry', () => {
     expect(entry).toMatchObject({ text: 'Lost', senderTag: null });
   });
 
-  it.each(['\0', ' ', '\u200B'])('has a question mark in place of the blank text %j', (text) => {
-    expect(decideChange({ text }).entry.text).toBe('?');
-  });
+  it.each(['\0', ' ', '\u200B', '\u3164', '\uFE0F'])(
+    'has a question mark in place of the blank text %j',
+    (text) => {
+      expect(decideChange({ text }).entry.text).toBe('?');
+    },
+  );
 
   it('has no tag if the tag is invisible', () => {
     expect(decideChange({ senderTag: '\u200B' }).entry.senderTag).toBeNull();

@@ -7,7 +7,7 @@ const LINE_BREAK = /\r\n|[\v\f\r\u0085\u2028\u2029]/g;
 const CONTROL_AND_BIDI_CHARACTERS = /(?![\n\t])[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 /** With the `u` flag this range matches only unpaired surrogates, which UTF-8 cannot encode. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
-const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
+const BLANK_TEXT = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}]*$/u;
 const FULL_AND_HALF_WIDTH_FORMS = /[\uFF00-\uFFEF]+/g;
 
 export type TextError =
@@ -35,7 +35,7 @@ export function sanitizeText(text: string): string {
   return sanitizeMultilineText(text.replace(LINE_BREAKS_AND_TABS, ' '));
 }
 
-/** Whether `text` has only whitespace and invisible format characters. */
+/** Whether `text` has only whitespace and invisible characters. */
 export function isBlankText(text: string): boolean {
   return BLANK_TEXT.test(text);
 }

@@ -2,7 +2,13 @@ import { type } from 'arktype';
 import type { Coordinates } from '../geo/location';
 import { appendLocationSuffix, splitLocationSuffix } from '../message/locationSuffix';
 import { type IncomingMessage, MESSAGE_ID_PATTERN } from '../message/message';
-import { countCodePoints, MAX_SENDER_TAG_LENGTH, MAX_TEXT_LENGTH, sanitizeText } from '../message/text';
+import {
+  countCodePoints,
+  isBlankText,
+  MAX_SENDER_TAG_LENGTH,
+  MAX_TEXT_LENGTH,
+  sanitizeText,
+} from '../message/text';
 import { createQrCodeSeries, type QrCode } from './qrCode';
 
 const PAYLOAD_PREFIX = 'SOS1';
@@ -34,7 +40,7 @@ const payloadSchema = type({
   tag: type('string').narrow((tag) => countCodePoints(tag) <= MAX_SENDER_TAG_LENGTH),
   ts: /^-?\d{1,16}$/,
   text: type('string').narrow(
-    (text) => sanitizeText(text) !== '' && countCodePoints(text) <= MAX_TEXT_LENGTH,
+    (text) => !isBlankText(sanitizeText(text)) && countCodePoints(text) <= MAX_TEXT_LENGTH,
   ),
 });
 
