@@ -1,7 +1,7 @@
 // Checks the exported bundles: no development code, bytecode within the size budget, and every licence listed.
 import { isDeepStrictEqual } from 'node:util';
 import licences from '../../src/screens/licences/licences.json';
-import { collectLicences } from './collectLicences';
+import { collectLicences, type Licence } from './collectLicences';
 import { type PhoneBundle, readPhoneBundles } from './readPhoneBundles';
 
 const MAX_BYTECODE_BYTE_COUNT = 6_500_000;
@@ -25,10 +25,23 @@ function checkBundle({ platform, bytecodeByteCount, sources }: PhoneBundle): str
   return errors;
 }
 
-const bundles = readPhoneBundles();
-const errors = bundles.flatMap(checkBundle);
-if (!isDeepStrictEqual(licences, collectLicences(bundles.flatMap(({ sources }) => sources)))) {
-  errors.push('licences.json differs from the bundled packages; run `npm run licences`');
+function listMissingNames(actual: Licence[], expected: Licence[]): string[] {
+  return expected
+    .filter((licence) => !actual.some((candidate) => isDeepStrictEqual(candidate, licence)))
+    .flatMap(({ names }) => names);
 }
+
+function checkLicences(sources: string[]): string[] {
+  const bundledLicences = collectLicences(sources);
+  const differingNames = new Set([
+    ...listMissingNames(licences, bundledLicences),
+    ...listMissingNames(bundledLicences, licences),
+  ]);
+  if (differingNames.size === 0) return [];
+  return [`licences.json is out of date for ${[...differingNames].join(', ')}; run \`npm run licences\``];
+}
+
+const bundles = readPhoneBundles();
+const errors = [...bundles.flatMap(checkBundle), ...checkLicences(bundles.flatMap(({ sources }) => sources))];
 errors.forEach((error) => console.error(error));
 process.exitCode = errors.length === 0 ? 0 : 1;

@@ -7,7 +7,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 /** Greedy, so that it matches the innermost package of a nested installation. */
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
-interface Licence {
+export interface Licence {
   /** The works that share `paragraphs`. */
   names: string[];
   spdxId: string;
