@@ -9,7 +9,7 @@ export function createFakeLocationSource(device: FakeDevice, clock: Clock): Loca
   function getFix(): LocationFix | null {
     const { location, isLocationOn, permissions } = device.getState();
     if (!location || !isLocationOn || permissions.location !== 'granted') return null;
-    return { ...location, timeMs: clock.getTimeMs() };
+    return { ...location, timeMs: clock.getUnixMs() };
   }
 
   return {

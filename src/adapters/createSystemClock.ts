@@ -2,7 +2,7 @@ import type { Clock } from '../ports/Clock';
 
 export function createSystemClock(): Clock {
   return {
-    getTimeMs: () => Date.now(),
+    getUnixMs: () => Date.now(),
     getMonotonicMs: () => performance.now(),
     startTimeout: (callback, delayMs) => {
       const timer = setTimeout(callback, delayMs);

@@ -65,7 +65,7 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
         hops: 0,
         sequence: 0,
         ts: null,
-        sentAt: clock.getTimeMs(),
+        sentAt: clock.getUnixMs(),
         location: coordinates && { ...coordinates, accuracyMeters: null, locatedAt: null },
       });
       store.setState({ outcome: outcome === 'created' ? null : { type: 'repeated' } });

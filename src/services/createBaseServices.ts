@@ -9,6 +9,7 @@ import { createPermissionService, type PermissionService } from './createPermiss
 import { createSettingsService, type SettingsService } from './createSettingsService';
 import { createToastService, type ToastService } from './createToastService';
 import { createInboxService, type InboxService } from './inbox/createInboxService';
+import { createSteadyClock, type SteadyClock } from './time/createSteadyClock';
 
 /** The services that every feature builds on. */
 export interface BaseServices {
@@ -20,15 +21,17 @@ export interface BaseServices {
   localization: LocalizationService;
   permissions: PermissionService;
   settings: SettingsService;
+  steadyClock: SteadyClock;
   storage: Storage;
   t: Translate;
   toasts: ToastService;
 }
 
 export function createBaseServices(ports: Ports): BaseServices {
-  const { clock, logger } = ports;
+  const { appLifecycle, clock, logger } = ports;
   const storage = openStorage(ports.databaseProvider, logger);
   const { database } = storage;
+  const steadyClock = createSteadyClock({ appLifecycle, clock, database });
   const localization = createLocalizationService(ports);
   const toasts = createToastService(ports);
   const { t } = localization;
@@ -56,6 +59,7 @@ export function createBaseServices(ports: Ports): BaseServices {
     localization,
     permissions: createPermissionService(ports),
     settings: createSettingsService({ clock, database, errorReporter }),
+    steadyClock,
     storage,
     t,
     toasts,

@@ -180,7 +180,7 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   function runBeacon(switches: BeaconSwitches): void {
     const { session, interruptedStartedAt } = store.getState();
     if (session) return;
-    const startedAt = interruptedStartedAt ?? clock.getTimeMs();
+    const startedAt = interruptedStartedAt ?? clock.getUnixMs();
     store.setState({
       interruptedStartedAt: null,
       session: {

@@ -37,7 +37,7 @@ export function createSettingsService({ clock, database, errorReporter }: Depend
     store,
     updateSettings,
     acknowledgeNotice: () =>
-      updateSettings({ safetyAckAt: clock.getTimeMs(), noticeVersion: NOTICE_VERSION }),
+      updateSettings({ safetyAckAt: clock.getUnixMs(), noticeVersion: NOTICE_VERSION }),
     reloadFromDatabase: () => store.setState(readSettings(database)),
   };
 }

@@ -33,7 +33,7 @@ function setProStored({ clock, databaseProvider, logger }: Ports, isProStored: b
     else
       writeEntitlement(database, {
         transactionId: 'simulator',
-        verifiedAt: clock.getTimeMs(),
+        verifiedAt: clock.getUnixMs(),
         source: 'purchase',
       });
   } catch (error) {

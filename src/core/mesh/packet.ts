@@ -14,11 +14,16 @@ export interface PacketContent {
   text: string;
   /** Unix seconds on the sender's clock, which may be wrong. */
   ts: number;
-  // An invalid location does not invalidate the packet, so these four are checked when they are read.
+  // An invalid value in these seven fields does not invalidate the packet, so each is checked when it is read.
   lat?: unknown;
   lon?: unknown;
   accuracyMeters?: unknown;
   fixAgeSeconds?: unknown;
+  /** The age of the incident when this revision was created. */
+  incidentAgeSeconds?: unknown;
+  /** The result of `encodeDetails`; omitted when it is 0. */
+  details?: unknown;
+  batteryPercent?: unknown;
   replyTo?: string;
   sequence?: number;
   /** Ed25519, in lower-case hexadecimal. */

@@ -3,6 +3,8 @@ import type { Coordinates } from '../geo/location';
 
 export type Channel = 'mesh' | 'acoustic' | 'qr';
 
+export type MessageKind = 'distress' | 'safe';
+
 export const MESSAGE_ID_PATTERN = /^[\w.~-]{1,64}$/;
 export const MESSAGE_ID_BYTE_COUNT = 16;
 

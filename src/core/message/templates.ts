@@ -1,3 +1,5 @@
+import type { MessageKind } from './message';
+
 const TEMPLATE_IDS = ['sos', 'injured', 'lost', 'safe'] as const;
 
 export type TemplateId = (typeof TEMPLATE_IDS)[number];
@@ -12,6 +14,11 @@ export const TEMPLATE_TEXTS: Record<TemplateId, string> = {
 
 export function findTemplateId(text: string): TemplateId | undefined {
   return TEMPLATE_IDS.find((id) => TEMPLATE_TEXTS[id] === text);
+}
+
+/** The wire formats have no field for the kind, so decoders derive it from `text`. */
+export function getMessageKind(text: string): MessageKind {
+  return text === TEMPLATE_TEXTS.safe ? 'safe' : 'distress';
 }
 
 export function isSafeText(text: string): boolean {

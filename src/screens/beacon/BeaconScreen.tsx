@@ -66,7 +66,7 @@ export function BeaconScreen(): ReactNode {
     <AppScreen
       title={t('beacon.title')}
       ownActivity="beacon"
-      headerAccessory={<ElapsedTime getElapsedMs={(clock) => clock.getTimeMs() - session.startedAt} />}
+      headerAccessory={<ElapsedTime getElapsedMs={(clock) => clock.getUnixMs() - session.startedAt} />}
       actions={
         <>
           <Pair isAlwaysSideBySide>

@@ -49,7 +49,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const deleteEntry = useDeleteEntry();
-  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getTimeMs()));
+  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getUnixMs()));
   const statusLines = useStatusLines(entry);
   const { id, isRead } = entry;
   const text = translateMessageText(t, entry.text);

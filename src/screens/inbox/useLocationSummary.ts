@@ -14,7 +14,7 @@ export function useLocationSummary(senderLocation: MessageLocation | null): stri
   const formatter = useFormatter();
   const fix = useStore(useServices().location.store, (state) => state.fix);
   const isFixReliable = useClockValue((clock) => {
-    const quality = fix && getFixQuality(fix, clock.getTimeMs());
+    const quality = fix && getFixQuality(fix, clock.getUnixMs());
     return quality !== null && !quality.isStale && !quality.isApproximate;
   });
 

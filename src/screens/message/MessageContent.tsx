@@ -27,7 +27,7 @@ function SenderState({ entry: { isSafe, location } }: { entry: InboxEntry }): Re
 
 export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getTimeMs()));
+  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getUnixMs()));
   return (
     <>
       <MessageHeading

@@ -17,7 +17,7 @@ function PayloadNotes({ channel, text }: { channel: 'acoustic' | 'qr'; text: str
   const { broadcast, location, settings, sound } = useServices();
   const isShared = useStore(settings.store, (state) => state.locationIncluded) && !isSafeText(text);
   const fix = useStore(location.store, (state) => (isShared ? state.fix : null));
-  const isFixFresh = useClockValue((clock) => getFreshCoordinates(fix, clock.getTimeMs()) !== null);
+  const isFixFresh = useClockValue((clock) => getFreshCoordinates(fix, clock.getUnixMs()) !== null);
   const isSoundPlaying = useStore(sound.store, (state) => state.session !== null);
   const hasOpenMessage = useStore(broadcast.store, (state) => state.openMessages.length > 0);
   const composed = channel === 'acoustic' ? composeAcousticText(text, isFixFresh ? fix : null) : null;

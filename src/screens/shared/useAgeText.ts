@@ -7,5 +7,5 @@ export function useAgeText(timeMs: number): string;
 export function useAgeText(timeMs: number | null): string | undefined;
 export function useAgeText(timeMs: number | null): string | undefined {
   const { t } = useTranslation();
-  return useClockValue((clock) => (timeMs === null ? undefined : formatAge(t, clock.getTimeMs() - timeMs)));
+  return useClockValue((clock) => (timeMs === null ? undefined : formatAge(t, clock.getUnixMs() - timeMs)));
 }

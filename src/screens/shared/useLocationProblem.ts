@@ -31,7 +31,7 @@ export function useLocationProblem(): LocationProblem | null {
   const allowPermission = useAllowPermission();
   const openSettings = useOpenSettings();
   const state = useStore(useServices().location.store);
-  const type = useClockValue((clock) => getProblemType(state, clock.getTimeMs()));
+  const type = useClockValue((clock) => getProblemType(state, clock.getUnixMs()));
   if (type === null) return null;
 
   const actions: Partial<Record<ProblemType, LocationProblem['action']>> = {

@@ -59,7 +59,7 @@ export function createBillingFlows(
 
   function markPurchaseStarted(): void {
     errorReporter.tryWrite('writePurchaseStartedAt', () =>
-      writeRecoveryValue(database, 'purchaseStartedAt', clock.getTimeMs()),
+      writeRecoveryValue(database, 'purchaseStartedAt', clock.getUnixMs()),
     );
   }
 

@@ -83,7 +83,7 @@ export function createBillingService(base: BaseServices): BillingService {
     }
 
     const isUnchanged = readRecoveryValue(database, 'purchaseStartedAt') === startedAt;
-    const hasExpired = Math.abs(clock.getTimeMs() - startedAt) > APPROVAL_WINDOW_MS;
+    const hasExpired = Math.abs(clock.getUnixMs() - startedAt) > APPROVAL_WINDOW_MS;
     if (isUnchanged && hasExpired) deleteRecoveryValue(database, 'purchaseStartedAt');
   }
 

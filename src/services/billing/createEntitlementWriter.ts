@@ -30,7 +30,7 @@ export function createEntitlementWriter(
   }
 
   function writePurchase(transactionId: string, outcome: SuccessOutcome): void {
-    const verifiedAt = clock.getTimeMs();
+    const verifiedAt = clock.getUnixMs();
     const source = outcome === 'purchased' ? 'purchase' : 'restore';
     runTransaction(database, () => {
       writeEntitlement(database, { transactionId, verifiedAt, source });

@@ -97,7 +97,7 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
       entry: readInboxEntry(database, message.id),
       isSeen: isPacketSeen(database, message.id),
       isOwnMessage: readSentMessage(database, message.id) !== undefined,
-      nowMs: clock.getTimeMs(),
+      nowMs: clock.getUnixMs(),
     });
   }
 
@@ -107,7 +107,7 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
       writeRelatedRows?.();
       if ('entry' in decision) writeInboxEntry(database, decision.entry);
       if (message.channel === 'qr') setEntryDeleted(database, message.id, false);
-      markPacketSeen(database, message.id, clock.getTimeMs());
+      markPacketSeen(database, message.id, clock.getUnixMs());
     });
     publishEntry(message.id);
     decisions.emit(decision);
@@ -147,7 +147,7 @@ export function createInboxService({ clock, database, errorReporter }: Dependenc
 
   function pruneSeenPackets(): void {
     errorReporter.tryWrite('pruneSeenPackets', () =>
-      deletePacketsSeenBefore(database, clock.getTimeMs() - DAY_MS),
+      deletePacketsSeenBefore(database, clock.getUnixMs() - DAY_MS),
     );
   }
 

@@ -1,13 +1,11 @@
 import type { Packet } from '../../core/mesh/packet';
 import type { BaseServices } from '../createBaseServices';
 import type { PacketStore } from './createPacketStore';
-import type { SteadyClock } from './createSteadyClock';
 
 /** What the parts of the mesh share. */
 export interface MeshContext extends BaseServices {
   /** The `origin` of the packets that this launch creates. */
   origin: string;
   packetStore: PacketStore;
-  steadyClock: SteadyClock;
   verifyPacket: (packet: Packet) => boolean;
 }

@@ -42,7 +42,7 @@ export function createBroadcastService(
   function describeMessage({ packet, createdAtMs }: StoredPacket): OutgoingMessage {
     const { id, text, senderTag, location } = convertToMessage(
       packet,
-      steadyClock.convertToWallMs(createdAtMs),
+      steadyClock.convertToUnixMs(createdAtMs),
     );
     const isLocationShared = ownMessages.getKeys().some((key) => key.id === id && key.isLocationShared);
     return { id, text, senderTag, ts: packet.ts, location, isLocationShared };
@@ -78,7 +78,7 @@ export function createBroadcastService(
 
   function convertFix({ lat, lon, accuracyMeters, timeMs }: LocationFix): MessageLocation | null {
     if (!areCoordinatesValid({ lat, lon })) return null;
-    return { lat, lon, accuracyMeters, locatedAt: steadyClock.convertFromWallMs(timeMs) };
+    return { lat, lon, accuracyMeters, locatedAt: steadyClock.convertFromUnixMs(timeMs) };
   }
 
   function startOwnRepeater(id: string): void {
@@ -108,7 +108,7 @@ export function createBroadcastService(
   /** "Safe" has no key and so no hourly revision: its broadcast ends when it expires. */
   function updateOwnBroadcast(): void {
     const stored = ownRepeater && packetStore.getOwnPacket(ownRepeater.id);
-    if (stored && isSafeText(stored.packet.text) && isExpired(stored, steadyClock.getTimeMs()))
+    if (stored && isSafeText(stored.packet.text) && isExpired(stored, steadyClock.getSteadyMs()))
       endOwnBroadcast();
     publishState();
   }

@@ -26,7 +26,7 @@ export function createForwarder(context: MeshContext, node: MeshNode, onChange: 
   }
 
   function isFinished(stored: StoredPacket | undefined): boolean {
-    return !stored || isSafeText(stored.packet.text) || isExpired(stored, steadyClock.getTimeMs());
+    return !stored || isSafeText(stored.packet.text) || isExpired(stored, steadyClock.getSteadyMs());
   }
 
   function updateForwarding(): void {
@@ -40,9 +40,9 @@ export function createForwarder(context: MeshContext, node: MeshNode, onChange: 
     if (entry.isSafe || held?.isOwn || (held && isSafeText(held.packet.text))) return false;
     stopForwarding();
     enableMesh(context.settings);
-    const copy = createForwardedPacket(entry, context.origin, context.ports.clock.getTimeMs());
+    const copy = createForwardedPacket(entry, context.origin, context.ports.clock.getUnixMs());
     // A signed revision that is held, or arrives later, has the higher sequence and so replaces the copy.
-    packetStore.saveOutgoingPacket(mergePacket(copy, held, steadyClock.getTimeMs()));
+    packetStore.saveOutgoingPacket(mergePacket(copy, held, steadyClock.getSteadyMs()));
     repeater = startRepeater(context, node, { id: entry.id, minSequence: 0, onProgress: updateForwarding });
     onChange();
     return true;

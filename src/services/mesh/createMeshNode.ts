@@ -28,7 +28,7 @@ export function createMeshNode(context: MeshContext, receiver: PacketReceiver): 
 
   function sendStoredPacket(id: string, sendFrame: (bytes: Uint8Array) => void): void {
     const stored = packetStore.getPacket(id);
-    if (stored) sendFrame(encodePacket(createCopy(stored, stored.packet, steadyClock.getTimeMs())));
+    if (stored) sendFrame(encodePacket(createCopy(stored, stored.packet, steadyClock.getSteadyMs())));
   }
 
   function openLink(peerId: string): void {

@@ -8,7 +8,6 @@ import { createMeshService, type MeshService } from './createMeshService';
 import { createPacketReceiver } from './createPacketReceiver';
 import { createPacketStore } from './createPacketStore';
 import { createReplyService, type ReplyService } from './createReplyService';
-import { createSteadyClock } from './createSteadyClock';
 
 const ORIGIN_BYTE_COUNT = 6;
 
@@ -22,9 +21,8 @@ export interface MeshServices {
 /** The simulator passes a memoised `verifyPacket`, which its phones share. */
 export function createMeshServices(base: BaseServices, verifyPacket = verifySignedPacket): MeshServices {
   const origin = bytesToHex(base.ports.randomSource.getRandomBytes(ORIGIN_BYTE_COUNT));
-  const steadyClock = createSteadyClock(base);
-  const packetStore = createPacketStore(base, steadyClock);
-  const context = { ...base, origin, packetStore, steadyClock, verifyPacket };
+  const packetStore = createPacketStore(base, base.steadyClock);
+  const context = { ...base, origin, packetStore, verifyPacket };
 
   const replies = createReplyService(context);
   const receiver = createPacketReceiver(context, replies.receiveReply);

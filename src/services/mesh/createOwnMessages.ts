@@ -65,7 +65,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     fields: Pick<Packet, 'text' | 'tag' | 'ts'> & { sequence: number },
     location: MessageLocation | null,
   ): Packet {
-    const locationFields = createLocationFields(location, steadyClock.getTimeMs());
+    const locationFields = createLocationFields(location, steadyClock.getSteadyMs());
     return signPacket({ v: 1, origin, ...fields, ...locationFields }, secretKey);
   }
 
@@ -76,8 +76,8 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     if (isFinal) keys.delete(id);
     else keys.set(id, key);
 
-    packetStore.saveOutgoingPacket({ packet, createdAtMs: steadyClock.getTimeMs(), isOwn: true }, () => {
-      const nowMs = clock.getTimeMs();
+    packetStore.saveOutgoingPacket({ packet, createdAtMs: steadyClock.getSteadyMs(), isOwn: true }, () => {
+      const nowMs = clock.getUnixMs();
       if (isFinal) deleteMessageKey(database, id);
       else writeMessageKey(database, key);
       markPacketSeen(database, id, nowMs);
@@ -88,7 +88,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
 
   function createMessage({ text, tag, isLocationShared, location }: Draft): string {
     const secretKey = randomSource.getRandomBytes(SECRET_KEY_BYTE_COUNT);
-    const fields = { text, tag, ts: convertToUnixSeconds(clock.getTimeMs()), sequence: 1 };
+    const fields = { text, tag, ts: convertToUnixSeconds(clock.getUnixMs()), sequence: 1 };
     const packet = signRevision(secretKey, fields, isLocationShared ? location : null);
     saveRevision(packet, { id: packet.id, secretKey, isLocationShared, isBroadcasting: true });
     return packet.id;
@@ -107,7 +107,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
     const current = packetStore.getOwnPacket(id);
     if (!key || !current) return false;
     const newLocation = key.isLocationShared ? latestLocation : null;
-    if (!isRevisionDue(current, newLocation, steadyClock.getTimeMs())) return false;
+    if (!isRevisionDue(current, newLocation, steadyClock.getSteadyMs())) return false;
 
     reviseLocation(
       key,
@@ -126,7 +126,7 @@ export function createOwnMessages(context: MeshContext): OwnMessages {
 
   function issueSafe(tag: string | null): string {
     const text = TEMPLATE_TEXTS.safe;
-    const ts = convertToUnixSeconds(clock.getTimeMs());
+    const ts = convertToUnixSeconds(clock.getUnixMs());
     let latestId: string | undefined;
     for (const key of [...keys.values()]) {
       const current = packetStore.getOwnPacket(key.id);

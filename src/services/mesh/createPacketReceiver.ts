@@ -31,7 +31,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
   const duplicateIds = new Set<string>();
 
   function readMessage({ packet, createdAtMs }: StoredPacket): IncomingMessage {
-    return convertToMessage(packet, steadyClock.convertToWallMs(createdAtMs));
+    return convertToMessage(packet, steadyClock.convertToUnixMs(createdAtMs));
   }
 
   /** Batches the update of "last seen", so that a duplicate costs no database write. */
@@ -45,7 +45,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     const ids = [...duplicateIds];
     duplicateIds.clear();
     errorReporter.tryWrite('writeDuplicateIds', () =>
-      runTransaction(database, () => ids.forEach((id) => markPacketSeen(database, id, clock.getTimeMs()))),
+      runTransaction(database, () => ids.forEach((id) => markPacketSeen(database, id, clock.getUnixMs()))),
     );
   }
 
@@ -57,7 +57,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
     const isVerified = (held && isSameRevision(packet, held.packet)) || context.verifyPacket(packet);
     if (!isVerified) return undefined;
 
-    const merged = mergePacket(packet, held, steadyClock.getTimeMs());
+    const merged = mergePacket(packet, held, steadyClock.getSteadyMs());
     const isNewRevision = !held || getSequence(packet) > getSequence(held.packet);
     const message = readMessage({ ...merged, packet });
     const isSaved = packetStore.saveReceivedPacket(merged, (writePacket) => {
@@ -99,7 +99,7 @@ export function createPacketReceiver(context: MeshContext, receiveReply: Receive
         onAccepted(held.packet);
         return;
       }
-      if (!held && !rateLimiter.tryAdmit({ id, origin, peerId, timeMs: steadyClock.getTimeMs() })) return;
+      if (!held && !rateLimiter.tryAdmit({ id, origin, peerId, timeMs: steadyClock.getSteadyMs() })) return;
       queue.enqueueTask(peerId, () => {
         const bestCopy = recordPacket(packet);
         if (bestCopy) onAccepted(bestCopy);

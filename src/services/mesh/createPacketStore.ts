@@ -10,7 +10,7 @@ import {
   writeStoredPacket,
 } from '../../storage/storedPacketRepository';
 import type { BaseServices } from '../createBaseServices';
-import type { SteadyClock } from './createSteadyClock';
+import type { SteadyClock } from '../time/createSteadyClock';
 
 const EXPIRY_INTERVAL_MS = MINUTE_MS;
 
@@ -65,11 +65,11 @@ export function createPacketStore(base: BaseServices, steadyClock: SteadyClock):
 
   function getRetainedPacket(id: string): StoredPacket | undefined {
     const stored = packets.get(id);
-    return stored && !isObsolete(stored, steadyClock.getTimeMs()) ? stored : undefined;
+    return stored && !isObsolete(stored, steadyClock.getSteadyMs()) ? stored : undefined;
   }
 
   function getRelayedCount(): number {
-    const nowMs = steadyClock.getTimeMs();
+    const nowMs = steadyClock.getSteadyMs();
     if (!areRelayedPacketsLoaded) return countRelayedPackets(database, nowMs - PACKET_LIFETIME_MS);
     return getPackets().filter((stored) => !stored.isOwn && !isExpired(stored, nowMs)).length;
   }
@@ -77,7 +77,7 @@ export function createPacketStore(base: BaseServices, steadyClock: SteadyClock):
   /** Returns the id that must go when `stored` is added, which may be its own. */
   function findEvictedId(stored: StoredPacket, isEvictable: boolean): string | undefined {
     const { id } = stored.packet;
-    if (isObsolete(stored, steadyClock.getTimeMs())) return id;
+    if (isObsolete(stored, steadyClock.getSteadyMs())) return id;
     if (getLoadedPackets().has(id) || packets.size < MAX_STORED_PACKET_COUNT) return undefined;
     const candidates = getPackets().filter(isUnpinned);
     return selectEviction(isEvictable ? [...candidates, stored] : candidates)?.packet.id;
@@ -97,7 +97,7 @@ export function createPacketStore(base: BaseServices, steadyClock: SteadyClock):
 
   function deleteExpiredPackets(): void {
     if (getLoadedPackets().size === 0) return;
-    const nowMs = steadyClock.getTimeMs();
+    const nowMs = steadyClock.getSteadyMs();
     const expiredIds = getPackets()
       .filter((stored) => isObsolete(stored, nowMs))
       .map(({ packet }) => packet.id);

@@ -26,7 +26,7 @@ import {
 } from '../../core/mesh/relayRules';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { PacketStore } from './createPacketStore';
-import type { SteadyClock } from './createSteadyClock';
+import type { SteadyClock } from '../time/createSteadyClock';
 
 /** A backlog leaves in batches, so that it floods neither the JS thread nor the radio. */
 const BATCH_SIZE = 10;
@@ -114,7 +114,7 @@ export function createPeerLink({ clock, steadyClock, packetStore, sendFrame }: D
 
   function sendDueOffers(): void {
     isBatchScheduled = false;
-    const nowMs = steadyClock.getTimeMs();
+    const nowMs = steadyClock.getSteadyMs();
     offers = collectOffers(nowMs);
     if (offers.size === 0) return;
 
@@ -141,7 +141,7 @@ export function createPeerLink({ clock, steadyClock, packetStore, sendFrame }: D
     acknowledgements.clear();
   }
 
-  const connectedAtMs = steadyClock.getTimeMs();
+  const connectedAtMs = steadyClock.getSteadyMs();
   const heldPackets = packetStore.getPackets().filter((stored) => !isExpired(stored, connectedAtMs));
   sendSummary(heldPackets.map(({ packet }) => createSummaryEntry(packet)));
 

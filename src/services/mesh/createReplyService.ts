@@ -69,11 +69,11 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
     if (getReplies(replyTo).some(({ isOwn }) => isOwn)) return;
     const id = createRandomId(randomSource);
     const tag = requireSenderTag(senderTag);
-    const reply = { id, replyTo, senderTag: tag, receivedAt: clock.getTimeMs(), isOwn: true };
+    const reply = { id, replyTo, senderTag: tag, receivedAt: clock.getUnixMs(), isOwn: true };
     const ts = convertToUnixSeconds(reply.receivedAt);
     const packet: Packet = { v: 1, id, origin, tag, text: REPLY_TEXT, ttl: MAX_TTL, hops: 0, ts, replyTo };
     enableMesh(context.settings);
-    packetStore.saveOutgoingPacket({ packet, createdAtMs: steadyClock.getTimeMs(), isOwn: true }, () =>
+    packetStore.saveOutgoingPacket({ packet, createdAtMs: steadyClock.getSteadyMs(), isOwn: true }, () =>
       insertReply(database, reply),
     );
     if (!hasReply(database, id)) unsavedReplies.push(reply);
@@ -82,7 +82,7 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
 
   function receiveReply({ id, tag }: Packet, replyTo: string, writePacket: () => void): void {
     const senderTag = sanitizeSenderTag(tag ?? null);
-    const reply = { id, replyTo, senderTag, receivedAt: clock.getTimeMs(), isOwn: false };
+    const reply = { id, replyTo, senderTag, receivedAt: clock.getUnixMs(), isOwn: false };
     const isNew = !hasReply(database, id);
     runTransaction(database, () => {
       writePacket();
@@ -97,7 +97,7 @@ export function createReplyService(context: MeshContext): ReplyService & ReplySe
 
   clock.startInterval(() => {
     errorReporter.tryWrite('deleteOrphanedReplies', () =>
-      deleteOrphanedReplies(database, clock.getTimeMs() - DAY_MS),
+      deleteOrphanedReplies(database, clock.getUnixMs() - DAY_MS),
     );
   }, HOUR_MS);
 

@@ -53,7 +53,7 @@ export function createSavedQrCodeService({
     const { text } = parsedText;
     const existingCode = store.getState().codes.find((code) => code.text === text);
     const id = existingCode?.id ?? createRandomId(ports.randomSource);
-    const code = { id, text, createdAt: ports.clock.getTimeMs() };
+    const code = { id, text, createdAt: ports.clock.getUnixMs() };
     return writeCode(code) ? { outcome: 'saved', code } : { outcome: 'save-failed' };
   }
 

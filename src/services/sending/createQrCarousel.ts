@@ -51,7 +51,7 @@ export function createQrCarousel(
 
   function updateLocation(): void {
     const { selection } = store.getState();
-    const coordinates = getFreshCoordinates(location.store.getState().fix, clock.getTimeMs());
+    const coordinates = getFreshCoordinates(location.store.getState().fix, clock.getUnixMs());
     if (!selection || !coordinates || !canUpdateLocation(selection)) return;
     const shownCoordinates = selection.message.location;
     if (shownCoordinates && getDistanceMeters(shownCoordinates, coordinates) < MIN_MOVEMENT_METERS) return;

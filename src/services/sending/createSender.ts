@@ -49,7 +49,7 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
   const { acousticSender, broadcast, location, qrCarousel } = dependencies;
 
   function getCoordinates(isLocationShared: boolean): Coordinates | null {
-    return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getTimeMs()) : null;
+    return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getUnixMs()) : null;
   }
 
   function playText(text: string, coordinates: Coordinates | null, forwardedId: string | null): SendResult {
@@ -96,7 +96,7 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
     // Before the new record, which may have the same id as the one that this ends.
     qrCarousel.selectMessage(null);
     const sentRecord = startSentRecord(base, 'qr', text);
-    const ts = convertToUnixSeconds(clock.getTimeMs());
+    const ts = convertToUnixSeconds(clock.getUnixMs());
     const message = { id: sentRecord.id, senderTag, ts, text, location: getCoordinates(isLocationShared) };
     qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false, sentRecord });
   }

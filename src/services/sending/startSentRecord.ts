@@ -24,7 +24,7 @@ function findRepeatedId(
 ): string | undefined {
   const latest = readLatestSentMessage(database);
   if (latest?.channel !== channel || latest.text !== text) return undefined;
-  return Math.abs(ports.clock.getTimeMs() - latest.sentAt) < REPEAT_WINDOW_MS ? latest.id : undefined;
+  return Math.abs(ports.clock.getUnixMs() - latest.sentAt) < REPEAT_WINDOW_MS ? latest.id : undefined;
 }
 
 /** Writes the `SentMessage` row of a QR or acoustic message. Sending continues if a write fails. */
@@ -32,7 +32,7 @@ export function startSentRecord(base: BaseServices, channel: Channel, text: stri
   const { database, errorReporter, ports } = base;
   const id = findRepeatedId(base, channel, text) ?? createRandomId(ports.randomSource);
   let isOpen = errorReporter.tryWrite('writeSentMessage', () =>
-    writeSentMessage(database, { id, text, channel, sentAt: ports.clock.getTimeMs(), status: 'sending' }),
+    writeSentMessage(database, { id, text, channel, sentAt: ports.clock.getUnixMs(), status: 'sending' }),
   );
 
   return {
