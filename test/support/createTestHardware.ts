@@ -34,7 +34,7 @@ function createProcessClock(signal: AbortSignal, offsetMs: number): Clock {
   };
   return {
     ...clock,
-    getTimeMs: () => clock.getUnixMs() + offsetMs,
+    getUnixMs: () => clock.getUnixMs() + offsetMs,
     startTimeout: (callback, delayMs) => clock.startTimeout(guardCallback(callback), delayMs),
     startInterval: (callback, intervalMs) => {
       const cancelInterval = clock.startInterval(guardCallback(callback), intervalMs);
