@@ -1,15 +1,14 @@
-import type { LocationFix } from '../../src/core/geo/location';
 import type { Clock } from '../../src/ports/Clock';
-import type { LocationSource } from '../../src/ports/LocationSource';
+import type { LocationReading, LocationSource } from '../../src/ports/LocationSource';
 import { type FakeDevice, subscribeToDeviceValue } from './fakeDevice';
 
 const FIX_INTERVAL_MS = 1000;
 
 export function createFakeLocationSource(device: FakeDevice, clock: Clock): LocationSource {
-  function getFix(): LocationFix | null {
+  function getFix(): LocationReading | null {
     const { location, isLocationOn, permissions } = device.getState();
     if (!location || !isLocationOn || permissions.location !== 'granted') return null;
-    return { ...location, timeMs: clock.getUnixMs() };
+    return { ...location, measuredAtUnixMs: clock.getUnixMs() };
   }
 
   return {

@@ -22,7 +22,7 @@ export interface FakeDeviceInputs {
   isCharging: boolean;
   isLocationOn: boolean;
   /** Null while the receiver has no fix. */
-  location: Omit<LocationFix, 'timeMs'> | null;
+  location: Omit<LocationFix, 'measuredAtSteadyMs'> | null;
   /** Null on a device without a compass. */
   headingDegrees: number | null;
   hasTorch: boolean;

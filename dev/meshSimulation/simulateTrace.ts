@@ -52,7 +52,7 @@ export async function simulateTrace(trace: Trace, seed = 1): Promise<SimulationR
       text: TEMPLATE_TEXTS.sos,
       senderTag: `Phone ${phoneIndex}`,
       isLocationShared: true,
-      locationFix: { ...LOCATION, timeMs: clock.getUnixMs() },
+      locationFix: { ...LOCATION, measuredAtSteadyMs: clock.getUnixMs() },
     });
     const id = broadcast?.store.getState().activeBroadcast?.id;
     if (id === undefined) throw new Error(`phoneIndex ${phoneIndex} did not start a broadcast`);

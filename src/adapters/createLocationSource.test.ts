@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 describe('getLastKnownFix', () => {
-  const FIX = { lat: 46.5, lon: 7.8, accuracyMeters: 8, altitudeMeters: 2061, timeMs: 1000 };
+  const FIX = { lat: 46.5, lon: 7.8, accuracyMeters: 8, altitudeMeters: 2061, measuredAtUnixMs: 1000 };
 
   it.each([
     ['a complete location', createLocation(), FIX],

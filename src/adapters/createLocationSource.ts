@@ -9,8 +9,7 @@ import {
   watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
-import type { LocationFix } from '../core/geo/location';
-import type { LocationSource } from '../ports/LocationSource';
+import type { LocationReading, LocationSource } from '../ports/LocationSource';
 import type { Logger } from '../ports/Logger';
 
 const WATCH_OPTIONS: LocationOptions = {
@@ -30,14 +29,14 @@ function isMeasured(accuracyMeters: number | null): boolean {
 }
 
 /** Returns null for a negative accuracy, which marks invalid coordinates on iOS. */
-function convertLocation({ coords, timestamp }: LocationObject): LocationFix | null {
+function convertLocation({ coords, timestamp }: LocationObject): LocationReading | null {
   if (coords.accuracy !== null && coords.accuracy < 0) return null;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyMeters: isMeasured(coords.accuracy) ? coords.accuracy : null,
     altitudeMeters: isMeasured(coords.altitudeAccuracy) ? coords.altitude : null,
-    timeMs: Math.round(timestamp),
+    measuredAtUnixMs: Math.round(timestamp),
   };
 }
 

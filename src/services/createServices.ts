@@ -25,7 +25,7 @@ export function createServices(ports: Ports): Services {
   const base = createBaseServices(ports);
   const signalServices = createSignalServices(base);
   const meshServices = createMeshServices(base);
-  const location = createLocationService(base);
+  const location = createLocationService({ ...ports, ...base });
   const { audio } = signalServices;
   const { broadcast, replies } = meshServices;
   const sendingServices = createSendingServices(base, { audio, broadcast, location });

@@ -24,7 +24,7 @@ function resetMemory(services: Services): void {
   services.savedQrCodes.reloadFromDatabase();
   services.qrScanner.resetScanner();
   services.sender.draftStore.setState(services.sender.draftStore.getInitialState());
-  services.location.clearFix();
+  services.location.resetState();
   services.light.store.setState({ isFlashWarningAcknowledged: false });
   services.alerts.dismissAlert();
   // The action of an undo toast holds a deleted item.

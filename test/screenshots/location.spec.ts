@@ -31,13 +31,13 @@ describeScreen(
           lon: 7.83521,
           accuracyMeters: 8,
           altitudeMeters: 2061,
-          timeMs: Date.now() - 1_500_000,
+          measuredAtSteadyMs: services.steadyClock.getSteadyMs() - 1_500_000,
         },
       }),
     );
     await captureState('location-stale');
 
-    await phone.evaluate(({ services }) => services.location.clearFix());
+    await phone.evaluate(({ services }) => services.location.resetState());
     await phone.setDevice({ isLocationOn: false });
     await phone.getByRole('heading', { name: 'Location is switched off' }).waitFor();
     await captureState('location-switched-off');

@@ -4,8 +4,8 @@ describe('getFixQuality', () => {
   it.each([
     [120_000, false],
     [120_001, true],
-  ])('reports an age of %d ms with isStale %s', (nowMs, isStale) => {
-    expect(getFixQuality({ accuracyMeters: 8, timeMs: 0 }, nowMs).isStale).toBe(isStale);
+  ])('reports an age of %d ms with isStale %s', (nowSteadyMs, isStale) => {
+    expect(getFixQuality({ accuracyMeters: 8, measuredAtSteadyMs: 0 }, nowSteadyMs).isStale).toBe(isStale);
   });
 
   it.each([
@@ -13,10 +13,10 @@ describe('getFixQuality', () => {
     [101, true],
     [null, true],
   ])('reports an accuracy of %s m with isApproximate %s', (accuracyMeters, isApproximate) => {
-    expect(getFixQuality({ accuracyMeters, timeMs: 0 }, 0).isApproximate).toBe(isApproximate);
+    expect(getFixQuality({ accuracyMeters, measuredAtSteadyMs: 0 }, 0).isApproximate).toBe(isApproximate);
   });
 
   it('gives a fix from the future the age 0', () => {
-    expect(getFixQuality({ accuracyMeters: 8, timeMs: 5000 }, 0).ageMs).toBe(0);
+    expect(getFixQuality({ accuracyMeters: 8, measuredAtSteadyMs: 5000 }, 0).ageMs).toBe(0);
   });
 });

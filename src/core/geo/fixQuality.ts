@@ -13,11 +13,12 @@ export interface FixQuality {
   isApproximate: boolean;
 }
 
+/** The one rule by which a location or a distance is qualified, for the user's fix and for a sender's. */
 export function getFixQuality(
-  { accuracyMeters, timeMs }: Pick<LocationFix, 'accuracyMeters' | 'timeMs'>,
-  nowMs: number,
+  { accuracyMeters, measuredAtSteadyMs }: Pick<LocationFix, 'accuracyMeters' | 'measuredAtSteadyMs'>,
+  nowSteadyMs: number,
 ): FixQuality {
-  const ageMs = Math.max(0, nowMs - timeMs);
+  const ageMs = Math.max(0, nowSteadyMs - measuredAtSteadyMs);
   return {
     ageMs,
     isStale: ageMs > MAX_FRESH_AGE_MS,

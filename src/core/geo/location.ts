@@ -4,13 +4,23 @@ export interface Coordinates {
   lon: number;
 }
 
-export interface LocationFix extends Coordinates {
+export interface MeasuredCoordinates extends Coordinates {
+  /** The radius of the accuracy circle, or null if unknown. */
   accuracyMeters: number | null;
+}
+
+export interface LocationFix extends MeasuredCoordinates {
+  /** Above sea level, or null if unknown. */
   altitudeMeters: number | null;
-  /** Unix time of the measurement. */
-  timeMs: number;
+  measuredAtSteadyMs: number;
 }
 
 export function areCoordinatesValid({ lat, lon }: Coordinates): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+/** A receiver without a fix can report 0, 0 with no accuracy. */
+export function isValidFix(fix: MeasuredCoordinates): boolean {
+  const isPlaceholder = fix.lat === 0 && fix.lon === 0 && fix.accuracyMeters === null;
+  return areCoordinatesValid(fix) && !isPlaceholder;
 }

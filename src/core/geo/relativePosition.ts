@@ -1,14 +1,10 @@
 import { type CompassPoint, getBearingDegrees, getCompassPoint, getDistanceMeters } from './direction';
-import type { Coordinates } from './location';
+import type { MeasuredCoordinates } from './location';
 
 /** The error that is assumed for a position of unknown accuracy: a typical fix under open sky. */
 const DEFAULT_ACCURACY_METERS = 10;
 /** A larger error does not make a distance "very close", however uncertain the bearing is. */
 const MAX_CLOSE_DISTANCE_METERS = 30;
-
-interface MeasuredCoordinates extends Coordinates {
-  accuracyMeters: number | null;
-}
 
 export interface RelativePosition {
   distanceMeters: number;

@@ -12,9 +12,10 @@ import { useServices } from '../shared/useServices';
 export function useLocationSummary(senderLocation: MessageLocation | null): string | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const fix = useStore(useServices().location.store, (state) => state.fix);
-  const isFixReliable = useClockValue((clock) => {
-    const quality = fix && getFixQuality(fix, clock.getUnixMs());
+  const { location, steadyClock } = useServices();
+  const fix = useStore(location.store, (state) => state.fix);
+  const isFixReliable = useClockValue(() => {
+    const quality = fix && getFixQuality(fix, steadyClock.getSteadyMs());
     return quality !== null && !quality.isStale && !quality.isApproximate;
   });
 

@@ -5,14 +5,14 @@ import type { LocationFix } from '../../core/geo/location';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useAgeText } from '../shared/useAgeText';
+import { useFixAgeText } from '../shared/useFixAgeText';
 import { useFormatter } from '../shared/useFormatter';
 import { CoordinateCard } from './CoordinateCard';
 
 export function FixDetails({ fix }: { fix: LocationFix }): ReactNode {
   const { t } = useTranslation();
   const { formatAccuracy, formatShortLength } = useFormatter();
-  const age = useAgeText(fix.timeMs);
+  const age = useFixAgeText(fix) ?? '';
   const { accuracyMeters, altitudeMeters } = fix;
   const mgrs = formatMgrs(fix);
 

@@ -14,10 +14,10 @@ import { useServices } from '../shared/useServices';
 /** Says exactly what QR or sound will carry, where that differs from what the user chose. */
 function PayloadNotes({ channel, text }: { channel: 'acoustic' | 'qr'; text: string }): ReactNode {
   const { t } = useTranslation();
-  const { broadcast, location, settings, sound } = useServices();
+  const { broadcast, location, settings, sound, steadyClock } = useServices();
   const isShared = useStore(settings.store, (state) => state.locationIncluded) && !isSafeText(text);
   const fix = useStore(location.store, (state) => (isShared ? state.fix : null));
-  const isFixFresh = useClockValue((clock) => getFreshCoordinates(fix, clock.getUnixMs()) !== null);
+  const isFixFresh = useClockValue(() => getFreshCoordinates(fix, steadyClock.getSteadyMs()) !== null);
   const isSoundPlaying = useStore(sound.store, (state) => state.session !== null);
   const hasOpenMessage = useStore(broadcast.store, (state) => state.openMessages.length > 0);
   const composed = channel === 'acoustic' ? composeAcousticText(text, isFixFresh ? fix : null) : null;

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../core/geo/location';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useAgeText } from './useAgeText';
+import { useFixAgeText } from './useFixAgeText';
 import { useFormatter } from './useFormatter';
 
 /** Returns the accuracy and age that accompany every position, such as "±8 m · just now". */
 export function useFixSummary(fix: LocationFix | null, hasAltitude = false): string | undefined {
   const { t } = useTranslation();
   const { formatAccuracy, formatShortLength } = useFormatter();
-  const age = useAgeText(fix?.timeMs ?? null);
+  const age = useFixAgeText(fix);
   if (!fix) return undefined;
 
   const { accuracyMeters, altitudeMeters } = fix;

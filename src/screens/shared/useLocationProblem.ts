@@ -17,10 +17,10 @@ export interface LocationProblem {
   action?: { label: string; onPress: () => void };
 }
 
-function getProblemType({ status, fix }: LocationState, nowMs: number): ProblemType | null {
+function getProblemType({ status, fix }: LocationState, nowSteadyMs: number): ProblemType | null {
   if (status !== 'idle' && status !== 'searching' && status !== 'located') return status;
   if (!fix) return 'searching';
-  const { isStale, isApproximate } = getFixQuality(fix, nowMs);
+  const { isStale, isApproximate } = getFixQuality(fix, nowSteadyMs);
   if (isStale) return 'stale';
   return isApproximate ? 'approximate' : null;
 }
@@ -30,8 +30,9 @@ export function useLocationProblem(): LocationProblem | null {
   const { t } = useTranslation();
   const allowPermission = useAllowPermission();
   const openSettings = useOpenSettings();
-  const state = useStore(useServices().location.store);
-  const type = useClockValue((clock) => getProblemType(state, clock.getUnixMs()));
+  const { location, steadyClock } = useServices();
+  const state = useStore(location.store);
+  const type = useClockValue(() => getProblemType(state, steadyClock.getSteadyMs()));
   if (type === null) return null;
 
   const actions: Partial<Record<ProblemType, LocationProblem['action']>> = {

@@ -1,6 +1,8 @@
 import { createEmitter } from '../../core/createEmitter';
+import type { LocationSource } from '../../ports/LocationSource';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
-import type { BaseServices } from '../createBaseServices';
+import type { ErrorReporter } from '../createErrorReporter';
+import type { PermissionService } from '../createPermissionService';
 import { createWatchController } from './createWatchController';
 
 export interface Compass {
@@ -11,14 +13,20 @@ export interface Compass {
   watchHeading: (listener: (headingDegrees: number) => void) => Unsubscribe;
 }
 
+interface Dependencies {
+  errorReporter: ErrorReporter;
+  locationSource: LocationSource;
+  permissions: PermissionService;
+}
+
 /** Shares one platform watch, because concurrent heading watches stop each other on Android. */
-export function createCompass({ errorReporter, permissions, ports }: BaseServices): Compass {
+export function createCompass({ errorReporter, locationSource, permissions }: Dependencies): Compass {
   const headings = createEmitter<number>();
   const subscriptions = new Set<Unsubscribe>();
   let lastHeadingDegrees: number | null = null;
 
   const headingWatch = createWatchController<number>({
-    startWatch: ports.locationSource.watchHeading,
+    startWatch: locationSource.watchHeading,
     onValue: (headingDegrees) => {
       lastHeadingDegrees = headingDegrees;
       headings.emit(headingDegrees);

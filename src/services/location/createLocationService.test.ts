@@ -14,7 +14,7 @@ function createService({ permission = 'granted', ...inputs } = {}) {
     watchHeading: jest.spyOn(ports.locationSource, 'watchHeading'),
     getLastKnownFix: jest.spyOn(ports.locationSource, 'getLastKnownFix'),
   };
-  const service = createLocationService(createBaseServices(ports));
+  const service = createLocationService({ ...ports, ...createBaseServices(ports) });
   const isGpsRunning = () => device.getState().isGpsRunning;
   return { ...service, device, loggedErrors, spies, isGpsRunning, getState: service.store.getState };
 }
@@ -38,19 +38,19 @@ describe('loadLastKnownFix', () => {
 
   it('does not replace a newer fix', async () => {
     const { loadLastKnownFix, getState, spies } = await createTrackingService();
-    spies.getLastKnownFix.mockResolvedValue({ ...getState().fix, lat: 1, timeMs: 0 });
+    spies.getLastKnownFix.mockResolvedValue({ ...getState().fix, lat: 1, measuredAtUnixMs: 0 });
 
     await loadLastKnownFix();
 
     expect(getState().fix.lat).toBe(46.55832);
   });
 
-  it('discards its result after clearFix', async () => {
-    const { loadLastKnownFix, clearFix, getState } = createService();
+  it('discards its result after resetState', async () => {
+    const { loadLastKnownFix, resetState, getState } = createService();
     await loadLastKnownFix();
     const loading = loadLastKnownFix();
 
-    clearFix();
+    resetState();
     await loading;
 
     expect(getState().fix).toBeNull();

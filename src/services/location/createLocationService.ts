@@ -1,10 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { areCoordinatesValid, type LocationFix } from '../../core/geo/location';
+import { isValidFix, type LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
-import type { CancelTimer } from '../../ports/Clock';
+import type { AppLifecycle } from '../../ports/AppLifecycle';
+import type { CancelTimer, Clock } from '../../ports/Clock';
+import type { LocationReading, LocationSource } from '../../ports/LocationSource';
 import type { PermissionStatus } from '../../ports/Permissions';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
-import type { BaseServices } from '../createBaseServices';
+import type { ErrorReporter } from '../createErrorReporter';
+import type { PermissionService } from '../createPermissionService';
+import type { SteadyClock } from '../time/createSteadyClock';
 import { type Compass, createCompass } from './createCompass';
 import { createWatchController } from './createWatchController';
 
@@ -29,25 +33,36 @@ export interface LocationService extends Compass {
   loadLastKnownFix: () => Promise<void>;
   /** Runs the GPS receiver whenever location is available, until every caller has called its stop function. */
   startTracking: () => Unsubscribe;
+  /** For a transmission. Call it while the app is on screen. */
+  startBackgroundTracking: () => Unsubscribe;
   requestPermission: () => Promise<PermissionStatus>;
-  clearFix: () => void;
+  resetState: () => void;
 }
 
-export function createLocationService(base: BaseServices): LocationService {
-  const { errorReporter, permissions } = base;
-  const { appLifecycle, clock, locationSource } = base.ports;
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  errorReporter: ErrorReporter;
+  locationSource: LocationSource;
+  permissions: PermissionService;
+  steadyClock: SteadyClock;
+}
+
+export function createLocationService(dependencies: Dependencies): LocationService {
+  const { appLifecycle, clock, errorReporter, locationSource, permissions, steadyClock } = dependencies;
   const store = createStore<LocationState>(() => ({ status: 'undetermined', fix: null }));
   const trackingHandles = new Set<symbol>();
   let trackingStatus: TrackingStatus = 'searching';
   let isSwitchedOn = true;
-  /** Incremented by `clearFix`, so that a pending read does not restore the fix. */
+  /** Incremented by `resetState`, so that a pending read does not restore the fix. */
   let fixGeneration = 0;
   let cancelPolling: CancelTimer | undefined;
 
-  const locationWatch = createWatchController<LocationFix>({
+  const locationWatch = createWatchController<LocationReading>({
     startWatch: locationSource.watchLocation,
-    onValue: (fix) => {
-      if (!areCoordinatesValid(fix)) return;
+    onValue: ({ measuredAtUnixMs, ...reading }) => {
+      if (!isValidFix(reading)) return;
+      const fix = { ...reading, measuredAtSteadyMs: steadyClock.getSteadyMs() };
       trackingStatus = 'located';
       store.setState({ status: getStatus(), fix });
     },
@@ -97,9 +112,11 @@ export function createLocationService(base: BaseServices): LocationService {
     updateWatch();
   }
 
-  function storeLastKnownFix(fix: LocationFix): void {
+  function storeLastKnownFix({ measuredAtUnixMs, ...reading }: LocationReading): void {
+    const fix = { ...reading, measuredAtSteadyMs: steadyClock.convertFromUnixMs(measuredAtUnixMs) };
     const currentFix = store.getState().fix;
-    if (areCoordinatesValid(fix) && (!currentFix || fix.timeMs > currentFix.timeMs)) store.setState({ fix });
+    if (isValidFix(fix) && (!currentFix || fix.measuredAtSteadyMs > currentFix.measuredAtSteadyMs))
+      store.setState({ fix });
   }
 
   async function loadLastKnownFix(): Promise<void> {
@@ -130,7 +147,7 @@ export function createLocationService(base: BaseServices): LocationService {
     };
   }
 
-  function clearFix(): void {
+  function resetState(): void {
     fixGeneration += 1;
     if (trackingStatus === 'located') trackingStatus = 'searching';
     store.setState({ status: getStatus(), fix: null });
@@ -139,7 +156,7 @@ export function createLocationService(base: BaseServices): LocationService {
   permissions.store.subscribe(({ location }, previousPermissions) => {
     if (location === previousPermissions.location) return;
     if (location === 'granted') void loadLastKnownFix();
-    else clearFix();
+    else resetState();
     updateWatch();
   });
 
@@ -149,11 +166,12 @@ export function createLocationService(base: BaseServices): LocationService {
   });
 
   return {
-    ...createCompass(base),
+    ...createCompass(dependencies),
     store,
     loadLastKnownFix,
     startTracking,
+    startBackgroundTracking: startTracking,
     requestPermission: () => permissions.requestPermission('location'),
-    clearFix,
+    resetState,
   };
 }

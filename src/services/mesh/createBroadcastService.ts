@@ -76,9 +76,9 @@ export function createBroadcastService(
     store.setState(getState());
   }
 
-  function convertFix({ lat, lon, accuracyMeters, timeMs }: LocationFix): MessageLocation | null {
+  function convertFix({ lat, lon, accuracyMeters, measuredAtSteadyMs }: LocationFix): MessageLocation | null {
     if (!areCoordinatesValid({ lat, lon })) return null;
-    return { lat, lon, accuracyMeters, locatedAt: steadyClock.convertFromUnixMs(timeMs) };
+    return { lat, lon, accuracyMeters, locatedAt: measuredAtSteadyMs };
   }
 
   function startOwnRepeater(id: string): void {

@@ -5,7 +5,13 @@ const METERS_PER_DEGREE = 111_320;
 
 function createFix({ northMeters = 0, ageSeconds = 0 } = {}) {
   const lat = 46 + northMeters / METERS_PER_DEGREE;
-  return { lat, lon: 7, accuracyMeters: 8, altitudeMeters: null, timeMs: Date.now() - ageSeconds * 1000 };
+  return {
+    lat,
+    lon: 7,
+    accuracyMeters: 8,
+    altitudeMeters: null,
+    measuredAtSteadyMs: Date.now() - ageSeconds * 1000,
+  };
 }
 
 /** A sends to B. `getSequence` returns the revision that B has. */

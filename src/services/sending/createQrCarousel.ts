@@ -39,7 +39,7 @@ export function canUpdateLocation({ isLocationShared, message }: CarouselSelecti
 }
 
 export function createQrCarousel(
-  { display, ports: { clock } }: BaseServices,
+  { display, steadyClock, ports: { clock } }: BaseServices,
   location: LocationService,
 ): QrCarousel {
   const store = createStore<CarouselState>(() => ({ selection: null, codes: [] }));
@@ -51,7 +51,7 @@ export function createQrCarousel(
 
   function updateLocation(): void {
     const { selection } = store.getState();
-    const coordinates = getFreshCoordinates(location.store.getState().fix, clock.getUnixMs());
+    const coordinates = getFreshCoordinates(location.store.getState().fix, steadyClock.getSteadyMs());
     if (!selection || !coordinates || !canUpdateLocation(selection)) return;
     const shownCoordinates = selection.message.location;
     if (shownCoordinates && getDistanceMeters(shownCoordinates, coordinates) < MIN_MOVEMENT_METERS) return;

@@ -49,7 +49,9 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
   const { acousticSender, broadcast, location, qrCarousel } = dependencies;
 
   function getCoordinates(isLocationShared: boolean): Coordinates | null {
-    return isLocationShared ? getFreshCoordinates(location.store.getState().fix, clock.getUnixMs()) : null;
+    return isLocationShared
+      ? getFreshCoordinates(location.store.getState().fix, base.steadyClock.getSteadyMs())
+      : null;
   }
 
   function playText(text: string, coordinates: Coordinates | null, forwardedId: string | null): SendResult {
