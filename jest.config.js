@@ -17,22 +17,26 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   setupFiles: ['<rootDir>/test/support/removeNonHermesGlobals.ts'],
-  modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dev/dist|dist|android|ios)/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
 };
 
-/** Screens and adapters run once per phone platform. */
-function createPlatformProject(platform) {
+const BOTH_PLATFORMS_TEST_MATCH = [
+  '<rootDir>/src/adapters/**/*.test.{ts,tsx}',
+  '<rootDir>/test/acceptance/*.test.tsx',
+];
+
+function createPlatformProject(platform, testMatch) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
-    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    testMatch,
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setUpFakeTimers.ts',
       '<rootDir>/test/support/setUpReactNative.ts',
@@ -60,7 +64,8 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakeTimers.ts'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    // Screens read the platform from `Ports`, so one preset serves the screen tests of both platforms.
+    createPlatformProject('ios', [...BOTH_PLATFORMS_TEST_MATCH, '<rootDir>/**/*.test.tsx']),
+    createPlatformProject('android', BOTH_PLATFORMS_TEST_MATCH),
   ],
 };

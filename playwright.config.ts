@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const BASE_URL = 'http://localhost:8081';
+const PORT = Number(process.env.SIMULATOR_PORT ?? 8082);
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 function findChromium(): string {
@@ -20,11 +20,10 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
-  // The first page load waits for Metro to build the bundle.
   timeout: 180_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: BASE_URL,
+    baseURL: `http://localhost:${PORT}`,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
@@ -53,9 +52,9 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: 'npm run dev',
-    url: `${BASE_URL}/status`,
-    reuseExistingServer: !process.env.CI,
-    timeout: 120_000,
+    command: `npm run -s serve:simulator -- --port ${PORT}`,
+    cwd: __dirname,
+    port: PORT,
+    timeout: 600_000,
   },
 });

@@ -2,14 +2,15 @@ import { registerRootComponent } from 'expo';
 import { type ComponentType, lazy } from 'react';
 import { Platform } from 'react-native';
 
-/** Metro bundles a dynamic import on demand, so neither platform loads the other's code. */
+/** Neither platform loads the other's code: the server bundles an import on demand, and an export drops the unused branch. */
 async function loadRootComponent(): Promise<ComponentType> {
   if (Platform.OS === 'web') {
     const { loadSimulator } = await import('./simulator/loadSimulator');
     return loadSimulator();
+  } else {
+    const { createDeviceApp } = await import('./createDeviceApp');
+    return createDeviceApp();
   }
-  const { createDeviceApp } = await import('./createDeviceApp');
-  return createDeviceApp();
 }
 
 registerRootComponent(lazy(async () => ({ default: await loadRootComponent() })));

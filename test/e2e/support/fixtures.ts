@@ -73,7 +73,6 @@ async function watchForErrors(context: BrowserContext) {
     errors.push(`external request: ${route.request().url()}`);
     return route.abort();
   });
-  // No socket reaches a server, so Metro cannot reload a page when a source file changes.
   await context.routeWebSocket(/./, (socket) => {
     if (isExternal(new URL(socket.url()))) errors.push(`external socket: ${socket.url()}`);
   });
