@@ -5,7 +5,7 @@ export const mesh = {
     channelName: 'Mesh running',
   },
   platformLimit:
-    'Mesh links iPhone with iPhone and Android with Android. Acoustic and QR work between any phones.',
+    'Mesh links iPhones and Androids that have this app, but two locked iPhones cannot find each other: keep a sending iPhone on screen.',
   phonesInRange_one: '{{count}} phone in range',
   phonesInRange_other: '{{count}} phones in range',
   titles: {

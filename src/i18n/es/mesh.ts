@@ -7,7 +7,7 @@ export const mesh: SpanishTexts['mesh'] = {
     channelName: 'Malla activa',
   },
   platformLimit:
-    'La malla conecta iPhone con iPhone y Android con Android. El sonido y el QR sirven entre todos los teléfonos.',
+    'La malla conecta iPhone y Android con esta app, pero dos iPhone bloqueados no se encuentran: al enviar desde un iPhone, deja la app en pantalla.',
   phonesInRange_one: '{{count}} teléfono al alcance',
   phonesInRange_many: '{{count}} de teléfonos al alcance',
   phonesInRange_other: '{{count}} teléfonos al alcance',

@@ -6,7 +6,8 @@ export const mesh: JapaneseTexts['mesh'] = {
     body: '救助要請を受信し、中継します。',
     channelName: 'メッシュ動作中',
   },
-  platformLimit: 'メッシュはiPhone同士、Android同士でつながります。音波とQRはどのスマホとも使えます。',
+  platformLimit:
+    'メッシュはこのアプリのあるiPhoneとAndroidをつなぎますが、ロック中のiPhone同士は互いを見つけられないため、送信中のiPhoneは画面を表示したままにしてください。',
   phonesInRange_other: '範囲内に{{count}}台',
   titles: {
     off: 'メッシュはオフです',

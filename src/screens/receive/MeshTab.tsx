@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
-import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
+import { MeshLimitNote } from '../shared/MeshLimitNote';
 import { PeerCount } from '../shared/PeerCount';
 import { useMeshStatus } from '../shared/useMeshStatus';
 import { useServices } from '../shared/useServices';
@@ -33,7 +33,7 @@ export function MeshTab(): ReactNode {
           {body}
         </Text>
       </Card>
-      <Callout text={t('mesh.platformLimit')} />
+      <MeshLimitNote />
     </>
   );
 }

@@ -26,7 +26,7 @@ async function sendByMesh() {
 it('states the platform limit of the mesh', async () => {
   await renderApp('/send');
 
-  expect(screen.getByText(/^Mesh links iPhone with iPhone and Android with Android/)).toBeOnTheScreen();
+  expect(screen.getByText(/two locked iPhones cannot find each other/)).toBeOnTheScreen();
 });
 
 it.each(['SOS – need help', 'Injured', 'Lost', 'Safe'])('sends the template "%s"', async (text) => {

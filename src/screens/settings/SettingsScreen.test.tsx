@@ -82,7 +82,7 @@ describe('mesh switch', () => {
   it('states the platform limit', async () => {
     await renderApp('/settings');
 
-    expect(getControl('Mesh', 'switch')).toHaveTextContent(/iPhone with iPhone and Android with Android/);
+    expect(getControl('Mesh', 'switch')).toHaveTextContent(/two locked iPhones cannot find each other/);
   });
 
   it('turns an idle mesh off immediately', async () => {
