@@ -34,7 +34,7 @@ const config: ExpoConfig = {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
       NSPrivacyAccessedAPITypes: [
-        // The torch and mesh modules measure intervals on the monotonic clock.
+        // The boot-clock, torch and mesh modules measure the time between events in the app.
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
           NSPrivacyAccessedAPITypeReasons: ['35F9.1'],

@@ -1,7 +1,10 @@
+import type { Clock } from '../../src/ports/Clock';
 import type { HapticEffect } from '../../src/ports/Haptics';
 import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
 import type { Ports } from '../../src/ports/Ports';
 import type { SettingsPage } from '../../src/ports/SystemApps';
+import { createFakeNotifier } from './createFakeNotifier';
+import { createFakeBootClock } from './fakeClocks';
 import {
   type FakeDevice,
   type FakeDeviceState,
@@ -21,6 +24,7 @@ type SystemPorts = Pick<
   | 'appLifecycle'
   | 'backgroundTimers'
   | 'battery'
+  | 'bootClock'
   | 'clipboard'
   | 'display'
   | 'haptics'
@@ -35,8 +39,7 @@ type SystemPorts = Pick<
 function createFakePermissions(device: FakeDevice): Ports['permissions'] {
   function getStatus(name: PermissionName): PermissionStatus {
     const { platform, permissions } = device.getState();
-    const isAndroidOnly = name === 'nearby' || name === 'notifications';
-    return platform === 'ios' && isAndroidOnly ? 'granted' : permissions[name];
+    return platform === 'ios' && name === 'resetExemption' ? 'granted' : permissions[name];
   }
 
   return {
@@ -49,9 +52,11 @@ function createFakePermissions(device: FakeDevice): Ports['permissions'] {
   };
 }
 
+/** `trueClock` has the correct Unix time, and its timers run while the app is suspended. */
 export function createFakeSystemPorts(
   device: FakeDevice,
   onEvent: (event: FakeSystemEvent) => void,
+  trueClock: Clock,
 ): SystemPorts {
   function updateDevice(changes: Partial<FakeDeviceState>): Promise<void> {
     device.setState(changes);
@@ -75,6 +80,7 @@ export function createFakeSystemPorts(
         return Promise.resolve({ levelPercent: batteryPercent, isCharging });
       },
     },
+    bootClock: createFakeBootClock(device, trueClock),
     clipboard: { copyText: (clipboardText) => updateDevice({ clipboardText }) },
     display: {
       maximizeBrightness: () => updateDevice({ brightness: 'maximum' }),
@@ -83,10 +89,7 @@ export function createFakeSystemPorts(
       setKeepAwake: (isKeptAwake) => updateDevice({ isKeptAwake }),
     },
     haptics: { playEffect: (effect) => reportEvent({ type: 'haptic', effect }) },
-    notifier: {
-      postNotification: ({ title }) => updateDevice({ notificationTitle: title }),
-      dismissNotification: () => updateDevice({ notificationTitle: null }),
-    },
+    notifier: createFakeNotifier(device, trueClock),
     permissions: createFakePermissions(device),
     screenReader: { announceText: (text) => onEvent({ type: 'announcement', text }) },
     systemApps: {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationFix } from '../../src/core/geo/location';
 import type { AppStatus } from '../../src/ports/AppLifecycle';
+import type { NotificationKind } from '../../src/ports/Notifier';
 import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
 import type { PhonePlatform } from '../../src/ports/Ports';
 import type { Preferences } from '../../src/ports/SystemPreferences';
@@ -31,6 +32,12 @@ export interface FakeDeviceInputs {
   canSetVolume: boolean;
   isCallActive: boolean;
   isDiskFull: boolean;
+  /** The error of the wall clock. */
+  wallClockOffsetMs: number;
+  /** In true Unix time. */
+  bootedAtUnixMs: number;
+  /** A decimal number, or null on a device that withholds it. */
+  bootId: string | null;
 }
 
 /** What the app did to the hardware. */
@@ -45,7 +52,10 @@ export interface FakeDeviceOutputs {
   isCameraOpen: boolean;
   isGpsRunning: boolean;
   clipboardText: string;
+  /** The title of the most urgent notification. */
   notificationTitle: string | null;
+  notificationTitlesByKind: Partial<Record<NotificationKind, string>>;
+  notificationSoundCount: number;
 }
 
 export type FakeDeviceState = FakeDeviceInputs & FakeDeviceOutputs;
@@ -69,6 +79,7 @@ export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {
     microphone: 'undetermined',
     nearby: 'undetermined',
     notifications: 'undetermined',
+    resetExemption: 'undetermined',
   },
   permissionAnswer: 'granted',
   isAirplaneModeOn: false,
@@ -86,6 +97,9 @@ export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {
   canSetVolume: true,
   isCallActive: false,
   isDiskFull: false,
+  wallClockOffsetMs: 0,
+  bootedAtUnixMs: Date.UTC(2025, 0, 1),
+  bootId: '1',
 };
 
 export const IDLE_DEVICE_OUTPUTS: FakeDeviceOutputs = {
@@ -99,6 +113,8 @@ export const IDLE_DEVICE_OUTPUTS: FakeDeviceOutputs = {
   isGpsRunning: false,
   clipboardText: '',
   notificationTitle: null,
+  notificationTitlesByKind: {},
+  notificationSoundCount: 0,
 };
 
 export function createFakeDevice(inputs: Partial<FakeDeviceInputs> = {}): FakeDevice {

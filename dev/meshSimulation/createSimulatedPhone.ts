@@ -25,7 +25,7 @@ export function createSimulatedPhone(
   const device = createFakeDevice();
   const file = new sqlJs.Database();
   const base = createBaseServices({
-    ...createFakeSystemPorts(device, () => undefined),
+    ...createFakeSystemPorts(device, () => undefined, ports.clock),
     platform: device.getState().platform,
     audioOutput: createFakeAudioOutput(device, ports.clock, () => () => undefined),
     billingClient: createFakeBillingClient({

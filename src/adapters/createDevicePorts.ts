@@ -5,6 +5,7 @@ import { createAudioOutput } from './createAudioOutput';
 import { createBackgroundTimers } from './createBackgroundTimers';
 import { createBattery } from './createBattery';
 import { createBillingClient } from './createBillingClient';
+import { createBootClock } from './createBootClock';
 import { createClipboard } from './createClipboard';
 import { createDatabaseProvider } from './createDatabaseProvider';
 import { createDisplay } from './createDisplay';
@@ -35,6 +36,7 @@ export function createDevicePorts(): Ports {
     backgroundTimers: createBackgroundTimers(),
     battery: createBattery(),
     billingClient: createBillingClient(clock),
+    bootClock: createBootClock(),
     clipboard: createClipboard(),
     clock,
     databaseProvider: createDatabaseProvider(logger),

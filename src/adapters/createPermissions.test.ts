@@ -1,14 +1,21 @@
-import { requireNativeModule } from 'expo';
 import * as Audio from 'expo-audio';
 import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { BluetoothRadioModule } from '../../modules/bluetooth-radio';
+import { NearbyMeshModule } from '../../modules/nearby-mesh';
+import { NotifierModule } from '../../modules/notifier';
+import { PermissionResetModule } from '../../modules/permission-reset';
 import { createPermissions } from './createPermissions';
 
-jest.mock('expo', () => {
-  const nativeModule = { getNearbyPermissionsAsync: jest.fn(), requestNearbyPermissionsAsync: jest.fn() };
-  return { requireNativeModule: () => nativeModule };
-});
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+    requestNearbyPermissionsAsync: jest.fn(),
+  }),
+  requireOptionalNativeModule: () => ({ isResetEnabled: jest.fn(), openResetSettings: jest.fn() }),
+}));
 jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
@@ -21,76 +28,76 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
-const nearbyMesh = requireNativeModule('NearbyMesh');
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const NEVER_REQUESTED = { status: 'undetermined', granted: false, canAskAgain: true };
+const DENIED = { status: 'denied', granted: false, canAskAgain: true };
+const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
 
-/** iOS always reports `granted` for `nearby` and `notifications`. */
-const getExpectedStatus = (androidStatus) => (Platform.OS === 'android' ? androidStatus : 'granted');
+beforeEach(() => jest.clearAllMocks());
 
 describe.each([
-  ['camera', Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync],
-  ['location', Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync],
-  ['microphone', Audio.getRecordingPermissionsAsync, Audio.requestRecordingPermissionsAsync],
-])('%s', (name, getResponse, requestResponse) => {
+  ['camera', Camera.getCameraPermissionsAsync],
+  ['location', Location.getForegroundPermissionsAsync],
+  ['microphone', Audio.getRecordingPermissionsAsync],
+  ['nearby', BluetoothRadioModule.getPermissionsAsync],
+  ['notifications', NotifierModule.getPermissionsAsync],
+])('%s', (name, getResponse) => {
   it.each([
-    ['granted', 'granted'],
-    ['denied', 'refused'],
-    ['undetermined', 'undetermined'],
-  ])('maps the status %s to %s', async (status, expectedStatus) => {
-    getResponse.mockResolvedValue({ status });
+    ['granted', 'after a grant', GRANTED],
+    ['undetermined', 'before the first request', NEVER_REQUESTED],
+    ['undetermined', 'after an automatic reset', DENIED],
+    ['refused', 'if the system shows no further prompt', BLOCKED],
+  ])('is %s %s', async (expectedStatus, _condition, response) => {
+    getResponse.mockResolvedValue(response);
 
     expect(await createPermissions().getStatus(name)).toBe(expectedStatus);
   });
+});
 
-  it('returns the answer to the prompt', async () => {
-    requestResponse.mockResolvedValue({ status: 'denied' });
+describe('after a refusal in this process', () => {
+  let permissions;
 
-    expect(await createPermissions().requestPermission(name)).toBe('refused');
+  beforeEach(async () => {
+    permissions = createPermissions();
+    Camera.requestCameraPermissionsAsync.mockResolvedValue(DENIED);
+    await permissions.requestPermission('camera');
+  });
+
+  it('returns refused although the system could prompt again', async () => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue(DENIED);
+
+    expect(await permissions.getStatus('camera')).toBe('refused');
+  });
+
+  it('returns granted after a grant in the system settings', async () => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue(GRANTED);
+
+    expect(await permissions.getStatus('camera')).toBe('granted');
   });
 });
 
-describe('nearby', () => {
-  it("returns the native module's status on Android", async () => {
-    nearbyMesh.getNearbyPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+it('grants nearby with the Bluetooth permissions alone', async () => {
+  NearbyMeshModule.requestNearbyPermissionsAsync.mockResolvedValue(DENIED);
+  const { getPermissionsAsync, requestPermissionsAsync } = BluetoothRadioModule;
+  getPermissionsAsync.mockResolvedValue(Platform.select({ android: GRANTED, ios: NEVER_REQUESTED }));
+  requestPermissionsAsync.mockResolvedValue(Platform.select({ android: undefined, ios: GRANTED }));
 
-    expect(await createPermissions().getStatus('nearby')).toBe(getExpectedStatus('undetermined'));
-  });
-
-  it('returns the answer to the prompt on Android', async () => {
-    nearbyMesh.requestNearbyPermissionsAsync.mockResolvedValue({ status: 'denied' });
-
-    expect(await createPermissions().requestPermission('nearby')).toBe(getExpectedStatus('refused'));
-  });
+  expect(await createPermissions().requestPermission('nearby')).toBe('granted');
 });
 
-describe('notifications', () => {
-  beforeEach(() => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
-    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
-    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('never_ask_again');
+describe.each([
+  [true, 'undetermined', 1],
+  [false, 'granted', 0],
+])('resetExemption when isResetEnabled is %s', (isResetEnabled, expectedStatus, expectedOpenCount) => {
+  beforeEach(() => PermissionResetModule.isResetEnabled.mockResolvedValue(isResetEnabled));
+
+  it(`is ${expectedStatus}`, async () => {
+    expect(await createPermissions().getStatus('resetExemption')).toBe(expectedStatus);
   });
 
-  it('is granted before Android 13', async () => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+  it(`opens the settings page ${expectedOpenCount} times per request`, async () => {
+    await createPermissions().requestPermission('resetExemption');
 
-    expect(await createPermissions().getStatus('notifications')).toBe('granted');
-  });
-
-  it('is undetermined before a request on Android', async () => {
-    expect(await createPermissions().getStatus('notifications')).toBe(getExpectedStatus('undetermined'));
-  });
-
-  it('stays refused after a refusal on Android', async () => {
-    const permissions = createPermissions();
-    await permissions.requestPermission('notifications');
-
-    expect(await permissions.getStatus('notifications')).toBe(getExpectedStatus('refused'));
-  });
-
-  it('is granted once allowed in the system settings', async () => {
-    const permissions = createPermissions();
-    await permissions.requestPermission('notifications');
-    PermissionsAndroid.check.mockResolvedValue(true);
-
-    expect(await permissions.getStatus('notifications')).toBe('granted');
+    expect(PermissionResetModule.openResetSettings).toHaveBeenCalledTimes(expectedOpenCount);
   });
 });

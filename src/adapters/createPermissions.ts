@@ -2,65 +2,56 @@ import type { PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { BluetoothRadioModule } from '../../modules/bluetooth-radio';
 import { NearbyMeshModule } from '../../modules/nearby-mesh';
+import { NotifierModule } from '../../modules/notifier';
+import { PermissionResetModule } from '../../modules/permission-reset';
 import type { PermissionName, Permissions, PermissionStatus } from '../ports/Permissions';
-
-/** Android 13. Earlier versions show notifications without a permission. */
-const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 interface PermissionHandler {
   getStatus: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
 }
 
-const ALWAYS_GRANTED: PermissionHandler = {
-  getStatus: () => Promise.resolve('granted'),
-  requestPermission: () => Promise.resolve('granted'),
-};
-
-const STATUS_BY_EXPO_STATUS = {
-  granted: 'granted',
-  denied: 'refused',
-  undetermined: 'undetermined',
-} as const;
-
+/**
+ * Android reports an automatic reset, an expired "Only this time" and a first refusal alike: denied, with
+ * `canAskAgain`. Only a refusal in this process counts as one, which also prevents a loop of prompts.
+ */
 function createExpoHandler(
   getResponse: () => Promise<PermissionResponse>,
   requestResponse: () => Promise<PermissionResponse>,
 ): PermissionHandler {
-  return {
-    getStatus: async () => STATUS_BY_EXPO_STATUS[(await getResponse()).status],
-    requestPermission: async () => STATUS_BY_EXPO_STATUS[(await requestResponse()).status],
-  };
-}
-
-function createNearbyHandler(): PermissionHandler {
-  if (Platform.OS !== 'android') return ALWAYS_GRANTED;
-  return createExpoHandler(
-    () => NearbyMeshModule.getNearbyPermissionsAsync(),
-    () => NearbyMeshModule.requestNearbyPermissionsAsync(),
-  );
-}
-
-function createNotificationHandler(): PermissionHandler {
-  if (Platform.OS !== 'android' || Platform.Version < NOTIFICATION_PERMISSION_API_LEVEL)
-    return ALWAYS_GRANTED;
-  const permission = PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS;
-  // `check` does not distinguish refused from undetermined, so a refusal is known only after a request.
-  let wasRequested = false;
+  let wasRefused = false;
 
   return {
     getStatus: async () => {
-      if (await PermissionsAndroid.check(permission)) return 'granted';
-      return wasRequested ? 'refused' : 'undetermined';
+      const { granted, canAskAgain } = await getResponse();
+      if (granted) return 'granted';
+      return canAskAgain && !wasRefused ? 'undetermined' : 'refused';
     },
     requestPermission: async () => {
-      const result = await PermissionsAndroid.request(permission);
-      wasRequested = true;
-      return result === 'granted' ? 'granted' : 'refused';
+      wasRefused = !(await requestResponse()).granted;
+      return wasRefused ? 'refused' : 'granted';
     },
   };
+}
+
+async function requestNearbyPermissions(): Promise<PermissionResponse> {
+  if (Platform.OS === 'ios') return BluetoothRadioModule.requestPermissionsAsync();
+  // Nearby Connections needs a superset of the radio's permissions. The mesh works with the radio's alone.
+  await NearbyMeshModule.requestNearbyPermissionsAsync();
+  return BluetoothRadioModule.getPermissionsAsync();
+}
+
+async function getResetExemptionStatus(): Promise<PermissionStatus> {
+  return (await PermissionResetModule?.isResetEnabled()) ? 'undetermined' : 'granted';
+}
+
+async function requestResetExemption(): Promise<PermissionStatus> {
+  const status = await getResetExemptionStatus();
+  if (status !== 'granted') await PermissionResetModule?.openResetSettings();
+  return status;
 }
 
 export function createPermissions(): Permissions {
@@ -68,8 +59,12 @@ export function createPermissions(): Permissions {
     camera: createExpoHandler(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
     location: createExpoHandler(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
     microphone: createExpoHandler(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
-    nearby: createNearbyHandler(),
-    notifications: createNotificationHandler(),
+    nearby: createExpoHandler(() => BluetoothRadioModule.getPermissionsAsync(), requestNearbyPermissions),
+    notifications: createExpoHandler(
+      () => NotifierModule.getPermissionsAsync(),
+      () => NotifierModule.requestPermissionsAsync(),
+    ),
+    resetExemption: { getStatus: getResetExemptionStatus, requestPermission: requestResetExemption },
   };
 
   return {

@@ -1,13 +1,29 @@
 export interface NotificationText {
   title: string;
   body: string;
-  /** The name of the notification's category in the system settings. */
+  /** The name of the notification's category in Android's settings. */
   channelName: string;
 }
 
-/** Android only: the iOS mesh does not run in the background, so nothing arrives there. */
+/** Each kind has its own notification and Android channel. `distress` is time-sensitive on iOS. */
+export type NotificationKind = 'distress' | 'update';
+
+export interface NotificationRequest extends NotificationText {
+  kind: NotificationKind;
+  /**
+   * When it sounds again, measured from the call: at most 5 values from 1,000 to 120,000. The repeats need no
+   * JS timer, and end when the user opens or clears the notification.
+   */
+  repeatDelaysMs: readonly number[];
+}
+
+/** Local notifications with the system's sound, which obeys the silent switch and Do Not Disturb. */
 export interface Notifier {
-  /** Replaces the previous notification. */
-  postNotification: (text: NotificationText) => Promise<void>;
-  dismissNotification: () => Promise<void>;
+  /**
+   * Replaces the notification of the same kind and its repeats. While the app is on screen it only sounds.
+   * Without the `notifications` permission it shows nothing, and on iOS makes no sound.
+   */
+  postNotification: (request: NotificationRequest) => Promise<void>;
+  /** Removes the notification of `kind` and cancels its repeats. Without `kind`, it applies to every kind. */
+  dismissNotification: (kind?: NotificationKind) => Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { AudioOutput } from './AudioOutput';
 import type { BackgroundTimers } from './BackgroundTimers';
 import type { Battery } from './Battery';
 import type { BillingClient } from './BillingClient';
+import type { BootClock } from './BootClock';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DatabaseProvider } from './Database';
@@ -32,6 +33,7 @@ export interface Ports {
   backgroundTimers: BackgroundTimers;
   battery: Battery;
   billingClient: BillingClient;
+  bootClock: BootClock;
   clipboard: Clipboard;
   clock: Clock;
   databaseProvider: DatabaseProvider;

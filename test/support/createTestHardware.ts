@@ -11,6 +11,7 @@ import { createFakeMicrophone } from '../../dev/fakes/createFakeMicrophone';
 import { createFakeQrCamera } from '../../dev/fakes/createFakeQrCamera';
 import { createFakeSystemPorts, type FakeSystemEvent } from '../../dev/fakes/createFakeSystemPorts';
 import { createFakeTorch } from '../../dev/fakes/createFakeTorch';
+import { createFakeDeviceClock, rebootFakeDevice } from '../../dev/fakes/fakeClocks';
 import { createFakeDevice, type FakeDeviceInputs, IDLE_DEVICE_OUTPUTS } from '../../dev/fakes/fakeDevice';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createEmitter } from '../../src/core/createEmitter';
@@ -22,19 +23,17 @@ import { getSqlJs } from './sqlJs';
 export interface TestHardwareOptions extends Partial<FakeDeviceInputs> {
   phoneId?: string;
   bus?: FakeMeshBus;
-  /** The error of this phone's wall clock. */
+  /** The initial `wallClockOffsetMs` of the device. */
   clockOffsetMs?: number;
 }
 
 /** Returns a clock whose timers stop firing once `signal` is aborted, as those of a killed process do. */
-function createProcessClock(signal: AbortSignal, offsetMs: number): Clock {
-  const clock = createSystemClock();
+function createProcessClock(signal: AbortSignal, clock: Clock): Clock {
   const guardCallback = (callback: () => void) => () => {
     if (!signal.aborted) callback();
   };
   return {
     ...clock,
-    getUnixMs: () => clock.getUnixMs() + offsetMs,
     startTimeout: (callback, delayMs) => clock.startTimeout(guardCallback(callback), delayMs),
     startInterval: (callback, intervalMs) => {
       const cancelInterval = clock.startInterval(guardCallback(callback), intervalMs);
@@ -65,7 +64,8 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     ...inputs
   } = options;
   const sqlJs = getSqlJs();
-  const device = createFakeDevice(inputs);
+  const device = createFakeDevice({ wallClockOffsetMs: clockOffsetMs, ...inputs });
+  const trueClock = createSystemClock();
   const microphoneInput = createEmitter<[Float32Array, number]>();
   const cameraInput = createEmitter<string>();
   let appProcess = new AbortController();
@@ -85,6 +85,8 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     eraseDatabaseFile: () => {
       hardware.databaseFile = new sqlJs.Database();
     },
+    /** Resets the boot clock. Restart the app afterwards. */
+    rebootDevice: () => rebootFakeDevice(device, trueClock),
     createPorts,
   };
 
@@ -95,11 +97,11 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     const { signal } = appProcess;
     setMaxListeners(Infinity, signal);
     device.setState(IDLE_DEVICE_OUTPUTS);
-    const clock = createProcessClock(signal, clockOffsetMs);
+    const clock = createProcessClock(signal, createFakeDeviceClock(device, trueClock));
     const processDevice = createProcessStore(signal, device);
 
     return {
-      ...createFakeSystemPorts(processDevice, (event) => hardware.systemEvents.push(event)),
+      ...createFakeSystemPorts(processDevice, (event) => hardware.systemEvents.push(event), trueClock),
       platform: device.getState().platform,
       audioOutput: createFakeAudioOutput(processDevice, clock, (request) => {
         hardware.playbackRequests.push(request);

@@ -11,6 +11,7 @@ import { createFakeMeshTransport } from '../../fakes/createFakeMeshTransport';
 import { createFakeMicrophone } from '../../fakes/createFakeMicrophone';
 import { createFakeSystemPorts, type FakeSystemEvent } from '../../fakes/createFakeSystemPorts';
 import { createFakeTorch } from '../../fakes/createFakeTorch';
+import { createFakeDeviceClock } from '../../fakes/fakeClocks';
 import { createLoudspeaker } from '../audio/createLoudspeaker';
 import { createMicrophoneInput } from '../audio/createMicrophoneInput';
 import { createSimulatedCamera } from '../camera/createSimulatedCamera';
@@ -31,14 +32,15 @@ interface Options {
 export function createSimulatedPorts(options: Options): Ports {
   const { phoneId, stores, environment, bus, databaseProvider, onSystemEvent } = options;
   const { device, billingAccount, peripherals } = stores;
-  const clock = createSystemClock();
+  const trueClock = createSystemClock();
+  const clock = createFakeDeviceClock(device, trueClock);
   const logger: Logger = {
     // Expo covers the page with an overlay on console.error, which would hide the app's own error state.
     logError: (operation, error) => console.warn(`Phone ${phoneId}: ${operation} failed`, error),
   };
 
   return {
-    ...createFakeSystemPorts(device, onSystemEvent),
+    ...createFakeSystemPorts(device, onSystemEvent, trueClock),
     platform: device.getState().platform,
     audioOutput: createFakeAudioOutput(device, clock, createLoudspeaker(device, environment)),
     billingClient: createFakeBillingClient({

@@ -14,6 +14,7 @@ export const readiness = {
     location: 'Location',
     camera: 'Camera',
     microphone: 'Microphone',
+    resetExemption: 'Keep permissions',
     mesh: 'Mesh',
     volume: 'Volume',
     emergencyNumber: 'Emergency number',
@@ -24,6 +25,7 @@ export const readiness = {
     location: 'Set up location before you go',
     camera: 'Allow the camera before you go',
     microphone: 'Allow the microphone before you go',
+    resetExemption: 'Keep permissions while the app is unused',
     mesh: 'The mesh is not running',
     volume: 'Check the volume before you go',
     emergencyNumber: 'Check the emergency number',
@@ -39,10 +41,14 @@ export const readiness = {
     granted: 'Allowed',
     undetermined: 'Not allowed yet. {{purpose}}',
     refused: 'Refused. {{purpose}}',
-    'needs-mesh': 'Can be checked once the mesh is running.',
     'switched-off': 'Switched off on this phone. {{purpose}}',
   },
-  meshRunning: { ios: 'On. Wi-Fi must stay on too.', android: 'On, with Bluetooth' },
+  resetExemptionStates: {
+    ready: 'On. Android keeps them while the app is unused.',
+    notReady:
+      'Android removes them after a few unused months. In Settings, turn off the switch for unused apps.',
+  },
+  meshRunning: 'On, with Bluetooth',
   volumeStates: {
     loud: 'Loudspeaker at {{percent}}%',
     quiet: 'Only {{percent}}%. Signals try to raise it, but turn it up to be sure.',

@@ -16,6 +16,7 @@ export const readiness: SpanishTexts['readiness'] = {
     location: 'Ubicación',
     camera: 'Cámara',
     microphone: 'Micrófono',
+    resetExemption: 'Conservar permisos',
     mesh: 'Malla',
     volume: 'Volumen',
     emergencyNumber: 'Número de emergencia',
@@ -26,6 +27,7 @@ export const readiness: SpanishTexts['readiness'] = {
     location: 'Configura la ubicación',
     camera: 'Permite la cámara',
     microphone: 'Permite el micrófono',
+    resetExemption: 'Conserva los permisos aunque no uses la app',
     mesh: 'La malla no está activa',
     volume: 'Revisa el volumen',
     emergencyNumber: 'Revisa el número de emergencia',
@@ -41,10 +43,14 @@ export const readiness: SpanishTexts['readiness'] = {
     granted: 'Con permiso',
     undetermined: 'Aún sin permiso. {{purpose}}',
     refused: 'Permiso denegado. {{purpose}}',
-    'needs-mesh': 'Se podrá revisar con la malla activa.',
     'switched-off': 'Función desactivada en el teléfono. {{purpose}}',
   },
-  meshRunning: { ios: 'Activa. Deja también el Wi-Fi activado.', android: 'Activa, con Bluetooth' },
+  resetExemptionStates: {
+    ready: 'Activado. Android los conserva aunque no uses la app.',
+    notReady:
+      'Android los quita tras unos meses sin uso. En Ajustes, desactiva la opción para apps sin usar.',
+  },
+  meshRunning: 'Activa, con Bluetooth',
   volumeStates: {
     loud: 'Altavoz al {{percent}}%',
     quiet: 'Solo al {{percent}}%. Las señales intentan subirlo, pero súbelo tú por si acaso.',

@@ -16,6 +16,7 @@ export const readiness: JapaneseTexts['readiness'] = {
     location: '位置情報',
     camera: 'カメラ',
     microphone: 'マイク',
+    resetExemption: '権限の保持',
     mesh: 'メッシュ',
     volume: '音量',
     emergencyNumber: '緊急通報番号',
@@ -26,6 +27,7 @@ export const readiness: JapaneseTexts['readiness'] = {
     location: '位置情報を設定してください',
     camera: 'カメラを許可してください',
     microphone: 'マイクを許可してください',
+    resetExemption: '使わない間も権限を保持してください',
     mesh: 'メッシュが動いていません',
     volume: '音量を確認してください',
     emergencyNumber: '緊急通報番号を確認してください',
@@ -41,10 +43,14 @@ export const readiness: JapaneseTexts['readiness'] = {
     granted: '許可済み',
     undetermined: '未許可です。{{purpose}}',
     refused: '拒否されています。{{purpose}}',
-    'needs-mesh': 'メッシュが動くと確認できます。',
     'switched-off': 'スマホの設定でオフです。{{purpose}}',
   },
-  meshRunning: { ios: 'オン。Wi-Fiもオンのままにしてください。', android: 'オン（Bluetooth使用）' },
+  resetExemptionStates: {
+    ready: 'オン。アプリを使わない間も権限が保持されます。',
+    notReady:
+      '数か月使わないとAndroidが権限を削除します。設定で、使用していないアプリのスイッチをオフにしてください。',
+  },
+  meshRunning: 'オン（Bluetooth使用）',
   volumeStates: {
     loud: 'スピーカー音量{{percent}}%',
     quiet: '{{percent}}%しかありません。合図のときは自動で上げようとしますが、念のため上げておいてください。',

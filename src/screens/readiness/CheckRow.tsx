@@ -30,13 +30,13 @@ function usePermissionAction(): (check: PermissionCheck) => RowAction | undefine
 
 function useCheckDescription(check: ReadinessCheck): { detail: string; action?: RowAction } {
   const { t } = useTranslation();
-  const { platform } = useServices().ports;
+  const allowPermission = useAllowPermission();
   const meshStatus = useMeshStatus();
   const { primaryNumber } = useEmergencyNumbers();
   const getPermissionAction = usePermissionAction();
 
   if (check.id === 'mesh') {
-    if (check.isReady) return { detail: t(`readiness.meshRunning.${platform}`) };
+    if (check.isReady) return { detail: t('readiness.meshRunning') };
     return { detail: `${meshStatus.title}\n${meshStatus.body}`, action: meshStatus.action };
   }
   if (check.id === 'volume') {
@@ -46,6 +46,13 @@ function useCheckDescription(check: ReadinessCheck): { detail: string; action?: 
     return {
       detail: t(`readiness.numberStates.${check.state}`, { phoneNumber: primaryNumber }),
       action: { label: t('readiness.change'), onPress: () => router.navigate('/settings/emergency-number') },
+    };
+  }
+  if (check.id === 'resetExemption') {
+    if (check.isReady) return { detail: t('readiness.resetExemptionStates.ready') };
+    return {
+      detail: t('readiness.resetExemptionStates.notReady'),
+      action: { label: t('common.openSettings'), onPress: () => allowPermission('resetExemption') },
     };
   }
   return {

@@ -5,7 +5,6 @@ import {
   applyChange,
   createPhone,
   getControl,
-  platform,
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
@@ -29,7 +28,15 @@ it('is fully ready once each permission is allowed', async () => {
   await pressControl('Camera, Not ready');
   await pressControl('Microphone, Not ready');
 
-  expect(screen.getByText(platform === 'android' ? '8 of 8 ready' : '7 of 7 ready')).toBeOnTheScreen();
+  expect(screen.getByText('8 of 8 ready')).toBeOnTheScreen();
+});
+
+it('requests the exemption from the permission reset on Android', async () => {
+  const { device } = await renderApp(ROUTE, createPhone({ platform: 'android' }));
+
+  await pressControl('Keep permissions, Not ready');
+
+  expect(device.getState().permissions.resetExemption).toBe('granted');
 });
 
 it.each([

@@ -32,7 +32,12 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
   function notifyUser(title: string, body: string, effect: HapticEffect): boolean {
     if (appLifecycle.getStatus() === 'background') {
       const text = { title, body, channelName: t('alerts.channelName') };
-      errorReporter.logRejection('postNotification', notifier.postNotification(text));
+      const request = {
+        ...text,
+        kind: effect === 'alert' ? 'distress' : 'update',
+        repeatDelaysMs: [],
+      } as const;
+      errorReporter.logRejection('postNotification', notifier.postNotification(request));
     }
 
     const nowMs = clock.getMonotonicMs();

@@ -20,7 +20,7 @@ export interface ReadinessInputs {
 
 export interface PermissionCheck {
   id: PermissionName;
-  state: PermissionStatus | 'needs-mesh' | 'switched-off';
+  state: PermissionStatus | 'switched-off';
   isReady: boolean;
 }
 
@@ -32,7 +32,7 @@ export type ReadinessCheck =
 
 export function getCheckedPermissions(platform: PhonePlatform): PermissionName[] {
   const names: PermissionName[] = ['nearby', 'notifications', 'location', 'camera', 'microphone'];
-  return names.filter((name) => name !== 'notifications' || platform === 'android');
+  return platform === 'android' ? [...names, 'resetExemption'] : names;
 }
 
 function isMeshRunning(meshStatus: MeshStatus): boolean {
@@ -40,11 +40,6 @@ function isMeshRunning(meshStatus: MeshStatus): boolean {
 }
 
 function getPermissionState(name: PermissionName, inputs: ReadinessInputs): PermissionCheck['state'] {
-  // iOS reveals the Local Network permission only through the transport's status.
-  if (name === 'nearby' && inputs.platform === 'ios') {
-    if (inputs.meshStatus === 'permission-refused') return 'refused';
-    return isMeshRunning(inputs.meshStatus) ? 'granted' : 'needs-mesh';
-  }
   const status = inputs.permissions[name] ?? 'undetermined';
   return name === 'location' && status === 'granted' && inputs.isLocationSwitchedOff
     ? 'switched-off'

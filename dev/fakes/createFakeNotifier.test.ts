@@ -1,0 +1,44 @@
+import { createSystemClock } from '../../src/adapters/createSystemClock';
+import { createFakeNotifier } from './createFakeNotifier';
+import { createFakeDevice } from './fakeDevice';
+
+const distress = {
+  kind: 'distress',
+  title: 'SOS',
+  body: '',
+  channelName: '',
+  repeatDelaysMs: [10_000, 20_000],
+};
+
+function createNotifier(appStatus) {
+  const device = createFakeDevice({ appStatus });
+  return { device, notifier: createFakeNotifier(device, createSystemClock()) };
+}
+
+it('keeps a distress notification when an update follows', async () => {
+  const { device, notifier } = createNotifier('background');
+  await notifier.postNotification(distress);
+
+  await notifier.postNotification({ ...distress, kind: 'update', title: 'Safe' });
+
+  expect(device.getState().notificationTitlesByKind).toEqual({ distress: 'SOS', update: 'Safe' });
+});
+
+it('only sounds while the app is on screen', async () => {
+  const { device, notifier } = createNotifier('active');
+
+  await notifier.postNotification(distress);
+
+  expect(device.getState()).toMatchObject({ notificationTitle: null, notificationSoundCount: 1 });
+});
+
+it('repeats until the notification is dismissed', async () => {
+  const { device, notifier } = createNotifier('background');
+  await notifier.postNotification(distress);
+  jest.advanceTimersByTime(10_000);
+
+  await notifier.dismissNotification('distress');
+  jest.advanceTimersByTime(10_000);
+
+  expect(device.getState().notificationSoundCount).toBe(2);
+});
