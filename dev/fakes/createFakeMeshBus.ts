@@ -34,6 +34,10 @@ function getPairKey(firstId: string, secondId: string): string {
   return [firstId, secondId].sort().join('|');
 }
 
+function createPeerEvent(peerId: string, isConnected: boolean): MeshTransportEvent {
+  return isConnected ? { type: 'peerFound', peerId, frameFormat: 'json' } : { type: 'peerLost', peerId };
+}
+
 export function createFakeMeshBus(clock: Clock): FakeMeshBus {
   const stations = new Map<string, Station>();
   const pairsInRange = new Set<string>();
@@ -53,9 +57,8 @@ export function createFakeMeshBus(clock: Clock): FakeMeshBus {
     const method = isConnected ? 'add' : 'delete';
     first.peerIds[method](secondId);
     second.peerIds[method](firstId);
-    const type = isConnected ? 'peerFound' : 'peerLost';
-    first.events.emit({ type, peerId: secondId });
-    second.events.emit({ type, peerId: firstId });
+    first.events.emit(createPeerEvent(secondId, isConnected));
+    second.events.emit(createPeerEvent(firstId, isConnected));
   }
 
   function setPresence(phoneId: string, platform: PhonePlatform | null): void {

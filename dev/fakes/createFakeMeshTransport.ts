@@ -25,7 +25,6 @@ function isRadioUsable(state: FakeDeviceState): boolean {
 
 export function createFakeMeshTransport(device: FakeDevice, radio: FakeRadio): MeshTransport {
   const events = createEmitter<MeshTransportEvent>();
-  const peerIds = new Set<string>();
   let isStarted = false;
   let reportedStatus: MeshTransportStatus | null = 'stopped';
   let presence: PhonePlatform | null = null;
@@ -51,11 +50,7 @@ export function createFakeMeshTransport(device: FakeDevice, radio: FakeRadio): M
   }
 
   device.subscribe(updateRadio);
-  radio.subscribe((event) => {
-    if (event.type === 'peerFound') peerIds.add(event.peerId);
-    if (event.type === 'peerLost') peerIds.delete(event.peerId);
-    events.emit(event);
-  });
+  radio.subscribe(events.emit);
 
   return {
     startMesh: () => {
@@ -67,8 +62,11 @@ export function createFakeMeshTransport(device: FakeDevice, radio: FakeRadio): M
       return setStarted(true);
     },
     stopMesh: () => setStarted(false),
-    broadcastFrame: (bytes) => peerIds.forEach((peerId) => radio.sendFrame(peerId, bytes)),
-    sendFrame: radio.sendFrame,
+    sendFrame: (peerId, bytes) => {
+      radio.sendFrame(peerId, bytes);
+      return Promise.resolve();
+    },
+    extendWakeLock: () => undefined,
     subscribe: events.subscribe,
   };
 }

@@ -48,8 +48,8 @@ export function createSimulatedMedium(trace: Trace, clock: Clock, random: Seeded
   }
 
   function reportPeers(type: 'peerFound' | 'peerLost', first: number, second: number): void {
-    stations[first]?.events.emit({ type, peerId: String(second) });
-    stations[second]?.events.emit({ type, peerId: String(first) });
+    stations[first]?.events.emit({ type, peerId: String(second), frameFormat: 'compact' });
+    stations[second]?.events.emit({ type, peerId: String(first), frameFormat: 'compact' });
   }
 
   function sendFrame(sender: number, receiver: number, bytes: Uint8Array): void {
@@ -72,14 +72,14 @@ export function createSimulatedMedium(trace: Trace, clock: Clock, random: Seeded
     clock.startTimeout(() => closeLink(first, second), endSeconds * SECOND_MS);
   }
 
-  const transports = stations.map(({ events, connections }, index): MeshTransport => ({
+  const transports = stations.map(({ events }, index): MeshTransport => ({
     startMesh: () => {
       events.emit({ type: 'statusChanged', status: 'running' });
       return Promise.resolve();
     },
     stopMesh: () => Promise.reject(new Error('a simulated phone cannot stop its radio')),
-    broadcastFrame: (bytes) => connections.forEach((_, receiver) => sendFrame(index, receiver, bytes)),
-    sendFrame: (peerId, bytes) => sendFrame(index, Number(peerId), bytes),
+    sendFrame: (peerId, bytes) => Promise.resolve(sendFrame(index, Number(peerId), bytes)),
+    extendWakeLock: () => undefined,
     subscribe: events.subscribe,
   }));
   return { transports, traffic };

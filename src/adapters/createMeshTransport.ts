@@ -5,15 +5,20 @@ export function createMeshTransport(): MeshTransport {
   return {
     startMesh: (serviceNotification) => NearbyMeshModule.startMesh(serviceNotification),
     stopMesh: () => NearbyMeshModule.stopMesh(),
-    broadcastFrame: (bytes) => NearbyMeshModule.broadcastFrame(bytes),
-    sendFrame: (peerId, bytes) => NearbyMeshModule.sendFrame(peerId, bytes),
+    // The platform queues the frame and reports no progress.
+    sendFrame: (peerId, bytes) => {
+      NearbyMeshModule.sendFrame(peerId, bytes);
+      return Promise.resolve();
+    },
+    // On Android each `sendFrame` call renews the wake lock, also for an unknown peer.
+    extendWakeLock: () => NearbyMeshModule.sendFrame('', Uint8Array.of(0)),
     subscribe: (listener) => {
       const subscriptions = [
         NearbyMeshModule.addListener('onMeshStatusChanged', ({ status }) =>
           listener({ type: 'statusChanged', status }),
         ),
         NearbyMeshModule.addListener('onMeshPeerFound', ({ peerId }) =>
-          listener({ type: 'peerFound', peerId }),
+          listener({ type: 'peerFound', peerId, frameFormat: 'json' }),
         ),
         NearbyMeshModule.addListener('onMeshPeerLost', ({ peerId }) =>
           listener({ type: 'peerLost', peerId }),

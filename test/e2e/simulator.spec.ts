@@ -28,10 +28,10 @@ async function startTransport(phone: Phone) {
 }
 
 function broadcastText(phone: Phone, text: string) {
-  return phone.evaluate(
-    ({ services }, value) => services.ports.meshTransport.broadcastFrame(new TextEncoder().encode(value)),
-    text,
-  );
+  return phone.evaluate(({ services }, value) => {
+    const bytes = new TextEncoder().encode(value);
+    for (const peerId of ['A', 'B', 'C']) void services.ports.meshTransport.sendFrame(peerId, bytes);
+  }, text);
 }
 
 /** Broadcasts until the link is up and the frame arrives. */

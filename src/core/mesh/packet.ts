@@ -2,11 +2,13 @@ import { HOUR_MS } from '../time';
 
 /** The origin sends with this `ttl`. It is also the upper bound of `hops`. */
 export const MAX_TTL = 5;
+export const MAX_SEQUENCE = 2 ** 31 - 1;
 export const PACKET_LIFETIME_MS = 6 * HOUR_MS;
 
 /** The fields that a signature covers. A received packet may have more, which relays preserve. */
 export interface PacketContent {
-  v: 1;
+  /** 2 only for a reply with `replyKind`, which a version 1 reader must drop. */
+  v: 1 | 2;
   id: string;
   /** Random per launch of the sending app. */
   origin: string;
@@ -25,6 +27,8 @@ export interface PacketContent {
   details?: unknown;
   batteryPercent?: unknown;
   replyTo?: string;
+  /** With `v` 2: the replier informed the emergency services. */
+  replyKind?: 'reported';
   sequence?: number;
   /** Ed25519, in lower-case hexadecimal. */
   publicKey?: string;

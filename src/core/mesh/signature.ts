@@ -13,8 +13,9 @@ const UNSIGNED_FIELDS = ['ttl', 'hops', 'ageSeconds', 'signature'];
 // Compared with the default of 6, it halves that delay and costs each later call about 1 ms without a JIT.
 ed25519.Point.BASE.precompute(4);
 
-function deriveMessageId(publicKey: Uint8Array): string {
-  return createMessageId(sha256(publicKey).slice(0, MESSAGE_ID_BYTE_COUNT));
+/** `publicKey` is in hexadecimal. */
+export function deriveMessageId(publicKey: string): string {
+  return createMessageId(sha256(hexToBytes(publicKey)).slice(0, MESSAGE_ID_BYTE_COUNT));
 }
 
 /** Returns the RFC 8785 form of the signed fields, or undefined if it has none, as for the number 1e999. */
@@ -32,8 +33,8 @@ export function signPacket(
   fields: Omit<PacketContent, 'id' | 'publicKey'> & { sequence: number },
   secretKey: Uint8Array,
 ): Packet {
-  const publicKey = ed25519.getPublicKey(secretKey);
-  const content = { ...fields, id: deriveMessageId(publicKey), publicKey: bytesToHex(publicKey) };
+  const publicKey = bytesToHex(ed25519.getPublicKey(secretKey));
+  const content = { ...fields, id: deriveMessageId(publicKey), publicKey };
   const signedJson = getSignedJson(content);
   if (signedJson === undefined) throw new RangeError('fields must contain only finite numbers');
   const signature = bytesToHex(ed25519.sign(utf8ToBytes(signedJson), secretKey));
@@ -45,7 +46,7 @@ export function verifyPacket(packet: Packet): boolean {
   if (packet.publicKey === undefined || packet.signature === undefined) return true;
   const publicKey = hexToBytes(packet.publicKey);
   const signedJson = getSignedJson(packet);
-  if (signedJson === undefined || deriveMessageId(publicKey) !== packet.id) return false;
+  if (signedJson === undefined || deriveMessageId(packet.publicKey) !== packet.id) return false;
   return ed25519.verify(hexToBytes(packet.signature), utf8ToBytes(signedJson), publicKey, { zip215: false });
 }
 

@@ -1,7 +1,7 @@
 import { createEmitter, type Emitter } from '../../core/createEmitter';
 import { compileValidators, decodeFrame, encodePacket } from '../../core/mesh/frame';
 import { createSummaryEntry, type Packet, type SummaryEntry } from '../../core/mesh/packet';
-import { createCopy, inferSenderVersion } from '../../core/mesh/relayRules';
+import { createCopy, inferSenderVersion, REPEAT_INTERVAL_MS } from '../../core/mesh/relayRules';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
 import type { PacketReceiver } from './createPacketReceiver';
 import { createPeerLink, type PeerLink } from './createPeerLink';
@@ -33,7 +33,7 @@ export function createMeshNode(context: MeshContext, receiver: PacketReceiver): 
 
   function openLink(peerId: string): void {
     closeLink(peerId);
-    const sendFrame = (bytes: Uint8Array): void => meshTransport.sendFrame(peerId, bytes);
+    const sendFrame = (bytes: Uint8Array): void => void meshTransport.sendFrame(peerId, bytes);
     for (const id of packetStore.pinnedIds) sendStoredPacket(id, sendFrame);
     links.set(peerId, createPeerLink({ clock, steadyClock, packetStore, sendFrame }));
     // Otherwise the first frame would pay for this and for the first verification in one turn.
@@ -81,8 +81,9 @@ export function createMeshNode(context: MeshContext, receiver: PacketReceiver): 
     },
     getPeerCount: () => links.size,
     broadcastPacket: (id) => {
-      // Also without a peer: on Android each frame renews the wake lock that keeps the repeats running.
-      sendStoredPacket(id, meshTransport.broadcastFrame);
+      meshTransport.extendWakeLock(2 * REPEAT_INTERVAL_MS);
+      for (const peerId of links.keys())
+        sendStoredPacket(id, (bytes) => void meshTransport.sendFrame(peerId, bytes));
     },
     scheduleOffers,
     subscribeToSummaries: summaries.subscribe,
