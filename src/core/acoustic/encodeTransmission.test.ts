@@ -1,7 +1,8 @@
 import vectors from '../../../docs/vectors/acoustic.json';
 import { encodeBasicFrame } from './basic/basicFrame';
 import { encodeTransmission, getTransmissionDurationMs } from './encodeTransmission';
-import { decodeValues, encodeLongRangeFrame, encodeValues } from './longRange/longRangeFrame';
+import { decodeValues, encodeValues, LONG_RANGE_CODE } from './longRange/longRangeFrame';
+import { encodeTones } from './treeCode/treeCode';
 
 function getDurationMs({ samples, sampleRateHz }) {
   return (1000 * samples.length) / sampleRateHz;
@@ -21,7 +22,7 @@ describe.each(vectors)('test vector $text', ({ text, basicFrameHex, longRangeVal
   });
 
   it('matches the long-range tones', () => {
-    expect(encodeLongRangeFrame(text)).toEqual(longRangeTones);
+    expect(encodeTones(LONG_RANGE_CODE, encodeValues(text))).toEqual(longRangeTones);
   });
 
   it('fails the long-range CRC when a text digit changes', () => {

@@ -6,6 +6,8 @@ import { synthesizeTones } from './synthesizeTones';
 /** Four samples per cycle of the highest tone. A higher rate only costs rendering time. */
 export const PLAYBACK_RATE_HZ = 16_000;
 export const FRAME_GAP_MS = 300;
+/** A sender adds this to each age, so that the age is still an upper limit when a weak frame has been decoded. */
+export const MAX_DECODING_DELAY_MS = 5000;
 
 export type FrameSelection = 'basic' | 'long-range' | 'both';
 

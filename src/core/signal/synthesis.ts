@@ -11,8 +11,8 @@ const RAMP_DURATION_MS = 5;
 /** Returns the amplitude, in any unit, at a time since the start of a pulse. */
 export type Waveform = (timeSeconds: number) => number;
 
-/** Renders one on interval of a pattern, with its ramps. */
-export type PulseRenderer = (durationMs: number) => Int16Array;
+/** Renders one on interval of a pattern, with its ramps. `sampleRateHz` defaults to `SAMPLE_RATE_HZ`. */
+export type PulseRenderer = (durationMs: number, sampleRateHz?: number) => Int16Array;
 
 export interface SoundDefinition {
   pattern: Pattern;
@@ -21,14 +21,14 @@ export interface SoundDefinition {
   minLoopDurationMs: number;
 }
 
-function convertToSampleCount(durationMs: number): number {
-  return Math.round((durationMs * SAMPLE_RATE_HZ) / SECOND_MS);
+function convertToSampleCount(durationMs: number, sampleRateHz: number = SAMPLE_RATE_HZ): number {
+  return Math.round((durationMs * sampleRateHz) / SECOND_MS);
 }
 
-function sampleWaveform(waveform: Waveform, durationMs: number): Float32Array {
-  const sampleCount = convertToSampleCount(durationMs);
+function sampleWaveform(waveform: Waveform, durationMs: number, sampleRateHz: number): Float32Array {
+  const sampleCount = convertToSampleCount(durationMs, sampleRateHz);
   const samples = new Float32Array(sampleCount);
-  for (let index = 0; index < sampleCount; index++) samples[index] = waveform(index / SAMPLE_RATE_HZ);
+  for (let index = 0; index < sampleCount; index++) samples[index] = waveform(index / sampleRateHz);
   return samples;
 }
 
@@ -46,8 +46,8 @@ function normalizePeak(samples: Float32Array): Int16Array {
 }
 
 /** Fades both ends in place, with a raised cosine. */
-function applyRamps(samples: Float32Array | Int16Array): void {
-  const rampSampleCount = convertToSampleCount(RAMP_DURATION_MS);
+function applyRamps(samples: Float32Array | Int16Array, sampleRateHz: number): void {
+  const rampSampleCount = convertToSampleCount(RAMP_DURATION_MS, sampleRateHz);
   for (let index = 0; index < rampSampleCount; index++) {
     const gain = (1 - Math.cos((Math.PI * index) / rampSampleCount)) / 2;
     const mirroredIndex = samples.length - 1 - index;
@@ -58,9 +58,9 @@ function applyRamps(samples: Float32Array | Int16Array): void {
 
 /** Computes every sample of a pulse. For short waveforms that do not repeat. */
 export function createTransientRenderer(waveform: Waveform): PulseRenderer {
-  return (durationMs) => {
-    const samples = sampleWaveform(waveform, durationMs);
-    applyRamps(samples);
+  return (durationMs, sampleRateHz = SAMPLE_RATE_HZ) => {
+    const samples = sampleWaveform(waveform, durationMs, sampleRateHz);
+    applyRamps(samples, sampleRateHz);
     return normalizePeak(samples);
   };
 }
@@ -70,13 +70,13 @@ export function createTransientRenderer(waveform: Waveform): PulseRenderer {
  * `periodMs` must hold a whole number of samples and of the waveform's cycles.
  */
 export function createPeriodicRenderer(waveform: Waveform, periodMs: number): PulseRenderer {
-  return (durationMs) => {
-    const period = normalizePeak(sampleWaveform(waveform, periodMs));
-    const samples = new Int16Array(convertToSampleCount(durationMs));
+  return (durationMs, sampleRateHz = SAMPLE_RATE_HZ) => {
+    const period = normalizePeak(sampleWaveform(waveform, periodMs, sampleRateHz));
+    const samples = new Int16Array(convertToSampleCount(durationMs, sampleRateHz));
     for (let offset = 0; offset < samples.length; offset += period.length) {
       samples.set(period.subarray(0, samples.length - offset), offset);
     }
-    applyRamps(samples);
+    applyRamps(samples, sampleRateHz);
     return samples;
   };
 }

@@ -1,14 +1,10 @@
 import { MAX_FRAME_TEXT_LENGTH } from '../frameText';
-import { createRootPath, decodePath, extendPaths, isPathComplete, type Path } from './beamSearch';
-import type { Spectrogram } from './createSpectrogram';
-import type { SyncCandidate } from './createSyncDetector';
-import { getValueCount, SYNC_TONES, TONE_COUNT } from './longRangeFrame';
-import { LOOKAHEAD_ROW_COUNT } from './roomModels';
+import { createRootPath, extendPaths, getPathValues, isFrameLost, type Path } from '../treeCode/beamSearch';
+import type { SymbolReader } from '../treeCode/createFrameFinder';
+import type { DecoderProfile } from '../treeCode/DecoderProfile';
+import { convertToShares, getToneScore } from '../treeCode/toneScores';
+import { decodeValues, getValueCount } from './longRangeFrame';
 
-/** Probability that a symbol is lost, so that its strongest tone is unrelated to the frame. */
-const ERASURE_PROBABILITY = 0.01;
-/** The decoder stops when its score falls this far below its peak, in nats. */
-const MAX_SCORE_DROP = 18;
 /** The text length is trusted once a path has gained this much since the sync tones. */
 const MIN_LENGTH_SCORE_GAIN = 6;
 
@@ -27,12 +23,19 @@ export interface DecoderStatus {
 export interface FrameDecoder {
   startRow: number;
   status: Readonly<DecoderStatus>;
-  /** Consumes every symbol that is complete at `newestRow`. */
-  consumeSymbols: (newestRow: number) => void;
+  /** Consumes every symbol that has arrived. */
+  consumeSymbols: () => void;
 }
 
-export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCandidate): FrameDecoder {
-  const { startRow, grid, roomModel } = candidate;
+function getTextLength({ firstValue }: Path): number {
+  return firstValue + 1;
+}
+
+export function createFrameDecoder(
+  profile: DecoderProfile,
+  { startRow, readSymbol }: SymbolReader,
+): FrameDecoder {
+  const { syncTones } = profile.code;
   const status: DecoderStatus = {
     isFinished: false,
     text: null,
@@ -41,64 +44,47 @@ export function createFrameDecoder(spectrogram: Spectrogram, candidate: SyncCand
     textLength: MAX_FRAME_TEXT_LENGTH,
     symbolCount: 0,
   };
-  const toneScores = new Float64Array(TONE_COUNT);
   let syncScore = 0;
   let paths: Path[] = [];
 
-  const getNextRow = (): number => Math.round(startRow + status.symbolCount * grid.rowsPerSymbol);
-
-  /** Scores each tone by the log of its share of the row's likelihood, relative to an equal share. */
-  function scoreTones(): void {
-    const getLikelihood = roomModel(spectrogram, getNextRow());
-    let total = 0;
-    for (let tone = 0; tone < TONE_COUNT; tone++) {
-      total += toneScores[tone] = getLikelihood(grid.toneColumns[tone] ?? 0);
-    }
-    const scale = ((1 - ERASURE_PROBABILITY) * TONE_COUNT) / total;
-    for (let tone = 0; tone < TONE_COUNT; tone++) {
-      toneScores[tone] = Math.log(ERASURE_PROBABILITY + scale * (toneScores[tone] ?? 0));
-    }
-  }
-
-  function consumeSyncSymbol(syncTone: number): void {
-    syncScore += toneScores[syncTone] ?? 0;
+  function consumeSyncSymbol(shares: Float64Array, syncTone: number): void {
+    syncScore += getToneScore(shares, syncTone);
     status.score = syncScore;
     status.peakScore = syncScore;
     paths = [createRootPath(syncScore)];
   }
 
-  function recordPeak({ score, textLength }: Path): void {
-    status.peakScore = score;
-    if (score - syncScore >= MIN_LENGTH_SCORE_GAIN) status.textLength = textLength;
+  function recordPeak(path: Path): void {
+    status.peakScore = path.score;
+    if (path.score - syncScore >= MIN_LENGTH_SCORE_GAIN) status.textLength = getTextLength(path);
   }
 
-  function consumeValueSymbol(valueIndex: number): void {
-    const extendedPaths = extendPaths(paths, toneScores, valueIndex);
+  function consumeValueSymbol(shares: Float64Array, valueIndex: number): void {
+    const extendedPaths = extendPaths(profile, paths, shares, valueIndex);
     paths = [];
     status.score = -Infinity;
     for (const path of extendedPaths) {
       status.score = Math.max(status.score, path.score);
       if (path.score > status.peakScore) recordPeak(path);
-      if (isPathComplete(path, valueIndex + 1)) status.text ??= decodePath(path);
+      const isComplete = getValueCount(getTextLength(path)) === valueIndex + 1;
+      if (isComplete) status.text ??= decodeValues(getPathValues(path));
       else paths.push(path);
     }
-    const isScoreTooLow = status.score < Math.max(0, status.peakScore - MAX_SCORE_DROP);
-    status.isFinished = status.text !== null || paths.length === 0 || isScoreTooLow;
+    status.isFinished =
+      status.text !== null || paths.length === 0 || isFrameLost(status.score, status.peakScore);
   }
 
-  function consumeSymbols(newestRow: number): void {
-    while (!status.isFinished && getNextRow() + LOOKAHEAD_ROW_COUNT <= newestRow) {
-      scoreTones();
-      const syncTone = SYNC_TONES[status.symbolCount];
-      if (syncTone === undefined) consumeValueSymbol(status.symbolCount - SYNC_TONES.length);
-      else consumeSyncSymbol(syncTone);
+  function consumeSymbols(): void {
+    while (!status.isFinished) {
+      const likelihoods = readSymbol();
+      if (!likelihoods) return;
+      const shares = convertToShares(likelihoods);
+      const syncTone = syncTones[status.symbolCount];
+      if (syncTone === undefined) consumeValueSymbol(shares, status.symbolCount - syncTones.length);
+      else consumeSyncSymbol(shares, syncTone);
       status.symbolCount++;
     }
   }
 
   return { startRow, status, consumeSymbols };
-}
-
-export function getFrameSymbolCount({ textLength }: DecoderStatus): number {
-  return SYNC_TONES.length + getValueCount(textLength);
 }

@@ -1,15 +1,18 @@
 import type { FrameReceiver, LongRangeFrameResult } from '../FrameReceiver';
-import {
-  createFrameDecoder,
-  getFrameSymbolCount,
-  type DecoderStatus,
-  type FrameDecoder,
-} from './createFrameDecoder';
-import { createSpectrogram } from './createSpectrogram';
-import { createSyncDetector } from './createSyncDetector';
-import { createDopplerGrids } from './dopplerGrid';
-import { SYMBOL_DURATION_MS } from './longRangeFrame';
-import { scoreWithEcho, scoreWithoutEcho } from './roomModels';
+import { createFrameFinder } from '../treeCode/createFrameFinder';
+import type { DecoderProfile } from '../treeCode/DecoderProfile';
+import { createFrameDecoder, type DecoderStatus, type FrameDecoder } from './createFrameDecoder';
+import { getLongRangeSymbolCount, LONG_RANGE_CODE } from './longRangeFrame';
+
+const PROFILE: DecoderProfile = {
+  code: LONG_RANGE_CODE,
+  fftLength: 512,
+  marginColumnCount: 4,
+  echoPersistence: 0.6,
+  directCandidateCount: 3,
+  echoCandidateCount: 2,
+  maxScoreDeficit: 9,
+};
 
 const MAX_DECODER_COUNT = 4;
 /** Decoders that start within this many rows of each other compete for the same frame. */
@@ -34,28 +37,21 @@ function selectDecoders(decoders: readonly FrameDecoder[]): FrameDecoder[] {
 }
 
 export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
-  const spectrogram = createSpectrogram();
-  const grids = createDopplerGrids();
-  const syncDetectors = [
-    createSyncDetector({ spectrogram, grids, roomModel: scoreWithoutEcho, candidateCount: 3 }),
-    createSyncDetector({ spectrogram, grids, roomModel: scoreWithEcho, candidateCount: 2 }),
-  ];
+  const findFrames = createFrameFinder(PROFILE);
   let decoders: FrameDecoder[] = [];
   /** The status of the decoder with the highest peak score, once a frame is detected. */
   let detectedStatus: DecoderStatus | null = null;
 
-  function advanceDecoders(newestRow: number): void {
-    for (const detectSync of syncDetectors) {
-      decoders.push(...detectSync(newestRow).map((candidate) => createFrameDecoder(spectrogram, candidate)));
-    }
+  function advanceDecoders(block: Float64Array): void {
+    decoders.push(...findFrames(block).map((reader) => createFrameDecoder(PROFILE, reader)));
     for (const { consumeSymbols, status } of decoders) {
-      consumeSymbols(newestRow);
+      consumeSymbols();
       if (status.peakScore > (detectedStatus?.peakScore ?? DETECTION_SCORE)) detectedStatus = status;
     }
   }
 
   function pushBlock(block: Float64Array): LongRangeFrameResult | null {
-    advanceDecoders(spectrogram.pushBlock(block));
+    advanceDecoders(block);
 
     const text = decoders.find(({ status }) => status.text !== null)?.status.text;
     if (text) {
@@ -68,13 +64,17 @@ export function createLongRangeReceiver(): FrameReceiver<LongRangeFrameResult> {
     if (!detectedStatus || decoders.some(({ status }) => status.peakScore > DETECTION_SCORE)) return null;
 
     const { textLength, symbolCount } = detectedStatus;
-    const remainingMs = (getFrameSymbolCount(detectedStatus) - symbolCount) * SYMBOL_DURATION_MS;
+    const remainingMs =
+      (getLongRangeSymbolCount(textLength) - symbolCount) * LONG_RANGE_CODE.symbolDurationMs;
     detectedStatus = null;
     return { type: 'failed', textLength, remainingMs };
   }
 
   function getProgress(): number | null {
-    return detectedStatus && Math.min(1, detectedStatus.symbolCount / getFrameSymbolCount(detectedStatus));
+    return (
+      detectedStatus &&
+      Math.min(1, detectedStatus.symbolCount / getLongRangeSymbolCount(detectedStatus.textLength))
+    );
   }
 
   return { pushBlock, getProgress };

@@ -1,5 +1,6 @@
 import { getColumn, ROWS_PER_SYMBOL } from './createSpectrumAnalyzer';
-import { getToneFrequencyHz, TONE_COUNT } from './longRangeFrame';
+import type { DecoderProfile } from './DecoderProfile';
+import { getToneFrequencyHz } from './treeCode';
 
 /** One step is a speed of 0.38 m/s. */
 const DOPPLER_STEP = 0.0011;
@@ -11,13 +12,13 @@ export interface DopplerGrid {
   toneColumns: readonly number[];
 }
 
-export function createDopplerGrids(): DopplerGrid[] {
+export function createDopplerGrids(profile: DecoderProfile): DopplerGrid[] {
   return Array.from({ length: 2 * MAX_STEP_COUNT + 1 }, (_, index) => {
     const factor = 1 + (index - MAX_STEP_COUNT) * DOPPLER_STEP;
     return {
       rowsPerSymbol: ROWS_PER_SYMBOL / factor,
-      toneColumns: Array.from({ length: TONE_COUNT }, (__, tone) =>
-        getColumn(getToneFrequencyHz(tone) * factor),
+      toneColumns: Array.from({ length: profile.code.toneCount }, (__, tone) =>
+        getColumn(profile, getToneFrequencyHz(profile.code, tone) * factor),
       ),
     };
   });

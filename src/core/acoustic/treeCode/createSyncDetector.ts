@@ -1,14 +1,12 @@
 import type { Spectrogram } from './createSpectrogram';
 import { ROWS_PER_SYMBOL } from './createSpectrumAnalyzer';
 import type { DopplerGrid } from './dopplerGrid';
-import { SYNC_TONES } from './longRangeFrame';
 import { LOOKAHEAD_ROW_COUNT, type RoomModel } from './roomModels';
 
 /** The smallest log-likelihood ratio of the sync tones that starts a decoder. */
 const MIN_SYNC_SCORE = 6;
 /** Candidates are collected until the best one is this many rows old. */
 const PEAK_HOLD_ROW_COUNT = 3;
-const DETECTION_DELAY_ROWS = (SYNC_TONES.length - 1) * ROWS_PER_SYMBOL + LOOKAHEAD_ROW_COUNT;
 
 /** One hypothesis of a frame's timing, Doppler shift and room. */
 export interface SyncCandidate {
@@ -24,6 +22,7 @@ export type SyncDetector = (newestRow: number) => SyncCandidate[];
 
 interface SyncDetectorOptions {
   spectrogram: Spectrogram;
+  syncTones: readonly number[];
   grids: readonly DopplerGrid[];
   roomModel: RoomModel;
   candidateCount: number;
@@ -31,19 +30,21 @@ interface SyncDetectorOptions {
 
 export function createSyncDetector({
   spectrogram,
+  syncTones,
   grids,
   roomModel,
   candidateCount,
 }: SyncDetectorOptions): SyncDetector {
+  const detectionDelayRows = (syncTones.length - 1) * ROWS_PER_SYMBOL + LOOKAHEAD_ROW_COUNT;
   let candidates: SyncCandidate[] = [];
 
   function findCandidates(startRow: number): SyncCandidate[] {
-    const scorers = SYNC_TONES.map((_, index) => roomModel(spectrogram, startRow + index * ROWS_PER_SYMBOL));
+    const scorers = syncTones.map((_, index) => roomModel(spectrogram, startRow + index * ROWS_PER_SYMBOL));
     return grids
       .map((grid) => {
         let likelihood = 1;
-        for (let index = 0; index < SYNC_TONES.length; index++) {
-          likelihood *= scorers[index]?.(grid.toneColumns[SYNC_TONES[index] ?? 0] ?? 0) ?? 0;
+        for (let index = 0; index < syncTones.length; index++) {
+          likelihood *= scorers[index]?.(grid.toneColumns[syncTones[index] ?? 0] ?? 0) ?? 0;
         }
         return { startRow, grid, roomModel, score: Math.log(likelihood) };
       })
@@ -51,7 +52,7 @@ export function createSyncDetector({
   }
 
   return (newestRow) => {
-    const startRow = newestRow - DETECTION_DELAY_ROWS;
+    const startRow = newestRow - detectionDelayRows;
     candidates = [...candidates, ...findCandidates(startRow)]
       .sort((first, second) => second.score - first.score)
       .slice(0, candidateCount);

@@ -1,5 +1,3 @@
-import { COLUMN_COUNT } from './createSpectrumAnalyzer';
-
 /** The local level of a column is the mean energy within this distance in the same row. */
 const NEIGHBOR_RADIUS_COLUMNS = 16;
 /** The columns that a tone itself fills, which the local level leaves out. */
@@ -39,9 +37,9 @@ function measureLocalLevels(energies: Float64Array, levels: Float64Array): void 
   }
 }
 
-export function createNoiseNormalizer(): NoiseNormalizer {
-  const localLevels = new Float64Array(COLUMN_COUNT);
-  const backgroundLevels = new Float64Array(COLUMN_COUNT);
+export function createNoiseNormalizer(columnCount: number): NoiseNormalizer {
+  const localLevels = new Float64Array(columnCount);
+  const backgroundLevels = new Float64Array(columnCount);
 
   return (energies) => {
     const { min, max } = Math;

@@ -1,5 +1,6 @@
 import { createNoiseNormalizer } from './createNoiseNormalizer';
-import { COLUMN_COUNT, createSpectrumAnalyzer } from './createSpectrumAnalyzer';
+import { createSpectrumAnalyzer, getColumnCount } from './createSpectrumAnalyzer';
+import type { DecoderProfile } from './DecoderProfile';
 
 /** A power of two that covers the sync tones, their echo context and the detection delay. */
 const ROW_COUNT = 128;
@@ -16,8 +17,8 @@ const MAX_LIKELIHOOD = 1e12;
 
 /** The recent rows. Each cell holds the likelihood ratio of a tone to noise alone. */
 export interface Spectrogram {
-  /** Appends the row that ends with `block`, and returns its index. */
-  pushBlock: (block: Float64Array) => number;
+  /** Returns the index of the row that ends with `block`, or null if `block` does not complete a row. */
+  pushBlock: (block: Float64Array) => number | null;
   getRow: (rowIndex: number) => Float32Array;
 }
 
@@ -27,18 +28,20 @@ function getToneLikelihood(energy: number): number {
   return Math.min(getToneLikelihood(KNEE_ENERGY) * growth * growth, MAX_LIKELIHOOD);
 }
 
-export function createSpectrogram(): Spectrogram {
-  const analyzeSpectrum = createSpectrumAnalyzer();
-  const normalizeNoise = createNoiseNormalizer();
+export function createSpectrogram(profile: DecoderProfile): Spectrogram {
+  const columnCount = getColumnCount(profile);
+  const analyzeSpectrum = createSpectrumAnalyzer(profile);
+  const normalizeNoise = createNoiseNormalizer(columnCount);
   const rows: Float32Array[] = [];
   let rowCount = 0;
 
   function getRow(rowIndex: number): Float32Array {
-    return (rows[rowIndex & (ROW_COUNT - 1)] ??= new Float32Array(COLUMN_COUNT).fill(MIN_LIKELIHOOD));
+    return (rows[rowIndex & (ROW_COUNT - 1)] ??= new Float32Array(columnCount).fill(MIN_LIKELIHOOD));
   }
 
-  function pushBlock(block: Float64Array): number {
+  function pushBlock(block: Float64Array): number | null {
     const energies = analyzeSpectrum(block);
+    if (!energies) return null;
     normalizeNoise(energies);
     const row = getRow(rowCount);
     for (let column = 0; column < row.length; column++)

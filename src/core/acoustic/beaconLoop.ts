@@ -1,0 +1,63 @@
+import { getPeriodMs, getPulses, type Pattern } from '../signal/pattern';
+import { SOUNDS } from '../signal/sounds';
+import { SECOND_MS } from '../time';
+import {
+  FRAME_GAP_MS,
+  MAX_DECODING_DELAY_MS,
+  PLAYBACK_RATE_HZ,
+  type Transmission,
+} from './encodeTransmission';
+import { getStatusFrameTones, STATUS_FRAME_DURATION_MS } from './status/statusFrame';
+import { advanceAges, encodeStatusPayload, type Status } from './status/statusPayload';
+import { synthesizeTones } from './synthesizeTones';
+
+/** `alpine-distress` is the battery-saving pattern. */
+export type BeaconWhistleId = 'rescue-whistle' | 'alpine-distress';
+
+/** The quiet in which the user can hear an answer. */
+const MIN_QUIET_MS = 10_050;
+
+/** One period of the beacon's sound: the whistle's blasts, the status frame, then quiet. */
+export interface BeaconLoop {
+  /** The status frame is the last on interval. */
+  pattern: Pattern;
+  /** Equal for two loops exactly when their samples are equal. */
+  contentKey: string;
+  renderClip: (sampleRateHz?: number) => Transmission;
+}
+
+/** The frame takes the start of the whistle's final silence, which grows only if too little would remain. */
+export function getBeaconPattern(whistleId: BeaconWhistleId): Pattern {
+  const { pattern } = SOUNDS[whistleId];
+  const remainingQuietMs = (pattern.at(-1) ?? 0) - FRAME_GAP_MS - STATUS_FRAME_DURATION_MS;
+  return [
+    ...pattern.slice(0, -1),
+    FRAME_GAP_MS,
+    STATUS_FRAME_DURATION_MS,
+    Math.max(MIN_QUIET_MS, remainingQuietMs),
+  ];
+}
+
+/**
+ * Renders nothing until `renderClip` is called. The ages in `status` are those at the start of the period, and
+ * the loop is true for that period only: call this again before each one, and compare `contentKey`.
+ */
+export function createBeaconLoop(whistleId: BeaconWhistleId, status: Status): BeaconLoop {
+  const pattern = getBeaconPattern(whistleId);
+  const frameEndMs = getPeriodMs(pattern.slice(0, -1));
+  const sentStatus = advanceAges(status, frameEndMs + MAX_DECODING_DELAY_MS);
+
+  function renderClip(sampleRateHz: number = PLAYBACK_RATE_HZ): Transmission {
+    const getSampleIndex = (timeMs: number): number => Math.round((timeMs * sampleRateHz) / SECOND_MS);
+    const samples = new Int16Array(getSampleIndex(getPeriodMs(pattern)));
+    const whistle = SOUNDS[whistleId];
+    for (const { startMs, durationMs } of getPulses(whistle.pattern)) {
+      samples.set(whistle.renderPulse(durationMs, sampleRateHz), getSampleIndex(startMs));
+    }
+    const frameSamples = synthesizeTones(getStatusFrameTones(sentStatus), sampleRateHz);
+    samples.set(frameSamples, getSampleIndex(frameEndMs - STATUS_FRAME_DURATION_MS));
+    return { samples, sampleRateHz };
+  }
+
+  return { pattern, contentKey: `${whistleId}:${encodeStatusPayload(sentStatus)}`, renderClip };
+}
