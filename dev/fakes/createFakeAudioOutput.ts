@@ -11,15 +11,16 @@ export function createFakeAudioOutput(
   clock: Clock,
   emitClip: FakeLoudspeaker,
 ): AudioOutput {
-  function startPlayback(request: PlaybackRequest): Playback {
-    const durationMs = (request.clip.samples.length / request.clip.sampleRateHz) * 1000;
+  function startPlayback(initialRequest: PlaybackRequest): Playback {
+    let request = initialRequest;
+    const getDurationMs = (): number => (request.clip.samples.length / request.clip.sampleRateHz) * 1000;
     let pausedPositionMs = 0;
     let activeRun: { originMs: number; stopEmission: () => void; cancelFinish?: CancelTimer } | null = null;
 
     function getPositionMs(): number {
       if (!activeRun) return pausedPositionMs;
       const elapsedMs = clock.getMonotonicMs() - activeRun.originMs;
-      return request.isLooping ? elapsedMs % durationMs : Math.min(elapsedMs, durationMs);
+      return request.isLooping ? elapsedMs % getDurationMs() : Math.min(elapsedMs, getDurationMs());
     }
 
     function pausePlayback(): void {
@@ -39,9 +40,17 @@ export function createFakeAudioOutput(
         activeRun.cancelFinish = clock.startTimeout(() => {
           pausePlayback();
           request.onEvent('finished');
-        }, durationMs - pausedPositionMs);
+        }, getDurationMs() - pausedPositionMs);
       }
       device.setState({ playbackTitle: request.title });
+    }
+
+    function moveToPosition(positionMs: number): void {
+      pausedPositionMs = positionMs;
+      if (!activeRun) return;
+      activeRun.stopEmission();
+      activeRun.cancelFinish?.();
+      continuePlayback();
     }
 
     const unsubscribe = subscribeToDeviceValue(device, 'isCallActive', (isCallActive) => {
@@ -53,6 +62,11 @@ export function createFakeAudioOutput(
 
     return {
       getPositionMs,
+      seekTo: (positionMs) => Promise.resolve(moveToPosition(positionMs)),
+      replaceClip: (clip) => {
+        request = { ...request, clip };
+        moveToPosition(0);
+      },
       resume: () => {
         if (activeRun || device.getState().isCallActive) return;
         continuePlayback();
@@ -65,9 +79,14 @@ export function createFakeAudioOutput(
     };
   }
 
+  function isBlockedByCall(): boolean {
+    return device.getState().platform === 'android' && device.getState().isCallActive;
+  }
+
   return {
+    isBlockedByCall,
     startPlayback: (request) =>
-      device.getState().isCallActive
+      device.getState().isCallActive && !(isBlockedByCall() && request.isCallIgnored)
         ? Promise.reject(new Error('a call holds the audio device'))
         : Promise.resolve(startPlayback(request)),
   };

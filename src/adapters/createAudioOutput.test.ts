@@ -93,6 +93,8 @@ beforeEach(() => {
     play: jest.fn(),
     release: jest.fn(),
     remove: jest.fn(),
+    replace: jest.fn(),
+    seekTo: jest.fn(),
     setActiveForLockScreen: jest.fn(),
   };
   createAudioPlayer.mockReturnValue(player);
@@ -144,6 +146,14 @@ describe('startPlayback', () => {
     const [{ status }] = await Promise.allSettled([startPlayback()]);
 
     expect(status).toBe({ ios: 'fulfilled', android: 'rejected' }[Platform.OS]);
+  });
+
+  it('starts during a call with isCallIgnored', async () => {
+    mockCall.isActive = true;
+
+    await startPlayback({ isCallIgnored: true });
+
+    expect(player.play).toHaveBeenCalledTimes(1);
   });
 
   it('does not change the audio mode during a call on Android', async () => {
@@ -264,6 +274,38 @@ it('releases the player once when stopped twice', async () => {
   playback.stop();
 
   expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+it('seeks without tolerance', async () => {
+  await (await startPlayback()).seekTo(1250);
+
+  expect(player.seekTo).toHaveBeenCalledWith(1.25, 0, 0);
+});
+
+describe('replaceClip', () => {
+  const CLIP = { samples: new Int16Array(10), sampleRateHz: 8000 };
+
+  it('loads the new file and deletes the previous one', async () => {
+    (await startPlayback()).replaceClip(CLIP);
+
+    expect([...mockFiles.keys()]).toEqual([player.replace.mock.calls[0][0].uri]);
+  });
+
+  it('does not report the pause while loading as an interruption', async () => {
+    const playback = await startPlayback();
+    emitStatus(PLAYING);
+
+    playback.replaceClip(CLIP);
+    emitStatus(PAUSED);
+
+    expect(events).toEqual([]);
+  });
+
+  it('does not play during an interruption', async () => {
+    (await startInterruptedPlayback()).replaceClip(CLIP);
+
+    expect(player.play).not.toHaveBeenCalled();
+  });
 });
 
 describe('the WAV file', () => {

@@ -19,19 +19,20 @@ export function createAudioOutput({ clock, logger }: Pick<Ports, 'clock' | 'logg
 
   async function startPlayback(request: PlaybackRequest): Promise<Playback> {
     // Checked first: on Android `setAudioModeAsync` turns the speakerphone on, also during a call.
-    if (isAndroidCallActive()) throw new Error('playback cannot start while a call is active');
+    if (!request.isCallIgnored && isAndroidCallActive())
+      throw new Error('playback cannot start while a call is active');
     // Set every time, because the microphone switches iOS to a record-only session.
     await setAudioModeAsync(PLAYBACK_MODE);
-    const { uri, deleteFile } = clipFileCache.writeClip(request.clip);
+    const clipFile = clipFileCache.writeClip(request.clip);
     try {
       // By default iOS deactivates the session 100 ms after a pause, which can silence the next player.
-      const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
-      return startAudioPlayer({ player, request, logger, onRelease: deleteFile });
+      const player = createAudioPlayer({ uri: clipFile.uri }, { keepAudioSessionActive: true });
+      return startAudioPlayer({ player, request, logger, clipFile, clipFileCache });
     } catch (error) {
-      deleteFile();
+      clipFile.deleteFile();
       throw error;
     }
   }
 
-  return { startPlayback };
+  return { startPlayback, isBlockedByCall: isAndroidCallActive };
 }

@@ -19,9 +19,11 @@ it('reports a phone with no flash', async () => {
 });
 
 it('passes the whole pattern and its offset in one call', async () => {
-  await createTorch().playPattern([200, 200, 600, 1400], 350);
+  const notification = { channelName: 'Light', title: 'On', body: 'Tap' };
 
-  expect(TorchModule.playPattern.mock.calls).toEqual([[[200, 200, 600, 1400], 350]]);
+  await createTorch().playPattern([200, 200, 600, 1400], 350, notification);
+
+  expect(TorchModule.playPattern.mock.calls).toEqual([[[200, 200, 600, 1400], 350, notification]]);
 });
 
 it('rejects when the torch cannot be switched', async () => {

@@ -4,7 +4,8 @@ import type { Torch } from '../ports/Torch';
 export function createTorch(): Torch {
   return {
     hasTorch: () => TorchModule.hasTorch(),
-    playPattern: (durationsMs, elapsedMs) => TorchModule.playPattern(durationsMs, elapsedMs),
+    playPattern: (durationsMs, elapsedMs, notification) =>
+      TorchModule.playPattern(durationsMs, elapsedMs, notification),
     stopPattern: () => TorchModule.stopPattern(),
     subscribeToFailure: (listener) => {
       const subscription = TorchModule.addListener('onTorchFailed', () => listener());

@@ -1,7 +1,8 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { SECOND_MS } from '../core/time';
-import type { Playback, PlaybackRequest } from '../ports/AudioOutput';
+import type { AudioClip, Playback, PlaybackRequest } from '../ports/AudioOutput';
 import type { Logger } from '../ports/Logger';
+import type { ClipFile, ClipFileCache } from './createClipFileCache';
 import { isAndroidCallActive } from './isAndroidCallActive';
 
 /** A player can report the pause at the end of a clip before it reports `didJustFinish`. */
@@ -11,15 +12,19 @@ interface Options {
   player: AudioPlayer;
   request: PlaybackRequest;
   logger: Logger;
-  onRelease: () => void;
+  /** The file that `player` has loaded. */
+  clipFile: ClipFile;
+  clipFileCache: ClipFileCache;
 }
 
 function isPausedBeforeEnd({ timeControlStatus, loop, currentTime, duration }: AudioStatus): boolean {
   return timeControlStatus === 'paused' && (loop || currentTime < duration - END_TOLERANCE_SECONDS);
 }
 
-/** Owns `player`, and releases it when playback is stopped, finishes, fails or cannot start. */
-export function startAudioPlayer({ player, request, logger, onRelease }: Options): Playback {
+/** Owns `player` and its file, and releases both when playback is stopped, finishes, fails or cannot start. */
+export function startAudioPlayer(options: Options): Playback {
+  const { player, request, logger, clipFileCache } = options;
+  let { clipFile } = options;
   let state: 'loading' | 'playing' | 'interrupted' | 'released' = 'loading';
   let positionSeconds = 0;
   let hasLoggedResumeFailure = false;
@@ -36,7 +41,7 @@ export function startAudioPlayer({ player, request, logger, onRelease }: Options
       // `remove` only unregisters the player; `release` frees it.
       player.remove();
       player.release();
-      onRelease();
+      clipFile.deleteFile();
     }
   }
 
@@ -72,6 +77,26 @@ export function startAudioPlayer({ player, request, logger, onRelease }: Options
     }
   }
 
+  function replaceClip(clip: AudioClip): void {
+    if (state === 'released') return;
+    const previousFile = clipFile;
+    clipFile = clipFileCache.writeClip(clip);
+    try {
+      player.replace({ uri: clipFile.uri });
+    } finally {
+      previousFile.deleteFile();
+    }
+    if (state === 'interrupted') return;
+    // iOS pauses while it loads the new file, which is no interruption.
+    state = 'loading';
+    player.play();
+  }
+
+  async function seekTo(positionMs: number): Promise<void> {
+    // The default tolerance on iOS is infinite.
+    if (state !== 'released') await player.seekTo(positionMs / SECOND_MS, 0, 0);
+  }
+
   /** On Android this starts the foreground service without which sound stops about 3 minutes after locking. */
   function showOnLockScreen(): void {
     try {
@@ -96,6 +121,8 @@ export function startAudioPlayer({ player, request, logger, onRelease }: Options
       if (state !== 'released') positionSeconds = player.currentTime;
       return positionSeconds * SECOND_MS;
     },
+    seekTo,
+    replaceClip,
     resume: resumePlayback,
     stop: releasePlayer,
   };

@@ -10,6 +10,8 @@ export type PlaybackEvent = 'interrupted' | 'resumed' | 'finished' | 'failed';
 export interface PlaybackRequest {
   clip: AudioClip;
   isLooping: boolean;
+  /** Starts although `isBlockedByCall` is true. It does not apply to `resume`. */
+  isCallIgnored: boolean;
   /** Shown on the lock screen. */
   title: string;
   onEvent: (event: PlaybackEvent) => void;
@@ -18,6 +20,9 @@ export interface PlaybackRequest {
 export interface Playback {
   /** Position within the clip. It returns to 0 at the loop point. */
   getPositionMs: () => number;
+  seekTo: (positionMs: number) => Promise<void>;
+  /** Continues with `clip` from position 0. Unlike a new playback, this works while the phone is locked. */
+  replaceClip: (clip: AudioClip) => void;
   /** Tries to continue after `interrupted`. Success is reported as `resumed`. */
   resume: () => void;
   /** Releases the player. No event follows. */
@@ -30,4 +35,6 @@ export interface AudioOutput {
    * Rejects during a call, and if the disk is full and no space could be reserved earlier.
    */
   startPlayback: (request: PlaybackRequest) => Promise<Playback>;
+  /** Android only: whether the audio mode is that of a call. Any app can set that mode, and leave it set. */
+  isBlockedByCall: () => boolean;
 }

@@ -1,3 +1,4 @@
+import type { NotificationText } from './Notifier';
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface Torch {
@@ -5,8 +6,13 @@ export interface Torch {
   /**
    * Repeats `durationsMs` (on, off, on, …) from `elapsedMs` into the pattern, replacing any running
    * pattern. A single duration is constant light. Rejects if the torch cannot be switched.
+   * Android shows `notification` while the pattern runs.
    */
-  playPattern: (durationsMs: readonly number[], elapsedMs: number) => Promise<void>;
+  playPattern: (
+    durationsMs: readonly number[],
+    elapsedMs: number,
+    notification: NotificationText,
+  ) => Promise<void>;
   /** Resolves with the torch off. */
   stopPattern: () => Promise<void>;
   /** Reports a running pattern that ended because the platform withdrew the torch. */

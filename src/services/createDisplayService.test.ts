@@ -67,3 +67,16 @@ it('keeps the screen awake when the brightness call fails', async () => {
 
   expect((await getDevice()).isKeptAwake).toBe(true);
 });
+
+it.each([
+  ['transmitting', false],
+  ['awake', true],
+  ['bright', true],
+])('with a sleep lock and a lock of level %s, sets keep-awake to %s', async (level, isKeptAwake) => {
+  const { display, getDevice } = createDisplay();
+
+  display.acquireLock(level);
+  display.acquireLock('sleep');
+
+  expect((await getDevice()).isKeptAwake).toBe(isKeptAwake);
+});

@@ -9,23 +9,26 @@ function stopActivities(services: Services): void {
   services.mesh.resetState();
   services.beacon.stopBeacon();
   services.beacon.dismissInterruptedBeacon();
-  services.light.stopLight();
-  services.marquee.stopMarquee();
-  services.sound.stopSound();
+  services.light.resetState();
+  services.marquee.resetState();
+  services.sound.resetState();
   services.acousticSender.resetState();
   services.acousticListener.resetState();
   services.qrCarousel.selectMessage(null);
+  services.audio.resetState();
+  services.torch.resetState();
+  services.battery.resetState();
+  services.display.resetState();
 }
 
 function resetMemory(services: Services): void {
   services.billing.reloadFromDatabase();
   services.inbox.reloadFromDatabase();
-  services.presets.reloadFromDatabase();
+  services.presets.resetState();
   services.savedQrCodes.reloadFromDatabase();
   services.qrScanner.resetScanner();
   services.sender.draftStore.setState(services.sender.draftStore.getInitialState());
   services.location.resetState();
-  services.light.store.setState({ isFlashWarningAcknowledged: false });
   services.alerts.dismissAlert();
   // The action of an undo toast holds a deleted item.
   services.toasts.dismissToast();

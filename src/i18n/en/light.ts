@@ -65,6 +65,11 @@ export const light = {
     screenFallback: 'The camera flash is not available. The screen is lit instead.',
     stopped: 'The light is off.',
   },
+  notification: {
+    channelName: 'Light signal',
+    title: 'The light signal is on',
+    body: 'Tap to open the app and stop it.',
+  },
   torchStopFailed: 'The camera flash may still be on',
   torchStopFailedDetail: 'Close the app to turn it off.',
 } as const;

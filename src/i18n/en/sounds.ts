@@ -19,6 +19,8 @@ export const sounds = {
     playing: 'Playing',
     fullVolume: 'Playing at full volume',
     interrupted: 'Paused',
+    'call-blocked': 'Paused',
+    suspended: 'Paused',
     unavailable: 'Not playing yet',
     stopped: 'Not playing',
   },
@@ -67,6 +69,7 @@ export const sounds = {
     tone: 'Tone',
     metronome: 'Metronome',
   },
+  playAnyway: 'Play anyway',
   announcements: {
     playing: '{{name}} is playing.',
     interrupted: '{{name}} is paused by a call or another app. It will continue by itself.',

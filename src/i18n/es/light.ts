@@ -67,6 +67,11 @@ export const light: SpanishTexts['light'] = {
     screenFallback: 'El flash no está disponible. Se usa la pantalla.',
     stopped: 'La luz está apagada.',
   },
+  notification: {
+    channelName: 'Señal luminosa',
+    title: 'La señal luminosa está activa',
+    body: 'Toca para abrir la app y detenerla.',
+  },
   torchStopFailed: 'El flash puede seguir encendido',
   torchStopFailedDetail: 'Cierra la app para apagarlo.',
 };

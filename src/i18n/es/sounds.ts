@@ -21,6 +21,8 @@ export const sounds: SpanishTexts['sounds'] = {
     playing: 'Sonando',
     fullVolume: 'Sonando al máximo',
     interrupted: 'En pausa',
+    'call-blocked': 'En pausa',
+    suspended: 'En pausa',
     unavailable: 'Aún no suena',
     stopped: 'Detenido',
   },
@@ -69,6 +71,7 @@ export const sounds: SpanishTexts['sounds'] = {
     tone: 'Tono',
     metronome: 'Metrónomo',
   },
+  playAnyway: 'Reproducir igualmente',
   announcements: {
     playing: 'Sonando: {{name}}.',
     interrupted: '{{name}}: en pausa por una llamada u otra app. Continuará automáticamente.',

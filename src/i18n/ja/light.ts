@@ -66,6 +66,11 @@ export const light: JapaneseTexts['light'] = {
     screenFallback: 'カメラのライトを使えません。代わりに画面が光ります。',
     stopped: 'ライトを消しました。',
   },
+  notification: {
+    channelName: 'ライト信号',
+    title: 'ライト信号を発信中',
+    body: '停止するには、タップしてアプリを開きます。',
+  },
   torchStopFailed: 'カメラのライトが消えていないかもしれません',
   torchStopFailedDetail: 'アプリを終了すると消えます。',
 };

@@ -21,6 +21,8 @@ export const sounds: JapaneseTexts['sounds'] = {
     playing: '再生中',
     fullVolume: '最大音量で再生中',
     interrupted: '一時停止中',
+    'call-blocked': '一時停止中',
+    suspended: '一時停止中',
     unavailable: '再生待ち',
     stopped: '停止中',
   },
@@ -69,6 +71,7 @@ export const sounds: JapaneseTexts['sounds'] = {
     tone: 'トーン',
     metronome: 'メトロノーム',
   },
+  playAnyway: 'このまま再生',
   announcements: {
     playing: '{{name}}を再生しています。',
     interrupted: '通話やほかのアプリのため、{{name}}を一時停止しました。自動で再開します。',

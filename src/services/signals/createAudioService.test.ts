@@ -121,6 +121,18 @@ describe('playback', () => {
     expect(device.getState().playbackTitle).toBe('Second');
   });
 
+  it('resumes a suspended lease with the clip that was set meanwhile', async () => {
+    const { audio, lease, hardware } = await startPlayback();
+    const clip = { samples: new Int16Array(10), sampleRateHz: 8000 };
+    const secondLease = audio.acquirePlayback(createPlaybackClient({ title: 'Second' }));
+    lease.replaceClip(clip);
+
+    secondLease.release();
+    await flushPromises();
+
+    expect(hardware.playbackRequests.at(-1)).toMatchObject({ title: 'Clip', clip });
+  });
+
   it('resumes from its position after a call', async () => {
     const { lease, device } = await startPlayback();
     await jest.advanceTimersByTimeAsync(400);
@@ -179,6 +191,40 @@ describe('playback', () => {
     await flushPromises();
 
     expect(device.getState()).toMatchObject({ volume: 0.5, isKeptAwake: false });
+  });
+});
+
+describe('while Android reports a call', () => {
+  const ANDROID_CALL = { platform: 'android', isCallActive: true };
+
+  it('reports call-blocked', async () => {
+    const { audio } = await startPlayback(ANDROID_CALL);
+
+    expect(audio.store.getState().playbackStatus).toBe('call-blocked');
+  });
+
+  it('plays after playDespiteCall', async () => {
+    const { audio, device } = await startPlayback(ANDROID_CALL);
+
+    audio.playDespiteCall();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect([device.getState().playbackTitle, audio.store.getState().playbackStatus]).toEqual([
+      'Clip',
+      'playing',
+    ]);
+  });
+
+  it('pauses for the next call after playDespiteCall', async () => {
+    const { audio, device } = await startPlayback(ANDROID_CALL);
+    audio.playDespiteCall();
+    await flushPromises();
+
+    device.setState({ isCallActive: false });
+    device.setState({ isCallActive: true });
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(device.getState().playbackTitle).toBeNull();
   });
 });
 

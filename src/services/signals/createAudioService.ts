@@ -1,10 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioClip } from '../../ports/AudioOutput';
-import type { MicrophoneCapture, SampleListener } from '../../ports/Microphone';
-import type { BaseServices } from '../createBaseServices';
+import type { Database } from '../../ports/Database';
+import type { Ports } from '../../ports/Ports';
+import type { DisplayService } from '../createDisplayService';
+import type { ErrorReporter } from '../createErrorReporter';
 import { createSerialQueue } from '../createSerialQueue';
+import { createLeaseStack, type LeaseClient } from './createLeaseStack';
 import { createVolumeControl, type VolumePolicy, type VolumeStatus } from './createVolumeControl';
-import { type PlaybackStatus, startRecoveringPlayback } from './startRecoveringPlayback';
+import { type CaptureCallbacks, startQueuedCapture } from './startQueuedCapture';
+import {
+  type PlaybackStatus,
+  type RecoveringPlayback,
+  startRecoveringPlayback,
+} from './startRecoveringPlayback';
 
 const VOLUME_POLL_INTERVAL_MS = 500;
 
@@ -15,64 +23,88 @@ export interface AudioState {
   volumeStatus: VolumeStatus | null;
 }
 
-export interface PlaybackClient {
+export interface PlaybackClient extends LeaseClient {
   clip: AudioClip;
   isLooping: boolean;
   /** Shown on the lock screen. */
   title: string;
   /** Whether to raise the loudspeaker to its maximum once playback has started. */
   isVolumeRaised: boolean;
-  /** Reports each change from the initial `starting`. */
+  /** Reports each change from the initial `starting`. A resumed lease plays from position 0. */
   onStatus?: (status: PlaybackStatus) => void;
-  /** A clip that does not loop has ended, and the device is released. */
+  /** A clip that does not loop has ended, and the lease is released. */
   onFinished?: () => void;
-  onTakeover: () => void;
 }
 
-export interface MicrophoneClient {
-  onSamples: SampleListener;
-  onStarted?: () => void;
-  /** Capture could not start, and the device is released. */
-  onFailure: () => void;
-  onTakeover: () => void;
-}
+/** The lease is released before `onFailure`. */
+export type MicrophoneClient = LeaseClient & CaptureCallbacks;
 
 export interface AudioLease {
-  /** Has no effect after a release or a takeover. No callback follows. */
+  /** No callback follows. */
   release: () => void;
 }
 
 export interface PlaybackLease extends AudioLease {
   /** Position within the clip, or null while there is no player. */
   getPositionMs: () => number | null;
+  /** Never rejects. Has no effect while there is no player. */
+  seekTo: (positionMs: number) => Promise<void>;
+  /** Continues with `clip` from position 0, and keeps the player, its lock screen entry and the volume. */
+  replaceClip: (clip: AudioClip) => void;
 }
 
-/** The one owner of the audio device. Acquiring it ends the previous lease and calls its `onTakeover`. */
+/** The one owner of the audio device. `createLeaseStack` decides which lease has it. */
 export interface AudioService {
   store: StoreApi<AudioState>;
   acquirePlayback: (client: PlaybackClient) => PlaybackLease;
   /** Does not request the microphone permission. */
   acquireMicrophone: (client: MicrophoneClient) => AudioLease;
   isInUse: () => boolean;
+  /** Overrides the status `call-blocked` once: the next interruption pauses playback again. */
+  playDespiteCall: () => void;
+  /** Releases every lease. */
+  resetState: () => void;
 }
 
-interface Owner {
+interface Dependencies {
+  database: Database;
+  display: DisplayService;
+  errorReporter: ErrorReporter;
+  ports: Pick<
+    Ports,
+    'appLifecycle' | 'audioOutput' | 'backgroundTimers' | 'clock' | 'logger' | 'microphone' | 'systemVolume'
+  >;
+}
+
+interface DeviceClient extends LeaseClient {
   isVolumeRaised: boolean;
-  stopDevice: () => void;
-  onTakeover: () => void;
+  /** Returns the function that stops the device. */
+  startDevice: () => () => void;
 }
 
 const IDLE_STATE: AudioState = { playbackStatus: null, volumeStatus: null };
 
-export function createAudioService(base: BaseServices): AudioService {
-  const { ports, display, errorReporter } = base;
+export function createAudioService({ database, display, errorReporter, ports }: Dependencies): AudioService {
   const store = createStore(() => IDLE_STATE);
   const enqueueTask = createSerialQueue(ports.logger);
-  let owner: Owner | null = null;
-  const volume = createVolumeControl(base, { getPolicy: getVolumePolicy, onStatus: publishVolumeStatus });
+  const leases = createLeaseStack(switchDevice);
+  let stopDevice: (() => void) | undefined;
+  let playback: RecoveringPlayback | null = null;
+  const volume = createVolumeControl({
+    database,
+    ports,
+    getPolicy: getVolumePolicy,
+    onStatus: publishVolumeStatus,
+  });
+
+  function switchDevice(owner: DeviceClient | null): void {
+    stopDevice?.();
+    stopDevice = owner?.startDevice();
+    store.setState({ playbackStatus: playback && 'starting', volumeStatus: null });
+  }
 
   function getVolumePolicy(): VolumePolicy {
-    if (!owner?.isVolumeRaised) return 'restore';
+    if (!leases.getOwner()?.isVolumeRaised) return 'restore';
     return store.getState().playbackStatus === 'playing' ? 'raise' : 'hold';
   }
 
@@ -83,89 +115,79 @@ export function createAudioService(base: BaseServices): AudioService {
     if (getVolumePolicy() !== 'hold') store.setState({ volumeStatus });
   }
 
-  /** Timers resume a silenced player and end a single acoustic transmission, also in the background. */
+  /** Timers resume an interrupted player and change or end a clip, also in the background. */
   function setBackgroundTimersEnabled(isEnabled: boolean): void {
     errorReporter.logRejection('setBackgroundTimersEnabled', ports.backgroundTimers.setEnabled(isEnabled));
   }
 
-  function releaseDevice(releasingOwner: Owner): void {
-    if (owner !== releasingOwner) return;
-    owner = null;
-    store.setState(IDLE_STATE);
-    releasingOwner.stopDevice();
-  }
-
-  /** The caller notifies the evicted owner last, so that its callback sees the new lease in effect. */
-  function evictOwner(): Owner | null {
-    const evictedOwner = owner;
-    if (evictedOwner) releaseDevice(evictedOwner);
-    return evictedOwner;
-  }
-
-  function acquirePlayback(client: PlaybackClient): PlaybackLease {
-    const releaseLock = display.acquireLock('awake');
-    const evictedOwner = evictOwner();
+  function startPlayback(client: PlaybackClient, onFinished: () => void): () => void {
+    const releaseLock = display.acquireLock(client.isBackground ? 'transmitting' : 'awake');
     const cancelPolling = ports.clock.startInterval(volume.applyPolicy, VOLUME_POLL_INTERVAL_MS);
-    const playback = startRecoveringPlayback(ports, enqueueTask, {
+    setBackgroundTimersEnabled(true);
+    volume.resetRaiseAttempt();
+    playback = startRecoveringPlayback(ports, enqueueTask, {
       ...client,
+      onFinished,
       onStatus: (playbackStatus) => {
         store.setState({ playbackStatus });
-        volume.resetRaiseAttempt();
         volume.applyPolicy();
         client.onStatus?.(playbackStatus);
       },
-      onFinished: () => {
-        releaseDevice(playbackOwner);
-        client.onFinished?.();
-      },
     });
-    const playbackOwner: Owner = {
-      isVolumeRaised: client.isVolumeRaised,
-      onTakeover: client.onTakeover,
-      stopDevice: () => {
-        playback.stop();
-        cancelPolling();
-        setBackgroundTimersEnabled(false);
-        releaseLock();
-        volume.applyPolicy();
+    return () => {
+      playback?.stop();
+      playback = null;
+      cancelPolling();
+      setBackgroundTimersEnabled(false);
+      releaseLock();
+      volume.applyPolicy();
+    };
+  }
+
+  function acquirePlayback(client: PlaybackClient): PlaybackLease {
+    let { clip } = client;
+    const deviceClient: DeviceClient = {
+      ...client,
+      startDevice: () =>
+        startPlayback({ ...client, clip }, () => {
+          release();
+          client.onFinished?.();
+        }),
+    };
+    const release = leases.acquireLease(deviceClient);
+    const getOwnPlayback = (): RecoveringPlayback | null =>
+      leases.getOwner() === deviceClient ? playback : null;
+    return {
+      release,
+      getPositionMs: () => getOwnPlayback()?.getPositionMs() ?? null,
+      seekTo: async (positionMs) => getOwnPlayback()?.seekTo(positionMs),
+      replaceClip: (nextClip) => {
+        clip = nextClip;
+        getOwnPlayback()?.replaceClip(nextClip);
       },
     };
-    owner = playbackOwner;
-    setBackgroundTimersEnabled(true);
-    store.setState({ playbackStatus: 'starting' });
-    evictedOwner?.onTakeover();
-    return { getPositionMs: playback.getPositionMs, release: () => releaseDevice(playbackOwner) };
   }
 
   function acquireMicrophone(client: MicrophoneClient): AudioLease {
-    const evictedOwner = evictOwner();
-    let capture: MicrophoneCapture | undefined;
-    const captureOwner: Owner = {
-      isVolumeRaised: false,
-      onTakeover: client.onTakeover,
-      // Queued, because the capture may still be starting.
-      stopDevice: () => enqueueTask('stopCapture', () => Promise.resolve(capture?.stop())),
-    };
-    const isOwner = (): boolean => owner === captureOwner;
-    owner = captureOwner;
-
-    enqueueTask('startCapture', async () => {
-      if (!isOwner()) return;
-      try {
-        capture = await ports.microphone.startCapture((samples, sampleRateHz) => {
-          if (isOwner()) client.onSamples(samples, sampleRateHz);
-        });
-      } catch (error) {
-        ports.logger.logError('startCapture', error);
-      }
-      if (!isOwner()) return;
-      if (capture) return client.onStarted?.();
-      releaseDevice(captureOwner);
+    function handleFailure(): void {
+      release();
       client.onFailure();
+    }
+
+    const release = leases.acquireLease({
+      ...client,
+      isVolumeRaised: false,
+      startDevice: () => startQueuedCapture(ports, enqueueTask, { ...client, onFailure: handleFailure }),
     });
-    evictedOwner?.onTakeover();
-    return { release: () => releaseDevice(captureOwner) };
+    return { release };
   }
 
-  return { store, acquirePlayback, acquireMicrophone, isInUse: () => owner !== null };
+  return {
+    store,
+    acquirePlayback,
+    acquireMicrophone,
+    isInUse: () => leases.getOwner() !== null,
+    playDespiteCall: () => playback?.restartDespiteCall(),
+    resetState: leases.releaseAllLeases,
+  };
 }

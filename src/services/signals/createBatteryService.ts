@@ -16,14 +16,13 @@ export interface BatteryService {
   startMonitoring: () => () => void;
   /** Discards the observed drain. Call it when the load changes. */
   resetEstimate: () => void;
+  /** Ends all monitoring and discards the readings. */
+  resetState: () => void;
 }
 
-export function createBatteryService({
-  appLifecycle,
-  battery,
-  clock,
-  logger,
-}: Pick<Ports, 'appLifecycle' | 'battery' | 'clock' | 'logger'>): BatteryService {
+type Dependencies = Pick<Ports, 'appLifecycle' | 'battery' | 'clock' | 'logger'>;
+
+export function createBatteryService({ appLifecycle, battery, clock, logger }: Dependencies): BatteryService {
   const store = createStore<BatteryState>(() => ({
     levelPercent: null,
     isCharging: false,
@@ -71,10 +70,17 @@ export function createBatteryService({
     };
   }
 
+  function resetState(): void {
+    monitors.clear();
+    cancelPolling?.();
+    resetEstimate();
+    store.setState(store.getInitialState());
+  }
+
   // Timers may have been suspended in the background.
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active' && monitors.size > 0) void pollBattery();
   });
 
-  return { store, startMonitoring, resetEstimate };
+  return { store, startMonitoring, resetEstimate, resetState };
 }

@@ -1,4 +1,5 @@
 import type { Clock } from '../../ports/Clock';
+import type { PlaybackLease } from './createAudioService';
 
 export interface ElapsedTimeTracker {
   getElapsedMs: () => number;
@@ -7,11 +8,11 @@ export interface ElapsedTimeTracker {
 
 interface Dependencies {
   clock: Clock;
-  getPositionMs: () => number | null;
+  player: Pick<PlaybackLease, 'getPositionMs' | 'seekTo'>;
   loopDurationMs: number;
   /** The period of the pattern. A loop holds a whole number of them. */
   periodMs: number;
-  /** Whether time advances by the clock while nothing plays. */
+  /** Whether time advances by the clock while nothing plays. Returning playback then seeks to that time. */
   hasClockFallback: boolean;
 }
 
@@ -27,12 +28,13 @@ function alignToTarget(valueMs: number, stepMs: number, targetMs: number): numbe
  */
 export function createElapsedTimeTracker({
   clock,
-  getPositionMs,
+  player,
   loopDurationMs,
   periodMs,
   hasClockFallback,
 }: Dependencies): ElapsedTimeTracker {
   let isPlaying = false;
+  let statusChangeCount = 0;
   let elapsedMs = 0;
   let updatedAtMonotonicMs = clock.getMonotonicMs();
   /** Whole periods that passed without playback. */
@@ -42,16 +44,29 @@ export function createElapsedTimeTracker({
     const nowMs = clock.getMonotonicMs();
     if (isPlaying || hasClockFallback) elapsedMs += nowMs - updatedAtMonotonicMs;
     updatedAtMonotonicMs = nowMs;
-    const positionMs = isPlaying ? getPositionMs() : null;
+    const positionMs = isPlaying ? player.getPositionMs() : null;
     if (positionMs !== null) elapsedMs = alignToTarget(positionMs + offsetMs, loopDurationMs, elapsedMs);
     return elapsedMs;
   }
 
-  function setPlaying(isNowPlaying: boolean): void {
+  function followPlayer(isNowPlaying: boolean): void {
     const currentElapsedMs = getElapsedMs();
     isPlaying = isNowPlaying;
-    const positionMs = isPlaying ? getPositionMs() : null;
+    const positionMs = isPlaying ? player.getPositionMs() : null;
     if (positionMs !== null) offsetMs = alignToTarget(positionMs, periodMs, currentElapsedMs) - positionMs;
+  }
+
+  async function seekAndFollowPlayer(): Promise<void> {
+    const changeCountAtSeek = statusChangeCount;
+    await player.seekTo(getElapsedMs() % loopDurationMs);
+    if (statusChangeCount === changeCountAtSeek) followPlayer(true);
+  }
+
+  function setPlaying(isNowPlaying: boolean): void {
+    const isFirstStart = statusChangeCount === 0;
+    statusChangeCount += 1;
+    if (isNowPlaying && hasClockFallback && !isFirstStart) void seekAndFollowPlayer();
+    else followPlayer(isNowPlaying);
   }
 
   return { getElapsedMs, setPlaying };

@@ -6,8 +6,9 @@ import {
   resolveLightSettings,
 } from '../../core/signal/light';
 import type { Pattern } from '../../core/signal/pattern';
-import type { BaseServices } from '../createBaseServices';
-import type { ReleaseLock } from '../createDisplayService';
+import type { Translate } from '../../i18n/Translate';
+import type { Ports } from '../../ports/Ports';
+import type { DisplayService, ReleaseLock } from '../createDisplayService';
 import type { TorchLease, TorchService } from './createTorchService';
 
 export interface LightRequest extends LightSettings {
@@ -37,9 +38,17 @@ export interface LightService {
   startLight: (request: LightRequest) => 'started' | 'warning-required';
   stopLight: () => void;
   acknowledgeFlashWarning: () => void;
+  resetState: () => void;
 }
 
-export function createLightService({ ports, display, t }: BaseServices, torch: TorchService): LightService {
+interface Dependencies {
+  display: DisplayService;
+  ports: Pick<Ports, 'clock' | 'screenReader'>;
+  t: Translate;
+  torch: TorchService;
+}
+
+export function createLightService({ display, ports, t, torch }: Dependencies): LightService {
   const { clock, screenReader } = ports;
   const store = createStore<LightState>(() => ({ session: null, isFlashWarningAcknowledged: false }));
   let torchLease: TorchLease | null = null;
@@ -107,5 +116,9 @@ export function createLightService({ ports, display, t }: BaseServices, torch: T
     startLight,
     stopLight,
     acknowledgeFlashWarning: () => store.setState({ isFlashWarningAcknowledged: true }),
+    resetState: () => {
+      stopLight();
+      store.setState(store.getInitialState());
+    },
   };
 }

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MarqueeSpeed } from '../../core/signal/marquee';
-import type { BaseServices } from '../createBaseServices';
-import type { ReleaseLock } from '../createDisplayService';
+import type { Translate } from '../../i18n/Translate';
+import type { Ports } from '../../ports/Ports';
+import type { DisplayService, ReleaseLock } from '../createDisplayService';
 
 export interface MarqueeSession {
   text: string;
@@ -13,9 +14,16 @@ export interface MarqueeService {
   /** Replaces the current session. The display stays awake at maximum brightness until `stopMarquee`. */
   startMarquee: (session: MarqueeSession) => void;
   stopMarquee: () => void;
+  resetState: () => void;
 }
 
-export function createMarqueeService({ display, ports, t }: BaseServices): MarqueeService {
+interface Dependencies {
+  display: DisplayService;
+  ports: Pick<Ports, 'screenReader'>;
+  t: Translate;
+}
+
+export function createMarqueeService({ display, ports, t }: Dependencies): MarqueeService {
   const store = createStore<{ session: MarqueeSession | null }>(() => ({ session: null }));
   let releaseLock: ReleaseLock | null = null;
 
@@ -33,5 +41,5 @@ export function createMarqueeService({ display, ports, t }: BaseServices): Marqu
     ports.screenReader.announceText(t('marquee.announcements.stopped'));
   }
 
-  return { store, startMarquee, stopMarquee };
+  return { store, startMarquee, stopMarquee, resetState: stopMarquee };
 }

@@ -91,7 +91,7 @@ it('reloads after the tables were erased', () => {
   presets.saveLightPreset(LIGHT_PRESET);
   base.database.execute('DELETE FROM LightPreset');
 
-  presets.reloadFromDatabase();
+  presets.resetState();
 
   expect(presets.store.getState().lightPresets).toEqual([]);
 });

@@ -3,13 +3,15 @@ import { parseText, type TextError } from '../../core/message/text';
 import { resolveLightSettings } from '../../core/signal/light';
 import { parseMarqueeText } from '../../core/signal/marquee';
 import { type LightPreset, type MarqueePreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/presets';
+import type { Database } from '../../ports/Database';
+import type { Ports } from '../../ports/Ports';
 import { deleteLightPreset, insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
 import {
   deleteMarqueePreset,
   readMarqueePresets,
   writeMarqueePreset,
 } from '../../storage/marqueePresetRepository';
-import type { BaseServices } from '../createBaseServices';
+import type { ErrorReporter } from '../createErrorReporter';
 import { createRandomId } from '../createRandomId';
 
 /** Both lists are oldest first. */
@@ -33,10 +35,17 @@ export interface PresetService {
   deleteLightPreset: (id: string) => boolean;
   /** Returns whether it succeeded. */
   deleteMarqueePreset: (id: string) => boolean;
-  reloadFromDatabase: () => void;
+  /** Reloads both lists from the database. */
+  resetState: () => void;
 }
 
-export function createPresetService({ database, errorReporter, ports }: BaseServices): PresetService {
+interface Dependencies {
+  database: Database;
+  errorReporter: ErrorReporter;
+  ports: Pick<Ports, 'randomSource'>;
+}
+
+export function createPresetService({ database, errorReporter, ports }: Dependencies): PresetService {
   const store = createStore(readState);
 
   function readState(): PresetState {
@@ -88,6 +97,6 @@ export function createPresetService({ database, errorReporter, ports }: BaseServ
     saveMarqueePreset,
     deleteLightPreset: (id) => writePresets('deleteLightPreset', () => deleteLightPreset(database, id)),
     deleteMarqueePreset: (id) => writePresets('deleteMarqueePreset', () => deleteMarqueePreset(database, id)),
-    reloadFromDatabase,
+    resetState: reloadFromDatabase,
   };
 }

@@ -1,10 +1,12 @@
 import { flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestHardware } from '../../../test/support/createTestHardware';
+import { createPlaybackClient } from '../../../test/support/startPlayback';
 import { addLatency, startSignals } from '../../../test/support/startSignals';
 
 const SIREN = { kind: 'sound', id: 'siren' };
 const MORSE = { kind: 'sound', id: 'morse-sos' };
 const HANDS_ONLY_CPR = { kind: 'cpr', mode: 'hands-only' };
+const CPR_30_2 = { kind: 'cpr', mode: '30:2' };
 
 async function startPlaying(signal, inputs = {}) {
   const app = startSignals(createTestHardware(inputs));
@@ -127,16 +129,33 @@ describe('getElapsedMs', () => {
     expect(sound.getElapsedMs()).toBe(21_000);
   });
 
-  it('moves CPR to the nearest audible beat after a call', async () => {
-    const { sound, device } = await startPlaying(HANDS_ONLY_CPR);
-    await jest.advanceTimersByTimeAsync(1200);
-    device.setState({ isCallActive: true });
-    await jest.advanceTimersByTimeAsync(19_500);
+  it.each([0, 1200])(
+    'keeps the 30:2 count and seeks to it after a call that began at %i ms',
+    async (callStartMs) => {
+      const { sound, device } = await startPlaying(CPR_30_2, { isCallActive: callStartMs === 0 });
+      await jest.advanceTimersByTimeAsync(callStartMs);
+      device.setState({ isCallActive: true });
+      await jest.advanceTimersByTimeAsync(9500);
 
-    device.setState({ isCallActive: false });
-    await jest.advanceTimersByTimeAsync(500);
+      device.setState({ isCallActive: false });
+      await jest.advanceTimersByTimeAsync(2500);
 
-    expect(sound.getElapsedMs()).toBe(21_000);
+      expect([sound.getElapsedMs(), device.getState().playbackTitle]).toEqual([
+        callStartMs + 12_000,
+        'CPR pacer',
+      ]);
+    },
+  );
+
+  it('keeps the CPR count while another client has the audio device', async () => {
+    const { sound, audio, device } = await startPlaying(CPR_30_2);
+    const lease = audio.acquirePlayback(createPlaybackClient());
+    await jest.advanceTimersByTimeAsync(7000);
+
+    lease.release();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect([sound.getElapsedMs(), device.getState().playbackTitle]).toEqual([8000, 'CPR pacer']);
   });
 });
 

@@ -10,8 +10,10 @@ import {
   type SoundSignal,
 } from '../../core/signal/soundSignal';
 import { SECOND_MS } from '../../core/time';
+import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
-import type { BaseServices } from '../createBaseServices';
+import type { Ports } from '../../ports/Ports';
+import type { ErrorReporter } from '../createErrorReporter';
 import type { AudioService, PlaybackLease } from './createAudioService';
 import { createElapsedTimeTracker, type ElapsedTimeTracker } from './createElapsedTimeTracker';
 import type { PlaybackStatus } from './startRecoveringPlayback';
@@ -22,13 +24,13 @@ const ADJUSTMENT_INTERVAL_MS = 200;
 export interface SoundSession {
   /** As `normalizeSignal` returns it. */
   signal: SoundSignal;
-  status: PlaybackStatus;
+  /** Only CPR is ever `suspended`: any other sound ends when another client takes the audio device. */
+  status: PlaybackStatus | 'suspended';
   /** Kept when only the CPR mode, the frequency or the tempo changes. */
   startedAtMonotonicMs: number;
 }
 
 export interface SoundService {
-  /** `session` is null after `stopSound`, and after another client took over the audio device. */
   store: StoreApi<{ session: SoundSession | null }>;
   /** Replaces the current signal. Call it again to change the CPR mode, the frequency or the tempo. */
   startSound: (signal: SoundSignal) => void;
@@ -38,12 +40,17 @@ export interface SoundService {
    * While nothing plays it stands still, except for CPR, which the clock then paces.
    */
   getElapsedMs: () => number;
+  resetState: () => void;
 }
 
-export function createSoundService(
-  { errorReporter, ports, t }: BaseServices,
-  audio: AudioService,
-): SoundService {
+interface Dependencies {
+  audio: AudioService;
+  errorReporter: ErrorReporter;
+  ports: Pick<Ports, 'clock' | 'haptics' | 'screenReader'>;
+  t: Translate;
+}
+
+export function createSoundService({ audio, errorReporter, ports, t }: Dependencies): SoundService {
   const { clock, haptics, screenReader } = ports;
   const store = createStore<{ session: SoundSession | null }>(() => ({ session: null }));
   let loop: { lease: PlaybackLease; tracker: ElapsedTimeTracker } | null = null;
@@ -57,11 +64,13 @@ export function createSoundService(
     errorReporter.logRejection('playHaptic', haptics.playEffect('beat'));
   }
 
-  function publishStatus(status: PlaybackStatus): void {
+  function publishStatus(status: SoundSession['status']): void {
     const { session } = store.getState();
     if (!session || session.status === status || status === 'starting') return;
     store.setState({ session: { ...session, status } });
-    screenReader.announceText(t(`sounds.announcements.${status}`, { name: getName(session.signal) }));
+    if (status === 'suspended') return;
+    const textKey = status === 'call-blocked' ? 'interrupted' : status;
+    screenReader.announceText(t(`sounds.announcements.${textKey}`, { name: getName(session.signal) }));
   }
 
   function releaseLoop(): void {
@@ -74,20 +83,23 @@ export function createSoundService(
   function playLoop(signal: SoundSignal): void {
     const clip = renderSignal(signal);
     releaseLoop();
+
+    function handleStatus(status: SoundSession['status']): void {
+      tracker.setPlaying(status === 'playing');
+      publishStatus(status);
+    }
+
     const lease = audio.acquirePlayback({
       clip,
       isLooping: true,
       title: getName(signal),
       isVolumeRaised: !isPracticeSignal(signal),
-      onStatus: (status) => {
-        tracker.setPlaying(status === 'playing');
-        publishStatus(status);
-      },
-      onTakeover: stopSound,
+      onStatus: handleStatus,
+      onTakeover: signal.kind === 'cpr' ? () => handleStatus('suspended') : stopSound,
     });
     const tracker = createElapsedTimeTracker({
       clock,
-      getPositionMs: lease.getPositionMs,
+      player: lease,
       loopDurationMs: (clip.samples.length / clip.sampleRateHz) * SECOND_MS,
       periodMs: getPeriodMs(getSignalPattern(signal)),
       hasClockFallback: signal.kind === 'cpr',
@@ -127,5 +139,11 @@ export function createSoundService(
     screenReader.announceText(t('sounds.announcements.stopped', { name: getName(session.signal) }));
   }
 
-  return { store, startSound, stopSound, getElapsedMs: () => loop?.tracker.getElapsedMs() ?? 0 };
+  return {
+    store,
+    startSound,
+    stopSound,
+    getElapsedMs: () => loop?.tracker.getElapsedMs() ?? 0,
+    resetState: stopSound,
+  };
 }

@@ -82,7 +82,7 @@ describe('playing', () => {
     expect(getStatuses()).toEqual(['running', 'failed', 'running']);
   });
 
-  it('tells a client that another took over', async () => {
+  it('calls onTakeover when another client acquires the torch', async () => {
     const { torch, client } = await startTorch();
 
     torch.acquireTorch(createClient());
@@ -98,6 +98,31 @@ describe('playing', () => {
     await flushPromises();
 
     expect(device.getState().torchPattern.durationsMs).toEqual([1000]);
+  });
+});
+
+describe('pauseTorch', () => {
+  it('switches the torch off until resumeTorch', async () => {
+    const { torch, device } = await startTorch();
+    torch.pauseTorch();
+    await flushPromises();
+    const pausedPattern = device.getState().torchPattern;
+
+    torch.resumeTorch();
+    await flushPromises();
+
+    expect([pausedPattern, device.getState().torchPattern.durationsMs]).toEqual([null, [200, 800]]);
+  });
+
+  it('ends in the background', async () => {
+    const { torch, device } = await startTorch();
+    torch.pauseTorch();
+    await flushPromises();
+
+    device.setState({ appStatus: 'background' });
+    await flushPromises();
+
+    expect(device.getState().torchPattern).not.toBeNull();
   });
 });
 
@@ -134,7 +159,7 @@ describe('stopping', () => {
     expect(device.getState().torchPattern).toBeNull();
   });
 
-  it('tells the user when every stop throws', async () => {
+  it('shows an error toast when every stop throws', async () => {
     const { lease, ports, base } = await startTorch();
     ports.torch.stopPattern = () => Promise.reject(new Error('camera is busy'));
 

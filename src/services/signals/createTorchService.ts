@@ -1,8 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Pattern } from '../../core/signal/pattern';
+import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
-import type { BaseServices } from '../createBaseServices';
+import type { Ports } from '../../ports/Ports';
+import type { PermissionService } from '../createPermissionService';
 import { createSerialQueue } from '../createSerialQueue';
+import type { ToastService } from '../createToastService';
+import { createLeaseStack, type LeaseClient } from './createLeaseStack';
 
 const START_RETRY_DELAY_MS = 5000;
 const STOP_RETRY_DELAY_MS = 500;
@@ -13,14 +17,13 @@ export type TorchAvailability = 'unknown' | 'available' | 'no-flash' | 'camera-r
 /** `unavailable`: the store has the reason. `failed`: the platform refused or withdrew it; it is retried. */
 export type TorchStatus = 'running' | 'unavailable' | 'failed';
 
-export interface TorchClient {
-  pattern: Pattern;
+export interface TorchClient extends LeaseClient {
+  /** Null keeps the torch off. */
+  pattern: Pattern | null;
   /** The time at which the pattern's first period began. */
   startedAtMonotonicMs: number;
-  /** Reports the result of the start and each later change, never synchronously. */
+  /** Reports the result of each start or resumption, and each later change, never synchronously. */
   onStatus: (status: TorchStatus) => void;
-  /** The lease is suspended. It resumes, with a call of `onStatus`, when every later lease is released. */
-  onTakeover: () => void;
 }
 
 export interface TorchLease {
@@ -30,28 +33,51 @@ export interface TorchLease {
 
 /** The one owner of the camera flash. It never shows a permission prompt. */
 export interface TorchService {
-  /** `unknown` until the first call of either method. */
+  /** `unknown` until the first refresh or lease. */
   store: StoreApi<{ availability: TorchAvailability }>;
   refreshAvailability: () => Promise<TorchAvailability>;
-  /** Suspends the previous lease and calls its `onTakeover`. */
+  /** `createLeaseStack` decides which lease has the torch. */
   acquireTorch: (client: TorchClient) => TorchLease;
+  /** Frees the camera for scanning: a lease that keeps the torch off. It also ends in the background. */
+  pauseTorch: () => void;
+  resumeTorch: () => void;
+  /** Releases every lease. */
+  resetState: () => void;
 }
+
+interface Dependencies {
+  permissions: PermissionService;
+  ports: Pick<Ports, 'appLifecycle' | 'clock' | 'logger' | 'torch'>;
+  t: Translate;
+  toasts: ToastService;
+}
+
+const PAUSE_CLIENT: TorchClient = {
+  pattern: null,
+  startedAtMonotonicMs: 0,
+  onStatus: () => undefined,
+  onTakeover: () => undefined,
+};
 
 interface Owner {
   client: TorchClient;
   status?: TorchStatus;
 }
 
-export function createTorchService({ ports, permissions, t, toasts }: BaseServices): TorchService {
+export function createTorchService({ permissions, ports, t, toasts }: Dependencies): TorchService {
   const { appLifecycle, clock, logger, torch } = ports;
   const store = createStore<{ availability: TorchAvailability }>(() => ({ availability: 'unknown' }));
   const enqueueTask = createSerialQueue(logger);
   let owner: Owner | null = null;
-  let suspendedClients: TorchClient[] = [];
+  let releasePause: (() => void) | null = null;
   /** True from an attempt to start until a successful stop. */
   let isStopNeeded = false;
   let stopAttemptCount = 0;
   let cancelRetry: CancelTimer | undefined;
+  const leases = createLeaseStack<TorchClient>((client) => {
+    owner = client && { client };
+    enqueueUpdate();
+  });
 
   async function refreshAvailability(): Promise<TorchAvailability> {
     try {
@@ -100,11 +126,15 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
     }
   }
 
-  async function playPattern({ client, status }: Owner): Promise<TorchStatus> {
+  async function playPattern(pattern: Pattern, { client, status }: Owner): Promise<TorchStatus> {
     isStopNeeded = true;
     stopAttemptCount = 0;
     try {
-      await torch.playPattern(client.pattern, clock.getMonotonicMs() - client.startedAtMonotonicMs);
+      await torch.playPattern(pattern, clock.getMonotonicMs() - client.startedAtMonotonicMs, {
+        channelName: t('light.notification.channelName'),
+        title: t('light.notification.title'),
+        body: t('light.notification.body'),
+      });
       return 'running';
     } catch (error) {
       if (status !== 'failed') logger.logError('playTorchPattern', error);
@@ -117,8 +147,9 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
   /** Brings the hardware to the state that the current owner, or the lack of one, asks for. */
   async function updateTorch(): Promise<void> {
     cancelRetry?.();
-    if (!owner) return stopPattern();
     const startingOwner = owner;
+    const pattern = startingOwner?.client.pattern;
+    if (!pattern) return stopPattern();
     const availability = await refreshAvailability();
     if (owner !== startingOwner) return;
     if (availability === 'no-flash' || availability === 'camera-refused') {
@@ -126,28 +157,16 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
       reportStatus(startingOwner, 'unavailable');
       return;
     }
-    reportStatus(startingOwner, await playPattern(startingOwner));
+    reportStatus(startingOwner, await playPattern(pattern, startingOwner));
   }
 
   function enqueueUpdate(): void {
     enqueueTask('updateTorch', updateTorch);
   }
 
-  function releaseTorch(client: TorchClient): void {
-    suspendedClients = suspendedClients.filter((suspendedClient) => suspendedClient !== client);
-    if (owner?.client !== client) return;
-    const resumedClient = suspendedClients.pop();
-    owner = resumedClient ? { client: resumedClient } : null;
-    enqueueUpdate();
-  }
-
-  function acquireTorch(client: TorchClient): TorchLease {
-    const previousClient = owner?.client;
-    if (previousClient) suspendedClients.push(previousClient);
-    owner = { client };
-    previousClient?.onTakeover();
-    enqueueUpdate();
-    return { release: () => releaseTorch(client) };
+  function resumeTorch(): void {
+    releasePause?.();
+    releasePause = null;
   }
 
   torch.subscribeToFailure(() => {
@@ -156,10 +175,23 @@ export function createTorchService({ ports, permissions, t, toasts }: BaseServic
 
   // In the background iOS switches the torch off, and the user may change the camera permission.
   appLifecycle.subscribe((appStatus) => {
+    if (appStatus === 'background') resumeTorch();
     if (appStatus !== 'active') return;
     if (owner) enqueueUpdate();
     else if (store.getState().availability !== 'unknown') void refreshAvailability();
   });
 
-  return { store, refreshAvailability, acquireTorch };
+  return {
+    store,
+    refreshAvailability,
+    acquireTorch: (client) => ({ release: leases.acquireLease(client) }),
+    pauseTorch: () => {
+      releasePause ??= leases.acquireLease(PAUSE_CLIENT);
+    },
+    resumeTorch,
+    resetState: () => {
+      resumeTorch();
+      leases.releaseAllLeases();
+    },
+  };
 }

@@ -60,6 +60,18 @@ describe('volume', () => {
     expect([device.getState().volume, audio.store.getState().volumeStatus]).toEqual([0.4, 'low']);
   });
 
+  it.each(['loudspeaker', 'external'])('stays at 40%% after a call on the %s route', async (audioRoute) => {
+    const { device } = await startPlayback({ volume: 0.2 });
+    device.setState({ volume: 0.4 });
+    device.setState({ isCallActive: true, audioRoute });
+    await jest.advanceTimersByTimeAsync(5000);
+
+    device.setState({ isCallActive: false, audioRoute: 'loudspeaker' });
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(device.getState()).toMatchObject({ playbackTitle: 'Clip', volume: 0.4 });
+  });
+
   it('is raised again for the next signal', async () => {
     const { audio, device } = await startPlayback();
     device.setState({ volume: 0.4 });

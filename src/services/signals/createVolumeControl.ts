@@ -1,6 +1,7 @@
+import type { Database } from '../../ports/Database';
+import type { Ports } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../../storage/recoveryRepository';
-import type { BaseServices } from '../createBaseServices';
 import { createSerialQueue } from '../createSerialQueue';
 
 const RECOVERY_KEY = 'volumePercentBeforeSignal';
@@ -19,7 +20,9 @@ export interface VolumeControl {
   resetRaiseAttempt: () => void;
 }
 
-interface VolumeClient {
+interface Dependencies {
+  database: Database;
+  ports: Pick<Ports, 'appLifecycle' | 'logger' | 'systemVolume'>;
   getPolicy: () => VolumePolicy;
   onStatus: (status: VolumeStatus) => void;
 }
@@ -29,7 +32,7 @@ function getVolumeStatus({ route, volume }: VolumeReading): VolumeStatus {
   return volume >= MIN_FULL_VOLUME ? 'full' : 'low';
 }
 
-export function createVolumeControl({ ports, database }: BaseServices, client: VolumeClient): VolumeControl {
+export function createVolumeControl({ database, ports, getPolicy, onStatus }: Dependencies): VolumeControl {
   const { logger, systemVolume } = ports;
   const enqueueTask = createSerialQueue(logger);
   let savedPercent = readRecoveryValue(database, RECOVERY_KEY);
@@ -65,13 +68,14 @@ export function createVolumeControl({ ports, database }: BaseServices, client: V
 
   async function adjustVolume(): Promise<void> {
     const reading = await systemVolume.readVolume();
-    const policy = client.getPolicy();
+    const policy = getPolicy();
+    if (policy === 'hold') return;
     if (policy === 'restore' || reading.route === 'external') await restoreVolume(reading);
-    else if (policy === 'raise') await raiseVolume(reading);
+    else await raiseVolume(reading);
   }
 
   async function reportStatus(): Promise<void> {
-    client.onStatus(getVolumeStatus(await systemVolume.readVolume()));
+    onStatus(getVolumeStatus(await systemVolume.readVolume()));
   }
 
   function applyPolicy(): void {

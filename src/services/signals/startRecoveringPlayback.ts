@@ -9,9 +9,10 @@ const RESTART_DELAY_MS = 2000;
 /**
  * `interrupted`: paused by a call, another app or a route change; it continues from its position.
  * `unavailable`: the player failed or could not start, as during a call; it restarts from position 0.
- * Both are retried until playback is stopped.
+ * `call-blocked`: either of the two, because Android reports a call. Any app in voice-call mode causes that.
+ * All three are retried until playback is stopped.
  */
-export type PlaybackStatus = 'starting' | 'playing' | 'interrupted' | 'unavailable';
+export type PlaybackStatus = 'starting' | 'playing' | 'interrupted' | 'unavailable' | 'call-blocked';
 
 interface RecoveringPlaybackRequest {
   clip: AudioClip;
@@ -25,18 +26,24 @@ interface RecoveringPlaybackRequest {
 export interface RecoveringPlayback {
   /** Null while there is no player or it cannot be read. */
   getPositionMs: () => number | null;
+  seekTo: (positionMs: number) => Promise<void>;
+  replaceClip: (clip: AudioClip) => void;
+  restartDespiteCall: () => void;
   stop: () => void;
 }
 
 export function startRecoveringPlayback(
   { audioOutput, clock, logger }: Pick<Ports, 'audioOutput' | 'clock' | 'logger'>,
   enqueueTask: EnqueueTask,
-  { clip, isLooping, title, onStatus, onFinished }: RecoveringPlaybackRequest,
+  request: RecoveringPlaybackRequest,
 ): RecoveringPlayback {
+  const { isLooping, title, onStatus, onFinished } = request;
+  let { clip } = request;
   let status: PlaybackStatus | 'stopped' = 'starting';
   let playback: Playback | null = null;
   let cancelRecovery: CancelTimer | undefined;
   let failureCount = 0;
+  let eventCount = 0;
 
   function isStopped(): boolean {
     return status === 'stopped';
@@ -47,9 +54,11 @@ export function startRecoveringPlayback(
     cancelRecovery?.();
     if (nextStatus === 'interrupted') cancelRecovery = clock.startInterval(resumePlayer, RESUME_INTERVAL_MS);
     if (nextStatus === 'unavailable') cancelRecovery = clock.startTimeout(enqueueStart, RESTART_DELAY_MS);
-    if (nextStatus === status) return;
-    status = nextStatus;
-    onStatus(nextStatus);
+    const isCallBlocked = nextStatus !== 'playing' && audioOutput.isBlockedByCall();
+    const reportedStatus = isCallBlocked ? 'call-blocked' : nextStatus;
+    if (reportedStatus === status) return;
+    status = reportedStatus;
+    onStatus(reportedStatus);
   }
 
   function releasePlayer(): void {
@@ -64,7 +73,7 @@ export function startRecoveringPlayback(
 
   function handleFailure(operation: string, error: unknown): void {
     // A call fails every retry until it ends, so only the first failure in a row is logged.
-    if (status !== 'unavailable') logger.logError(operation, error);
+    if (status !== 'unavailable' && status !== 'call-blocked') logger.logError(operation, error);
     failureCount += 1;
     releasePlayer();
     setStatus('unavailable');
@@ -80,28 +89,47 @@ export function startRecoveringPlayback(
 
   function handleEvent(event: PlaybackEvent): void {
     if (isStopped()) return;
+    eventCount += 1;
     if (event === 'interrupted') setStatus('interrupted');
     if (event === 'resumed') setStatus('playing');
     if (event === 'finished') onFinished();
     if (event === 'failed') handleFailure('playback', new Error('the player reported the event "failed"'));
   }
 
-  async function startPlayer(): Promise<void> {
-    if (isStopped()) return;
-    const previousFailureCount = failureCount;
+  function replacePlayerClip(): void {
     try {
-      playback = await audioOutput.startPlayback({ clip, isLooping, title, onEvent: handleEvent });
+      playback?.replaceClip(clip);
+    } catch (error) {
+      handleFailure('replaceClip', error);
+    }
+  }
+
+  async function startPlayer(isCallIgnored: boolean): Promise<void> {
+    if (isStopped()) return;
+    releasePlayer();
+    const previousEventCount = eventCount;
+    const previousFailureCount = failureCount;
+    const startingClip = clip;
+    try {
+      playback = await audioOutput.startPlayback({
+        clip,
+        isLooping,
+        isCallIgnored,
+        title,
+        onEvent: handleEvent,
+      });
     } catch (error) {
       handleFailure('startPlayback', error);
       return;
     }
     // A stop or an event may have come before the promise resolved.
-    if (isStopped() || failureCount !== previousFailureCount) releasePlayer();
-    else if (status !== 'interrupted') setStatus('playing');
+    if (isStopped() || failureCount !== previousFailureCount) return releasePlayer();
+    if (eventCount === previousEventCount) setStatus('playing');
+    if (clip !== startingClip) replacePlayerClip();
   }
 
   function enqueueStart(): void {
-    enqueueTask('startPlayback', startPlayer);
+    enqueueTask('startPlayback', () => startPlayer(false));
   }
 
   enqueueStart();
@@ -114,6 +142,21 @@ export function startRecoveringPlayback(
         handleFailure('getPlaybackPosition', error);
         return null;
       }
+    },
+    seekTo: async (positionMs) => {
+      try {
+        await playback?.seekTo(positionMs);
+      } catch (error) {
+        logger.logError('seekPlayback', error);
+      }
+    },
+    replaceClip: (nextClip) => {
+      clip = nextClip;
+      replacePlayerClip();
+    },
+    restartDespiteCall: () => {
+      cancelRecovery?.();
+      enqueueTask('startPlayback', () => startPlayer(true));
     },
     stop: () => {
       status = 'stopped';
