@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseAcousticText } from '../core/acoustic/acousticText';
 import { createAcousticReceiver, type ReceiverEvent } from '../core/acoustic/createAcousticReceiver';
+import { UNSIGNED_MESSAGE_DEFAULTS } from '../core/message/message';
+import { getMessageKind } from '../core/message/templates';
 import { MINUTE_MS } from '../core/time';
 import type { BaseServices } from './createBaseServices';
 import { createRandomId } from './createRandomId';
@@ -56,21 +58,15 @@ export function createAcousticListener(base: BaseServices, audio: AudioService):
 
   function saveMessage(receivedText: string): void {
     const { text, coordinates } = parseAcousticText(receivedText);
-    const isSaved = errorReporter.tryWrite('saveAcousticMessage', () => {
-      const { outcome } = inbox.receiveMessage({
-        id: getEntryId(receivedText),
-        text,
-        channel: 'acoustic',
-        senderTag: null,
-        hops: 0,
-        sequence: 0,
-        ts: null,
-        sentAt: clock.getUnixMs(),
-        location: coordinates && { ...coordinates, accuracyMeters: null, locatedAt: null },
-      });
-      store.setState({ outcome: outcome === 'created' ? null : { type: 'repeated' } });
+    const { outcome } = inbox.receiveMessage({
+      ...UNSIGNED_MESSAGE_DEFAULTS,
+      id: getEntryId(receivedText),
+      kind: getMessageKind(text),
+      text,
+      channel: 'acoustic',
+      location: coordinates && { ...coordinates, accuracyMeters: null, locatedAtSteadyMs: null },
     });
-    if (!isSaved) store.setState({ outcome: { type: 'save-failed', text: receivedText } });
+    store.setState({ outcome: outcome === 'created' ? null : { type: 'repeated' } });
   }
 
   function reportDecodeFailure(): void {

@@ -8,7 +8,8 @@ import { createLocalizationService, type LocalizationService } from './createLoc
 import { createPermissionService, type PermissionService } from './createPermissionService';
 import { createSettingsService, type SettingsService } from './createSettingsService';
 import { createToastService, type ToastService } from './createToastService';
-import { createInboxService, type InboxService } from './inbox/createInboxService';
+import { createInboxService } from './inbox/createInboxService';
+import type { InboxService } from './inbox/InboxService';
 import { createSteadyClock, type SteadyClock } from './time/createSteadyClock';
 
 /** The services that every feature builds on. */
@@ -36,10 +37,9 @@ export function createBaseServices(ports: Ports): BaseServices {
   const toasts = createToastService(ports);
   const { t } = localization;
   const errorReporter = createErrorReporter({ logger, toasts, t });
-  const inbox = createInboxService({ clock, database, errorReporter });
+  const inbox = createInboxService({ clock, database, errorReporter, steadyClock });
 
   function reportFailover(): void {
-    inbox.reloadFromDatabase();
     toasts.showToast({
       tone: 'error',
       title: t('home.storageFailed'),

@@ -23,7 +23,7 @@ function stopActivities(services: Services): void {
 
 function resetMemory(services: Services): void {
   services.billing.reloadFromDatabase();
-  services.inbox.reloadFromDatabase();
+  services.inbox.resetState();
   services.presets.resetState();
   services.savedQrCodes.reloadFromDatabase();
   services.qrScanner.resetScanner();

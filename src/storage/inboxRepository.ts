@@ -1,132 +1,122 @@
-import type { Channel, InboxEntry } from '../core/message/message';
+import { decodeDetails, encodeDetails } from '../core/message/details';
+import { isIdPrefix } from '../core/message/idPrefix';
+import type { Channel, DirectContact, EntryProgress, InboxEntry } from '../core/message/message';
 import type { Database } from '../ports/Database';
 
 interface InboxRow {
   id: string;
+  safe: number;
   text: string;
+  details: number;
+  batteryPercent: number | null;
   channel: Channel;
   senderTag: string | null;
   hops: number;
   sequence: number;
   ts: number | null;
-  sentAt: number | null;
+  startedAtSteadyMs: number | null;
+  sentAtSteadyMs: number | null;
+  /** On the steady clock. */
   receivedAt: number;
   read: number;
-  safe: number;
+  progress: EntryProgress;
+  unconfirmedSafeAtSteadyMs: number | null;
+  directContactJson: string | null;
   lat: number | null;
   lon: number | null;
   accuracyMeters: number | null;
-  locatedAt: number | null;
+  locatedAtSteadyMs: number | null;
 }
 
-const COLUMNS = `id, text, channel, senderTag, hops, sequence, ts, sentAt, receivedAt, read, safe,
-  lat, lon, accuracyMeters, locatedAt`;
+export interface InboxPage {
+  /** Newest first. */
+  entries: InboxEntry[];
+  /** The `beforeIndex` of the next page, or null after the last one. */
+  nextIndex: number | null;
+}
 
-function convertToEntry({
-  read,
-  safe,
-  lat,
-  lon,
-  accuracyMeters,
-  locatedAt,
-  ...fields
-}: InboxRow): InboxEntry {
+function convertToEntry(row: InboxRow): InboxEntry {
+  const { lat, lon, accuracyMeters, locatedAtSteadyMs, directContactJson } = row;
   return {
-    ...fields,
-    isRead: read === 1,
-    isSafe: safe === 1,
-    location: lat === null || lon === null ? null : { lat, lon, accuracyMeters, locatedAt },
+    id: row.id,
+    kind: row.safe === 1 ? 'safe' : 'distress',
+    text: row.text,
+    details: decodeDetails(row.details),
+    batteryPercent: row.batteryPercent,
+    channel: row.channel,
+    senderTag: row.senderTag,
+    hops: row.hops,
+    sequence: row.sequence,
+    ts: row.ts,
+    startedAtSteadyMs: row.startedAtSteadyMs,
+    sentAtSteadyMs: row.sentAtSteadyMs,
+    location: lat === null || lon === null ? null : { lat, lon, accuracyMeters, locatedAtSteadyMs },
+    receivedAtSteadyMs: row.receivedAt,
+    isRead: row.read === 1,
+    progress: row.progress,
+    unconfirmedSafeAtSteadyMs: row.unconfirmedSafeAtSteadyMs,
+    directContact: directContactJson === null ? null : (JSON.parse(directContactJson) as DirectContact),
   };
 }
 
-/** Also returns an entry whose deletion can still be undone, so that it keeps receiving revisions. */
-export function readInboxEntry(database: Database, id: string): InboxEntry | undefined {
-  const [row] = database.getRows<InboxRow>(`SELECT ${COLUMNS} FROM InboxMessage WHERE id = ?`, [id]);
-  return row && convertToEntry(row);
+function convertToRow(entry: InboxEntry): InboxRow {
+  const { location, directContact } = entry;
+  return {
+    id: entry.id,
+    safe: Number(entry.kind === 'safe'),
+    text: entry.text,
+    details: encodeDetails(entry.details),
+    batteryPercent: entry.batteryPercent,
+    channel: entry.channel,
+    senderTag: entry.senderTag,
+    hops: entry.hops,
+    sequence: entry.sequence,
+    ts: entry.ts,
+    startedAtSteadyMs: entry.startedAtSteadyMs,
+    sentAtSteadyMs: entry.sentAtSteadyMs,
+    receivedAt: entry.receivedAtSteadyMs,
+    read: Number(entry.isRead),
+    progress: entry.progress,
+    unconfirmedSafeAtSteadyMs: entry.unconfirmedSafeAtSteadyMs,
+    directContactJson: directContact && JSON.stringify(directContact),
+    lat: location?.lat ?? null,
+    lon: location?.lon ?? null,
+    accuracyMeters: location?.accuracyMeters ?? null,
+    locatedAtSteadyMs: location?.locatedAtSteadyMs ?? null,
+  };
 }
 
-export function readListedInboxEntry(database: Database, id: string): InboxEntry | undefined {
-  const [row] = database.getRows<InboxRow>(
-    `SELECT ${COLUMNS} FROM InboxMessage WHERE id = ? AND deleted = 0`,
-    [id],
+/** Reads at most `maxCount` entries whose `arrivalIndex` is below `beforeIndex`. */
+export function readInboxPage(
+  database: Database,
+  maxCount: number,
+  beforeIndex = Number.MAX_SAFE_INTEGER,
+): InboxPage {
+  const rows = database.getRows<InboxRow & { arrivalIndex: number }>(
+    'SELECT * FROM InboxMessage WHERE arrivalIndex < ? ORDER BY arrivalIndex DESC LIMIT ?',
+    [beforeIndex, maxCount],
   );
-  return row && convertToEntry(row);
-}
-
-/** Returns entries that need help first, each group by descending arrival order. */
-export function readInboxEntries(database: Database, maxCount: number, offset = 0): InboxEntry[] {
-  return database
-    .getRows<InboxRow>(
-      `SELECT ${COLUMNS} FROM InboxMessage WHERE deleted = 0 ORDER BY safe, arrivalIndex DESC LIMIT ? OFFSET ?`,
-      [maxCount, offset],
-    )
-    .map(convertToEntry);
-}
-
-/** Returns the index of `entry` in the order of `readInboxEntries`, or `maxIndex` if that is lower. */
-export function readEntryIndex(database: Database, entry: InboxEntry, maxIndex: number): number {
-  const [row] = database.getRows<{ entryCount: number }>(
-    `SELECT COUNT(*) AS entryCount FROM (
-       SELECT 1 FROM InboxMessage WHERE deleted = 0 AND safe < ?1
-       UNION ALL
-       SELECT 1 FROM InboxMessage WHERE deleted = 0 AND safe = ?1
-         AND arrivalIndex > (SELECT arrivalIndex FROM InboxMessage WHERE id = ?2)
-       LIMIT ?3)`,
-    [Number(entry.isSafe), entry.id, maxIndex],
-  );
-  return row?.entryCount ?? 0;
-}
-
-export function readLatestReceivedAt(database: Database): number | null {
-  const [row] = database.getRows<{ receivedAt: number }>(
-    'SELECT receivedAt FROM InboxMessage NOT INDEXED WHERE deleted = 0 ORDER BY arrivalIndex DESC LIMIT 1',
-  );
-  return row?.receivedAt ?? null;
-}
-
-/** Stops counting at `maxCount`, so that the cost does not grow with the inbox. */
-export function countUnreadEntries(database: Database, maxCount: number): number {
-  const [row] = database.getRows<{ entryCount: number }>(
-    'SELECT COUNT(*) AS entryCount FROM (SELECT 1 FROM InboxMessage WHERE deleted = 0 AND read = 0 LIMIT ?)',
-    [maxCount],
-  );
-  return row?.entryCount ?? 0;
+  return { entries: rows.map(convertToEntry), nextIndex: rows[maxCount - 1]?.arrivalIndex ?? null };
 }
 
 /** Inserts the entry, or updates it and keeps its arrival order. */
 export function writeInboxEntry(database: Database, entry: InboxEntry): void {
-  const values = '?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10, ?11, ?12, ?13, ?14, ?15';
+  const row: Record<keyof InboxRow, string | number | null> = convertToRow(entry);
+  const columns = Object.keys(row);
+  const parameters = columns.map((_, index) => `?${index + 1}`).join();
   database.run(
-    `INSERT INTO InboxMessage (${COLUMNS}) VALUES (${values})
-     ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (${values})`,
-    [
-      entry.id,
-      entry.text,
-      entry.channel,
-      entry.senderTag,
-      entry.hops,
-      entry.sequence,
-      entry.ts,
-      entry.sentAt,
-      entry.receivedAt,
-      Number(entry.isRead),
-      Number(entry.isSafe),
-      entry.location?.lat ?? null,
-      entry.location?.lon ?? null,
-      entry.location?.accuracyMeters ?? null,
-      entry.location?.locatedAt ?? null,
-    ],
+    `INSERT INTO InboxMessage (${columns.join()}) VALUES (${parameters})
+     ON CONFLICT (id) DO UPDATE SET (${columns.join()}) = (${parameters})`,
+    Object.values(row),
   );
 }
 
-export function markEntryRead(database: Database, id: string): void {
-  database.run('UPDATE InboxMessage SET read = 1 WHERE id = ?', [id]);
+export function deleteInboxEntry(database: Database, id: string): void {
+  database.run('DELETE FROM InboxMessage WHERE id = ?', [id]);
 }
 
-export function setEntryDeleted(database: Database, id: string, isDeleted: boolean): void {
-  database.run('UPDATE InboxMessage SET deleted = ? WHERE id = ?', [Number(isDeleted), id]);
-}
-
-export function purgeDeletedEntries(database: Database): void {
-  database.run('DELETE FROM InboxMessage WHERE deleted = 1');
+/** Returns whether the user wrote the message with `id`, which may be a prefix. */
+export function isMessageSent(database: Database, id: string): boolean {
+  const sql = `SELECT 1 FROM SentMessage WHERE id BETWEEN ? AND ? LIMIT 1`;
+  return database.getRows(sql, [id, isIdPrefix(id) ? `${id}~` : id]).length > 0;
 }

@@ -50,7 +50,6 @@ for (const [script, sample] of [
     await iphone.getByText('Saved to your inbox').waitFor({ timeout: SCAN_TIMEOUT_MS });
 
     const entries = await iphone.evaluate(({ services: { inbox } }) => {
-      inbox.loadNextPage();
       return inbox.store.getState().entries;
     });
     expect(entries).toMatchObject([{ ...message, channel: 'qr', location: { lat: 46.55832, lon: 7.83521 } }]);

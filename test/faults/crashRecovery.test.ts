@@ -56,7 +56,9 @@ describe('a resumed broadcast', () => {
     phone.services.broadcast.resumeBroadcast();
     await advanceSeconds(2);
 
-    expect(getInboxEntries(neighbour).filter(({ isSafe }) => !isSafe)).toMatchObject([{ text: 'Injured' }]);
+    expect(getInboxEntries(neighbour).filter(({ kind }) => kind === 'distress')).toMatchObject([
+      { text: 'Injured' },
+    ]);
   });
 });
 

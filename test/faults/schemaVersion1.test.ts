@@ -87,8 +87,6 @@ describe('a launch on the dump', () => {
   it('reads the inbox', async () => {
     const { services } = await launchOnDump();
 
-    services.inbox.openList();
-
     expect(services.inbox.store.getState().entries).toMatchObject([
       { text: 'Injured', channel: 'mesh', sequence: 1, location: { lat: 46.55832, accuracyMeters: 8 } },
       { text: 'HELP AT CAMP 2', channel: 'acoustic', isRead: false, location: null },
@@ -99,10 +97,11 @@ describe('a launch on the dump', () => {
   it('reads the seen ids', async () => {
     const { services } = await launchOnDump();
     services.database.run('DELETE FROM InboxMessage');
+    services.inbox.resetState();
 
     const { outcome } = services.inbox.receiveMessage(createIncomingMessage({ id: 'scanned-1' }));
 
-    expect(outcome).toBe('duplicate');
+    expect(outcome).toBe('deleted');
   });
 
   it('reads the replies', async () => {
@@ -156,7 +155,7 @@ describe('a launch on the dump', () => {
     const { neighbour } = await launchOnDump();
 
     expect(getInboxEntries(neighbour)).toMatchObject([
-      { id: RECEIVED_MESSAGE_ID, hops: 1, sentAt: expect.closeTo(1799606760220, -4) },
+      { id: RECEIVED_MESSAGE_ID, hops: 1, sentAtSteadyMs: expect.closeTo(1799606760220, -4) },
     ]);
   });
 
@@ -170,7 +169,7 @@ describe('a launch on the dump', () => {
 
     expect(neighbour.services.inbox.getEntry(OWN_MESSAGE_ID)).toMatchObject({
       text: 'SOS – need help',
-      isSafe: true,
+      kind: 'safe',
     });
   });
 });

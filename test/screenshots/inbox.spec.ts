@@ -12,17 +12,17 @@ const createLocation = (lat: number, lon: number) => ({
   lat,
   lon,
   accuracyMeters: 12,
-  locatedAt: Date.now() - MINUTE_MS,
+  locatedAtSteadyMs: Date.now() - MINUTE_MS,
 });
 
 async function fillInbox(phone: Phone) {
-  const sentAt = Date.now() - 4 * MINUTE_MS;
+  const sentAtSteadyMs = Date.now() - 4 * MINUTE_MS;
   await phone.receiveMessage({
     id: 'safe',
     text: 'Lost',
     senderTag: 'Ridge',
     sequence: 1,
-    sentAt: sentAt - 180 * MINUTE_MS,
+    sentAtSteadyMs: sentAtSteadyMs - 180 * MINUTE_MS,
   });
   await phone.receiveMessage({ id: 'safe', text: 'Safe', sequence: 2 });
   await phone.receiveMessage({
@@ -30,8 +30,8 @@ async function fillInbox(phone: Phone) {
     text: LONG_TEXT,
     senderTag: 'Tent7',
     channel: 'qr',
-    ts: Math.floor(sentAt / 1000),
-    location: { lat: 46.5584, lon: 7.8195, accuracyMeters: null, locatedAt: null },
+    ts: Math.floor(sentAtSteadyMs / 1000),
+    location: { lat: 46.5584, lon: 7.8195, accuracyMeters: null, locatedAtSteadyMs: null },
   });
   await phone.receiveMessage({
     id: 'sound',
@@ -44,7 +44,7 @@ async function fillInbox(phone: Phone) {
     id: 'injured',
     hops: 2,
     sequence: 1,
-    sentAt,
+    sentAtSteadyMs,
     location: createLocation(46.56037, 7.83851),
   });
   await phone.evaluate(({ services }) => {

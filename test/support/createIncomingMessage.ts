@@ -1,16 +1,15 @@
-import type { IncomingMessage } from '../../src/core/message/message';
+import { type IncomingMessage, UNSIGNED_MESSAGE_DEFAULTS } from '../../src/core/message/message';
+import { getMessageKind } from '../../src/core/message/templates';
 
 export function createIncomingMessage(fields: Partial<IncomingMessage> = {}): IncomingMessage {
   return {
+    ...UNSIGNED_MESSAGE_DEFAULTS,
     id: 'message-1',
+    kind: getMessageKind(fields.text ?? ''),
     text: 'Injured',
     channel: 'mesh',
     senderTag: 'Trail2',
-    hops: 0,
-    sequence: 0,
     ts: 1718000000,
-    sentAt: null,
-    location: null,
     ...fields,
   };
 }

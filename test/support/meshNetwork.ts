@@ -12,7 +12,6 @@ import { encodeJson } from './meshPackets';
 export function launchPhone(hardware: TestHardware) {
   const base = createBaseServices(hardware.createPorts());
   const services = createMeshServices(base);
-  base.inbox.loadNextPage();
 
   return {
     ...base,

@@ -1,9 +1,8 @@
 import type { FakeSystemEvent } from '../../dev/fakes/createFakeSystemPorts';
-import { readInboxEntries } from '../../src/storage/inboxRepository';
 import type { TestPhone } from './createTestPhone';
 
 export function getInboxEntries({ services }: TestPhone) {
-  return readInboxEntries(services.database, 1000);
+  return services.inbox.store.getState().entries;
 }
 
 export function getSystemEvents<Type extends FakeSystemEvent['type']>({ hardware }: TestPhone, type: Type) {

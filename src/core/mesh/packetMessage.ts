@@ -1,36 +1,56 @@
 import { areCoordinatesValid } from '../geo/location';
-import type { InboxEntry, IncomingMessage, MessageLocation } from '../message/message';
-import { convertToUnixSeconds, HOUR_MS, SECOND_MS } from '../time';
-import { getSequence, MAX_TTL, type Packet, PACKET_LIFETIME_MS, type PacketContent } from './packet';
+import { decodeDetails, encodeDetails } from '../message/details';
+import {
+  type Channel,
+  type InboxEntry,
+  type IncomingMessage,
+  type MessageLocation,
+  UNKNOWN_TS,
+} from '../message/message';
+import { getMessageKind, getWireText } from '../message/templates';
+import { HOUR_MS, SECOND_MS } from '../time';
+import { getSequence, MAX_TTL, type Packet, type PacketContent } from './packet';
 
-/** Leaves a forwarded message an hour to spread, however old it is. */
-const MAX_FORWARDED_AGE_MS = PACKET_LIFETIME_MS - HOUR_MS;
+/** A released phone discards a packet at 6 h, so this leaves a forwarded message an hour to spread. */
+const MAX_FORWARDED_AGE_MS = 5 * HOUR_MS;
 /** Rejects values that would overflow a date. */
 const MAX_MEASUREMENT = 2 ** 32;
+const MAX_BATTERY_PERCENT = 100;
 /** About 1 m. */
 const COORDINATE_DECIMALS = 5;
 
 type LocationFields = Pick<PacketContent, 'lat' | 'lon' | 'accuracyMeters' | 'fixAgeSeconds'>;
 
-function readMeasurement(value: unknown): number | null {
-  return typeof value === 'number' && value >= 0 && value <= MAX_MEASUREMENT ? value : null;
+function readMeasurement(value: unknown, maxValue = MAX_MEASUREMENT): number | null {
+  return typeof value === 'number' && value >= 0 && value <= maxValue ? value : null;
 }
 
-/** `createdAt` is the creation time of the revision. `locatedAt` is returned on the same clock. */
-export function readPacketLocation(packet: PacketContent, createdAt: number): MessageLocation | null {
+function readTimeSteadyMs(ageSeconds: unknown, createdAtSteadyMs: number): number | null {
+  const validAgeSeconds = readMeasurement(ageSeconds);
+  return validAgeSeconds === null ? null : Math.round(createdAtSteadyMs - validAgeSeconds * SECOND_MS);
+}
+
+function getAgeSeconds(timeSteadyMs: number, createdAtSteadyMs: number): number {
+  return Math.max(0, Math.round((createdAtSteadyMs - timeSteadyMs) / SECOND_MS));
+}
+
+/** `createdAtSteadyMs` is the creation time of the revision. */
+export function readPacketLocation(packet: PacketContent, createdAtSteadyMs: number): MessageLocation | null {
   const { lat, lon } = packet;
   if (typeof lat !== 'number' || typeof lon !== 'number' || !areCoordinatesValid({ lat, lon })) return null;
-  const fixAgeSeconds = readMeasurement(packet.fixAgeSeconds);
   return {
     lat,
     lon,
     accuracyMeters: readMeasurement(packet.accuracyMeters),
-    locatedAt: fixAgeSeconds === null ? null : Math.round(createdAt - fixAgeSeconds * SECOND_MS),
+    locatedAtSteadyMs: readTimeSteadyMs(packet.fixAgeSeconds, createdAtSteadyMs),
   };
 }
 
 /** The inverse of `readPacketLocation`. */
-export function createLocationFields(location: MessageLocation | null, createdAt: number): LocationFields {
+export function createLocationFields(
+  location: MessageLocation | null,
+  createdAtSteadyMs: number,
+): LocationFields {
   if (!location || !areCoordinatesValid(location)) return {};
   const fields: LocationFields = {
     lat: Number(location.lat.toFixed(COORDINATE_DECIMALS)),
@@ -38,40 +58,64 @@ export function createLocationFields(location: MessageLocation | null, createdAt
   };
   const accuracyMeters = readMeasurement(location.accuracyMeters);
   if (accuracyMeters !== null) fields.accuracyMeters = Math.ceil(accuracyMeters);
-  if (location.locatedAt !== null) {
-    fields.fixAgeSeconds = Math.max(0, Math.round((createdAt - location.locatedAt) / SECOND_MS));
+  if (location.locatedAtSteadyMs !== null) {
+    fields.fixAgeSeconds = getAgeSeconds(location.locatedAtSteadyMs, createdAtSteadyMs);
   }
   return fields;
 }
 
-/** `sentAt` is the creation time of the revision on this phone's wall clock. */
-export function convertToMessage(packet: Packet, sentAt: number): IncomingMessage {
+/** `createdAtSteadyMs` is the creation time of the revision. */
+export function convertToMessage(
+  packet: Packet,
+  createdAtSteadyMs: number,
+  channel: Channel = 'mesh',
+): IncomingMessage & { text: string } {
+  const sequence = getSequence(packet);
+  // A released phone sends no `incidentAgeSeconds`, but its first revision is the start.
+  const incidentAgeSeconds = packet.incidentAgeSeconds ?? (sequence === 1 ? 0 : null);
+  const batteryPercent = readMeasurement(packet.batteryPercent, MAX_BATTERY_PERCENT);
   return {
     id: packet.id,
+    kind: getMessageKind(packet.text),
     text: packet.text,
-    channel: 'mesh',
+    details: packet.details === undefined ? null : decodeDetails(packet.details),
+    batteryPercent: batteryPercent === null ? null : Math.round(batteryPercent),
+    channel,
     senderTag: packet.tag ?? null,
     hops: packet.hops,
-    sequence: getSequence(packet),
+    sequence,
     ts: packet.ts,
-    sentAt,
-    location: readPacketLocation(packet, sentAt),
+    startedAtSteadyMs: readTimeSteadyMs(incidentAgeSeconds, createdAtSteadyMs),
+    sentAtSteadyMs: createdAtSteadyMs,
+    location: readPacketLocation(packet, createdAtSteadyMs),
   };
 }
 
-/** Returns the unsigned packet that carries an inbox entry into the mesh. `nowMs` is on the wall clock. */
-export function createForwardedPacket(entry: InboxEntry, origin: string, nowMs: number): Packet {
-  const ageMs = Math.min(Math.max(0, nowMs - (entry.sentAt ?? entry.receivedAt)), MAX_FORWARDED_AGE_MS);
-  return {
+/**
+ * Returns the unsigned packet that carries an inbox entry into the mesh. Its `ageSeconds` is a lower bound
+ * of the time since the sender's last transmission; the ages of the incident and the location are exact.
+ */
+export function createForwardedPacket(entry: InboxEntry, origin: string, nowSteadyMs: number): Packet {
+  const sentAtSteadyMs = entry.sentAtSteadyMs ?? entry.receivedAtSteadyMs;
+  const createdAtSteadyMs = Math.max(sentAtSteadyMs, nowSteadyMs - MAX_FORWARDED_AGE_MS);
+  const packet: Packet = {
     v: 1,
     id: entry.id,
     origin,
     tag: entry.senderTag,
-    text: entry.text,
+    text: getWireText(entry),
     ttl: MAX_TTL,
     hops: entry.channel === 'mesh' ? Math.min(entry.hops + 1, MAX_TTL) : 0,
-    ts: entry.ts ?? convertToUnixSeconds(entry.receivedAt),
-    ageSeconds: Math.round(ageMs / SECOND_MS),
-    ...createLocationFields(entry.location, nowMs - ageMs),
+    ts: entry.ts ?? UNKNOWN_TS,
+    ageSeconds: getAgeSeconds(createdAtSteadyMs, nowSteadyMs),
   };
+  if (entry.startedAtSteadyMs !== null) {
+    packet.incidentAgeSeconds = getAgeSeconds(entry.startedAtSteadyMs, createdAtSteadyMs);
+  }
+  if (entry.kind === 'safe') return packet;
+
+  const detailsCode = encodeDetails(entry.details);
+  if (detailsCode !== 0) packet.details = detailsCode;
+  if (entry.batteryPercent !== null) packet.batteryPercent = entry.batteryPercent;
+  return { ...packet, ...createLocationFields(entry.location, createdAtSteadyMs) };
 }

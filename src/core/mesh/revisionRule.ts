@@ -11,8 +11,8 @@ const MIN_MOVEMENT_INTERVAL_MS = MINUTE_MS;
 /** An older location is only the last known one, so the next measurement counts as the first fix. */
 const MAX_FRESH_FIX_AGE_MS = MINUTE_MS;
 
-function isFreshAt({ locatedAt }: MessageLocation, timeMs: number): boolean {
-  return locatedAt !== null && timeMs - locatedAt <= MAX_FRESH_FIX_AGE_MS;
+function isFreshAt({ locatedAtSteadyMs }: MessageLocation, timeMs: number): boolean {
+  return locatedAtSteadyMs !== null && timeMs - locatedAtSteadyMs <= MAX_FRESH_FIX_AGE_MS;
 }
 
 /** Returns whether a running broadcast needs a new revision. Every time is on the steady clock. */

@@ -1,77 +1,62 @@
 import { areCoordinatesValid } from '../geo/location';
-import { appendLocationSuffix } from './locationSuffix';
+import { createEntry, mergeMessage, type ReceptionTime } from './mergeMessage';
 import type { InboxEntry, IncomingMessage } from './message';
-import { isSafeText } from './templates';
 import { isBlankText, sanitizeSenderTag, sanitizeText } from './text';
+import { getUrgencyScore } from './urgency';
 
-export interface InboxContext {
-  /** The entry with the message's id, if there is one. */
+export interface InboxContext extends ReceptionTime {
+  /** The entry of the message's incident, if there is one. */
   entry: InboxEntry | undefined;
+  /** The id has been received before. Without an entry, the user has deleted it. */
   isSeen: boolean;
   isOwnMessage: boolean;
-  nowMs: number;
 }
 
+/** `escalated` is an update that makes the entry more urgent. */
 export type InboxDecision =
-  | { outcome: 'created' | 'updated' | 'marked-safe'; entry: InboxEntry }
-  | { outcome: 'duplicate' | 'own-message' };
+  | { outcome: 'created' | 'updated' | 'escalated' | 'marked-safe' | 'duplicate'; entry: InboxEntry }
+  | { outcome: 'deleted' | 'own-message'; entry?: undefined };
 
 /** Replaces a text with no visible character. Every channel can carry it, so the entry can be forwarded. */
 const BLANK_TEXT_REPLACEMENT = '?';
 
-/** Returns the copy of `message` that may be displayed. */
-export function sanitizeMessage(message: IncomingMessage): IncomingMessage {
-  const text = sanitizeText(message.text);
-  const { location } = message;
+/** A lower `ts` derives from `UNKNOWN_TS`, which a forwarding phone increments with each changed copy. */
+const MIN_KNOWN_TS = 1_000_000;
+
+function sanitizeMessageText(text: string): string {
+  const sanitizedText = sanitizeText(text);
+  return isBlankText(sanitizedText) ? BLANK_TEXT_REPLACEMENT : sanitizedText;
+}
+
+function sanitizeMessage(message: IncomingMessage): IncomingMessage {
+  const { text, ts, location } = message;
   return {
     ...message,
-    text: isBlankText(text) ? BLANK_TEXT_REPLACEMENT : text,
+    text: text === null ? null : sanitizeMessageText(text),
+    ts: ts !== null && ts >= MIN_KNOWN_TS ? ts : null,
     senderTag: sanitizeSenderTag(message.senderTag),
     location: location && areCoordinatesValid(location) ? location : null,
   };
 }
 
-function decideNewEntry(message: IncomingMessage, { isSeen, nowMs }: InboxContext): InboxDecision {
-  // A scan is a deliberate action, so it restores a deleted entry.
-  if (isSeen && message.channel !== 'qr') return { outcome: 'duplicate' };
-  const entry = { ...message, receivedAt: nowMs, isRead: false, isSafe: isSafeText(message.text) };
-  return { outcome: 'created', entry };
-}
-
-/** Compares locations at the five decimals that a code carries. A scan without a location keeps the entry's. */
-function isScanUnchanged(scan: IncomingMessage, entry: InboxEntry): boolean {
-  const scannedText = appendLocationSuffix(scan.text, scan.location ?? entry.location);
-  return (
-    scan.senderTag === entry.senderTag && scannedText === appendLocationSuffix(entry.text, entry.location)
-  );
-}
-
-function decideRevision(message: IncomingMessage, entry: InboxEntry): InboxDecision {
-  const isNewerRevision = message.sequence > entry.sequence;
-  if (isSafeText(message.text)) {
-    if (!isNewerRevision) return { outcome: 'duplicate' };
-    return { outcome: 'marked-safe', entry: { ...entry, sequence: message.sequence, isSafe: true } };
+function classifyChange(entry: InboxEntry, mergedEntry: InboxEntry): InboxDecision {
+  // The merge spreads `entry` first, so the order of the keys is the same.
+  if (JSON.stringify(mergedEntry) === JSON.stringify(entry)) return { outcome: 'duplicate', entry };
+  if (entry.kind === 'distress' && mergedEntry.kind === 'safe') {
+    return { outcome: 'marked-safe', entry: mergedEntry };
   }
-
-  if (message.channel === 'qr' && isScanUnchanged(message, entry)) return { outcome: 'duplicate' };
-
-  const isUnsignedRepeat = message.channel !== 'mesh' && entry.sequence === 0;
-  if (!isNewerRevision && !isUnsignedRepeat) return { outcome: 'duplicate' };
-  return {
-    outcome: 'updated',
-    entry: {
-      ...entry,
-      ...message,
-      sentAt: entry.sentAt ?? message.sentAt,
-      location: message.location ?? entry.location,
-      isSafe: false,
-    },
-  };
+  if (getUrgencyScore(mergedEntry) > getUrgencyScore(entry)) {
+    return { outcome: 'escalated', entry: { ...mergedEntry, isRead: false, progress: 'open' } };
+  }
+  return { outcome: 'updated', entry: mergedEntry };
 }
 
 /** Decides what a message from any channel changes in the inbox. */
 export function decideInboxChange(incomingMessage: IncomingMessage, context: InboxContext): InboxDecision {
   if (context.isOwnMessage) return { outcome: 'own-message' };
   const message = sanitizeMessage(incomingMessage);
-  return context.entry ? decideRevision(message, context.entry) : decideNewEntry(message, context);
+  if (context.entry) return classifyChange(context.entry, mergeMessage(context.entry, message, context));
+  // A scan is a deliberate action, so it restores a deleted entry.
+  if (context.isSeen && message.channel !== 'qr') return { outcome: 'deleted' };
+  return { outcome: 'created', entry: createEntry(message, context.nowSteadyMs) };
 }

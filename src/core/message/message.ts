@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Coordinates } from '../geo/location';
+import type { IncidentDetails } from './details';
 
 export type Channel = 'mesh' | 'acoustic' | 'qr';
 
@@ -7,34 +8,70 @@ export type MessageKind = 'distress' | 'safe';
 
 export const MESSAGE_ID_PATTERN = /^[\w.~-]{1,64}$/;
 export const MESSAGE_ID_BYTE_COUNT = 16;
+/** The `ts` with which a message is forwarded if it arrived without one. */
+export const UNKNOWN_TS = 0;
 
 export interface MessageLocation extends Coordinates {
   accuracyMeters: number | null;
-  /** Time of the fix on this phone's clock, or null when the channel does not carry it. */
-  locatedAt: number | null;
+  /** The time of the measurement, or null if the format lacks it. */
+  locatedAtSteadyMs: number | null;
 }
 
-/** A decoded message from any channel. Its strings and coordinates are not yet sanitised. */
+/** A decoded message from any channel, not yet sanitised. A field is null if the format lacks it. */
 export interface IncomingMessage {
+  /** The incident's id, or its `getIdPrefix` if the format carries no more. */
   id: string;
-  text: string;
+  kind: MessageKind;
+  text: string | null;
+  details: IncidentDetails | null;
+  batteryPercent: number | null;
   channel: Channel;
   senderTag: string | null;
   hops: number;
   /** The signed revision number, or 0 for an unsigned message. */
   sequence: number;
-  /** Unix seconds on the sender's clock, which may be wrong. Null for an acoustic message. */
+  /** Unix seconds on the sender's clock, which may be wrong. */
   ts: number | null;
-  /** Creation time of this revision on this phone's clock, or null when the channel does not carry it. */
-  sentAt: number | null;
+  startedAtSteadyMs: number | null;
+  /** The sender's last known transmission. For an unsigned message it is only an upper bound. */
+  sentAtSteadyMs: number | null;
   location: MessageLocation | null;
 }
 
+/** The optional fields of a message in a format that carries none of them. */
+export const UNSIGNED_MESSAGE_DEFAULTS = {
+  details: null,
+  batteryPercent: null,
+  senderTag: null,
+  hops: 0,
+  sequence: 0,
+  ts: null,
+  startedAtSteadyMs: null,
+  sentAtSteadyMs: null,
+  location: null,
+} satisfies Partial<IncomingMessage>;
+
+/** What this phone's user has done about an entry. It is never transmitted. */
+export type EntryProgress = 'open' | 'reported' | 'done';
+
+/** The last reception without a relay in between. */
+export interface DirectContact {
+  heardAtSteadyMs: number;
+  /** This phone's location at the last such reception for which it had a fresh fix. */
+  receiverLocation: MessageLocation | null;
+}
+
 export interface InboxEntry extends IncomingMessage {
-  receivedAt: number;
+  /** The last distress text, also after `kind` has become `safe`. */
+  text: string;
+  details: IncidentDetails;
+  /** The first reception. */
+  receivedAtSteadyMs: number;
   isRead: boolean;
-  /** The sender signed a "Safe" revision, or the message itself is "Safe". */
-  isSafe: boolean;
+  progress: EntryProgress;
+  /** When an unsigned "Safe" arrived. It does not close a signed entry. */
+  unconfirmedSafeAtSteadyMs: number | null;
+  directContact: DirectContact | null;
 }
 
 export function createMessageId(randomBytes: Uint8Array): string {

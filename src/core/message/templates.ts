@@ -1,4 +1,4 @@
-import type { MessageKind } from './message';
+import type { InboxEntry, MessageKind } from './message';
 
 const TEMPLATE_IDS = ['sos', 'injured', 'lost', 'safe'] as const;
 
@@ -19,6 +19,11 @@ export function findTemplateId(text: string): TemplateId | undefined {
 /** The wire formats have no field for the kind, so decoders derive it from `text`. */
 export function getMessageKind(text: string): MessageKind {
   return text === TEMPLATE_TEXTS.safe ? 'safe' : 'distress';
+}
+
+/** Returns the text that forwards `entry`. A closed entry keeps its distress text for display only. */
+export function getWireText({ kind, text }: Pick<InboxEntry, 'kind' | 'text'>): string {
+  return kind === 'safe' ? TEMPLATE_TEXTS.safe : text;
 }
 
 export function isSafeText(text: string): boolean {

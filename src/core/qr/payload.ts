@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import type { Coordinates } from '../geo/location';
 import { appendLocationSuffix, splitLocationSuffix } from '../message/locationSuffix';
-import { type IncomingMessage, MESSAGE_ID_PATTERN } from '../message/message';
+import { type IncomingMessage, MESSAGE_ID_PATTERN, UNSIGNED_MESSAGE_DEFAULTS } from '../message/message';
+import { getMessageKind } from '../message/templates';
 import {
   countCodePoints,
   isBlankText,
@@ -68,15 +69,14 @@ export function decodePayload(content: string): IncomingMessage | null {
   const fields = { id, tag, ts, text };
   if (!payloadSchema.allows(fields)) return null;
   return {
+    ...UNSIGNED_MESSAGE_DEFAULTS,
     id: fields.id,
+    kind: getMessageKind(text),
     text,
     channel: 'qr',
     senderTag: fields.tag === '' ? null : fields.tag,
-    hops: 0,
-    sequence: 0,
     ts: Number(fields.ts),
-    sentAt: null,
-    location: coordinates && { ...coordinates, accuracyMeters: null, locatedAt: null },
+    location: coordinates && { ...coordinates, accuracyMeters: null, locatedAtSteadyMs: null },
   };
 }
 

@@ -5,6 +5,7 @@ import { billing } from './billing';
 import { call } from './call';
 import { common } from './common';
 import { cpr } from './cpr';
+import { details } from './details';
 import { home } from './home';
 import { inbox } from './inbox';
 import { light } from './light';
@@ -28,6 +29,7 @@ export const en = {
   call,
   common,
   cpr,
+  details,
   home,
   inbox,
   light,

@@ -6,6 +6,7 @@ import { billing } from './billing';
 import { call } from './call';
 import { common } from './common';
 import { cpr } from './cpr';
+import { details } from './details';
 import { home } from './home';
 import { inbox } from './inbox';
 import { light } from './light';
@@ -37,6 +38,7 @@ export const ja: JapaneseTexts = {
   call,
   common,
   cpr,
+  details,
   home,
   inbox,
   light,

@@ -141,7 +141,7 @@ describe('stopping', () => {
     await pressControl('Send “Safe”');
     await advanceTime(2000);
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ isSafe: true }]);
+    expect(getInboxEntries(neighbour)).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('returns to Home when "Safe" is declined', async () => {

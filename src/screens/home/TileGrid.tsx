@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { resolveTileLayout, TILE_IDS, type TileId } from '../../core/tileLayout';
-import { MAX_UNREAD_COUNT } from '../../services/inbox/createInboxService';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
@@ -12,6 +11,7 @@ import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
 import { Tile } from './Tile';
 
+const MAX_BADGE_COUNT = 99;
 const COLUMN_COUNT = 3;
 /** Below this width a tile has no room for a ten-character detail. */
 const MIN_DETAILED_WIDTH = 360;
@@ -28,10 +28,11 @@ function InboxTile({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const { inbox } = useServices();
   const unreadCount = useStore(inbox.store, (state) => state.unreadCount);
-  const latestReceivedAt = useStore(inbox.store, (state) => state.latestReceivedAt);
-  const latestAge = useAgeText(latestReceivedAt);
+  const latestAge = useAgeText(
+    useStore(inbox.store, ({ entries }) => entries[0]?.receivedAtSteadyMs ?? null),
+  );
   const badge = {
-    text: unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`,
+    text: unreadCount <= MAX_BADGE_COUNT ? String(unreadCount) : `${MAX_BADGE_COUNT}+`,
     label: t('home.unreadCount', { count: unreadCount }),
   };
   return (

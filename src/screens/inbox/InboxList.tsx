@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { InboxEntry } from '../../core/message/message';
 import { Section } from '../../ui/Section';
 import { sizes, spacing } from '../../ui/tokens';
-import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
 
 interface SectionItem {
@@ -22,8 +21,8 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.rescueTarget };
 const FIRST_RENDER = { initialDrawBatchSize: 10 };
 
 function createItems(entries: readonly InboxEntry[]): ListItem[] {
-  const helpEntries = entries.filter(({ isSafe }) => !isSafe);
-  const safeEntries = entries.filter(({ isSafe }) => isSafe);
+  const helpEntries = entries.filter(({ kind }) => kind === 'distress');
+  const safeEntries = entries.filter(({ kind }) => kind === 'safe');
   const createSection = (section: SectionItem, sectionEntries: InboxEntry[]): ListItem[] =>
     sectionEntries.length === 0 ? [] : [section, ...sectionEntries];
   return [
@@ -54,7 +53,6 @@ function getItemType(item: ListItem): string {
 }
 
 export function InboxList({ entries }: { entries: readonly InboxEntry[] }): ReactNode {
-  const { inbox } = useServices();
   const items = useMemo(() => createItems(entries), [entries]);
 
   return (
@@ -63,7 +61,6 @@ export function InboxList({ entries }: { entries: readonly InboxEntry[] }): Reac
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      onEndReached={inbox.loadNextPage}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       overrideProps={FIRST_RENDER}
       indicatorStyle="white"

@@ -20,6 +20,7 @@ import { spacing } from '../../ui/tokens';
 import { CHANNEL_ICONS } from '../shared/channels';
 import { describeChannel, describeEntryAge } from '../shared/describeEntry';
 import { useClockValue } from '../shared/useClockValue';
+import { useServices } from '../shared/useServices';
 import { useDeleteEntry } from '../shared/useDeleteEntry';
 import { useReplies } from '../shared/useReplies';
 import { useLocationSummary } from './useLocationSummary';
@@ -33,7 +34,8 @@ function useStatusLines(entry: InboxEntry): StatusLine[] {
   const { t } = useTranslation();
   const locationSummary = useLocationSummary(entry.location);
   const replies = useReplies(entry.id);
-  if (entry.isSafe) return isSafeText(entry.text) ? [] : [{ icon: CircleCheck, text: t('inbox.safeNow') }];
+  if (entry.kind === 'safe')
+    return isSafeText(entry.text) ? [] : [{ icon: CircleCheck, text: t('inbox.safeNow') }];
 
   const lines: StatusLine[] = [];
   if (locationSummary !== null) lines.push({ icon: Navigation, text: locationSummary });
@@ -49,7 +51,8 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const deleteEntry = useDeleteEntry();
-  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getUnixMs()));
+  const { steadyClock } = useServices();
+  const age = useClockValue(() => describeEntryAge(t, entry, steadyClock.getSteadyMs()));
   const statusLines = useStatusLines(entry);
   const { id, isRead } = entry;
   const text = translateMessageText(t, entry.text);

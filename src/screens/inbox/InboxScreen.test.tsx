@@ -13,7 +13,7 @@ import {
   runAccessibilityAction,
 } from '../../../test/support/renderApp';
 
-const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAt: null };
+const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAtSteadyMs: null };
 
 function createPhoneWithMessages(...messages) {
   const phone = createPhone();
@@ -67,7 +67,7 @@ describe('a row', () => {
   });
 
   it('counts the age from the time of sending', async () => {
-    await renderInbox({ sentAt: Date.now() - 7_200_000 });
+    await renderInbox({ sentAtSteadyMs: Date.now() - 7_200_000 });
 
     expect(screen.getByText('2 h ago')).toBeOnTheScreen();
   });

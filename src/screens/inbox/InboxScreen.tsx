@@ -1,9 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import Antenna from 'lucide-react-native/icons/antenna';
-import { type ReactNode, useCallback, useLayoutEffect } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { MAX_UNREAD_COUNT } from '../../services/inbox/createInboxService';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { AppScreen } from '../shared/AppScreen';
@@ -11,21 +10,23 @@ import { useServices } from '../shared/useServices';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxList } from './InboxList';
 
+const MAX_BADGE_COUNT = 99;
+
 function UnreadBadge({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   if (count === 0) return null;
   const text =
-    count < MAX_UNREAD_COUNT ? t('inbox.newCount', { count }) : t('inbox.manyNew', { limit: count - 1 });
+    count <= MAX_BADGE_COUNT
+      ? t('inbox.newCount', { count })
+      : t('inbox.manyNew', { limit: MAX_BADGE_COUNT });
   return <Badge text={text} tone="primary" />;
 }
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { alerts, inbox, location } = useServices();
-  const { entries, unreadCount, latestReceivedAt } = useStore(inbox.store);
-  const isEmpty = latestReceivedAt === null;
-
-  useLayoutEffect(() => inbox.openList(), [inbox]);
+  const { entries, unreadCount } = useStore(inbox.store);
+  const isEmpty = entries.length === 0;
 
   useFocusEffect(
     useCallback(() => {

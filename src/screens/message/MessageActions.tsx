@@ -45,7 +45,7 @@ function ReplyButton({ messageId }: { messageId: string }): ReactNode {
 export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const [isForwardSheetOpen, setIsForwardSheetOpen] = useState(false);
-  if (entry.isSafe) return <CallButton />;
+  if (entry.kind === 'safe') return <CallButton />;
   return (
     <>
       <Pair isAlwaysSideBySide>

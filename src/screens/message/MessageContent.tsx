@@ -11,13 +11,14 @@ import { Text } from '../../ui/Text';
 import { describeEntryAge } from '../shared/describeEntry';
 import { MessageHeading } from '../shared/MessageHeading';
 import { useClockValue } from '../shared/useClockValue';
+import { useServices } from '../shared/useServices';
 import { MessageFacts } from './MessageFacts';
 import { ReplyList } from './ReplyList';
 import { SenderDirection } from './SenderDirection';
 
-function SenderState({ entry: { isSafe, location } }: { entry: InboxEntry }): ReactNode {
+function SenderState({ entry: { kind, location } }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
-  if (isSafe)
+  if (kind === 'safe')
     return (
       <CardRow isHighlighted icon={CircleCheck} title={t('inbox.safeNow')} detail={t('message.safeBody')} />
     );
@@ -27,7 +28,8 @@ function SenderState({ entry: { isSafe, location } }: { entry: InboxEntry }): Re
 
 export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const age = useClockValue((clock) => describeEntryAge(t, entry, clock.getUnixMs()));
+  const { steadyClock } = useServices();
+  const age = useClockValue(() => describeEntryAge(t, entry, steadyClock.getSteadyMs()));
   return (
     <>
       <MessageHeading
@@ -37,7 +39,7 @@ export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
       <SenderState entry={entry} />
       <ReplyList messageId={entry.id} />
       <MessageFacts entry={entry} />
-      {entry.sequence === 0 && !entry.isSafe && (
+      {entry.sequence === 0 && entry.kind === 'distress' && (
         <Text variant="detail" tone="secondary">
           {t('message.noUpdates')}
         </Text>

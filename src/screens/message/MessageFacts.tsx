@@ -12,15 +12,16 @@ import { useAgeText } from '../shared/useAgeText';
 import { useCoordinatesText } from '../shared/useCoordinatesText';
 import { useCopyText } from '../shared/useCopyText';
 import { useFormatter } from '../shared/useFormatter';
+import { useServices } from '../shared/useServices';
 
 function LocationRows({ location }: { location: MessageLocation }): ReactNode {
   const { t } = useTranslation();
   const { formatAccuracy } = useFormatter();
   const copyText = useCopyText();
-  const { accuracyMeters, locatedAt } = location;
-  const age = useAgeText(locatedAt);
+  const { accuracyMeters, locatedAtSteadyMs } = location;
+  const age = useAgeText(locatedAtSteadyMs);
   const accuracy = accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters);
-  const isQualityUnknown = accuracyMeters === null && locatedAt === null;
+  const isQualityUnknown = accuracyMeters === null && locatedAtSteadyMs === null;
   const { text } = formatDecimalDegrees(location);
   const displayText = useCoordinatesText(location);
 
@@ -40,10 +41,17 @@ function LocationRows({ location }: { location: MessageLocation }): ReactNode {
 }
 
 /** `ts` is a fallback: the sender's clock may be wrong, and its value may be outside the range of a date. */
-function SentRow({ entry: { sentAt, ts } }: { entry: InboxEntry }): ReactNode {
+function SentRow({ entry: { sentAtSteadyMs, ts } }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  if (sentAt !== null) return <DetailRow label={t('message.sent')} value={formatDateTime(sentAt)} />;
+  const { steadyClock } = useServices();
+  if (sentAtSteadyMs !== null)
+    return (
+      <DetailRow
+        label={t('message.sent')}
+        value={formatDateTime(steadyClock.convertToUnixMs(sentAtSteadyMs))}
+      />
+    );
 
   const senderTimeMs = ts === null ? NaN : new Date(ts * SECOND_MS).getTime();
   if (Number.isNaN(senderTimeMs)) return null;
@@ -53,12 +61,16 @@ function SentRow({ entry: { sentAt, ts } }: { entry: InboxEntry }): ReactNode {
 export function MessageFacts({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
+  const { steadyClock } = useServices();
   return (
     <Column>
       {entry.location && <LocationRows location={entry.location} />}
       <DetailRow label={t('message.cameBy')} value={describeChannel(t, entry)} />
       <SentRow entry={entry} />
-      <DetailRow label={t('message.received')} value={formatDateTime(entry.receivedAt)} />
+      <DetailRow
+        label={t('message.received')}
+        value={formatDateTime(steadyClock.convertToUnixMs(entry.receivedAtSteadyMs))}
+      />
     </Column>
   );
 }

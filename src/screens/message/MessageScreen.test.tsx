@@ -11,7 +11,7 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 
-const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAt: null };
+const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAtSteadyMs: null };
 const LOCATED = { location: SENDER_LOCATION };
 
 /** The phone is on the free tier, and cannot reach the store. */
@@ -126,7 +126,7 @@ describe('the compass', () => {
 
 describe('the facts', () => {
   it('include the accuracy and age of the position', async () => {
-    await renderMessage({ location: { ...SENDER_LOCATION, locatedAt: Date.now() - 60_000 } });
+    await renderMessage({ location: { ...SENDER_LOCATION, locatedAtSteadyMs: Date.now() - 60_000 } });
 
     expect(screen.getByText('±12 m · 1 min ago')).toBeOnTheScreen();
   });
@@ -139,8 +139,8 @@ describe('the facts', () => {
     expect(device.getState().clipboardText).toBe('46.56037 N 7.83851 E');
   });
 
-  it('attribute a time without sentAt to the clock of the sender', async () => {
-    await renderMessage({ sentAt: null });
+  it('attribute a time without sentAtSteadyMs to the clock of the sender', async () => {
+    await renderMessage({ sentAtSteadyMs: null });
 
     expect(screen.getByText('Sent, by their clock')).toBeOnTheScreen();
   });

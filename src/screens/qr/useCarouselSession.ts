@@ -29,7 +29,7 @@ export function useCarouselSession(): void {
     useCallback(() => {
       function closeIfSenderIsSafe(): void {
         const { selection } = qrCarousel.store.getState();
-        if (selection?.isForwarded && inbox.getEntry(selection.message.id)?.isSafe) goBack();
+        if (selection?.isForwarded && inbox.getEntry(selection.message.id)?.kind === 'safe') goBack();
       }
       closeIfSenderIsSafe();
       return inbox.subscribeToDecisions(({ outcome }) => {

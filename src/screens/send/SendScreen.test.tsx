@@ -145,7 +145,7 @@ describe('free text', () => {
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ isSafe: true }]);
+    expect(getInboxEntries(neighbour)).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('travels by QR', async () => {

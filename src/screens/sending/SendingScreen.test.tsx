@@ -63,7 +63,7 @@ it('marks the entry safe when the user stops and accepts the offer', async () =>
   await pressControl('Send “Safe”');
   await advanceTime(2000);
 
-  expect(getInboxEntries(neighbour)).toMatchObject([{ text: 'SOS – need help', isSafe: true }]);
+  expect(getInboxEntries(neighbour)).toMatchObject([{ text: 'SOS – need help', kind: 'safe' }]);
 });
 
 it('leaves the entry unchanged when the user declines the offer', async () => {
@@ -73,7 +73,7 @@ it('leaves the entry unchanged when the user declines the offer', async () => {
   await pressControl('Not now');
   await advanceTime(2000);
 
-  expect(getInboxEntries(neighbour)).toMatchObject([{ isSafe: false }]);
+  expect(getInboxEntries(neighbour)).toMatchObject([{ kind: 'distress' }]);
 });
 
 it('releases the keep-awake lock when the broadcast stops', async () => {

@@ -12,8 +12,12 @@ export function describeChannel(t: Translate, { channel, hops }: InboxEntry): st
 }
 
 /** Counts from `sentAt` where the channel carries it, because a relay may have held the message for hours. */
-export function describeEntryAge(t: Translate, { sentAt, receivedAt }: InboxEntry, nowMs: number): string {
-  return formatAge(t, nowMs - (sentAt ?? receivedAt));
+export function describeEntryAge(
+  t: Translate,
+  { sentAtSteadyMs, receivedAtSteadyMs }: InboxEntry,
+  nowSteadyMs: number,
+): string {
+  return formatAge(t, nowSteadyMs - (sentAtSteadyMs ?? receivedAtSteadyMs));
 }
 
 /** Returns "340 m north-east" or "Very close". */

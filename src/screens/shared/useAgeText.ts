@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '../../i18n/formatTime';
 import { useClockValue } from './useClockValue';
+import { useServices } from './useServices';
 
-/** Returns the current age of a Unix time, such as "4 min ago". */
-export function useAgeText(timeMs: number): string;
-export function useAgeText(timeMs: number | null): string | undefined;
-export function useAgeText(timeMs: number | null): string | undefined {
+/** Returns the current age of a time on the steady clock, such as "4 min ago". */
+export function useAgeText(timeSteadyMs: number): string;
+export function useAgeText(timeSteadyMs: number | null): string | undefined;
+export function useAgeText(timeSteadyMs: number | null): string | undefined {
   const { t } = useTranslation();
-  return useClockValue((clock) => (timeMs === null ? undefined : formatAge(t, clock.getUnixMs() - timeMs)));
+  const { steadyClock } = useServices();
+  return useClockValue(() =>
+    timeSteadyMs === null ? undefined : formatAge(t, steadyClock.getSteadyMs() - timeSteadyMs),
+  );
 }

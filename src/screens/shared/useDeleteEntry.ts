@@ -5,12 +5,12 @@ import { useServices } from './useServices';
 export function useDeleteEntry(): (id: string) => boolean {
   const { alerts, inbox, t, toasts } = useServices();
   return (id) => {
-    if (!inbox.deleteEntry(id)) return false;
+    inbox.deleteEntry(id);
     if (isAlertOnlyFor(alerts.store.getState().alert, id)) alerts.dismissAlert();
     toasts.showToast({
       tone: 'success',
       title: t('inbox.deleted'),
-      action: { label: t('common.undo'), onPress: () => inbox.restoreEntry(id) },
+      action: { label: t('common.undo'), onPress: inbox.undoDeletions },
     });
     return true;
   };

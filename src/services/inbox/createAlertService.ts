@@ -1,11 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { InboxDecision } from '../../core/message/inboxRule';
-import { appendLocationSuffix } from '../../core/message/locationSuffix';
 import type { InboxEntry } from '../../core/message/message';
 import type { MessageAlert } from '../../core/message/MessageAlert';
 import { describeAlert } from '../../i18n/describeAlert';
-import { joinDetails } from '../../i18n/joinDetails';
-import { translateMessageText } from '../../i18n/translateMessageText';
 import type { HapticEffect } from '../../ports/Haptics';
 import type { BaseServices } from '../createBaseServices';
 import type { ReplyEvent, ReplyService } from '../mesh/createReplyService';
@@ -20,10 +17,9 @@ export interface AlertService {
 }
 
 export function createAlertService(base: BaseServices, replies: ReplyService): AlertService {
-  const { errorReporter, inbox, t, toasts } = base;
+  const { errorReporter, inbox, t } = base;
   const { appLifecycle, clock, haptics, notifier, screenReader } = base.ports;
   const store = createStore<{ alert: MessageAlert | null }>(() => ({ alert: null }));
-  const unsavedIds = new Set<string>();
   /** The calls for help that the current alert counts, oldest first. */
   let helpEntries: InboxEntry[] = [];
   let lastSignalAtMs = -Infinity;
@@ -54,23 +50,12 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
     if (hasVibrated) screenReader.announceText(`${title}. ${detail}`);
   }
 
-  /** A full disk must not hide a call for help. There is no entry to open, so a toast shows each repeat. */
-  function showUnsavedEntry({ id, isSafe, location, senderTag, text }: InboxEntry): void {
-    if (isSafe) return;
-    const title = appendLocationSuffix(translateMessageText(t, text), location);
-    const detail = joinDetails(senderTag, t('common.saveFailed'), t('common.saveFailedDetail'));
-    toasts.showToast({ tone: 'error', title, detail });
-    if (unsavedIds.has(id)) return;
-    unsavedIds.add(id);
-    notifyUser(title, detail, 'alert');
-  }
-
   function handleDecision(decision: InboxDecision): void {
-    if (decision.outcome !== 'created' && decision.outcome !== 'marked-safe') return;
-    const { entry } = decision;
+    const { entry, outcome } = decision;
+    if (!entry || outcome === 'updated' || outcome === 'duplicate') return;
     const otherEntries =
       store.getState().alert?.type === 'help' ? helpEntries.filter(({ id }) => id !== entry.id) : [];
-    helpEntries = entry.isSafe ? otherEntries : [...otherEntries, entry];
+    helpEntries = entry.kind === 'safe' ? otherEntries : [...otherEntries, entry];
 
     const latestEntry = helpEntries.at(-1);
     if (!latestEntry) {
@@ -80,7 +65,7 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
     const { id: entryId, text, senderTag } = latestEntry;
     const alert: MessageAlert = { type: 'help', entryId, text, senderTag, messageCount: helpEntries.length };
     // "Safe" only lowers the count of a pending alert: it must not replace somebody else's call for help.
-    if (entry.isSafe) store.setState({ alert });
+    if (entry.kind === 'safe') store.setState({ alert });
     else raiseAlert(alert);
   }
 
@@ -94,7 +79,6 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
   }
 
   inbox.subscribeToDecisions(handleDecision);
-  inbox.subscribeToUnsavedEntries(showUnsavedEntry);
   replies.subscribeToReplies(handleReply);
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active')

@@ -1,175 +1,233 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Emitter } from '../../core/createEmitter';
+import { createStore } from 'zustand/vanilla';
+import { getSequence, type Packet } from '../../core/mesh/packet';
+import { isSameIncident } from '../../core/message/idPrefix';
 import { decideInboxChange, type InboxDecision } from '../../core/message/inboxRule';
-import type { InboxEntry, IncomingMessage } from '../../core/message/message';
-import { DAY_MS, HOUR_MS } from '../../core/time';
+import { adoptProvisionalEntry } from '../../core/message/mergeMessage';
+import type { InboxEntry, IncomingMessage, MessageLocation } from '../../core/message/message';
+import { MINUTE_MS } from '../../core/time';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
-import {
-  countUnreadEntries,
-  markEntryRead,
-  purgeDeletedEntries,
-  readInboxEntry,
-  readLatestReceivedAt,
-  readListedInboxEntry,
-  setEntryDeleted,
-  writeInboxEntry,
-} from '../../storage/inboxRepository';
+import { deleteInboxEntry, isMessageSent, writeInboxEntry } from '../../storage/inboxRepository';
 import { runTransaction } from '../../storage/runTransaction';
-import { deletePacketsSeenBefore, isPacketSeen, markPacketSeen } from '../../storage/seenPacketRepository';
-import { readSentMessage } from '../../storage/sentMessageRepository';
+import { markPacketSeen } from '../../storage/seenPacketRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
 import { TOAST_DURATION_MS } from '../createToastService';
-import { createInboxPages } from './createInboxPages';
+import type { SteadyClock } from '../time/createSteadyClock';
+import { createEntryCache } from './createEntryCache';
+import { createSeenIds } from './createSeenIds';
+import type { InboxService, InboxState, PreparedMessage } from './InboxService';
 
-export const MAX_UNREAD_COUNT = 100;
-
-interface InboxState {
-  /** The pages that `loadNextPage` requested. */
-  entries: readonly InboxEntry[];
-  /** At most `MAX_UNREAD_COUNT`. */
-  unreadCount: number;
-  /** Null when the inbox is empty. */
-  latestReceivedAt: number | null;
-}
-
-export interface InboxService {
-  store: StoreApi<InboxState>;
-  /**
-   * The one entry point of all three channels. `writeRelatedRows` runs in the same transaction.
-   * Throws, having changed nothing, if the transaction fails.
-   */
-  receiveMessage: (message: IncomingMessage, writeRelatedRows?: () => void) => InboxDecision;
-  /** Reports each committed decision of `receiveMessage`. */
-  subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
-  /** Call it when `receiveMessage` threw and no screen shows `message` instead. */
-  reportUnsavedMessage: (message: IncomingMessage) => void;
-  /** Reports the new entry that a message of `reportUnsavedMessage` would have made. */
-  subscribeToUnsavedEntries: Emitter<InboxEntry>['subscribe'];
-  /** Returns undefined for a deleted entry too. */
-  getEntry: (id: string) => InboxEntry | undefined;
-  /** Loads the first page. Lists share the pages, which are unloaded when every returned function has been called. */
-  openList: () => () => void;
-  loadNextPage: () => void;
-  markRead: (id: string) => void;
-  /** Returns whether it succeeded. `restoreEntry` undoes it for as long as a toast is shown. */
-  deleteEntry: (id: string) => boolean;
-  restoreEntry: (id: string) => void;
-  reloadFromDatabase: () => void;
-}
+/** The repeats of a sender in direct range are written once in this time. */
+const CONTACT_WRITE_DELAY_MS = MINUTE_MS;
 
 interface Dependencies {
   clock: Clock;
   database: Database;
   errorReporter: ErrorReporter;
+  steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'writeCheckpoint'>;
 }
 
-export function createInboxService({ clock, database, errorReporter }: Dependencies): InboxService {
+export function createInboxService(dependencies: Dependencies): InboxService {
+  const { clock, database, errorReporter, steadyClock } = dependencies;
   const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
-  const unsavedEntries = createEventQueue<InboxEntry>(errorReporter, 'handleUnsavedEntry');
-  const pages = createInboxPages(database);
-  let openListCount = 0;
-  let cancelPurge: CancelTimer | undefined;
-  const store = createStore(readState);
+  const cache = createEntryCache({ clock, database, onPageLoaded: publishState });
+  const seenIds = createSeenIds(dependencies);
+  const store = createStore(getState);
+  const ownIds = new Set<string>();
+  /** The ids whose row differs from the cache. */
+  const dirtyIds = new Set<string>();
+  /** They keep receiving revisions until their deletion can no longer be undone. */
+  let deletedEntries: InboxEntry[] = [];
+  let hasWriteFailed = false;
+  let cancelUndo: CancelTimer | undefined;
+  let cancelContactWrite: CancelTimer | undefined;
+  let getOwnLocation = (): MessageLocation | null => null;
 
-  function readState(): InboxState {
-    return {
-      entries: pages.getEntries(),
-      unreadCount: countUnreadEntries(database, MAX_UNREAD_COUNT),
-      latestReceivedAt: readLatestReceivedAt(database),
-    };
+  function getState(): InboxState {
+    const entries = cache.getEntries();
+    let unreadCount = 0;
+    let unreportedCount = 0;
+    for (const { isRead, kind, progress } of entries) {
+      if (!isRead) unreadCount += 1;
+      if (kind === 'distress' && progress === 'open') unreportedCount += 1;
+    }
+    return { entries, isLoading: cache.isLoading(), unreadCount, unreportedCount };
   }
 
-  function publishEntry(id: string): void {
-    pages.reloadEntry(id);
-    store.setState(readState());
+  function publishState(): void {
+    store.setState(getState());
   }
 
-  function writeEntry(operation: string, id: string, write: () => void): boolean {
-    const isWritten = errorReporter.tryWrite(operation, write);
-    if (isWritten) publishEntry(id);
-    return isWritten;
+  function replaceEntry(previousEntry: InboxEntry | undefined, nextEntry: InboxEntry | undefined): void {
+    cache.replaceEntry(previousEntry, nextEntry);
+    if (previousEntry) dirtyIds.add(previousEntry.id);
+    if (nextEntry) dirtyIds.add(nextEntry.id);
   }
 
-  function decideChange(message: IncomingMessage): InboxDecision {
+  function writeDirtyRows(): void {
+    for (const id of dirtyIds) {
+      const entry = cache.findEntry(id);
+      if (entry?.id === id) writeInboxEntry(database, entry);
+      else deleteInboxEntry(database, id);
+      markPacketSeen(database, id, steadyClock.getSteadyMs());
+    }
+    steadyClock.writeCheckpoint();
+  }
+
+  /** Shows one error toast for a run of failures. */
+  function saveChanges(): void {
+    if (dirtyIds.size === 0) return;
+    const write = (): void => runTransaction(database, writeDirtyRows);
+    hasWriteFailed = !(hasWriteFailed ? retryWrite(write) : errorReporter.tryWrite('saveInbox', write));
+    if (!hasWriteFailed) dirtyIds.clear();
+  }
+
+  function retryWrite(write: () => void): boolean {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      errorReporter.logError('saveInbox', error);
+      return false;
+    }
+  }
+
+  function updateEntries(ids: readonly string[], fields: Partial<InboxEntry>): void {
+    for (const id of ids) {
+      const entry = cache.findEntry(id);
+      if (entry) replaceEntry(entry, { ...entry, ...fields });
+    }
+    saveChanges();
+    publishState();
+  }
+
+  function decideChange(message: IncomingMessage, entry: InboxEntry | undefined): InboxDecision {
+    const { id } = message;
     return decideInboxChange(message, {
-      entry: readInboxEntry(database, message.id),
-      isSeen: isPacketSeen(database, message.id),
-      isOwnMessage: readSentMessage(database, message.id) !== undefined,
-      nowMs: clock.getUnixMs(),
+      entry,
+      isSeen: !entry && seenIds.hasId(id),
+      isOwnMessage: [...ownIds].some((ownId) => isSameIncident(ownId, id)) || isMessageSent(database, id),
+      nowSteadyMs: steadyClock.getSteadyMs(),
+      nowUnixMs: clock.getUnixMs(),
     });
   }
 
-  function receiveMessage(message: IncomingMessage, writeRelatedRows?: () => void): InboxDecision {
-    const decision = decideChange(message);
-    runTransaction(database, () => {
-      writeRelatedRows?.();
-      if ('entry' in decision) writeInboxEntry(database, decision.entry);
-      if (message.channel === 'qr') setEntryDeleted(database, message.id, false);
-      markPacketSeen(database, message.id, clock.getUnixMs());
-    });
-    publishEntry(message.id);
-    decisions.emit(decision);
+  function prepareMessage(message: IncomingMessage): PreparedMessage {
+    cache.finishLoading();
+    const listedEntry = cache.findEntry(message.id);
+    const deletedEntry = deletedEntries.find(({ id }) => isSameIncident(id, message.id));
+    const change = decideChange(message, listedEntry ?? deletedEntry);
+    const staysDeleted = deletedEntry !== undefined && message.channel !== 'qr';
+    const decision: InboxDecision = staysDeleted ? { outcome: 'deleted' } : change;
+    const changedEntry = decision.entry === listedEntry ? undefined : decision.entry;
+
+    function writeRows(): void {
+      if (listedEntry && changedEntry && listedEntry.id !== changedEntry.id) {
+        deleteInboxEntry(database, listedEntry.id);
+      }
+      if (changedEntry) writeInboxEntry(database, changedEntry);
+      markPacketSeen(database, message.id, steadyClock.getSteadyMs());
+      steadyClock.writeCheckpoint();
+    }
+
+    function publish(isSaved = true): void {
+      deletedEntries = deletedEntries.filter((entry) => entry !== deletedEntry);
+      if (staysDeleted && change.entry) deletedEntries.push(change.entry);
+      if (changedEntry) (isSaved ? cache.replaceEntry : replaceEntry)(listedEntry, changedEntry);
+      if (isSaved && hasWriteFailed) saveChanges();
+      hasWriteFailed ||= !isSaved;
+      publishState();
+      decisions.emit(decision);
+    }
+
+    return { decision, writeRows, publish };
+  }
+
+  /** Gives the entry with `provisionalId` the id of `message`, or folds it into the entry that has that id. */
+  function resolveProvisionalEntry(provisionalId: string, message: IncomingMessage): void {
+    cache.finishLoading();
+    const provisionalEntry = cache.findEntry(provisionalId);
+    const entry = cache.findEntry(message.id);
+    if (!provisionalEntry || provisionalEntry === entry || provisionalEntry.sequence > 0) return;
+    const isListed = decideChange(message, entry).entry !== undefined;
+    replaceEntry(provisionalEntry, undefined);
+    if (isListed) replaceEntry(entry, adoptProvisionalEntry(provisionalEntry, entry, message.id));
+    saveChanges();
+  }
+
+  function receiveMessage(message: IncomingMessage, options: { replacedId?: string } = {}): InboxDecision {
+    if (options.replacedId !== undefined) resolveProvisionalEntry(options.replacedId, message);
+    const { decision, writeRows, publish } = prepareMessage(message);
+    const write = (): void => runTransaction(database, writeRows);
+    publish(hasWriteFailed ? retryWrite(write) : errorReporter.tryWrite('saveInbox', write));
     return decision;
   }
 
-  function reportUnsavedMessage(message: IncomingMessage): void {
-    const decision = decideChange(message);
-    if (decision.outcome === 'created') unsavedEntries.emit(decision.entry);
+  function recordPacketCopy(packet: Packet): void {
+    if (packet.replyTo !== undefined) return;
+    seenIds.refreshId(packet.id);
+    const entry = cache.findEntry(packet.id);
+    if (!entry || packet.hops > 0 || getSequence(packet) === 0) return;
+
+    const heardAtSteadyMs = steadyClock.getSteadyMs();
+    const receiverLocation = getOwnLocation() ?? entry.directContact?.receiverLocation ?? null;
+    replaceEntry(entry, { ...entry, directContact: { heardAtSteadyMs, receiverLocation } });
+    publishState();
+    cancelContactWrite ??= clock.startTimeout(() => {
+      cancelContactWrite = undefined;
+      saveChanges();
+    }, CONTACT_WRITE_DELAY_MS);
   }
 
-  function purgeEntries(): void {
-    errorReporter.tryWrite('purgeDeletedEntries', () => purgeDeletedEntries(database));
+  function discardDeletedEntries(): void {
+    cancelUndo?.();
+    deletedEntries = [];
   }
 
-  function deleteEntry(id: string): boolean {
-    cancelPurge?.();
-    cancelPurge = clock.startTimeout(purgeEntries, TOAST_DURATION_MS);
-    return writeEntry('deleteEntry', id, () => setEntryDeleted(database, id, true));
+  function deleteEntry(id: string): number {
+    const entry = cache.findEntry(id);
+    if (!entry) return deletedEntries.length;
+    replaceEntry(entry, undefined);
+    deletedEntries.push(entry);
+    cancelUndo?.();
+    cancelUndo = clock.startTimeout(discardDeletedEntries, TOAST_DURATION_MS);
+    saveChanges();
+    publishState();
+    return deletedEntries.length;
   }
 
-  function loadNextPage(): void {
-    pages.loadNextPage();
-    store.setState({ entries: pages.getEntries() });
+  function undoDeletions(): void {
+    for (const entry of deletedEntries) replaceEntry(undefined, entry);
+    discardDeletedEntries();
+    saveChanges();
+    publishState();
   }
 
-  function openList(): () => void {
-    openListCount += 1;
-    if (!pages.hasPages()) loadNextPage();
-    return () => {
-      openListCount -= 1;
-      if (openListCount > 0) return;
-      pages.unloadPages();
-      store.setState({ entries: pages.getEntries() });
-    };
+  function resetState(): void {
+    discardDeletedEntries();
+    dirtyIds.clear();
+    ownIds.clear();
+    seenIds.resetState();
+    cache.reloadEntries();
+    publishState();
   }
-
-  function pruneSeenPackets(): void {
-    errorReporter.tryWrite('pruneSeenPackets', () =>
-      deletePacketsSeenBefore(database, clock.getUnixMs() - DAY_MS),
-    );
-  }
-
-  purgeEntries();
-  pruneSeenPackets();
-  clock.startInterval(pruneSeenPackets, HOUR_MS);
 
   return {
     store,
+    getEntry: cache.findEntry,
+    prepareMessage,
     receiveMessage,
+    recordPacketCopy,
     subscribeToDecisions: decisions.subscribe,
-    reportUnsavedMessage,
-    subscribeToUnsavedEntries: unsavedEntries.subscribe,
-    getEntry: (id) => readListedInboxEntry(database, id),
-    openList,
-    loadNextPage,
-    markRead: (id) => writeEntry('markRead', id, () => markEntryRead(database, id)),
-    deleteEntry,
-    restoreEntry: (id) => writeEntry('restoreEntry', id, () => setEntryDeleted(database, id, false)),
-    reloadFromDatabase: () => {
-      pages.reloadPages();
-      store.setState(readState());
+    addOwnId: (id) => ownIds.add(id),
+    setLocationProvider: (getLocation) => {
+      getOwnLocation = getLocation;
     },
+    markRead: (id) => updateEntries([id], { isRead: true }),
+    setProgress: (ids, progress) => updateEntries(ids, { progress, isRead: true }),
+    deleteEntry,
+    undoDeletions,
+    resetState,
   };
 }

@@ -159,7 +159,7 @@ describe('a broadcast that a crash interrupted', () => {
 });
 
 describe('forwardMessage', () => {
-  const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: null, locatedAt: null };
+  const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: null, locatedAtSteadyMs: null };
   const SOS = createSignedPacket();
 
   async function createScanner(fields = {}) {
@@ -229,6 +229,6 @@ describe('forwardMessage', () => {
     network.addScriptedPeer('C', 'A').sendPacket(createSignedPacket({ text: 'Safe', sequence: 2, ttl: 1 }));
     await advanceSeconds(1);
 
-    expect([phoneA.getBroadcastState().activeBroadcast, phoneB.getEntries()[0].isSafe]).toEqual([null, true]);
+    expect([phoneA.getBroadcastState().activeBroadcast, phoneB.getEntries()[0].kind]).toEqual([null, 'safe']);
   });
 });

@@ -27,7 +27,7 @@ export function createBroadcastService(
   const { packetStore, settings, steadyClock } = context;
   const ownMessages = createOwnMessages(context);
   let ownRepeater: Repeater | undefined;
-  /** The latest fix since the broadcast started. Its `locatedAt` is on the steady clock. */
+  /** The latest fix since the broadcast started. Its `locatedAtSteadyMs` is on the steady clock. */
   let latestLocation: MessageLocation | null = null;
 
   // Before the forwarder subscribes, because `replaceSupersededBroadcast` reads the previous state.
@@ -40,10 +40,7 @@ export function createBroadcastService(
   const store = createStore(getState);
 
   function describeMessage({ packet, createdAtMs }: StoredPacket): OutgoingMessage {
-    const { id, text, senderTag, location } = convertToMessage(
-      packet,
-      steadyClock.convertToUnixMs(createdAtMs),
-    );
+    const { id, text, senderTag, location } = convertToMessage(packet, createdAtMs);
     const isLocationShared = ownMessages.getKeys().some((key) => key.id === id && key.isLocationShared);
     return { id, text, senderTag, ts: packet.ts, location, isLocationShared };
   }
@@ -78,7 +75,7 @@ export function createBroadcastService(
 
   function convertFix({ lat, lon, accuracyMeters, measuredAtSteadyMs }: LocationFix): MessageLocation | null {
     if (!areCoordinatesValid({ lat, lon })) return null;
-    return { lat, lon, accuracyMeters, locatedAt: measuredAtSteadyMs };
+    return { lat, lon, accuracyMeters, locatedAtSteadyMs: measuredAtSteadyMs };
   }
 
   function startOwnRepeater(id: string): void {

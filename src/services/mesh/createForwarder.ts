@@ -37,10 +37,10 @@ export function createForwarder(context: MeshContext, node: MeshNode, onChange: 
 
   function forwardMessage(entry: InboxEntry): boolean {
     const held = packetStore.getPacket(entry.id);
-    if (entry.isSafe || held?.isOwn || (held && isSafeText(held.packet.text))) return false;
+    if (entry.kind === 'safe' || held?.isOwn || (held && isSafeText(held.packet.text))) return false;
     stopForwarding();
     enableMesh(context.settings);
-    const copy = createForwardedPacket(entry, context.origin, context.ports.clock.getUnixMs());
+    const copy = createForwardedPacket(entry, context.origin, steadyClock.getSteadyMs());
     // A signed revision that is held, or arrives later, has the higher sequence and so replaces the copy.
     packetStore.saveOutgoingPacket(mergePacket(copy, held, steadyClock.getSteadyMs()));
     repeater = startRepeater(context, node, { id: entry.id, minSequence: 0, onProgress: updateForwarding });

@@ -153,6 +153,7 @@ describe('resetState after erasing the tables', () => {
     phoneA.settings.updateSettings({ meshEnabled: false });
     for (const table of TABLES) phoneA.database.run(`DELETE FROM ${table}`);
     phoneA.mesh.resetState();
+    phoneA.inbox.resetState();
     await advanceSeconds(120);
     return phoneA;
   }

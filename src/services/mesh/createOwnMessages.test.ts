@@ -104,7 +104,7 @@ describe('sendSafe', () => {
     phoneA.broadcast.sendSafe('Trail2');
     await advanceSeconds(1);
 
-    expect(phoneB.getEntries()).toMatchObject([{ text: 'Injured', isSafe: true }]);
+    expect(phoneB.getEntries()).toMatchObject([{ text: 'Injured', kind: 'safe' }]);
   });
 
   it('closes every open message', async () => {
@@ -114,7 +114,7 @@ describe('sendSafe', () => {
     phoneA.sendMessage({ text: 'Safe' });
     await advanceSeconds(1);
 
-    expect(phoneB.getEntries()).toMatchObject([{ isSafe: true }, { isSafe: true }]);
+    expect(phoneB.getEntries()).toMatchObject([{ kind: 'safe' }, { kind: 'safe' }]);
   });
 
   it('erases the key', async () => {
@@ -157,7 +157,7 @@ describe('sendSafe', () => {
     network.bus.setInRange('A', 'B', true);
     await advanceSeconds(1);
 
-    expect(phoneB.getEntries()).toMatchObject([{ isSafe: true }]);
+    expect(phoneB.getEntries()).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('supersedes a revision that was sent but could not be written', async () => {
@@ -172,7 +172,7 @@ describe('sendSafe', () => {
     network.bus.setInRange('A', 'B', true);
     await advanceSeconds(1);
 
-    expect(phoneB.getEntries()).toMatchObject([{ isSafe: true }]);
+    expect(phoneB.getEntries()).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('follows the message to a phone that is now beyond five links', async () => {
@@ -189,13 +189,13 @@ describe('sendSafe', () => {
     network.bus.setInRange('F', 'G', true);
     await advanceSeconds(2);
 
-    expect(phoneG.getEntries()).toMatchObject([{ isSafe: true }]);
+    expect(phoneG.getEntries()).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('is an ordinary message when none is open', async () => {
     const { phoneB } = await createSender({ text: 'Safe' });
 
-    expect(phoneB.getEntries()).toMatchObject([{ text: 'Safe', isSafe: true }]);
+    expect(phoneB.getEntries()).toMatchObject([{ text: 'Safe', kind: 'safe' }]);
   });
 
   it('stops by itself after 6 h', async () => {

@@ -33,7 +33,7 @@ interface Draft {
   location: MessageLocation | null;
 }
 
-/** Signs and persists this user's messages. Every `locatedAt` is on the steady clock. */
+/** Signs and persists this user's messages. Every `locatedAtSteadyMs` is on the steady clock. */
 export interface OwnMessages {
   /** The keys of the messages that can still be revised, oldest first. */
   getKeys: () => MessageKey[];

@@ -38,8 +38,10 @@ describe('the inbox copy', () => {
 
     await deliverPackets(createPacket({ ts: 0, ageSeconds: 600, lat: 46, lon: 7, fixAgeSeconds: 30 }));
 
-    const [{ receivedAt, sentAt, location }] = phone.getEntries();
-    expect([receivedAt - sentAt, receivedAt - location.locatedAt]).toEqual([600_000, 630_000]);
+    const [{ receivedAtSteadyMs, sentAtSteadyMs, location }] = phone.getEntries();
+    expect([receivedAtSteadyMs - sentAtSteadyMs, receivedAtSteadyMs - location.locatedAtSteadyMs]).toEqual([
+      600_000, 630_000,
+    ]);
   });
 
   it("is not made for the sender's own packet", async () => {
@@ -95,7 +97,7 @@ describe('the inbox copy', () => {
 
     phone.inbox.receiveMessage(createIncomingMessage({ id: SOS.id, channel: 'qr' }));
 
-    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', isSafe: true }]);
+    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', kind: 'safe' }]);
   });
 
   it('does not keep the mesh copy from being relayed when it came from a scan', async () => {
@@ -119,7 +121,7 @@ describe('a forged "Safe"', () => {
 
     await deliverPackets({ ...SOS, ttl: 2 }, forgery);
 
-    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', isSafe: false }]);
+    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', kind: 'distress' }]);
   });
 
   it('does not block the real message when it arrives first', async () => {
@@ -127,7 +129,7 @@ describe('a forged "Safe"', () => {
 
     await deliverPackets({ ...SOS, text: 'Safe', sequence: 2 }, SOS);
 
-    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', isSafe: false }]);
+    expect(phone.getEntries()).toMatchObject([{ text: 'Injured', kind: 'distress' }]);
   });
 
   it('is not acknowledged', async () => {

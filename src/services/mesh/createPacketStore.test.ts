@@ -84,7 +84,7 @@ it('delivers between phones whose clocks are wrong by a year', async () => {
   phoneA.sendMessage();
   await advanceSeconds(1);
 
-  expect(phoneC.getEntries()).toMatchObject([{ sentAt: expect.closeTo(Date.now(), -4) }]);
+  expect(phoneC.getEntries()).toMatchObject([{ sentAtSteadyMs: expect.closeTo(Date.now(), -4) }]);
 });
 
 it("holds 500 packets by evicting the oldest, never the user's own", async () => {

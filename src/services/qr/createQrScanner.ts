@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type InboxDecision, sanitizeMessage } from '../../core/message/inboxRule';
-import type { IncomingMessage } from '../../core/message/message';
+import type { InboxDecision } from '../../core/message/inboxRule';
 import { sanitizeMultilineText } from '../../core/message/text';
 import { createPartAssembler, PART_TIMEOUT_MS, type PartProgress } from '../../core/qr/createPartAssembler';
 import { decodePart, decodePayload, type QrPart } from '../../core/qr/payload';
@@ -8,16 +7,14 @@ import { SECOND_MS } from '../../core/time';
 import type { CancelTimer } from '../../ports/Clock';
 import type { BaseServices } from '../createBaseServices';
 
-/** Content counts as a new scan after this long out of view. It is also the retry interval of a failed save. */
+/** Content counts as a new scan after this long out of view. */
 const REPEAT_WINDOW_MS = 5 * SECOND_MS;
 
 export type ScanResult =
   | { outcome: 'saved' | 'already-in-inbox'; entryId: string }
   | { outcome: 'own-message' }
   /** `text` is sanitised, and is for display only. */
-  | { outcome: 'plain-text'; text: string }
-  /** `message` lets the screen show an SOS that the inbox could not store. */
-  | { outcome: 'save-failed'; message: IncomingMessage };
+  | { outcome: 'plain-text'; text: string };
 
 export interface QrScannerState {
   /** The incomplete message whose part was scanned last. */
@@ -37,9 +34,9 @@ export interface QrScanner {
   resetScanner: () => void;
 }
 
-function convertToResult({ outcome }: InboxDecision, entryId: string): ScanResult {
-  if (outcome === 'own-message') return { outcome };
-  return { outcome: outcome === 'duplicate' ? 'already-in-inbox' : 'saved', entryId };
+function convertToResult({ outcome, entry }: InboxDecision): ScanResult {
+  if (!entry) return { outcome: 'own-message' };
+  return { outcome: outcome === 'duplicate' ? 'already-in-inbox' : 'saved', entryId: entry.id };
 }
 
 function isSameProgress(progress: PartProgress, previousProgress: PartProgress | null): boolean {
@@ -51,21 +48,15 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
   const cameraStore = createStore(() => ({ hasFailed: false }));
   const assembler = createPartAssembler();
   /** By content. Several codes can be in view at once. */
-  const recentScans = new Map<string, { expiresAtMs: number; hasFailed: boolean }>();
+  const recentScans = new Map<string, { expiresAtMs: number }>();
   let cancelPartTimeout: CancelTimer | undefined;
-
-  function saveMessage(message: IncomingMessage): ScanResult {
-    let result: ScanResult = { outcome: 'save-failed', message: sanitizeMessage(message) };
-    errorReporter.tryWrite('saveScannedMessage', () => {
-      result = convertToResult(inbox.receiveMessage(message), message.id);
-    });
-    return result;
-  }
 
   /** `partMessageId` is the id in the headers of the parts that `content` was assembled from. */
   function processContent(content: string, partMessageId?: string): ScanResult {
     const message = decodePayload(content);
-    if (message && (partMessageId === undefined || partMessageId === message.id)) return saveMessage(message);
+    if (message && (partMessageId === undefined || partMessageId === message.id)) {
+      return convertToResult(inbox.receiveMessage(message));
+    }
     return { outcome: 'plain-text', text: sanitizeMultilineText(content) };
   }
 
@@ -78,12 +69,12 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
     const expiresAtMs = nowMs + REPEAT_WINDOW_MS;
     const recentScan = recentScans.get(content);
     if (recentScan) {
-      if (!recentScan.hasFailed) recentScan.expiresAtMs = expiresAtMs;
+      recentScan.expiresAtMs = expiresAtMs;
       return;
     }
 
     const result = processContent(content, partMessageId);
-    recentScans.set(content, { expiresAtMs, hasFailed: result.outcome === 'save-failed' });
+    recentScans.set(content, { expiresAtMs });
     store.setState({ result });
   }
 

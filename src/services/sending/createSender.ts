@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
 import type { Coordinates } from '../../core/geo/location';
-import type { Channel, InboxEntry } from '../../core/message/message';
+import { type Channel, type InboxEntry, UNKNOWN_TS } from '../../core/message/message';
 import { isSafeText, TEMPLATE_TEXTS } from '../../core/message/templates';
 import { sanitizeSenderTag, type TextError } from '../../core/message/text';
 import { convertToUnixSeconds } from '../../core/time';
@@ -135,7 +135,7 @@ export function createSender(base: BaseServices, dependencies: Dependencies): Se
         broadcast.forwardMessage(entry);
         return STARTED;
       case 'qr': {
-        const message = { ...entry, ts: entry.ts ?? convertToUnixSeconds(entry.receivedAt) };
+        const message = { ...entry, ts: entry.ts ?? UNKNOWN_TS };
         qrCarousel.selectMessage({ message, isLocationShared: false, isForwarded: true });
         return STARTED;
       }

@@ -18,7 +18,7 @@ function deleteEntry(step: WalkStep) {
   const { phone, services, pickBoolean } = step;
   const entry = pickEntry(step);
   if (!entry || !services.inbox.deleteEntry(entry.id)) return;
-  if (pickBoolean()) services.inbox.restoreEntry(entry.id);
+  if (pickBoolean()) services.inbox.undoDeletions();
   else phone.inboxRecord.expectedIds.delete(entry.id);
 }
 
@@ -51,7 +51,7 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
     (step) => {
       const entry = pickEntry(step);
       const channel = step.pickItem(['mesh', 'mesh', 'qr', 'acoustic'] as const);
-      if (entry && !entry.isSafe) step.services.sender.forwardMessage(channel, entry);
+      if (entry && entry.kind === 'distress') step.services.sender.forwardMessage(channel, entry);
     },
   ],
   stopForwarding: [1, ({ services }) => services.broadcast.stopForwarding()],
@@ -62,7 +62,6 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
       if (entry?.sequence > 0) step.services.replies.sendReply(entry.id, null);
     },
   ],
-  openInbox: [1, ({ phone, services }) => phone.screenCleanups.push(services.inbox.openList())],
   openMessage: [
     2,
     (step) => {

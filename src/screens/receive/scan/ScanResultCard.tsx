@@ -5,21 +5,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
-import type { IncomingMessage } from '../../../core/message/message';
 import { translateMessageText } from '../../../i18n/translateMessageText';
 import type { ScanResult } from '../../../services/qr/createQrScanner';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { useCoordinatesText } from '../../shared/useCoordinatesText';
 import { useServices } from '../../shared/useServices';
 
 function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const { alerts, inbox } = useServices();
   const hasAlert = useStore(alerts.store, ({ alert }) => isAlertOnlyFor(alert, entryId));
-  const entry = inbox.getEntry(entryId);
+  const entry = useStore(inbox.store, () => inbox.getEntry(entryId));
   // The alert of a new entry says the same.
   if (!entry || (isNew && hasAlert)) return null;
   return (
@@ -30,24 +28,6 @@ function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): Rea
       detail={t(isNew ? 'qr.scan.saved' : 'qr.scan.alreadyInInbox')}
       onPress={() => router.navigate({ pathname: '/message', params: { id: entryId } })}
     />
-  );
-}
-
-function UnsavedMessageCard({
-  message: { text, senderTag, location },
-}: {
-  message: IncomingMessage;
-}): ReactNode {
-  const { t } = useTranslation();
-  const coordinatesText = useCoordinatesText(location);
-  return (
-    <Card isHighlighted>
-      <Section title={t('qr.scan.saveFailed')} gap="xs">
-        <Text variant="title">{translateMessageText(t, text)}</Text>
-        <Text tone="secondary">{senderTag ?? t('common.senderTag.none')}</Text>
-        {location && <Text weight="bold">{coordinatesText}</Text>}
-      </Section>
-    </Card>
   );
 }
 
@@ -66,8 +46,6 @@ export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
           detail={t('qr.scan.ownMessageDetail')}
         />
       );
-    case 'save-failed':
-      return <UnsavedMessageCard message={result.message} />;
     case 'plain-text':
       return (
         <Card>

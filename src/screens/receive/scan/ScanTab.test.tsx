@@ -128,7 +128,7 @@ describe('a scan', () => {
     await scanCode('https://example.org');
 
     expect(screen.getByText('https://example.org')).toBeOnTheScreen();
-    expect(services.inbox.store.getState().latestReceivedAt).toBeNull();
+    expect(services.inbox.store.getState().entries).toEqual([]);
   });
 
   it('of a known message says that it is in the inbox', async () => {

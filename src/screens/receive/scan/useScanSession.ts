@@ -11,7 +11,6 @@ const RESULT_FEEDBACK = {
   'already-in-inbox': { effect: 'success', textKey: 'qr.scan.alreadyInInbox' },
   'own-message': { effect: 'selection', textKey: 'qr.scan.ownMessage' },
   'plain-text': { effect: 'selection', textKey: 'qr.scan.plainText' },
-  'save-failed': { effect: 'error', textKey: 'qr.scan.saveFailed' },
 } as const satisfies Record<ScanResult['outcome'], { effect: HapticEffect; textKey: string }>;
 
 /** Vibrates and speaks for each part and result. */

@@ -1,0 +1,157 @@
+import { getDistanceMeters } from '../geo/direction';
+import { SECOND_MS } from '../time';
+import { EMPTY_DETAILS, encodeDetails } from './details';
+import { isIdPrefix } from './idPrefix';
+import type { InboxEntry, IncomingMessage, MessageLocation } from './message';
+import { TEMPLATE_TEXTS } from './templates';
+
+/** The coarsest format rounds coordinates to this distance. */
+const MAX_ROUNDING_METERS = 5;
+
+/** Simultaneous readings of this phone's clocks. */
+export interface ReceptionTime {
+  nowSteadyMs: number;
+  nowUnixMs: number;
+}
+
+export function createEntry(message: IncomingMessage, nowSteadyMs: number): InboxEntry {
+  const isSafe = message.kind === 'safe';
+  return {
+    ...message,
+    text: message.text ?? (isSafe ? TEMPLATE_TEXTS.safe : TEMPLATE_TEXTS.sos),
+    details: message.details ?? EMPTY_DETAILS,
+    receivedAtSteadyMs: nowSteadyMs,
+    isRead: false,
+    progress: 'open',
+    unconfirmedSafeAtSteadyMs: isSafe && message.sequence === 0 ? nowSteadyMs : null,
+    directContact: null,
+  };
+}
+
+function selectEarlier(firstMs: number | null, secondMs: number | null): number | null {
+  return firstMs === null || secondMs === null ? (firstMs ?? secondMs) : Math.min(firstMs, secondMs);
+}
+
+function selectLater(firstMs: number | null, secondMs: number | null): number | null {
+  return firstMs === null || secondMs === null ? (firstMs ?? secondMs) : Math.max(firstMs, secondMs);
+}
+
+/** A signed revision is complete, so it also removes a location, a tag or details. */
+function applySignedRevision(entry: InboxEntry, message: IncomingMessage): InboxEntry {
+  const isSafe = message.kind === 'safe';
+  const { unconfirmedSafeAtSteadyMs } = entry;
+  const isSafeNoteObsolete = isSafe || (message.sentAtSteadyMs ?? 0) > (unconfirmedSafeAtSteadyMs ?? 0);
+  const isEntrySigned = entry.sequence > 0;
+  return {
+    ...entry,
+    ...message,
+    text: isSafe ? entry.text : (message.text ?? entry.text),
+    details: isSafe ? entry.details : (message.details ?? EMPTY_DETAILS),
+    startedAtSteadyMs: message.startedAtSteadyMs ?? entry.startedAtSteadyMs,
+    sentAtSteadyMs: selectLater(message.sentAtSteadyMs, isEntrySigned ? entry.sentAtSteadyMs : null),
+    unconfirmedSafeAtSteadyMs: isSafeNoteObsolete ? null : unconfirmedSafeAtSteadyMs,
+  };
+}
+
+/** Returns the time of a location for ordering only. It falls back on the sender's clock, then on the reception. */
+function estimateLocatedAtSteadyMs(
+  { location, ts }: IncomingMessage,
+  receivedAtSteadyMs: number,
+  { nowSteadyMs, nowUnixMs }: ReceptionTime,
+): number {
+  const sentAtSteadyMs = ts === null ? Infinity : ts * SECOND_MS - nowUnixMs + nowSteadyMs;
+  return location?.locatedAtSteadyMs ?? Math.min(sentAtSteadyMs, receivedAtSteadyMs);
+}
+
+/** Both values of `ts` are from the sender's clock, so they are comparable however wrong that clock is. */
+function hasEarlierTimestamp(message: IncomingMessage, entry: InboxEntry): boolean {
+  return message.ts !== null && entry.ts !== null && message.ts < entry.ts;
+}
+
+function hasEarlierLocation(message: IncomingMessage, entry: InboxEntry, time: ReceptionTime): boolean {
+  if (!message.location || !entry.location) return false;
+  const hasNoFixTime =
+    message.location.locatedAtSteadyMs === null && entry.location.locatedAtSteadyMs === null;
+  if (hasNoFixTime && message.ts !== null && entry.ts !== null) return message.ts < entry.ts;
+  return (
+    estimateLocatedAtSteadyMs(message, time.nowSteadyMs, time) <
+    estimateLocatedAtSteadyMs(entry, entry.receivedAtSteadyMs, time)
+  );
+}
+
+/** Returns whether `received` is `stored` in a format without accuracy and time. */
+function isBareCopy(received: MessageLocation, stored: MessageLocation): boolean {
+  const isBare = received.accuracyMeters === null && received.locatedAtSteadyMs === null;
+  const isStoredBare = stored.accuracyMeters === null && stored.locatedAtSteadyMs === null;
+  return isBare && !isStoredBare && getDistanceMeters(received, stored) <= MAX_ROUNDING_METERS;
+}
+
+/** An unsigned format also omits a location that is merely stale, so its absence removes nothing. */
+function selectLocation(
+  entry: InboxEntry,
+  message: IncomingMessage,
+  time: ReceptionTime,
+): MessageLocation | null {
+  if (!message.location || !entry.location) return message.location ?? entry.location;
+  const isObsolete = hasEarlierLocation(message, entry, time) || isBareCopy(message.location, entry.location);
+  return isObsolete ? entry.location : message.location;
+}
+
+function applyUnsignedDistress(entry: InboxEntry, message: IncomingMessage, time: ReceptionTime): InboxEntry {
+  // An entry that began as "Safe" has no distress text yet.
+  const storedText = entry.text === TEMPLATE_TEXTS.safe ? TEMPLATE_TEXTS.sos : entry.text;
+  const filledEntry: InboxEntry = {
+    ...entry,
+    senderTag: entry.senderTag ?? message.senderTag,
+    startedAtSteadyMs: entry.startedAtSteadyMs ?? message.startedAtSteadyMs,
+    sentAtSteadyMs: selectEarlier(entry.sentAtSteadyMs, message.sentAtSteadyMs),
+    location: selectLocation(entry, message, time),
+  };
+  if (hasEarlierTimestamp(message, entry)) return filledEntry;
+  // Without `ts` the order is uncertain, and a distress message must not stay hidden behind "Safe".
+  if (message.ts === null && entry.kind === 'distress' && hasEarlierLocation(message, entry, time)) {
+    return { ...filledEntry, details: selectKnownDetails(entry, message) };
+  }
+  return {
+    ...filledEntry,
+    kind: 'distress',
+    text: message.text ?? storedText,
+    details: message.details ?? entry.details,
+    batteryPercent: message.batteryPercent ?? entry.batteryPercent,
+    senderTag: message.senderTag ?? entry.senderTag,
+    ts: message.ts ?? entry.ts,
+    unconfirmedSafeAtSteadyMs: null,
+  };
+}
+
+function selectKnownDetails(entry: InboxEntry, message: IncomingMessage): InboxEntry['details'] {
+  return encodeDetails(entry.details) === 0 ? (message.details ?? entry.details) : entry.details;
+}
+
+function applyUnsignedSafe(entry: InboxEntry, message: IncomingMessage, nowSteadyMs: number): InboxEntry {
+  if (entry.kind === 'safe' || hasEarlierTimestamp(message, entry)) return entry;
+  const unconfirmedSafeAtSteadyMs = entry.unconfirmedSafeAtSteadyMs ?? nowSteadyMs;
+  if (entry.sequence > 0) return { ...entry, unconfirmedSafeAtSteadyMs };
+  return { ...entry, kind: 'safe', ts: message.ts ?? entry.ts, unconfirmedSafeAtSteadyMs };
+}
+
+/** Returns `entry` with what `message`, which belongs to the same incident, adds to it. */
+export function mergeMessage(entry: InboxEntry, message: IncomingMessage, time: ReceptionTime): InboxEntry {
+  if (message.sequence > entry.sequence) return applySignedRevision(entry, message);
+  if (message.sequence > 0) return entry;
+
+  const identifiedEntry = isIdPrefix(entry.id) ? { ...entry, id: message.id } : entry;
+  if (message.kind === 'safe') return applyUnsignedSafe(identifiedEntry, message, time.nowSteadyMs);
+  return entry.sequence > 0 ? entry : applyUnsignedDistress(identifiedEntry, message, time);
+}
+
+/** Returns the one entry for `id`. `provisionalEntry` holds text and coordinates that arrived without an id. */
+export function adoptProvisionalEntry(
+  provisionalEntry: InboxEntry,
+  entry: InboxEntry | undefined,
+  id: string,
+): InboxEntry {
+  if (!entry) return { ...provisionalEntry, id };
+  if (entry.sequence > 0 || provisionalEntry.kind === 'safe') return entry;
+  return { ...entry, text: provisionalEntry.text, location: entry.location ?? provisionalEntry.location };
+}
