@@ -53,6 +53,8 @@ const config: ExpoConfig = {
       // Android tints the alpha channel, so the foreground serves as the themed icon too.
       monochromeImage: './assets/images/adaptive-icon.png',
     },
+    // expo-task-manager schedules persisted jobs, which throws without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     // Added by the project template and by libraries, for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -82,6 +84,9 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription,
+        // A transmission keeps its location current while the phone is locked.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // Never requested, but the App Store requires the string because expo-location links Core Motion.

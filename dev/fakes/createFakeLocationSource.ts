@@ -5,6 +5,8 @@ import { type FakeDevice, subscribeToDeviceValue } from './fakeDevice';
 const FIX_INTERVAL_MS = 1000;
 
 export function createFakeLocationSource(device: FakeDevice, clock: Clock): LocationSource {
+  let areBackgroundUpdatesEnabled = false;
+
   function getFix(): LocationReading | null {
     const { location, isLocationOn, permissions } = device.getState();
     if (!location || !isLocationOn || permissions.location !== 'granted') return null;
@@ -18,11 +20,21 @@ export function createFakeLocationSource(device: FakeDevice, clock: Clock): Loca
       device.setState({ isGpsRunning: true });
       const cancelTimer = clock.startInterval(() => {
         const fix = getFix();
-        if (fix) listener(fix);
+        const isPaused = device.getState().appStatus === 'background' && !areBackgroundUpdatesEnabled;
+        if (fix && !isPaused) listener(fix);
       }, FIX_INTERVAL_MS);
       return Promise.resolve(() => {
         cancelTimer();
         device.setState({ isGpsRunning: false });
+      });
+    },
+    enableBackgroundUpdates: () => {
+      if (device.getState().appStatus === 'background') {
+        return Promise.reject(new Error('enableBackgroundUpdates was called with appStatus "background"'));
+      }
+      areBackgroundUpdatesEnabled = true;
+      return Promise.resolve(() => {
+        areBackgroundUpdatesEnabled = false;
       });
     },
     watchHeading: (listener) => {

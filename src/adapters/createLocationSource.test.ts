@@ -1,21 +1,29 @@
 import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { AppState, Platform } from 'react-native';
 import { createLocationSource } from './createLocationSource';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Highest: 5 },
+  Accuracy: { Lowest: 1, Highest: 5 },
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
 
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), unregisterAllTasksAsync: jest.fn() }));
+
+const isIos = Platform.OS === 'ios';
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const removeWatch = jest.fn();
 const logger = { logError: jest.fn() };
 let source;
 
-function createLocation(coords = {}) {
+function createLocation(coords = {}, timestamp = 1000.4) {
   return {
     coords: { latitude: 46.5, longitude: 7.8, accuracy: 8, altitude: 2061, altitudeAccuracy: 12, ...coords },
-    timestamp: 1000.4,
+    timestamp,
   };
 }
 
@@ -23,11 +31,19 @@ beforeEach(() => {
   jest.resetAllMocks();
   Location.watchHeadingAsync.mockResolvedValue({ remove: removeWatch });
   Location.watchPositionAsync.mockResolvedValue({ remove: removeWatch });
+  jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
   source = createLocationSource(logger);
 });
 
 describe('getLastKnownFix', () => {
-  const FIX = { lat: 46.5, lon: 7.8, accuracyMeters: 8, altitudeMeters: 2061, measuredAtUnixMs: 1000 };
+  // Android reports the ellipsoid height, which the adapter drops.
+  const FIX = {
+    lat: 46.5,
+    lon: 7.8,
+    accuracyMeters: 8,
+    altitudeMeters: isIos ? 2061 : null,
+    measuredAtUnixMs: 1000,
+  };
 
   it.each([
     ['a complete location', createLocation(), FIX],
@@ -62,10 +78,20 @@ describe('watchLocation', () => {
     await source.watchLocation(listener);
     const [, emitLocation] = Location.watchPositionAsync.mock.calls[0];
 
-    emitLocation(createLocation({ accuracy: -1 }));
+    emitLocation(createLocation({ accuracy: -1 }, 500));
     emitLocation(createLocation());
 
     expect(listener.mock.calls).toEqual([[expect.objectContaining({ accuracyMeters: 8 })]]);
+  });
+
+  it('drops a replay of the cached location', async () => {
+    const listener = jest.fn();
+    Location.getLastKnownPositionAsync.mockResolvedValue(createLocation());
+    await source.watchLocation(listener);
+
+    Location.watchPositionAsync.mock.calls[0][1](createLocation());
+
+    expect(listener).not.toHaveBeenCalled();
   });
 
   it('logs an error of the running watch', async () => {
@@ -81,8 +107,90 @@ describe('watchLocation', () => {
     const unsubscribe = await source.watchLocation(jest.fn());
 
     unsubscribe();
+    await flushPromises();
 
     expect(removeWatch).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('enableBackgroundUpdates', () => {
+  const NOTIFICATION = { title: 'Title', body: 'Body' };
+  const runTask = (body) => TaskManager.defineTask.mock.calls[0][1](body);
+  const getTaskOptions = () => Location.startLocationUpdatesAsync.mock.calls.map(([, options]) => options);
+
+  it('removes the task of a killed process at launch', async () => {
+    await flushPromises();
+
+    expect(TaskManager.unregisterAllTasksAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts the task with the options that keep the app running', async () => {
+    await source.enableBackgroundUpdates(NOTIFICATION, jest.fn());
+
+    expect(getTaskOptions()).toMatchObject([
+      isIos
+        ? { pausesUpdatesAutomatically: false, showsBackgroundLocationIndicator: true }
+        : { foregroundService: { notificationTitle: 'Title', notificationBody: 'Body' } },
+    ]);
+  });
+
+  it('rejects if the task cannot start', async () => {
+    Location.startLocationUpdatesAsync.mockRejectedValue(new Error('in the background'));
+
+    await expect(source.enableBackgroundUpdates(NOTIFICATION, jest.fn())).rejects.toThrow(
+      'in the background',
+    );
+  });
+
+  it('follows the watch with the task accuracy on iOS only', async () => {
+    await source.enableBackgroundUpdates(NOTIFICATION, jest.fn());
+
+    const stopWatch = await source.watchLocation(jest.fn());
+    await flushPromises();
+    stopWatch();
+    await flushPromises();
+
+    expect(getTaskOptions().map(({ accuracy }) => accuracy)).toEqual(isIos ? [1, 5, 1] : [5]);
+  });
+
+  it('reopens the watch in the background on Android only', async () => {
+    await source.enableBackgroundUpdates(NOTIFICATION, jest.fn());
+    await source.watchLocation(jest.fn());
+
+    AppState.addEventListener.mock.calls[0][1]('background');
+    await flushPromises();
+
+    expect(removeWatch).toHaveBeenCalledTimes(isIos ? 0 : 1);
+    expect(Location.watchPositionAsync).toHaveBeenCalledTimes(isIos ? 1 : 2);
+  });
+
+  it('reports the newest location of a task as live on iOS and as delayed on Android', async () => {
+    const listeners = { live: jest.fn(), delayed: jest.fn() };
+    await source.enableBackgroundUpdates(NOTIFICATION, listeners.delayed);
+    await source.watchLocation(listeners.live);
+
+    await runTask({ data: { locations: [createLocation({}, 1000), createLocation({}, 2000)] }, error: null });
+
+    expect(listeners[isIos ? 'live' : 'delayed'].mock.calls).toMatchObject([[{ measuredAtUnixMs: 2000 }]]);
+    expect(listeners[isIos ? 'delayed' : 'live']).not.toHaveBeenCalled();
+  });
+
+  it('logs an error of the task', async () => {
+    await runTask({ data: null, error: { message: 'denied' } });
+
+    expect(logger.logError).toHaveBeenCalledWith('locationTask', new Error('denied'));
+  });
+
+  it('does not restart the task when the watch and the task stop together', async () => {
+    const stopWatch = await source.watchLocation(jest.fn());
+    const stopUpdates = await source.enableBackgroundUpdates(NOTIFICATION, jest.fn());
+
+    stopWatch();
+    stopUpdates();
+    await flushPromises();
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith('location');
   });
 });
 
@@ -98,37 +206,5 @@ describe('watchHeading', () => {
     Location.watchHeadingAsync.mock.calls[0][0](heading);
 
     expect(listener).toHaveBeenCalledWith(expectedDegrees);
-  });
-
-  it('shares one native watch', async () => {
-    await Promise.all([source.watchHeading(jest.fn()), source.watchHeading(jest.fn())]);
-
-    expect(Location.watchHeadingAsync).toHaveBeenCalledTimes(1);
-  });
-
-  it('keeps the native watch while a listener remains', async () => {
-    const unsubscribe = await source.watchHeading(jest.fn());
-    await source.watchHeading(jest.fn());
-
-    unsubscribe();
-
-    expect(removeWatch).not.toHaveBeenCalled();
-  });
-
-  it('removes the native watch with the last listener', async () => {
-    const unsubscribe = await source.watchHeading(jest.fn());
-
-    unsubscribe();
-
-    expect(removeWatch).toHaveBeenCalledTimes(1);
-  });
-
-  it('starts a new native watch after a rejection', async () => {
-    Location.watchHeadingAsync.mockRejectedValueOnce(new Error('no permission'));
-    await expect(source.watchHeading(jest.fn())).rejects.toThrow('no permission');
-
-    await source.watchHeading(jest.fn());
-
-    expect(Location.watchHeadingAsync).toHaveBeenCalledTimes(2);
   });
 });

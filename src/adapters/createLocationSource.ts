@@ -9,8 +9,11 @@ import {
   watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
+import { AppState, Platform } from 'react-native';
 import type { LocationReading, LocationSource } from '../ports/LocationSource';
 import type { Logger } from '../ports/Logger';
+import type { Unsubscribe } from '../ports/Unsubscribe';
+import { createLocationTask } from './createLocationTask';
 
 const WATCH_OPTIONS: LocationOptions = {
   // The default accuracy may never use GPS, which is the only source without a network.
@@ -23,6 +26,8 @@ const WATCH_OPTIONS: LocationOptions = {
 
 const UNKNOWN_TRUE_HEADING = -1;
 
+type LocationListener = (location: LocationObject) => void;
+
 /** An accuracy that is not positive marks a value that was not measured. */
 function isMeasured(accuracyMeters: number | null): boolean {
   return accuracyMeters !== null && accuracyMeters > 0;
@@ -31,11 +36,13 @@ function isMeasured(accuracyMeters: number | null): boolean {
 /** Returns null for a negative accuracy, which marks invalid coordinates on iOS. */
 function convertLocation({ coords, timestamp }: LocationObject): LocationReading | null {
   if (coords.accuracy !== null && coords.accuracy < 0) return null;
+  // Android reports the height above the WGS 84 ellipsoid, which is up to 100 m from sea level.
+  const hasAltitude = Platform.OS === 'ios' && isMeasured(coords.altitudeAccuracy);
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyMeters: isMeasured(coords.accuracy) ? coords.accuracy : null,
-    altitudeMeters: isMeasured(coords.altitudeAccuracy) ? coords.altitude : null,
+    altitudeMeters: hasAltitude ? coords.altitude : null,
     measuredAtUnixMs: Math.round(timestamp),
   };
 }
@@ -46,50 +53,74 @@ function convertHeading({ trueHeading, magHeading }: LocationHeadingObject): num
   return (trueHeading + 360) % 360;
 }
 
-/** All listeners share one native watch, because concurrent watches stop each other on Android. */
-function createHeadingWatcher(logger: Logger): LocationSource['watchHeading'] {
-  const watchers = new Set<{ listener: (headingDegrees: number) => void }>();
-  let nativeWatch: Promise<LocationSubscription> | null = null;
-
-  return async (listener) => {
-    const watcher = { listener };
-    watchers.add(watcher);
-    nativeWatch ??= watchHeadingAsync(
-      (heading) => watchers.forEach((entry) => entry.listener(convertHeading(heading))),
-      (reason) => logger.logError('watchHeading', new Error(reason)),
-    );
-    const subscription = await nativeWatch.catch((error: unknown) => {
-      watchers.delete(watcher);
-      nativeWatch = null;
-      throw error;
-    });
-
-    return () => {
-      if (!watchers.delete(watcher) || watchers.size > 0) return;
-      nativeWatch = null;
-      subscription.remove();
-    };
+/** Drops repeats: a new watch may replay `cachedLocation`, and on iOS the task duplicates the watch. */
+function createLiveListener(
+  cachedLocation: LocationObject | null,
+  listener: (reading: LocationReading) => void,
+): LocationListener {
+  let previousTimestamp: number | undefined;
+  return (location) => {
+    if (location.timestamp === cachedLocation?.timestamp || location.timestamp === previousTimestamp) return;
+    previousTimestamp = location.timestamp;
+    const reading = convertLocation(location);
+    if (reading) listener(reading);
   };
 }
 
 export function createLocationSource(logger: Logger): LocationSource {
+  const task = createLocationTask(logger);
+  let liveListener: LocationListener | null = null;
+
+  function openNativeWatch(listener: LocationListener): Promise<LocationSubscription> {
+    return watchPositionAsync(WATCH_OPTIONS, listener, (reason) =>
+      logger.logError('watchLocation', new Error(reason)),
+    );
+  }
+
+  async function watchLocation(onReading: (reading: LocationReading) => void): Promise<Unsubscribe> {
+    const listener = createLiveListener(await getLastKnownPositionAsync(), onReading);
+    let nativeWatch: Promise<LocationSubscription | void> = Promise.resolve(await openNativeWatch(listener));
+    const closeNativeWatch = (): Promise<void> => nativeWatch.then((subscription) => subscription?.remove());
+
+    // Android pauses the watches that are open when the activity pauses, and rejects new task options in
+    // the background. A watch that opens afterwards runs under the task's foreground service.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (Platform.OS !== 'android' || appState !== 'background' || !task.isRunning()) return;
+      nativeWatch = closeNativeWatch()
+        .then(() => openNativeWatch(listener))
+        .catch((error: unknown) => logger.logError('watchLocation', error));
+    });
+    liveListener = listener;
+    task.setReceiverEnabled(true);
+
+    return () => {
+      liveListener = null;
+      task.setReceiverEnabled(false);
+      appStateSubscription.remove();
+      void closeNativeWatch();
+    };
+  }
+
   return {
     isEnabled: () => hasServicesEnabledAsync(),
     getLastKnownFix: async () => {
       const location = await getLastKnownPositionAsync();
       return location ? convertLocation(location) : null;
     },
-    watchLocation: async (listener) => {
-      const subscription = await watchPositionAsync(
-        WATCH_OPTIONS,
-        (location) => {
-          const fix = convertLocation(location);
-          if (fix) listener(fix);
-        },
-        (reason) => logger.logError('watchLocation', new Error(reason)),
+    watchLocation,
+    enableBackgroundUpdates: (notification, onDelayedReading) =>
+      task.startTask(notification, (location) => {
+        // iOS runs the task at once. Android schedules it as a job, which the system can defer.
+        if (Platform.OS === 'ios' && liveListener) return liveListener(location);
+        const reading = convertLocation(location);
+        if (reading) onDelayedReading(reading);
+      }),
+    watchHeading: async (listener) => {
+      const subscription = await watchHeadingAsync(
+        (heading) => listener(convertHeading(heading)),
+        (reason) => logger.logError('watchHeading', new Error(reason)),
       );
       return () => subscription.remove();
     },
-    watchHeading: createHeadingWatcher(logger),
   };
 }

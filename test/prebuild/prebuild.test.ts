@@ -55,11 +55,13 @@ describe('Android', () => {
       'CHANGE_WIFI_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'FOREGROUND_SERVICE_LOCATION',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'FOREGROUND_SERVICE_SPECIAL_USE',
       'MODIFY_AUDIO_SETTINGS',
       'NEARBY_WIFI_DEVICES',
       'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
       'WAKE_LOCK',
@@ -75,9 +77,9 @@ describe('Android', () => {
     expect(getPermissions('debug')).toContain('INTERNET');
   });
 
-  it('declares foreground services for sound, the mesh and the torch', () => {
+  it('declares foreground services for sound, the mesh, the torch and location', () => {
     expect(findCaptures(readManifests('release'), /foregroundServiceType="(\w+)"/g)).toEqual(
-      expect.arrayContaining(['mediaPlayback', 'connectedDevice', 'specialUse']),
+      expect.arrayContaining(['mediaPlayback', 'connectedDevice', 'specialUse', 'location']),
     );
   });
 
@@ -158,8 +160,8 @@ describe('iOS', () => {
     expect(getPlistStrings('NSBonjourServices')).toContain(serviceType);
   });
 
-  it('declares audio as the only background mode', () => {
-    expect(getPlistStrings('UIBackgroundModes')).toEqual(['audio']);
+  it('declares exactly the documented background modes', () => {
+    expect(getPlistStrings('UIBackgroundModes').sort()).toEqual(['audio', 'fetch', 'location']);
   });
 
   it('has no entitlements', () => {

@@ -54,6 +54,7 @@ export const common = {
       idle: 'Tap to find it',
       searching: 'Searching for satellites',
       located: 'Searching for satellites',
+      resting: 'Searching for satellites',
       failed: 'Location is not responding',
     },
   },

@@ -12,6 +12,10 @@ export const location = {
   advice: 'Name the format first. Then read every digit and letter slowly.',
   allow: 'Allow location',
   turnOn: 'Turn on Location',
+  notification: {
+    title: 'Updating your position',
+    body: 'Your SOS keeps your latest position while the phone is locked.',
+  },
   problems: {
     undetermined: {
       title: 'Find your position',

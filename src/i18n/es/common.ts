@@ -57,6 +57,7 @@ export const common: SpanishTexts['common'] = {
       idle: 'Toca para buscarla',
       searching: 'Buscando satélites',
       located: 'Buscando satélites',
+      resting: 'Buscando satélites',
       failed: 'La ubicación no responde',
     },
   },

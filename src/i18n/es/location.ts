@@ -14,6 +14,10 @@ export const location: SpanishTexts['location'] = {
   advice: 'Di primero el formato. Luego lee despacio cada número y letra.',
   allow: 'Permitir ubicación',
   turnOn: 'Activar ubicación',
+  notification: {
+    title: 'Actualizando tu ubicación',
+    body: 'Tu SOS lleva tu última ubicación aunque el teléfono esté bloqueado.',
+  },
   problems: {
     undetermined: {
       title: 'Busca tu ubicación',

@@ -55,6 +55,7 @@ export const common: JapaneseTexts['common'] = {
       idle: 'タップして取得',
       searching: '衛星を探しています',
       located: '衛星を探しています',
+      resting: '衛星を探しています',
       failed: '位置情報を取得できません',
     },
   },

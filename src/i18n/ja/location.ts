@@ -14,6 +14,7 @@ export const location: JapaneseTexts['location'] = {
   advice: '最初に形式を伝え、数字と文字を1つずつゆっくり読み上げてください。',
   allow: '位置情報を許可',
   turnOn: '位置情報をオンにする',
+  notification: { title: '現在地を更新中', body: '画面ロック中も、SOSに最新の現在地を反映します。' },
   problems: {
     undetermined: {
       title: '現在地を調べる',

@@ -24,10 +24,9 @@ export function FixDetails({ fix }: { fix: LocationFix }): ReactNode {
           label={t('location.accuracy')}
           value={accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters)}
         />
-        <DetailRow
-          label={t('location.altitude')}
-          value={altitudeMeters === null ? t('location.unknown') : formatShortLength(altitudeMeters)}
-        />
+        {altitudeMeters !== null && (
+          <DetailRow label={t('location.altitude')} value={formatShortLength(altitudeMeters)} />
+        )}
         <DetailRow label={t('location.age')} value={age} />
       </Column>
       <CoordinateCard format="minutes" coordinates={formatDegreesAndMinutes(fix)} />

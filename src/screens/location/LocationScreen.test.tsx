@@ -10,7 +10,7 @@ import {
 
 const FIX = { lat: 46.55832, lon: 7.83521, accuracyMeters: 8, altitudeMeters: 2061 };
 
-/** The phone is on the free tier, and cannot reach the store. */
+/** The phone is on the free tier, and cannot reach the billing service. */
 function createOfflinePhone(options = {}, permission: 'granted' | 'refused' | 'undetermined' = 'granted') {
   const phone = createPhone({ isAirplaneModeOn: true, ...options });
   setFakePermission(phone.device, 'location', permission);
@@ -53,7 +53,7 @@ it('stops the GPS receiver on leaving', async () => {
   expect(device.getState()).toMatchObject({ isGpsRunning: false, isKeptAwake: false });
 });
 
-it('says that it is searching before the first fix', async () => {
+it('shows the searching state before the first fix', async () => {
   await renderLocation({ location: null });
 
   expect(screen.getByText('Searching for satellites')).toBeOnTheScreen();
@@ -91,6 +91,29 @@ it('opens the app settings when location is refused', async () => {
   expect(hardware.systemEvents).toContainEqual({ type: 'settings', page: 'app' });
 });
 
+it('shows the age instead of "Live" after 100 s without a fix', async () => {
+  const { device } = await renderLocation();
+  await advanceTime(1000);
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+
+  await applyChange(() => device.setState({ location: null }));
+  await advanceTime(100_000);
+
+  expect(screen.queryByText('Live')).toBeNull();
+  expect(screen.getByText('1 min ago')).toBeOnTheScreen();
+});
+
+it('shows that location is switched off, with its button, above a cached fix', async () => {
+  const { device } = await renderLocation();
+
+  await applyChange(() => device.setState({ isLocationOn: false }));
+  await advanceTime(3000);
+
+  expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+  expect(screen.getByText('Turn on Location')).toBeOnTheScreen();
+  expect(screen.getByText('46.55832 N')).toBeOnTheScreen();
+});
+
 it('recovers when location is switched on', async () => {
   const { device } = await renderLocation({ isLocationOn: false });
   expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
@@ -101,7 +124,7 @@ it('recovers when location is switched on', async () => {
   expect(screen.getByText('46.55832 N')).toBeOnTheScreen();
 });
 
-it('says that location is not responding when the receiver reports a failure', async () => {
+it('shows the failed state', async () => {
   const { services } = await renderLocation({ location: null });
 
   await applyChange(() => services.location.store.setState({ status: 'failed' }));

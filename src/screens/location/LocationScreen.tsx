@@ -26,7 +26,6 @@ export function LocationScreen(): ReactNode {
   const { location } = useServices();
   const { status, fix } = useStore(location.store);
   const problem = useLocationProblem();
-  const isLive = status === 'located' && problem?.type !== 'stale';
 
   useFocusEffect(location.startTracking);
   // A first fix can take minutes, and the screen must not sleep while the user reads it out.
@@ -35,7 +34,7 @@ export function LocationScreen(): ReactNode {
   return (
     <AppScreen
       title={t('location.title')}
-      headerAccessory={isLive && <StatusBadge text={t('location.live')} />}
+      headerAccessory={status === 'located' && <StatusBadge text={t('location.live')} />}
       actions={
         <>
           <CallButton />

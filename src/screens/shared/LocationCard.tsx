@@ -19,11 +19,12 @@ export function LocationCard(): ReactNode {
   useFocusEffect(useCallback(() => void location.loadLastKnownFix(), [location]));
 
   const isBlocked = status === 'refused' || status === 'switched-off';
+  const statusText = t(`common.position.statuses.${status}`);
   return (
     <CardRow
-      icon={isBlocked && !fix ? LocateOff : LocateFixed}
+      icon={isBlocked ? LocateOff : LocateFixed}
       title={fix ? formatDecimalDegrees(fix).text : t('common.position.title')}
-      detail={fixSummary ?? t(`common.position.statuses.${status}`)}
+      detail={fix && isBlocked ? `${statusText}\n${fixSummary}` : (fixSummary ?? statusText)}
       onPress={() => router.navigate('/location')}
     />
   );

@@ -1,30 +1,9 @@
 import { setFakePermission } from '../../../dev/fakes/fakeDevice';
-import { createTestHardware } from '../../../test/support/createTestHardware';
-import { createBaseServices } from '../createBaseServices';
-import { createLocationService } from './createLocationService';
-
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
-
-function createService({ permission = 'granted', ...inputs } = {}) {
-  const { device, createPorts, loggedErrors } = createTestHardware(inputs);
-  setFakePermission(device, 'location', permission);
-  const ports = createPorts();
-  const spies = {
-    watchLocation: jest.spyOn(ports.locationSource, 'watchLocation'),
-    watchHeading: jest.spyOn(ports.locationSource, 'watchHeading'),
-    getLastKnownFix: jest.spyOn(ports.locationSource, 'getLastKnownFix'),
-  };
-  const service = createLocationService({ ...ports, ...createBaseServices(ports) });
-  const isGpsRunning = () => device.getState().isGpsRunning;
-  return { ...service, device, loggedErrors, spies, isGpsRunning, getState: service.store.getState };
-}
-
-async function createTrackingService(options) {
-  const service = createService(options);
-  const stopTracking = service.startTracking();
-  await advanceTime(1000);
-  return { ...service, stopTracking };
-}
+import {
+  advanceTime,
+  createService,
+  createTrackingService,
+} from '../../../test/support/createTestLocationService';
 
 describe('loadLastKnownFix', () => {
   it('loads the fix without starting the receiver', async () => {
@@ -174,54 +153,5 @@ describe('startTracking', () => {
     await advanceTime(4000);
 
     expect(getState().status).toBe('located');
-  });
-});
-
-describe('watchHeading', () => {
-  it('serves a late listener from the same platform watch', async () => {
-    const { watchHeading, spies } = createService({ headingDegrees: 48 });
-    const lateListener = jest.fn();
-    watchHeading(jest.fn());
-    await advanceTime();
-
-    watchHeading(lateListener);
-
-    expect(lateListener.mock.calls).toEqual([[48]]);
-    expect(spies.watchHeading).toHaveBeenCalledTimes(1);
-  });
-
-  it('closes the platform watch with the last listener', async () => {
-    const { watchHeading, spies } = createService();
-    const stopPlatformWatch = jest.fn();
-    spies.watchHeading.mockResolvedValue(stopPlatformWatch);
-    const stopFunctions = [watchHeading(jest.fn()), watchHeading(jest.fn())];
-    await advanceTime();
-
-    stopFunctions.forEach((stop) => stop());
-
-    expect(stopPlatformWatch).toHaveBeenCalledTimes(1);
-  });
-
-  it('starts once the permission is granted', async () => {
-    const { watchHeading, requestPermission } = createService({
-      permission: 'undetermined',
-      headingDegrees: 48,
-    });
-    const listener = jest.fn();
-    watchHeading(listener);
-
-    await requestPermission();
-
-    expect(listener.mock.calls).toEqual([[48]]);
-  });
-
-  it('logs a missing compass', async () => {
-    const { watchHeading, spies, loggedErrors } = createService();
-    spies.watchHeading.mockRejectedValue(new Error('no magnetometer'));
-
-    watchHeading(jest.fn());
-    await advanceTime();
-
-    expect(loggedErrors).toMatchObject([{ operation: 'watchHeading' }]);
   });
 });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isValidFix, type LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
+import type { Translate } from '../../i18n/Translate';
 import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { LocationReading, LocationSource } from '../../ports/LocationSource';
@@ -10,32 +10,25 @@ import type { ErrorReporter } from '../createErrorReporter';
 import type { PermissionService } from '../createPermissionService';
 import type { SteadyClock } from '../time/createSteadyClock';
 import { type Compass, createCompass } from './createCompass';
-import { createWatchController } from './createWatchController';
+import { createFixSelector } from './createFixSelector';
+import { createTracker, type TrackingMode } from './createTracker';
+import type { LocationState, LocationStatus } from './locationState';
 
 /** The location switch raises no event, and Android's quick settings change it while the app stays active. */
 const SWITCH_POLL_INTERVAL_MS = 3 * SECOND_MS;
-
-type TrackingStatus = 'searching' | 'located' | 'failed';
-
-/** `idle`: location is available, but nothing is tracking. */
-export type LocationStatus = 'undetermined' | 'refused' | 'switched-off' | 'idle' | TrackingStatus;
-
-export interface LocationState {
-  status: LocationStatus;
-  /** The newest known fix, of any age: check it with `getFixQuality`. Null without the permission. */
-  fix: LocationFix | null;
-}
 
 /** No method rejects, and only `requestPermission` prompts. */
 export interface LocationService extends Compass {
   store: StoreApi<LocationState>;
   /** Updates `status` and `fix` without starting the GPS receiver. */
   loadLastKnownFix: () => Promise<void>;
-  /** Runs the GPS receiver whenever location is available, until every caller has called its stop function. */
+  /** For a screen: runs the GPS receiver without a pause while the app is on screen. */
   startTracking: () => Unsubscribe;
-  /** For a transmission. Call it while the app is on screen. */
+  /** For a transmission: continues while the device is locked, and obeys `setPowerSavingEnabled`. */
   startBackgroundTracking: () => Unsubscribe;
+  setPowerSavingEnabled: (isEnabled: boolean) => void;
   requestPermission: () => Promise<PermissionStatus>;
+  /** Clears the fix. Tracking ends when its callers stop it. */
   resetState: () => void;
 }
 
@@ -46,34 +39,20 @@ interface Dependencies {
   locationSource: LocationSource;
   permissions: PermissionService;
   steadyClock: SteadyClock;
+  t: Translate;
 }
 
 export function createLocationService(dependencies: Dependencies): LocationService {
   const { appLifecycle, clock, errorReporter, locationSource, permissions, steadyClock } = dependencies;
   const store = createStore<LocationState>(() => ({ status: 'undetermined', fix: null }));
-  const trackingHandles = new Set<symbol>();
-  let trackingStatus: TrackingStatus = 'searching';
+  const fixSelector = createFixSelector(steadyClock);
+  const tracker = createTracker({ ...dependencies, fixSelector, onChange: publishState });
+  const trackingRequests = new Set<{ isBackground: boolean }>();
+  let isPowerSavingEnabled = false;
   let isSwitchedOn = true;
   /** Incremented by `resetState`, so that a pending read does not restore the fix. */
-  let fixGeneration = 0;
+  let resetCount = 0;
   let cancelPolling: CancelTimer | undefined;
-
-  const locationWatch = createWatchController<LocationReading>({
-    startWatch: locationSource.watchLocation,
-    onValue: ({ measuredAtUnixMs, ...reading }) => {
-      if (!isValidFix(reading)) return;
-      const fix = { ...reading, measuredAtSteadyMs: steadyClock.getSteadyMs() };
-      trackingStatus = 'located';
-      store.setState({ status: getStatus(), fix });
-    },
-    onStart: () => {
-      if (trackingStatus === 'failed') setTrackingStatus('searching');
-    },
-    onError: (error) => {
-      errorReporter.logError('watchLocation', error);
-      setTrackingStatus('failed');
-    },
-  });
 
   function getPermission(): PermissionStatus {
     return permissions.store.getState().location ?? 'undetermined';
@@ -83,24 +62,33 @@ export function createLocationService(dependencies: Dependencies): LocationServi
     const permission = getPermission();
     if (permission !== 'granted') return permission;
     if (!isSwitchedOn) return 'switched-off';
-    return trackingHandles.size === 0 ? 'idle' : trackingStatus;
+    return trackingRequests.size === 0 ? 'idle' : tracker.getStatus();
   }
 
-  function publishStatus(): void {
-    const status = getStatus();
-    if (status !== store.getState().status) store.setState({ status });
+  function publishState(): void {
+    const state = { status: getStatus(), fix: fixSelector.getFix() };
+    const { status, fix } = store.getState();
+    if (state.status !== status || state.fix !== fix) store.setState(state);
   }
 
-  function setTrackingStatus(status: TrackingStatus): void {
-    trackingStatus = status;
-    publishStatus();
+  function hasRequest(isBackground: boolean): boolean {
+    return [...trackingRequests].some((request) => request.isBackground === isBackground);
   }
 
-  function updateWatch(): void {
-    const isActive = getPermission() === 'granted' && isSwitchedOn && trackingHandles.size > 0;
-    if (!isActive) trackingStatus = 'searching';
-    locationWatch.setActive(isActive);
-    publishStatus();
+  function getTrackingMode(): TrackingMode {
+    if (getPermission() !== 'granted' || !isSwitchedOn) return 'off';
+    if (hasRequest(false) && appLifecycle.getStatus() !== 'background') return 'continuous';
+    if (!hasRequest(true)) return 'off';
+    return isPowerSavingEnabled ? 'intermittent' : 'continuous';
+  }
+
+  function updateTracker(): void {
+    const needsBackgroundUpdates = getPermission() === 'granted' && hasRequest(true);
+    // Background updates can start only on screen, so they stay enabled while the location switch is off.
+    const canStart = isSwitchedOn && appLifecycle.getStatus() === 'active';
+    if (canStart || !needsBackgroundUpdates) tracker.setBackgroundUpdatesEnabled(needsBackgroundUpdates);
+    tracker.setMode(getTrackingMode());
+    publishState();
   }
 
   async function refreshSwitch(): Promise<void> {
@@ -109,68 +97,73 @@ export function createLocationService(dependencies: Dependencies): LocationServi
     } catch (error) {
       errorReporter.logError('isLocationEnabled', error);
     }
-    updateWatch();
+    updateTracker();
   }
 
-  function storeLastKnownFix({ measuredAtUnixMs, ...reading }: LocationReading): void {
-    const fix = { ...reading, measuredAtSteadyMs: steadyClock.convertFromUnixMs(measuredAtUnixMs) };
-    const currentFix = store.getState().fix;
-    if (isValidFix(fix) && (!currentFix || fix.measuredAtSteadyMs > currentFix.measuredAtSteadyMs))
-      store.setState({ fix });
+  async function readCachedReading(): Promise<LocationReading | null> {
+    try {
+      return await locationSource.getLastKnownFix();
+    } catch (error) {
+      errorReporter.logError('getLastKnownFix', error);
+      return null;
+    }
   }
 
   async function loadLastKnownFix(): Promise<void> {
-    const startGeneration = fixGeneration;
+    const initialResetCount = resetCount;
     await Promise.all([permissions.refreshPermission('location'), refreshSwitch()]);
     if (getPermission() !== 'granted' || !isSwitchedOn) return;
-    try {
-      const fix = await locationSource.getLastKnownFix();
-      if (fix && fixGeneration === startGeneration) storeLastKnownFix(fix);
-    } catch (error) {
-      errorReporter.logError('getLastKnownFix', error);
-    }
+    const reading = await readCachedReading();
+    if (reading && resetCount === initialResetCount) fixSelector.addCachedReading(reading);
+    publishState();
   }
 
-  function startTracking(): Unsubscribe {
-    const handle = Symbol();
-    if (trackingHandles.size === 0) {
+  function addTrackingRequest(request: { isBackground: boolean }): Unsubscribe {
+    if (trackingRequests.size === 0) {
       cancelPolling = clock.startInterval(() => void refreshSwitch(), SWITCH_POLL_INTERVAL_MS);
     }
-    trackingHandles.add(handle);
-    updateWatch();
+    trackingRequests.add(request);
+    updateTracker();
     void loadLastKnownFix();
 
     return () => {
-      trackingHandles.delete(handle);
-      if (trackingHandles.size === 0) cancelPolling?.();
-      updateWatch();
+      trackingRequests.delete(request);
+      if (trackingRequests.size === 0) cancelPolling?.();
+      updateTracker();
     };
   }
 
   function resetState(): void {
-    fixGeneration += 1;
-    if (trackingStatus === 'located') trackingStatus = 'searching';
-    store.setState({ status: getStatus(), fix: null });
+    resetCount += 1;
+    fixSelector.clearFix();
+    tracker.setMode('off');
+    updateTracker();
   }
 
   permissions.store.subscribe(({ location }, previousPermissions) => {
     if (location === previousPermissions.location) return;
-    if (location === 'granted') void loadLastKnownFix();
-    else resetState();
-    updateWatch();
+    if (location !== 'granted') return resetState();
+    void loadLastKnownFix();
+    updateTracker();
   });
 
-  // The user may have changed the location switch in the system settings.
   appLifecycle.subscribe((appStatus) => {
-    if (appStatus === 'active' && getPermission() === 'granted') void loadLastKnownFix();
+    if (getPermission() !== 'granted') return;
+    updateTracker();
+    // The user may have changed the location switch in the system settings.
+    if (appStatus === 'active') void loadLastKnownFix();
   });
 
   return {
     ...createCompass(dependencies),
     store,
     loadLastKnownFix,
-    startTracking,
-    startBackgroundTracking: startTracking,
+    startTracking: () => addTrackingRequest({ isBackground: false }),
+    startBackgroundTracking: () => addTrackingRequest({ isBackground: true }),
+    setPowerSavingEnabled: (isEnabled) => {
+      isPowerSavingEnabled = isEnabled;
+      updateTracker();
+    },
     requestPermission: () => permissions.requestPermission('location'),
     resetState,
   };
