@@ -3,6 +3,8 @@ export const mesh = {
     title: 'Listening for nearby phones',
     body: 'Calls for help are received and passed on.',
     channelName: 'Mesh running',
+    pausedTitle: 'Not listening for nearby phones',
+    relaunchBody: 'Open the app to receive calls for help from nearby phones again.',
   },
   platformLimit:
     'Mesh links iPhones and Androids that have this app, but two locked iPhones cannot find each other: keep a sending iPhone on screen.',

@@ -5,6 +5,8 @@ export const mesh: SpanishTexts['mesh'] = {
     title: 'Escuchando a teléfonos cercanos',
     body: 'Se reciben y reenvían peticiones de ayuda.',
     channelName: 'Malla activa',
+    pausedTitle: 'No se buscan teléfonos cercanos',
+    relaunchBody: 'Abre la app para volver a recibir peticiones de ayuda de teléfonos cercanos.',
   },
   platformLimit:
     'La malla conecta iPhone y Android con esta app, pero dos iPhone bloqueados no se encuentran: al enviar desde un iPhone, deja la app en pantalla.',

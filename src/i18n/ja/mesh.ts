@@ -5,6 +5,8 @@ export const mesh: JapaneseTexts['mesh'] = {
     title: '近くのスマホから受信できます',
     body: '救助要請を受信し、中継します。',
     channelName: 'メッシュ動作中',
+    pausedTitle: '近くのスマホから受信できません',
+    relaunchBody: 'アプリを開くと、近くのスマホからの救助要請を再び受信できます。',
   },
   platformLimit:
     'メッシュはこのアプリのあるiPhoneとAndroidをつなぎますが、ロック中のiPhone同士は互いを見つけられないため、送信中のiPhoneは画面を表示したままにしてください。',
