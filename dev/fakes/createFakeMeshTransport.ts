@@ -13,6 +13,7 @@ export interface FakeRadio {
 
 function getStartedStatus(state: FakeDeviceState): MeshTransportStatus {
   if (!state.isMeshSupported) return 'unsupported';
+  if (state.platform === 'android' && !state.hasPlayServices) return 'unsupported';
   if (state.permissions.nearby !== 'granted') return 'permission-refused';
   if (state.platform === 'android' && !state.isBluetoothOn) return 'bluetooth-off';
   return 'running';

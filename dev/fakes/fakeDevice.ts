@@ -18,7 +18,10 @@ export interface FakeDeviceInputs {
   isAirplaneModeOn: boolean;
   isWifiOn: boolean;
   isBluetoothOn: boolean;
+  /** False on a device with neither Bluetooth LE nor a platform transport. */
   isMeshSupported: boolean;
+  /** Android's platform transport needs them. */
+  hasPlayServices: boolean;
   batteryPercent: number | null;
   isCharging: boolean;
   isLocationOn: boolean;
@@ -86,6 +89,7 @@ export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {
   isWifiOn: true,
   isBluetoothOn: true,
   isMeshSupported: true,
+  hasPlayServices: true,
   batteryPercent: 80,
   isCharging: false,
   isLocationOn: true,

@@ -9,7 +9,7 @@ const SCREEN_HEIGHT_PX = 844;
 
 /** Renders the phone at its real size, scaled to the width that the layout gives it. */
 function PhoneScreen({ phone }: PhoneProps): ReactNode {
-  const { appStatus, brightness } = useStore(phone.device);
+  const { appStatus, brightness, notificationTitle } = useStore(phone.device);
   const screenRef = useRef<HTMLDivElement>(null);
   const [scale, setScale] = useState(1);
 
@@ -32,8 +32,9 @@ function PhoneScreen({ phone }: PhoneProps): ReactNode {
       />
       {appStatus === 'background' && (
         <button className="background-cover" onClick={() => phone.device.setState({ appStatus: 'active' })}>
-          The app is in the background
-          <span>Open it</span>
+          Locked
+          {notificationTitle !== null && <strong>{notificationTitle}</strong>}
+          <span>Unlock</span>
         </button>
       )}
     </div>

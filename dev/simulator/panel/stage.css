@@ -114,6 +114,14 @@
   background: rgb(0 0 0 / 88%);
 }
 
+.background-cover strong {
+  margin: 12px;
+  padding: 12px 16px;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  background: var(--stage);
+}
+
 .background-cover span {
   color: var(--accent);
 }

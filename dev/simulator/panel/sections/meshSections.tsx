@@ -7,7 +7,7 @@ import type { PhoneProps } from '../PhoneConnection';
 
 export function RadioSection({ phone }: PhoneProps): ReactNode {
   const { device } = phone;
-  const { platform, isAirplaneModeOn } = useStore(device);
+  const { appStatus, platform, isAirplaneModeOn } = useStore(device);
   return (
     <Section title="Platform and radios" isInitiallyOpen>
       <Select
@@ -15,6 +15,11 @@ export function RadioSection({ phone }: PhoneProps): ReactNode {
         value={platform}
         options={{ ios: 'iPhone', android: 'Android' }}
         onChange={(value) => device.setState({ platform: value })}
+      />
+      <Toggle
+        label="Locked"
+        value={appStatus === 'background'}
+        onChange={(isLocked) => device.setState({ appStatus: isLocked ? 'background' : 'active' })}
       />
       <Toggle
         label="Airplane mode"
@@ -26,6 +31,7 @@ export function RadioSection({ phone }: PhoneProps): ReactNode {
       <DeviceToggle phone={phone} label="Wi-Fi" inputName="isWifiOn" />
       <DeviceToggle phone={phone} label="Bluetooth" inputName="isBluetoothOn" />
       <DeviceToggle phone={phone} label="Mesh supported" inputName="isMeshSupported" />
+      <DeviceToggle phone={phone} label="Google Play services" inputName="hasPlayServices" />
     </Section>
   );
 }

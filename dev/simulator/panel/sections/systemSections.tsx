@@ -30,14 +30,8 @@ const REGIONS: Record<string, string> = {
 };
 
 export function SystemSection({ phone }: PhoneProps): ReactNode {
-  const appStatus = useStore(phone.device, (state) => state.appStatus);
   return (
     <Section title="System">
-      <Toggle
-        label="App in background"
-        value={appStatus === 'background'}
-        onChange={(isOn) => phone.device.setState({ appStatus: isOn ? 'background' : 'active' })}
-      />
       <DeviceToggle phone={phone} label="Incoming call" inputName="isCallActive" />
       <DeviceToggle phone={phone} label="Disk full" inputName="isDiskFull" />
     </Section>
