@@ -1,19 +1,39 @@
-import { DAY_MS } from './time';
+import { MINUTE_MS } from './time';
 
-/** A longer gap in the wall clock is taken for a correction of the date, not for time that passed. */
-const MAX_PLAUSIBLE_GAP_MS = 30 * DAY_MS;
+/** A wall clock that falls short of the time since boot by more than this has been reset. */
+const MAX_WALL_CLOCK_ERROR_MS = MINUTE_MS;
 
-interface ClockDeltas {
-  unixDeltaMs: number;
-  /** 0 between two launches. */
-  monotonicDeltaMs: number;
-  /** False while the app was on screen throughout, when the device cannot have slept. */
-  couldHaveSlept: boolean;
+/** Simultaneous readings of the device's clocks. */
+export interface ClockReading {
+  unixMs: number;
+  /** The time since boot, including sleep. Null in a checkpoint of schema version 1. */
+  bootMs: number | null;
+  /** Null if the system withholds it. */
+  bootId: string | null;
 }
 
-/** Returns the time that really passed, given a wall clock that can jump and a monotonic one that pauses in sleep. */
-export function estimateElapsedMs({ unixDeltaMs, monotonicDeltaMs, couldHaveSlept }: ClockDeltas): number {
-  const gapMs = unixDeltaMs - monotonicDeltaMs;
-  const isSleep = couldHaveSlept && gapMs > 0 && gapMs <= MAX_PLAUSIBLE_GAP_MS;
-  return isSleep ? unixDeltaMs : monotonicDeltaMs;
+export interface ElapsedTime {
+  elapsedMs: number;
+  /** The device was off for a time that no clock measured. */
+  isLowerBound: boolean;
+}
+
+/** Returns the time between the readings of two launches. It may be too long, but is too short only if `isLowerBound`. */
+export function getElapsedTime(
+  previous: ClockReading,
+  current: ClockReading & { bootMs: number },
+): ElapsedTime {
+  const unixDeltaMs = current.unixMs - previous.unixMs;
+  if (previous.bootMs === null) return { elapsedMs: Math.max(0, unixDeltaMs), isLowerBound: unixDeltaMs < 0 };
+
+  const bootDeltaMs = current.bootMs - previous.bootMs;
+  const canBeSameBoot = current.bootId === previous.bootId && bootDeltaMs >= 0;
+  if (canBeSameBoot && current.bootId !== null) return { elapsedMs: bootDeltaMs, isLowerBound: false };
+
+  // Only the wall clock runs while the device is off.
+  const minElapsedMs = canBeSameBoot ? bootDeltaMs : current.bootMs;
+  return {
+    elapsedMs: Math.max(minElapsedMs, unixDeltaMs),
+    isLowerBound: unixDeltaMs < minElapsedMs - MAX_WALL_CLOCK_ERROR_MS,
+  };
 }

@@ -29,10 +29,10 @@ export interface BaseServices {
 }
 
 export function createBaseServices(ports: Ports): BaseServices {
-  const { appLifecycle, clock, logger } = ports;
+  const { appLifecycle, bootClock, clock, logger } = ports;
   const storage = openStorage(ports.databaseProvider, logger);
   const { database } = storage;
-  const steadyClock = createSteadyClock({ appLifecycle, clock, database });
+  const steadyClock = createSteadyClock({ appLifecycle, bootClock, clock, database, logger });
   const localization = createLocalizationService(ports);
   const toasts = createToastService(ports);
   const { t } = localization;

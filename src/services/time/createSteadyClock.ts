@@ -1,58 +1,78 @@
-import { estimateElapsedMs } from '../../core/steadyTime';
+import { getElapsedTime } from '../../core/steadyTime';
 import type { AppLifecycle } from '../../ports/AppLifecycle';
+import type { BootClock } from '../../ports/BootClock';
 import type { Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
-import { readClockCheckpoint, writeClockCheckpoint } from '../../storage/clockCheckpointRepository';
+import type { Logger } from '../../ports/Logger';
+import {
+  type ClockCheckpoint,
+  readClockCheckpoint,
+  writeClockCheckpoint,
+} from '../../storage/clockCheckpointRepository';
 
-/** Measures ages. It never decreases, and continues through sleep and across launches. */
+/**
+ * Measures ages. It starts at Unix time, then follows the time since boot, so setting the wall clock does
+ * not move it. It never decreases, and continues through sleep, launches and reboots.
+ */
 export interface SteadyClock {
   getSteadyMs: () => number;
   convertToUnixMs: (steadyMs: number) => number;
   convertFromUnixMs: (unixMs: number) => number;
-  /** Lets the next launch continue from the current time. Throws if the write fails. */
+  /** True if the device was off for an unknown time after `steadyMs`, so that its age is a lower bound. */
+  hasGapSince: (steadyMs: number) => boolean;
+  /** Call it in each transaction that stores a steady time. Throws if the write fails. */
   writeCheckpoint: () => void;
 }
 
 interface Dependencies {
   appLifecycle: AppLifecycle;
+  bootClock: BootClock;
   clock: Clock;
   database: Database;
+  logger: Logger;
 }
 
-export function createSteadyClock({ appLifecycle, clock, database }: Dependencies): SteadyClock {
-  let unixMs = clock.getUnixMs();
-  let monotonicMs = clock.getMonotonicMs();
-  let steadyMs = restoreTimeMs();
-  let isActive = appLifecycle.getStatus() === 'active';
+export function createSteadyClock(dependencies: Dependencies): SteadyClock {
+  const { appLifecycle, bootClock, clock, database, logger } = dependencies;
+  const launch = { unixMs: clock.getUnixMs(), bootMs: bootClock.getBootMs(), bootId: bootClock.getBootId() };
+  const { steadyMs: launchedAtSteadyMs, lastGapAtSteadyMs } = restoreTime();
 
-  function restoreTimeMs(): number {
+  function restoreTime(): Pick<ClockCheckpoint, 'steadyMs' | 'lastGapAtSteadyMs'> {
     const checkpoint = readClockCheckpoint(database);
-    if (!checkpoint) return unixMs;
-    const unixDeltaMs = unixMs - checkpoint.wallMs;
-    return (
-      checkpoint.steadyMs + estimateElapsedMs({ unixDeltaMs, monotonicDeltaMs: 0, couldHaveSlept: true })
-    );
+    if (!checkpoint) return { steadyMs: launch.unixMs, lastGapAtSteadyMs: null };
+    const { elapsedMs, isLowerBound } = getElapsedTime(checkpoint, launch);
+    const steadyMs = Math.round(checkpoint.steadyMs + elapsedMs);
+    return { steadyMs, lastGapAtSteadyMs: isLowerBound ? steadyMs : checkpoint.lastGapAtSteadyMs };
   }
 
   function getSteadyMs(): number {
-    const unixDeltaMs = clock.getUnixMs() - unixMs;
-    const monotonicDeltaMs = clock.getMonotonicMs() - monotonicMs;
-    unixMs += unixDeltaMs;
-    monotonicMs += monotonicDeltaMs;
-    steadyMs += estimateElapsedMs({ unixDeltaMs, monotonicDeltaMs, couldHaveSlept: !isActive });
-    return Math.round(steadyMs);
+    return Math.round(launchedAtSteadyMs + bootClock.getBootMs() - launch.bootMs);
   }
 
-  appLifecycle.subscribe((status) => {
-    // The interval that ends now is counted under the previous status.
-    getSteadyMs();
-    isActive = status === 'active';
+  function writeCheckpoint(): void {
+    writeClockCheckpoint(database, {
+      steadyMs: getSteadyMs(),
+      unixMs: clock.getUnixMs(),
+      bootMs: bootClock.getBootMs(),
+      bootId: launch.bootId,
+      lastGapAtSteadyMs,
+    });
+  }
+
+  // A correction of the wall clock must be on record before the next reboot, or it would count as elapsed time.
+  appLifecycle.subscribe(() => {
+    try {
+      writeCheckpoint();
+    } catch (error) {
+      logger.logError('writeClockCheckpoint', error);
+    }
   });
 
   return {
     getSteadyMs,
-    convertToUnixMs: (timeMs) => timeMs - getSteadyMs() + clock.getUnixMs(),
-    convertFromUnixMs: (timeMs) => timeMs - clock.getUnixMs() + getSteadyMs(),
-    writeCheckpoint: () => writeClockCheckpoint(database, { steadyMs: getSteadyMs(), wallMs: unixMs }),
+    convertToUnixMs: (steadyMs) => steadyMs - getSteadyMs() + clock.getUnixMs(),
+    convertFromUnixMs: (unixMs) => unixMs - clock.getUnixMs() + getSteadyMs(),
+    hasGapSince: (steadyMs) => lastGapAtSteadyMs !== null && steadyMs < lastGapAtSteadyMs,
+    writeCheckpoint,
   };
 }

@@ -20,6 +20,9 @@ export const INBOX_MIGRATION = `
     sentAtSteadyMs = CASE WHEN channel = 'mesh' THEN sentAtSteadyMs + ${STEADY_OFFSET_MS} END,
     locatedAtSteadyMs = locatedAtSteadyMs + ${STEADY_OFFSET_MS},
     receivedAt = receivedAt + ${STEADY_OFFSET_MS};
+  ALTER TABLE ClockCheckpoint ADD COLUMN bootMs REAL;
+  ALTER TABLE ClockCheckpoint ADD COLUMN bootId TEXT;
+  ALTER TABLE ClockCheckpoint ADD COLUMN lastGapAtSteadyMs INTEGER;
   UPDATE SeenPacket SET
     firstSeenAt = firstSeenAt + ${STEADY_OFFSET_MS},
     lastSeenAt = lastSeenAt + ${STEADY_OFFSET_MS};
