@@ -1,7 +1,7 @@
 import { createPartAssembler } from './createPartAssembler';
 
 const createPart = (partNumber, chunk, fields = {}) => ({
-  messageId: 'a',
+  seriesId: 'a',
   partNumber,
   partCount: 2,
   chunk,
@@ -20,7 +20,7 @@ describe('addPart', () => {
     assembler.addPart(createPart(3, 'three', { partCount: 3 }), 0);
 
     expect(assembler.addPart(createPart(1, 'one', { partCount: 3 }), 0).progress).toEqual({
-      messageId: 'a',
+      seriesId: 'a',
       partCount: 3,
       scannedPartNumbers: [1, 3],
     });
@@ -33,14 +33,14 @@ describe('addPart', () => {
     expect(assembler.addPart(createPart(1, 'one'), 0)).toEqual({ isComplete: true, payload: 'onetwo' });
   });
 
-  it('discards the held parts when a part changes', () => {
+  it('discards the stored parts when a part changes', () => {
     const assembler = createAssemblerWithFirstPart();
     assembler.addPart(createPart(2, 'two'), 0);
 
     expect(assembler.addPart(createPart(1, 'other'), 0).progress.scannedPartNumbers).toEqual([1]);
   });
 
-  it('discards the held parts when the part count changes', () => {
+  it('discards the stored parts when the part count changes', () => {
     const result = createAssemblerWithFirstPart().addPart(createPart(2, 'two', { partCount: 3 }), 0);
 
     expect(result.progress.scannedPartNumbers).toEqual([2]);
@@ -61,7 +61,7 @@ describe('addPart', () => {
   ])('reports a last part after %d other ids with isComplete %s', (otherIdCount, isComplete) => {
     const assembler = createAssemblerWithFirstPart();
     for (let index = 0; index < otherIdCount; index++) {
-      assembler.addPart(createPart(2, 'other', { messageId: `other-${index}` }), 0);
+      assembler.addPart(createPart(2, 'other', { seriesId: `other-${index}` }), 0);
     }
 
     expect(assembler.addPart(createPart(2, 'two'), 0).isComplete).toBe(isComplete);

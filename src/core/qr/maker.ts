@@ -1,4 +1,5 @@
 import { countCodePoints, type ParsedText, parseMultilineText } from '../message/text';
+import type { QrPart } from './payload';
 import { createQrCodeSeries, type QrCode } from './qrCode';
 import { countUtf8Bytes } from './utf8';
 
@@ -7,6 +8,10 @@ export const MAX_MAKER_TEXT_LENGTH = 500;
 
 /** A larger code has modules under 2.6 points wide on the smallest screen, and decodes unreliably. */
 const MAX_RELIABLE_BYTE_COUNT = 900;
+
+const NUMBERED_PART_PATTERN = /^([1-9])\/([2-9]) ([^]+)$/;
+/** A part has about half of 300 bytes or more, so a short text such as "1/2 price" is not one. */
+const MIN_CHUNK_BYTE_COUNT = 120;
 
 export interface SavedQrCode {
   id: string;
@@ -33,4 +38,12 @@ export function isSingleCodeDense(text: string): boolean {
 /** Returns parts prefixed `1/2 `, or the one plain code if `text` has at most 300 bytes. */
 export function createNumberedCodes(text: string): QrCode[] {
   return createQrCodeSeries(text, (numbering) => `${numbering} `);
+}
+
+/** Returns null unless `content` is a part from `createNumberedCodes`. */
+export function decodeNumberedPart(content: string): QrPart | null {
+  const [, partNumber, partCount, chunk] = NUMBERED_PART_PATTERN.exec(content) ?? [];
+  if (chunk === undefined || countUtf8Bytes(chunk) < MIN_CHUNK_BYTE_COUNT) return null;
+  if (Number(partNumber) > Number(partCount)) return null;
+  return { seriesId: ':text', partNumber: Number(partNumber), partCount: Number(partCount), chunk };
 }

@@ -102,3 +102,12 @@ describe('decoding', () => {
     );
   });
 });
+
+it.each(['%s\n', '%s\r\n', '\uFEFF%s'])('decodes the payload in %j as the clean one', (format) => {
+  const payload = 'SOS1|a1|Trail2|1718000000|Injured @46.56037,7.83851';
+
+  expect(decodePayload(format.replace('%s', payload))).toMatchObject({
+    text: 'Injured',
+    location: { lat: 46.56037, lon: 7.83851 },
+  });
+});

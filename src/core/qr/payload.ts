@@ -28,7 +28,8 @@ export interface QrMessage {
 }
 
 export interface QrPart {
-  messageId: string;
+  /** Equal for the parts of one content. Only the series of a `SOS1` payload has a valid message id. */
+  seriesId: string;
   /** From 1 to `partCount`. */
   partNumber: number;
   partCount: number;
@@ -60,9 +61,14 @@ export function createMessageCodes(message: QrMessage): QrCode[] {
   );
 }
 
+/** Removes the byte-order mark and final line break that some generators add. A final space may be text. */
+function trimCode(content: string): string {
+  return content.replace(/^\uFEFF|[\r\n]{1,8}$/g, '');
+}
+
 /** Returns null unless `content` is a valid payload. */
 export function decodePayload(content: string): IncomingMessage | null {
-  const [prefix, id, tag, ts, ...textSegments] = content.split(SEPARATOR);
+  const [prefix, id, tag, ts, ...textSegments] = trimCode(content).split(SEPARATOR);
   if (prefix !== PAYLOAD_PREFIX) return null;
 
   const { text, coordinates } = splitLocationSuffix(textSegments.join(SEPARATOR));
@@ -82,13 +88,11 @@ export function decodePayload(content: string): IncomingMessage | null {
 
 /** Returns null unless `content` is a valid part. */
 export function decodePart(content: string): QrPart | null {
-  const [prefix, id, numbering, ...chunkSegments] = content.split(SEPARATOR);
+  const [prefix, id, numbering, ...chunkSegments] = trimCode(content).split(SEPARATOR);
   const fields = { id, numbering, chunk: chunkSegments.join(SEPARATOR) };
   if (prefix !== PART_PREFIX || !partSchema.allows(fields)) return null;
 
   const partNumber = Number(fields.numbering[0]);
   const partCount = Number(fields.numbering[2]);
-  return partNumber <= partCount
-    ? { messageId: fields.id, partNumber, partCount, chunk: fields.chunk }
-    : null;
+  return partNumber <= partCount ? { seriesId: fields.id, partNumber, partCount, chunk: fields.chunk } : null;
 }

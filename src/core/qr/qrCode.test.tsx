@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import jsQR from 'jsqr';
 import QRCode from 'react-native-qrcode-svg';
 import { Path } from 'react-native-svg';
+import { createSignedPacket } from '../../../test/support/meshPackets';
 import { createNumberedCodes } from './maker';
+import { createPacketCodes } from './packetCode';
 import { createMessageCodes } from './payload';
 import { createQrCode } from './qrCode';
 
@@ -61,6 +63,12 @@ describe('a code that is 288 points wide', () => {
       text: repeatToLength(sample, 140),
       location: { lat: -45.12345, lon: -170.12345 },
     });
+
+    expect(codes.map((code) => scanCode(code))).toEqual(codes.map(({ content }) => content));
+  });
+
+  it.each([7, 60, 140])('scans for each packet code of a message with %i Japanese characters', (length) => {
+    const codes = createPacketCodes(createSignedPacket({ text: repeatToLength(SAMPLES[1][1], length) }));
 
     expect(codes.map((code) => scanCode(code))).toEqual(codes.map(({ content }) => content));
   });

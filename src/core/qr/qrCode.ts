@@ -43,8 +43,11 @@ function getMinWidthModules(content: string, level: ErrorCorrectionLevel): numbe
 }
 
 /** Level M tolerates glare and a cracked screen. A larger code takes L, because module size limits it first. */
-export function createQrCode(content: string): QrCode {
-  const errorCorrectionLevel = countUtf8Bytes(content) > MAX_CODE_BYTE_COUNT ? 'L' : 'M';
+function getDefaultLevel(content: string): ErrorCorrectionLevel {
+  return countUtf8Bytes(content) > MAX_CODE_BYTE_COUNT ? 'L' : 'M';
+}
+
+export function createQrCode(content: string, errorCorrectionLevel = getDefaultLevel(content)): QrCode {
   const quietZoneRatio = QUIET_ZONE_MODULE_COUNT / getMinWidthModules(content, errorCorrectionLevel);
   return { content, errorCorrectionLevel, quietZoneRatio };
 }

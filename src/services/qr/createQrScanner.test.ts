@@ -143,7 +143,7 @@ describe('parts', () => {
 
     showCodes([SECOND_PART], 2000);
 
-    expect(updates).toEqual([{ messageId: 'b', partCount: 2, scannedPartNumbers: [2] }]);
+    expect(updates).toEqual([{ seriesId: 'b', partCount: 2, scannedPartNumbers: [2] }]);
   });
 
   it('stay saved while the carousel loops', () => {

@@ -91,8 +91,8 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
     const { progress } = store.getState();
     const assembly = assembler.addPart(part, clock.getMonotonicMs());
     if (assembly.isComplete) {
-      if (progress?.messageId === part.messageId) store.setState({ progress: null });
-      handleContent(assembly.payload, part.messageId);
+      if (progress?.seriesId === part.seriesId) store.setState({ progress: null });
+      handleContent(assembly.payload, part.seriesId);
     } else if (!isSameProgress(assembly.progress, progress)) {
       store.setState({ progress: assembly.progress, result: null });
     }
