@@ -8,11 +8,9 @@ import {
   UNKNOWN_TS,
 } from '../message/message';
 import { getMessageKind, getWireText } from '../message/templates';
-import { HOUR_MS, SECOND_MS } from '../time';
+import { SECOND_MS } from '../time';
 import { getSequence, MAX_TTL, type Packet, type PacketContent } from './packet';
 
-/** A released phone discards a packet at 6 h, so this leaves a forwarded message an hour to spread. */
-const MAX_FORWARDED_AGE_MS = 5 * HOUR_MS;
 /** Rejects values that would overflow a date. */
 const MAX_MEASUREMENT = 2 ** 32;
 const MAX_BATTERY_PERCENT = 100;
@@ -93,11 +91,12 @@ export function convertToMessage(
 
 /**
  * Returns the unsigned packet that carries an inbox entry into the mesh. Its `ageSeconds` is a lower bound
- * of the time since the sender's last transmission; the ages of the incident and the location are exact.
+ * of the age of the message; the ages of the incident and the location are exact.
  */
 export function createForwardedPacket(entry: InboxEntry, origin: string, nowSteadyMs: number): Packet {
   const sentAtSteadyMs = entry.sentAtSteadyMs ?? entry.receivedAtSteadyMs;
-  const createdAtSteadyMs = Math.max(sentAtSteadyMs, nowSteadyMs - MAX_FORWARDED_AGE_MS);
+  // `fixAgeSeconds` cannot be negative, so the copy is no older than its location.
+  const createdAtSteadyMs = Math.max(sentAtSteadyMs, entry.location?.locatedAtSteadyMs ?? -Infinity);
   const packet: Packet = {
     v: 1,
     id: entry.id,

@@ -33,7 +33,7 @@ export interface IncomingMessage {
   /** Unix seconds on the sender's clock, which may be wrong. */
   ts: number | null;
   startedAtSteadyMs: number | null;
-  /** The sender's last known transmission. For an unsigned message it is only an upper bound. */
+  /** The sender's last known transmission. An unsigned message may have been sent before it. */
   sentAtSteadyMs: number | null;
   location: MessageLocation | null;
 }

@@ -19,7 +19,7 @@ export interface PreparedMessage {
   decision: InboxDecision;
   /** Runs inside the caller's transaction, and may be repeated. */
   writeRows: () => void;
-  /** Applies the decision in memory. If `isSaved` is false, a later write includes the entry. */
+  /** Applies the decision in memory. If `isSaved` is false, the write is retried each minute. */
   publish: (isSaved?: boolean) => void;
 }
 

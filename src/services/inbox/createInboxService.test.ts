@@ -1,178 +1,287 @@
 import fc from 'fast-check';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { readInboxEntries } from '../../storage/inboxRepository';
+import { createSignedPacket } from '../../../test/support/meshPackets';
+import { convertToMessage } from '../../core/mesh/packetMessage';
+import { DAY_MS, MINUTE_MS } from '../../core/time';
 import { createBaseServices } from '../createBaseServices';
 
-function createInbox(hardware = createTestHardware()) {
-  const { inbox } = createBaseServices(hardware.createPorts());
-  inbox.loadNextPage();
-  return { inbox, hardware, getIds: () => inbox.store.getState().entries.map((entry) => entry.id) };
+const FULL_ID = '7f3c01ab-4437-4108-a341-3f4d638d0ac6';
+const STATUS_FRAME = { id: '7f3c01ab', channel: 'acoustic', senderTag: null, ts: null, text: null };
+const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 8, locatedAtSteadyMs: 500 };
+
+function launchInbox(hardware = createTestHardware()) {
+  const base = createBaseServices(hardware.createPorts());
+  const getEntries = () => base.inbox.store.getState().entries;
+  return {
+    ...base,
+    hardware,
+    getEntries,
+    getIds: () => getEntries().map(({ id }) => id),
+    receive: (fields = {}, options = {}) => base.inbox.receiveMessage(createIncomingMessage(fields), options),
+    relaunch: () => launchInbox(hardware),
+  };
 }
 
 describe('receiveMessage', () => {
-  it('counts a new entry as unread', () => {
-    const { inbox } = createInbox();
+  it('counts a new entry as unread and unreported', () => {
+    const { inbox, receive } = launchInbox();
 
-    inbox.receiveMessage(createIncomingMessage());
+    receive();
 
-    expect(inbox.store.getState().unreadCount).toBe(1);
-  });
-
-  it('keeps an entry across a restart', () => {
-    const { inbox, hardware } = createInbox();
-    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
-
-    expect(createInbox(hardware).getIds()).toEqual(['first']);
+    expect(inbox.store.getState()).toMatchObject({ unreadCount: 1, unreportedCount: 1 });
   });
 
   it('stores SQL syntax as text', () => {
-    const { inbox } = createInbox();
+    const { receive, relaunch } = launchInbox();
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'first', text: "'); DROP TABLE InboxMessage; --" }));
+    receive({ text: "'); DROP TABLE InboxMessage; --" });
 
-    expect(inbox.getEntry('first')?.text).toBe("'); DROP TABLE InboxMessage; --");
+    expect(relaunch().getEntries()).toMatchObject([{ text: "'); DROP TABLE InboxMessage; --" }]);
   });
 
-  it('accepts a message again after its transaction failed', () => {
-    const { inbox } = createInbox();
-    const failWrite = () => {
-      throw new Error('disk I/O error');
-    };
-    expect(() => inbox.receiveMessage(createIncomingMessage(), failWrite)).toThrow('disk I/O error');
+  it('keeps the age of an entry when a wall clock error of 400 days is corrected', () => {
+    const { getEntries, hardware, receive, steadyClock } = launchInbox();
+    hardware.device.setState({ wallClockOffsetMs: -400 * DAY_MS });
+    receive();
 
-    expect(inbox.receiveMessage(createIncomingMessage()).outcome).toBe('created');
+    hardware.device.setState({ wallClockOffsetMs: 0 });
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect(steadyClock.getSteadyMs() - getEntries()[0].receivedAtSteadyMs).toBe(MINUTE_MS);
   });
 });
 
-describe('entries', () => {
-  it('lists entries that need help before newer safe ones', () => {
-    const { inbox, getIds } = createInbox();
+describe('a message with an id prefix', () => {
+  it.each([
+    ['before', [STATUS_FRAME, { id: FULL_ID, sequence: 1 }]],
+    ['after', [{ id: FULL_ID, sequence: 1 }, STATUS_FRAME]],
+    ['before the unsigned copy', [STATUS_FRAME, { id: FULL_ID, channel: 'qr' }]],
+    ['after the unsigned copy', [{ id: FULL_ID, channel: 'qr' }, STATUS_FRAME]],
+  ])('makes one entry with the full id if it arrives %s', (_order, messages) => {
+    const { receive, relaunch } = launchInbox();
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'injured' }));
-    inbox.receiveMessage(createIncomingMessage({ id: 'safe', text: 'Safe' }));
+    messages.forEach((fields) => receive(fields));
 
-    expect(getIds()).toEqual(['injured', 'safe']);
+    expect(relaunch().getEntries()).toMatchObject([{ id: FULL_ID, text: 'Injured', senderTag: 'Trail2' }]);
   });
 
-  it('orders by arrival when the clock moves backwards', () => {
-    const { inbox, getIds } = createInbox();
+  it('still opens by the prefix after the full id has arrived', () => {
+    const { inbox, receive } = launchInbox();
+    receive(STATUS_FRAME);
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
-    jest.setSystemTime(new Date('2020-01-01'));
-    inbox.receiveMessage(createIncomingMessage({ id: 'second' }));
+    receive({ id: FULL_ID, sequence: 1 });
 
-    expect(getIds()).toEqual(['second', 'first']);
+    expect(inbox.getEntry('7f3c01ab').id).toBe(FULL_ID);
   });
 
-  it('loads 30 more entries with each page', () => {
-    const { inbox, getIds } = createInbox();
-    for (let index = 0; index < 70; index += 1)
-      inbox.receiveMessage(createIncomingMessage({ id: `id-${index}` }));
+  it('does not merge two full ids', () => {
+    const { getIds, receive } = launchInbox();
 
-    inbox.loadNextPage();
+    for (const id of [FULL_ID, '7f3c01ab-0000']) receive({ id });
 
-    expect(getIds()).toHaveLength(60);
+    expect(getIds()).toEqual(['7f3c01ab-0000', FULL_ID]);
+  });
+
+  it('is recognised as an own message from SentMessage', () => {
+    const { database, receive } = launchInbox();
+    database.run(
+      `INSERT INTO SentMessage (id, text, channel, sentAt, status) VALUES (?, 'Lost', 'qr', 0, 'sent')`,
+      [FULL_ID],
+    );
+
+    expect(receive(STATUS_FRAME).outcome).toBe('own-message');
+  });
+
+  it('is recognised as an own message from addOwnId', () => {
+    const { inbox, receive } = launchInbox();
+    inbox.addOwnId(FULL_ID);
+
+    expect(receive(STATUS_FRAME).outcome).toBe('own-message');
+  });
+
+  it.each([0, MINUTE_MS])('is reported as deleted %i ms after the deletion', (delayMs) => {
+    const { inbox, receive } = launchInbox();
+    receive({ id: FULL_ID });
+    inbox.deleteEntry(FULL_ID);
+    jest.advanceTimersByTime(delayMs);
+
+    expect(receive(STATUS_FRAME).outcome).toBe('deleted');
+  });
+
+  it('takes over the text of the entry with replacedId', () => {
+    const { receive, relaunch } = launchInbox();
+    receive({ ...STATUS_FRAME, id: 'sound-1', text: 'HELP AT CAMP 2' });
+
+    receive({ ...STATUS_FRAME, location: LOCATION }, { replacedId: 'sound-1' });
+
+    expect(relaunch().getEntries()).toMatchObject([
+      { id: '7f3c01ab', text: 'HELP AT CAMP 2', location: LOCATION },
+    ]);
+  });
+
+  it('removes the entry with replacedId if a signed entry exists', () => {
+    const { getEntries, receive } = launchInbox();
+    receive({ id: FULL_ID, sequence: 1 });
+    receive({ ...STATUS_FRAME, id: 'sound-1', text: 'Lost' });
+
+    receive(STATUS_FRAME, { replacedId: 'sound-1' });
+
+    expect(getEntries()).toMatchObject([{ id: FULL_ID, text: 'Injured' }]);
+  });
+});
+
+describe('a full disk', () => {
+  function receiveOnFullDisk() {
+    const phone = launchInbox();
+    phone.hardware.device.setState({ isDiskFull: true });
+    phone.receive();
+    return phone;
+  }
+
+  it('lists the entry from memory', () => {
+    expect(receiveOnFullDisk().inbox.getEntry('message-1')).toMatchObject({ text: 'Injured' });
+  });
+
+  it('shows one error toast for a run of failures', () => {
+    const { receive, toasts } = receiveOnFullDisk();
+    const firstToast = toasts.store.getState().toast;
+
+    receive({ id: 'second' });
+
+    expect(firstToast.tone).toBe('error');
+    expect(toasts.store.getState().toast).toBe(firstToast);
+  });
+
+  it('writes the entry within a minute after space is freed', () => {
+    const { hardware, relaunch } = receiveOnFullDisk();
+    jest.advanceTimersByTime(5 * MINUTE_MS);
+
+    hardware.device.setState({ isDiskFull: false });
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    expect(relaunch().getIds()).toEqual(['message-1']);
+  });
+});
+
+describe('recordPacketCopy', () => {
+  function recordCopy(hops) {
+    const { inbox } = launchInbox();
+    const packet = createSignedPacket({ hops });
+    inbox.setLocationProvider(() => LOCATION);
+    inbox.receiveMessage(convertToMessage(packet, Date.now()));
+    inbox.recordPacketCopy(packet);
+    return inbox.getEntry(packet.id).directContact;
+  }
+
+  it('stores the time and the own location for a signed copy with hops 0', () => {
+    expect(recordCopy(0)).toEqual({ heardAtSteadyMs: Date.now(), receiverLocation: LOCATION });
+  });
+
+  it('stores no contact for a relayed copy', () => {
+    expect(recordCopy(1)).toBeNull();
   });
 });
 
 describe('deleteEntry', () => {
-  function createInboxWithDeletedEntry() {
-    const context = createInbox();
-    context.inbox.receiveMessage(createIncomingMessage({ id: 'first', sequence: 1 }));
-    context.inbox.deleteEntry('first');
-    return context;
+  function deleteFirstEntry() {
+    const phone = launchInbox();
+    phone.receive({ id: 'first', sequence: 1 });
+    phone.inbox.deleteEntry('first');
+    return phone;
   }
 
-  it('can be undone', () => {
-    const { inbox, getIds } = createInboxWithDeletedEntry();
+  it('is undone for two deletions in a row', () => {
+    const { getIds, inbox, receive } = deleteFirstEntry();
+    receive({ id: 'second' });
+    inbox.deleteEntry('second');
 
-    inbox.restoreEntry('first');
+    inbox.undoDeletions();
 
-    expect(getIds()).toEqual(['first']);
+    expect(getIds()).toEqual(['second', 'first']);
   });
 
-  it('erases the row when the undo period ends', () => {
-    const { inbox } = createInboxWithDeletedEntry();
+  it('is undone with a revision that arrived meanwhile', () => {
+    const { getEntries, inbox, receive } = deleteFirstEntry();
+    receive({ id: 'first', sequence: 2, text: 'Safe' });
 
-    jest.advanceTimersByTime(6000);
+    inbox.undoDeletions();
 
-    expect(inbox.getEntry('first')).toBeUndefined();
+    expect(getEntries()).toMatchObject([{ kind: 'safe' }]);
   });
 
-  it('is not reversed by a mesh repeat', () => {
-    const { inbox, getIds } = createInboxWithDeletedEntry();
+  it('cannot be undone after the toast', () => {
+    const { getIds, inbox } = deleteFirstEntry();
     jest.advanceTimersByTime(6000);
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'first', sequence: 2 }));
+    inbox.undoDeletions();
 
     expect(getIds()).toEqual([]);
+  });
+
+  it('is not reversed by a mesh revision after a restart', () => {
+    expect(deleteFirstEntry().relaunch().receive({ id: 'first', sequence: 2 }).outcome).toBe('deleted');
   });
 
   it.each([0, 6000])('is reversed by a scan after %i ms', (delayMs) => {
-    const { inbox, getIds } = createInboxWithDeletedEntry();
+    const { receive, relaunch } = deleteFirstEntry();
     jest.advanceTimersByTime(delayMs);
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'first', channel: 'qr' }));
+    receive({ id: 'first', channel: 'qr' });
 
-    expect(getIds()).toEqual(['first']);
+    expect(relaunch().getIds()).toEqual(['first']);
   });
 
-  it('accepts the id again a day after it was last seen', () => {
-    const { inbox, getIds } = createInboxWithDeletedEntry();
-    jest.advanceTimersByTime(25 * 3_600_000);
+  it('accepts the id again 73 h after it was last seen', () => {
+    const { relaunch } = deleteFirstEntry();
+    jest.setSystemTime(Date.now() + 73 * 60 * MINUTE_MS);
 
-    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
-
-    expect(getIds()).toEqual(['first']);
+    expect(relaunch().receive({ id: 'first' }).outcome).toBe('created');
   });
 });
 
-describe('openList', () => {
-  it('keeps the pages while another list is open', () => {
-    const { inbox, getIds } = createInbox();
-    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
-    inbox.openList();
+describe('a launch with 150 entries', () => {
+  function relaunchWithEntries() {
+    const { receive, relaunch } = launchInbox();
+    for (let index = 0; index < 150; index++) receive({ id: `id-${index}` });
+    return relaunch();
+  }
 
-    inbox.openList()();
+  it('reads the newest 100 at once and the rest in a later turn', () => {
+    const { getIds } = relaunchWithEntries();
+    const countAtLaunch = getIds().length;
 
-    expect(getIds()).toEqual(['first']);
+    jest.advanceTimersByTime(1);
+
+    expect([countAtLaunch, getIds().length]).toEqual([100, 150]);
   });
 
-  it('unloads the pages when the last list closes', () => {
-    const { inbox, getIds } = createInbox();
-    inbox.receiveMessage(createIncomingMessage({ id: 'first' }));
-
-    inbox.openList()();
-
-    expect(getIds()).toEqual([]);
+  it('finds an entry that has not been read yet for its revision', () => {
+    expect(relaunchWithEntries().receive({ id: 'id-0', sequence: 1 }).outcome).toBe('updated');
   });
 });
 
-it('keeps the loaded page equal to the start of the stored list through any writes', () => {
-  const write = fc.tuple(fc.constantFrom('receive', 'markSafe', 'markRead', 'delete', 'restore'), fc.nat(44));
+it('has the same entries after a restart, whatever was written', () => {
+  const write = fc.tuple(fc.constantFrom('receive', 'close', 'read', 'report', 'delete', 'undo'), fc.nat(5));
+  const sortById = (entries) => [...entries].sort((first, second) => first.id.localeCompare(second.id));
 
   fc.assert(
     fc.property(fc.array(write, { minLength: 30 }), (writes) => {
-      const { database, inbox } = createBaseServices(createTestHardware().createPorts());
-      for (let index = 0; index < 35; index++)
-        inbox.receiveMessage(createIncomingMessage({ id: `id-${index}` }));
-      inbox.openList();
+      const { getEntries, inbox, receive, relaunch } = launchInbox();
+      const details = { personCount: 3, conditions: ['trapped'], floor: -1 };
       const operations = {
-        receive: (id, sequence) => inbox.receiveMessage(createIncomingMessage({ id, sequence })),
-        markSafe: (id, sequence) =>
-          inbox.receiveMessage(createIncomingMessage({ id, sequence, text: 'Safe' })),
-        markRead: inbox.markRead,
+        receive: (id, sequence) => receive({ id, sequence, details, batteryPercent: 9, location: LOCATION }),
+        close: (id, sequence) => receive({ id, sequence, text: 'Safe' }),
+        read: inbox.markRead,
+        report: (id) => inbox.setProgress([id], 'reported'),
         delete: inbox.deleteEntry,
-        restore: inbox.restoreEntry,
+        undo: inbox.undoDeletions,
       };
 
-      writes.forEach(([operation, idIndex], writeIndex) =>
-        operations[operation](`id-${idIndex}`, writeIndex + 1),
-      );
+      writes.forEach(([name, idIndex], writeIndex) => operations[name](`id-${idIndex}`, writeIndex + 1));
 
-      expect(inbox.store.getState().entries).toEqual(readInboxEntries(database, 30));
+      expect(sortById(relaunch().getEntries())).toEqual(sortById(getEntries()));
     }),
-    { seed: 1, numRuns: 20 },
+    { seed: 1, numRuns: 15 },
   );
 });

@@ -4,22 +4,18 @@ import { isSameIncident } from '../../core/message/idPrefix';
 import { decideInboxChange, type InboxDecision } from '../../core/message/inboxRule';
 import { adoptProvisionalEntry } from '../../core/message/mergeMessage';
 import type { InboxEntry, IncomingMessage, MessageLocation } from '../../core/message/message';
-import { MINUTE_MS } from '../../core/time';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { deleteInboxEntry, isMessageSent, writeInboxEntry } from '../../storage/inboxRepository';
-import { runTransaction } from '../../storage/runTransaction';
 import { markPacketSeen } from '../../storage/seenPacketRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
 import { TOAST_DURATION_MS } from '../createToastService';
 import type { SteadyClock } from '../time/createSteadyClock';
 import { createEntryCache } from './createEntryCache';
+import { createEntryWriter } from './createEntryWriter';
 import { createSeenIds } from './createSeenIds';
 import type { InboxService, InboxState, PreparedMessage } from './InboxService';
-
-/** The repeats of a sender in direct range are written once in this time. */
-const CONTACT_WRITE_DELAY_MS = MINUTE_MS;
 
 interface Dependencies {
   clock: Clock;
@@ -32,16 +28,13 @@ export function createInboxService(dependencies: Dependencies): InboxService {
   const { clock, database, errorReporter, steadyClock } = dependencies;
   const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
   const cache = createEntryCache({ clock, database, onPageLoaded: publishState });
+  const writer = createEntryWriter({ ...dependencies, cache });
   const seenIds = createSeenIds(dependencies);
   const store = createStore(getState);
   const ownIds = new Set<string>();
-  /** The ids whose row differs from the cache. */
-  const dirtyIds = new Set<string>();
   /** They keep receiving revisions until their deletion can no longer be undone. */
   let deletedEntries: InboxEntry[] = [];
-  let hasWriteFailed = false;
   let cancelUndo: CancelTimer | undefined;
-  let cancelContactWrite: CancelTimer | undefined;
   let getOwnLocation = (): MessageLocation | null => null;
 
   function getState(): InboxState {
@@ -61,36 +54,13 @@ export function createInboxService(dependencies: Dependencies): InboxService {
 
   function replaceEntry(previousEntry: InboxEntry | undefined, nextEntry: InboxEntry | undefined): void {
     cache.replaceEntry(previousEntry, nextEntry);
-    if (previousEntry) dirtyIds.add(previousEntry.id);
-    if (nextEntry) dirtyIds.add(nextEntry.id);
+    if (previousEntry) writer.markDirty(previousEntry.id);
+    if (nextEntry) writer.markDirty(nextEntry.id);
   }
 
-  function writeDirtyRows(): void {
-    for (const id of dirtyIds) {
-      const entry = cache.findEntry(id);
-      if (entry?.id === id) writeInboxEntry(database, entry);
-      else deleteInboxEntry(database, id);
-      markPacketSeen(database, id, steadyClock.getSteadyMs());
-    }
-    steadyClock.writeCheckpoint();
-  }
-
-  /** Shows one error toast for a run of failures. */
-  function saveChanges(): void {
-    if (dirtyIds.size === 0) return;
-    const write = (): void => runTransaction(database, writeDirtyRows);
-    hasWriteFailed = !(hasWriteFailed ? retryWrite(write) : errorReporter.tryWrite('saveInbox', write));
-    if (!hasWriteFailed) dirtyIds.clear();
-  }
-
-  function retryWrite(write: () => void): boolean {
-    try {
-      write();
-      return true;
-    } catch (error) {
-      errorReporter.logError('saveInbox', error);
-      return false;
-    }
+  function commitChanges(): void {
+    writer.flushRows();
+    publishState();
   }
 
   function updateEntries(ids: readonly string[], fields: Partial<InboxEntry>): void {
@@ -98,8 +68,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
       const entry = cache.findEntry(id);
       if (entry) replaceEntry(entry, { ...entry, ...fields });
     }
-    saveChanges();
-    publishState();
+    commitChanges();
   }
 
   function decideChange(message: IncomingMessage, entry: InboxEntry | undefined): InboxDecision {
@@ -134,9 +103,11 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     function publish(isSaved = true): void {
       deletedEntries = deletedEntries.filter((entry) => entry !== deletedEntry);
       if (staysDeleted && change.entry) deletedEntries.push(change.entry);
-      if (changedEntry) (isSaved ? cache.replaceEntry : replaceEntry)(listedEntry, changedEntry);
-      if (isSaved && hasWriteFailed) saveChanges();
-      hasWriteFailed ||= !isSaved;
+      if (changedEntry && isSaved) cache.replaceEntry(listedEntry, changedEntry);
+      if (changedEntry && !isSaved) {
+        replaceEntry(listedEntry, changedEntry);
+        writer.scheduleFlush();
+      }
       publishState();
       decisions.emit(decision);
     }
@@ -153,14 +124,13 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const isListed = decideChange(message, entry).entry !== undefined;
     replaceEntry(provisionalEntry, undefined);
     if (isListed) replaceEntry(entry, adoptProvisionalEntry(provisionalEntry, entry, message.id));
-    saveChanges();
+    writer.flushRows();
   }
 
   function receiveMessage(message: IncomingMessage, options: { replacedId?: string } = {}): InboxDecision {
     if (options.replacedId !== undefined) resolveProvisionalEntry(options.replacedId, message);
     const { decision, writeRows, publish } = prepareMessage(message);
-    const write = (): void => runTransaction(database, writeRows);
-    publish(hasWriteFailed ? retryWrite(write) : errorReporter.tryWrite('saveInbox', write));
+    publish(writer.tryTransaction(writeRows));
     return decision;
   }
 
@@ -174,10 +144,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const receiverLocation = getOwnLocation() ?? entry.directContact?.receiverLocation ?? null;
     replaceEntry(entry, { ...entry, directContact: { heardAtSteadyMs, receiverLocation } });
     publishState();
-    cancelContactWrite ??= clock.startTimeout(() => {
-      cancelContactWrite = undefined;
-      saveChanges();
-    }, CONTACT_WRITE_DELAY_MS);
+    writer.scheduleFlush();
   }
 
   function discardDeletedEntries(): void {
@@ -192,21 +159,19 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     deletedEntries.push(entry);
     cancelUndo?.();
     cancelUndo = clock.startTimeout(discardDeletedEntries, TOAST_DURATION_MS);
-    saveChanges();
-    publishState();
+    commitChanges();
     return deletedEntries.length;
   }
 
   function undoDeletions(): void {
     for (const entry of deletedEntries) replaceEntry(undefined, entry);
     discardDeletedEntries();
-    saveChanges();
-    publishState();
+    commitChanges();
   }
 
   function resetState(): void {
     discardDeletedEntries();
-    dirtyIds.clear();
+    writer.resetState();
     ownIds.clear();
     seenIds.resetState();
     cache.reloadEntries();

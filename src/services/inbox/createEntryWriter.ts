@@ -1,0 +1,91 @@
+import { MINUTE_MS } from '../../core/time';
+import type { CancelTimer, Clock } from '../../ports/Clock';
+import type { Database } from '../../ports/Database';
+import { deleteInboxEntry, writeInboxEntry } from '../../storage/inboxRepository';
+import { runTransaction } from '../../storage/runTransaction';
+import { markPacketSeen } from '../../storage/seenPacketRepository';
+import type { ErrorReporter } from '../createErrorReporter';
+import type { SteadyClock } from '../time/createSteadyClock';
+import type { EntryCache } from './createEntryCache';
+
+/** The delay of a deferred write, and the retry interval of a failed one. */
+const WRITE_DELAY_MS = MINUTE_MS;
+
+/** Brings the rows of `InboxMessage` up to date with the cache. */
+export interface EntryWriter {
+  markDirty: (id: string) => void;
+  /** Commits `write`, and returns whether it succeeded. A run of failures shows one error toast. */
+  tryTransaction: (write: () => void) => boolean;
+  /** Writes the dirty rows now, and keeps retrying if that fails. */
+  flushRows: () => void;
+  scheduleFlush: () => void;
+  resetState: () => void;
+}
+
+interface Dependencies {
+  cache: EntryCache;
+  clock: Clock;
+  database: Database;
+  errorReporter: ErrorReporter;
+  steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'writeCheckpoint'>;
+}
+
+export function createEntryWriter(dependencies: Dependencies): EntryWriter {
+  const { cache, clock, database, errorReporter, steadyClock } = dependencies;
+  const dirtyIds = new Set<string>();
+  let hasWriteFailed = false;
+  let cancelFlush: CancelTimer | undefined;
+
+  function tryTransaction(write: () => void): boolean {
+    const commit = (): void => runTransaction(database, write);
+    hasWriteFailed = !(hasWriteFailed ? tryQuietly(commit) : errorReporter.tryWrite('saveInbox', commit));
+    return !hasWriteFailed;
+  }
+
+  function tryQuietly(commit: () => void): boolean {
+    try {
+      commit();
+      return true;
+    } catch (error) {
+      errorReporter.logError('saveInbox', error);
+      return false;
+    }
+  }
+
+  function writeDirtyRows(): void {
+    for (const id of dirtyIds) {
+      const entry = cache.findEntry(id);
+      if (entry?.id === id) writeInboxEntry(database, entry);
+      else deleteInboxEntry(database, id);
+      markPacketSeen(database, id, steadyClock.getSteadyMs());
+    }
+    steadyClock.writeCheckpoint();
+  }
+
+  function cancelScheduledFlush(): void {
+    cancelFlush?.();
+    cancelFlush = undefined;
+  }
+
+  function scheduleFlush(): void {
+    cancelFlush ??= clock.startTimeout(flushRows, WRITE_DELAY_MS);
+  }
+
+  function flushRows(): void {
+    cancelScheduledFlush();
+    if (dirtyIds.size === 0) return;
+    if (tryTransaction(writeDirtyRows)) dirtyIds.clear();
+    else scheduleFlush();
+  }
+
+  return {
+    markDirty: (id) => dirtyIds.add(id),
+    tryTransaction,
+    flushRows,
+    scheduleFlush,
+    resetState: () => {
+      cancelScheduledFlush();
+      dirtyIds.clear();
+    },
+  };
+}
