@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@formatjs',
   '@noble',
+  '@scure',
   '@ark',
   'arktype',
   'arkregex',
