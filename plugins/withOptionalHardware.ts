@@ -2,6 +2,7 @@ import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const OPTIONAL_FEATURES = [
   'android.hardware.bluetooth',
+  'android.hardware.bluetooth_le',
   'android.hardware.camera',
   'android.hardware.camera.autofocus',
   'android.hardware.location',

@@ -1,17 +1,18 @@
+import { BluetoothRadioModule } from '../../modules/bluetooth-radio';
 import { NearbyMeshModule } from '../../modules/nearby-mesh';
 import type { MeshTransport } from '../ports/MeshTransport';
 
 export function createMeshTransport(): MeshTransport {
   return {
-    startMesh: (serviceNotification) => NearbyMeshModule.startMesh(serviceNotification),
+    startMesh: () => NearbyMeshModule.startMesh(),
     stopMesh: () => NearbyMeshModule.stopMesh(),
     // The platform queues the frame and reports no progress.
     sendFrame: (peerId, bytes) => {
       NearbyMeshModule.sendFrame(peerId, bytes);
       return Promise.resolve();
     },
-    // On Android each `sendFrame` call renews the wake lock, also for an unknown peer.
-    extendWakeLock: () => NearbyMeshModule.sendFrame('', Uint8Array.of(0)),
+    // The radio's wake lock serves both transports, also while the radio is stopped.
+    extendWakeLock: (durationMs) => void BluetoothRadioModule.extendWakeLock(durationMs),
     subscribe: (listener) => {
       const subscriptions = [
         NearbyMeshModule.addListener('onMeshStatusChanged', ({ status }) =>

@@ -4,10 +4,14 @@ import { createEmitter } from '../core/createEmitter';
 import { createMicrophone } from './createMicrophone';
 import { createSystemClock } from './createSystemClock';
 
-const mockSetSampleRate = jest.fn();
+const mockAllowAlerts = jest.fn();
+const mockRestoreSession = jest.fn();
 
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({ setPreferredSampleRate: (rateHz) => mockSetSampleRate(rateHz) }),
+  requireNativeModule: () => ({
+    allowAlertsDuringRecording: () => mockAllowAlerts(),
+    restorePlaybackSession: (rateHz) => mockRestoreSession(rateHz),
+  }),
 }));
 jest.mock('expo-audio', () => ({ AudioModule: { AudioStream: jest.fn() } }));
 
@@ -24,7 +28,8 @@ function emitBuffer() {
 }
 
 beforeEach(() => {
-  mockSetSampleRate.mockReset();
+  mockAllowAlerts.mockReset();
+  mockRestoreSession.mockReset();
   buffers = createEmitter();
   logger = { logError: jest.fn() };
   stream = {
@@ -124,17 +129,23 @@ it('closes a stream that was stopped during a restart once that restart complete
   expect(stream.release).toHaveBeenCalledTimes(1);
 });
 
-it('restores the hardware sample rate after stop on iOS', async () => {
+it('enables haptics during a capture on iOS', async () => {
+  await startCapture();
+
+  expect(mockAllowAlerts).toHaveBeenCalledTimes({ ios: 1, android: 0 }[Platform.OS]);
+});
+
+it('restores the playback session after stop on iOS', async () => {
   const capture = await startCapture();
 
   capture.stop();
 
-  expect(mockSetSampleRate.mock.calls).toEqual({ ios: [[48000]], android: [] }[Platform.OS]);
+  expect(mockRestoreSession.mock.calls).toEqual({ ios: [[48000]], android: [] }[Platform.OS]);
 });
 
-it('logs a hardware sample rate that cannot be restored on iOS', async () => {
+it('logs a playback session that cannot be restored on iOS', async () => {
   const capture = await startCapture();
-  mockSetSampleRate.mockImplementation(() => {
+  mockRestoreSession.mockImplementation(() => {
     throw new Error('session error');
   });
 

@@ -15,13 +15,13 @@ const STALL_CHECK_INTERVAL_MS = 500;
 const STALL_CHECK_COUNT = 2;
 
 export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): Microphone {
-  /** On iOS the stream leaves its rate as the session's preference, which would limit playback to 8 kHz. */
-  function restoreSampleRate(): void {
+  /** Capture works without `changeSession`, so its error is only logged. */
+  function changeIosSession(operation: string, changeSession: () => void): void {
     if (Platform.OS !== 'ios') return;
     try {
-      SystemVolumeModule.setPreferredSampleRate(HARDWARE_SAMPLE_RATE_HZ);
+      changeSession();
     } catch (error) {
-      logger.logError('restoreSampleRate', error);
+      logger.logError(operation, error);
     }
   }
 
@@ -36,17 +36,25 @@ export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logge
       listener(new Float32Array(data), sampleRate);
     });
 
+    async function startStream(): Promise<void> {
+      await stream.start();
+      changeIosSession('allowAlertsDuringRecording', () => SystemVolumeModule.allowAlertsDuringRecording());
+    }
+
     function releaseStream(): void {
       stream.stop();
       stream.release();
-      restoreSampleRate();
+      // The stream leaves the session without an output route, and at a rate that limits playback to 8 kHz.
+      changeIosSession('restorePlaybackSession', () =>
+        SystemVolumeModule.restorePlaybackSession(HARDWARE_SAMPLE_RATE_HZ),
+      );
     }
 
     async function restartStream(): Promise<void> {
       isRestarting = true;
       try {
         stream.stop();
-        await stream.start();
+        await startStream();
       } finally {
         isRestarting = false;
         checksSinceLastBuffer = 0;
@@ -62,7 +70,7 @@ export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logge
     }
 
     try {
-      await stream.start();
+      await startStream();
     } catch (error) {
       subscription.remove();
       releaseStream();

@@ -1,6 +1,6 @@
 import { AppRegistry, Platform } from 'react-native';
 
-/** Equals `HEADLESS_TASK_KEY` in the Kotlin of the nearby-mesh and background-timers modules. */
+/** Equals `HEADLESS_TASK_KEY` in the Kotlin of the background-timers and bluetooth-radio modules. */
 const HEADLESS_TASK_KEY = 'BackgroundTimers';
 
 /**

@@ -19,7 +19,7 @@ function sortNames(names) {
 
 /** Returns the methods that the binding declares for `platform`: untagged, or tagged `@platform` with it. */
 function getBindingMethods(binding, platform) {
-  const methods = [...binding.matchAll(/(?:@platform (\w+)\s+\*\/\n)? {2}(\w+)\(.*\): (Promise)?.*;/g)];
+  const methods = [...binding.matchAll(/(?:@platform (\w+)\s+\*\/\n)? {2}(\w+)\([^)]*\): (Promise)?.*;/g)];
   return methods
     .filter(([, taggedPlatform = platform]) => taggedPlatform === platform)
     .map(([, , name, promise]) => ({ name, isAsync: promise !== undefined }));
@@ -28,8 +28,15 @@ function getBindingMethods(binding, platform) {
 describe.each([
   ['background-timers', 'android', '.kt'],
   ['backup-exclusion', 'ios', '.swift'],
+  ['bluetooth-radio', 'ios', '.swift'],
+  ['bluetooth-radio', 'android', '.kt'],
+  ['boot-clock', 'ios', '.swift'],
+  ['boot-clock', 'android', '.kt'],
   ['nearby-mesh', 'ios', '.swift'],
   ['nearby-mesh', 'android', '.kt'],
+  ['notifier', 'ios', '.swift'],
+  ['notifier', 'android', '.kt'],
+  ['permission-reset', 'android', '.kt'],
   ['system-volume', 'ios', '.swift'],
   ['system-volume', 'android', '.kt'],
   ['torch', 'ios', '.swift'],
@@ -79,12 +86,33 @@ describe('nearby-mesh status values', () => {
   it('are a subset of those of the binding on iOS', () => {
     const statuses = findCaptures(readSource('nearby-mesh', 'MeshEvent.swift'), /"([\w-]+)"/g);
 
-    expect(statuses).toEqual(['stopped', 'running', 'permission-refused']);
+    expect(statuses).toEqual(['stopped', 'running', 'permission-refused', 'failed']);
     expect(bindingStatuses).toEqual(expect.arrayContaining(statuses));
   });
 });
 
-it.each(['background-timers', 'nearby-mesh'])(
+describe.each([
+  ['RadioEvent.swift', ['location-off', 'scan']],
+  ['RadioEvent.kt', []],
+])('bluetooth-radio %s', (fileName, unusedValues) => {
+  it('has the event keys and values of the binding', () => {
+    const binding = readSource('bluetooth-radio', 'index.ts');
+    const types = findCaptures(binding, /type (?:RadioStatus|NativeRadioEvent) =(.+?);\n\n/gs).join();
+    const bindingStrings = [...findCaptures(types, /'([\w-]+)'/g), ...findCaptures(types, /(\w+)\??:/g)];
+
+    const nativeStrings = findCaptures(readSource('bluetooth-radio', fileName), /"([\w-]+)"/g);
+
+    expect(sortNames([...nativeStrings, ...unusedValues])).toEqual(sortNames(bindingStrings));
+  });
+});
+
+it('has no localised Android resources, because every notification text comes from JS', () => {
+  const fileNames = readdirSync(path.join(PROJECT_DIRECTORY, 'modules'), { recursive: true });
+
+  expect(fileNames.filter((fileName) => fileName.endsWith('strings.xml'))).toEqual([]);
+});
+
+it.each(['background-timers', 'bluetooth-radio'])(
   '%s starts the Headless JS task under the key that JS registers',
   (moduleName) => {
     const adapter = readFileSync(`${PROJECT_DIRECTORY}/src/adapters/registerTimerTask.ts`, 'utf8');
