@@ -25,7 +25,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     // Cryptography is used for signatures only, which is exempt from export documentation.
     config: { usesNonExemptEncryption: false },
+    // Lets a distress notification pass Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
+      // The expo-audio and expo-location plugins add their own modes.
+      UIBackgroundModes: ['bluetooth-central', 'bluetooth-peripheral'],
+      NSBluetoothAlwaysUsageDescription: purposeStrings.NSBluetoothAlwaysUsageDescription,
       // Equals `meshServiceType` in the nearby-mesh module.
       NSBonjourServices: ['_sos-beacon._tcp'],
       NSLocalNetworkUsageDescription: purposeStrings.NSLocalNetworkUsageDescription,
@@ -39,11 +44,16 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
           NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
         },
+        // The bluetooth-radio module stores its configuration for a relaunch.
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+        },
       ],
     },
   },
 
-  // The mesh and torch modules declare their permissions and foreground services in their own manifests.
+  // The local modules declare their permissions and foreground services in their own manifests.
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -107,6 +117,7 @@ const config: ExpoConfig = {
     ],
     ['expo-splash-screen', { backgroundColor: BLACK, image: './assets/images/splash.png', imageWidth: 160 }],
     './plugins/withAndroidPrivacy',
+    './plugins/withBluetoothRelaunch',
     './plugins/withOptionalHardware',
   ],
 };

@@ -3,6 +3,7 @@ import { prebuildProject } from './prebuildProject';
 
 const FONT_FILES = ['JetBrainsMono-Regular.ttf', 'JetBrainsMono-Bold.ttf', 'JetBrainsMono-ExtraBold.ttf'];
 const PURPOSE_STRING_KEYS = [
+  'NSBluetoothAlwaysUsageDescription',
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
@@ -37,7 +38,16 @@ describe('Android', () => {
 
   it('links the local modules', () => {
     expect(project.androidModuleNames).toEqual(
-      expect.arrayContaining(['background-timers', 'nearby-mesh', 'system-volume', 'torch']),
+      expect.arrayContaining([
+        'background-timers',
+        'bluetooth-radio',
+        'boot-clock',
+        'nearby-mesh',
+        'notifier',
+        'permission-reset',
+        'system-volume',
+        'torch',
+      ]),
     );
   });
 
@@ -78,8 +88,8 @@ describe('Android', () => {
   });
 
   it('declares foreground services for sound, the mesh, the torch and location', () => {
-    expect(findCaptures(readManifests('release'), /foregroundServiceType="(\w+)"/g)).toEqual(
-      expect.arrayContaining(['mediaPlayback', 'connectedDevice', 'specialUse', 'location']),
+    expect(findCaptures(readManifests('release'), /foregroundServiceType="([\w|]+)"/g)).toEqual(
+      expect.arrayContaining(['mediaPlayback', 'connectedDevice|location', 'specialUse', 'location']),
     );
   });
 
@@ -101,7 +111,7 @@ describe('Android', () => {
     ]);
   });
 
-  it.each(['bluetooth', 'camera', 'location', 'microphone', 'wifi'])(
+  it.each(['bluetooth', 'bluetooth_le', 'camera', 'location', 'microphone', 'wifi'])(
     'does not require %s hardware',
     (name) => {
       expect(readManifest('main')).toContain(`"android.hardware.${name}" android:required="false"`);
@@ -133,7 +143,15 @@ describe('iOS', () => {
 
   it('links the local modules', () => {
     expect(project.appleModuleNames).toEqual(
-      expect.arrayContaining(['backup-exclusion', 'nearby-mesh', 'system-volume', 'torch']),
+      expect.arrayContaining([
+        'backup-exclusion',
+        'bluetooth-radio',
+        'boot-clock',
+        'nearby-mesh',
+        'notifier',
+        'system-volume',
+        'torch',
+      ]),
     );
   });
 
@@ -161,11 +179,42 @@ describe('iOS', () => {
   });
 
   it('declares exactly the documented background modes', () => {
-    expect(getPlistStrings('UIBackgroundModes').sort()).toEqual(['audio', 'fetch', 'location']);
+    expect(getPlistStrings('UIBackgroundModes').sort()).toEqual([
+      'audio',
+      'bluetooth-central',
+      'bluetooth-peripheral',
+      'fetch',
+      'location',
+    ]);
   });
 
-  it('has no entitlements', () => {
-    expect(project.readFile('ios/SOSBeacon/SOSBeacon.entitlements')).not.toContain('<key>');
+  it('has the time-sensitive notification entitlement and no other', () => {
+    const entitlements = project.readFile('ios/SOSBeacon/SOSBeacon.entitlements');
+
+    expect(findCaptures(entitlements, /<key>(.+)<\/key>/g)).toEqual([
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
+  });
+
+  it.each([
+    ['SystemBootTime', '35F9.1'],
+    ['UserDefaults', 'CA92.1'],
+  ])('declares the required-reason API %s with reason %s', (category, reason) => {
+    const manifest = project.readFile('ios/SOSBeacon/PrivacyInfo.xcprivacy');
+    const entries = findCaptures(manifest, /<dict>((?:(?!<dict>).)*?)<\/dict>/gs);
+
+    expect(entries.find((entry) => entry.includes(category))).toContain(reason);
+  });
+
+  it('restores the Bluetooth managers at launch', () => {
+    expect(project.appDelegateSubscriberNames).toContain('BluetoothRadioAppDelegateSubscriber');
+  });
+
+  it('observes the notification that the radio posts after a relaunch', () => {
+    const source = project.readFile('modules/bluetooth-radio/ios/Relaunch.swift');
+    const [notificationName] = findCaptures(source, /(Notification\.Name\(.+\))/g);
+
+    expect(project.readFile('ios/SOSBeacon/AppDelegate.swift')).toContain(`name: ${notificationName},`);
   });
 
   it('adopts the scene life cycle', () => {

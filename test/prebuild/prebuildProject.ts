@@ -43,6 +43,7 @@ export function prebuildProject() {
   return {
     androidModuleNames: androidModules.map(({ packageName }) => packageName),
     appleModuleNames: appleModules.map(({ packageName }) => packageName),
+    appDelegateSubscriberNames: appleModules.flatMap(({ appDelegateSubscribers }) => appDelegateSubscribers),
     /** The release manifests of the linked npm packages and local modules. Maven libraries are not fetched. */
     libraryManifests,
     hasFile: (relativePath) => existsSync(path.join(directory, relativePath)),
