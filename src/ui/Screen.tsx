@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from './tokens';
+import { ScrollAreaContext, useScrollArea } from './useScrollArea';
 
 const MAX_NOTICES_HEIGHT_RATIO = 0.3;
 
@@ -19,7 +20,9 @@ interface Props {
 export function Screen({ header, children, notices, footer, hasOwnScroll = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
+  const { viewportHeight } = scrollArea;
   const [contentHeight, setContentHeight] = useState(0);
   // A line above the footer shows that the content continues below it.
   const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
@@ -31,16 +34,17 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            {...scrollProps}
+            ref={scrollViewRef}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             persistentScrollbar
-            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
             onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
             style={styles.fill}
             contentContainerStyle={styles.content}
           >
-            {children}
+            <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
           </ScrollView>
         )}
         <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>

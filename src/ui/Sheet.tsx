@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useRef } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -6,6 +6,10 @@ import { Column } from './layout';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { colors, doubleTapGuardsMs, radii, sizes, spacing } from './tokens';
+import { ScrollAreaContext, useScrollArea } from './useScrollArea';
+
+/** The notices that a sheet repeats above its actions, since it covers those of the screen. */
+export const SheetNoticesContext = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -32,6 +36,9 @@ export function Sheet({
   hasUnsavedInput = false,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const notices = useContext(SheetNoticesContext);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
   return (
     <Modal
       transparent
@@ -56,6 +63,8 @@ export function Sheet({
             style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
           >
             <ScrollView
+              {...scrollProps}
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               tabIndex={0}
               contentContainerStyle={styles.content}
@@ -66,9 +75,12 @@ export function Sheet({
                 </Text>
                 {body !== undefined && <Text tone="secondary">{body}</Text>}
               </Column>
-              {children}
+              <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
             </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+            <View style={styles.actions}>
+              {notices}
+              {actions}
+            </View>
           </View>
         </SlideIn>
         <DoubleTapGuard durationMs={doubleTapGuardsMs.sheet} />

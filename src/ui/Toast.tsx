@@ -12,11 +12,12 @@ interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
   action?: { label: string; onPress: () => void };
   /** A second control, such as an `IconButton`. */
   accessory?: ReactNode;
+  /** Reserved for news of an emergency. */
   isHighlighted?: boolean;
 }
 
 /** A short report above a screen's actions. */
-export function Toast({ icon, title, detail, action, accessory, isHighlighted = true }: Props): ReactNode {
+export function Toast({ icon, title, detail, action, accessory, isHighlighted = false }: Props): ReactNode {
   const cardStyle = useCardStyle(isHighlighted);
   const actionText = action && !accessory && (
     <Text variant="label" tone="accent">
@@ -52,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs + 2,
   },
   content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  accessory: { marginRight: -spacing.xs - 1 },
+  accessory: { marginEnd: -spacing.xs - 1 },
 });

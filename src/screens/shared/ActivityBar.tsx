@@ -34,7 +34,6 @@ export function ActivityBar({ ownActivity }: { ownActivity?: ActivityId }): Reac
         icon={icon}
         title={title}
         detail={otherTitles.length > 0 ? joinDetails(...otherTitles) : undefined}
-        isHighlighted={false}
         action={{
           label: t('common.open'),
           onPress: () => (otherTitles.length > 0 ? setIsListOpen(true) : openActivity(mainActivity)),

@@ -40,6 +40,7 @@ export function AlertOutlet({ canOpen = true }: { canOpen?: boolean }): ReactNod
     <Toast
       {...describeAlert(t, alert)}
       icon={ALERT_ICONS[alert.type]}
+      isHighlighted
       action={action}
       accessory={<IconButton icon={X} label={t('common.dismiss')} onPress={alerts.dismissAlert} />}
     />

@@ -3,12 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { SheetNoticesContext } from '../../ui/Sheet';
 import { doubleTapGuardsMs } from '../../ui/tokens';
 import { ActivityBar } from './ActivityBar';
 import { AlertOutlet } from './AlertOutlet';
 import { goBack } from './goBack';
 import { ToastOutlet } from './ToastOutlet';
 import type { ActivityId } from './useActivities';
+
+const SHEET_NOTICES = <ToastOutlet isErrorOnly />;
 
 interface Props {
   title: string;
@@ -36,7 +39,7 @@ export function AppScreen({
   // Home is not opened by a tap, and its SOS button must respond from the first frame.
   const [wasPushed] = useState(() => router.canGoBack());
   return (
-    <>
+    <SheetNoticesContext value={SHEET_NOTICES}>
       <Screen
         header={
           <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
@@ -56,6 +59,6 @@ export function AppScreen({
         {children}
       </Screen>
       {wasPushed && <DoubleTapGuard durationMs={doubleTapGuardsMs.screen} />}
-    </>
+    </SheetNoticesContext>
   );
 }

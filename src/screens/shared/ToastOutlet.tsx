@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { Toast } from '../../ui/Toast';
 import { useServices } from './useServices';
 
-export function ToastOutlet(): ReactNode {
+export function ToastOutlet({ isErrorOnly = false }: { isErrorOnly?: boolean }): ReactNode {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
-  if (!toast) return null;
+  if (!toast || (isErrorOnly && toast.tone !== 'error')) return null;
 
   const { tone, title, detail, action } = toast;
   const dismissingAction = action && {
