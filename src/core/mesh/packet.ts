@@ -2,8 +2,12 @@ import { HOUR_MS } from '../time';
 
 /** The origin sends with this `ttl`. It is also the upper bound of `hops`. */
 export const MAX_TTL = 5;
+/** The `ttl` that a phone reports for a packet that its user wrote. No copy can raise it. */
+export const AUTHOR_TTL = MAX_TTL + 1;
 export const MAX_SEQUENCE = 2 ** 31 - 1;
-export const PACKET_LIFETIME_MS = 6 * HOUR_MS;
+/** The revision of an unsigned packet with `ts` 0. */
+export const MIN_REVISION = -(2 ** 32);
+export const PACKET_LIFETIME_MS = 72 * HOUR_MS;
 
 /** The fields that a signature covers. A received packet may have more, which relays preserve. */
 export interface PacketContent {
@@ -44,29 +48,43 @@ export interface Packet extends PacketContent {
 
 export interface StoredPacket {
   packet: Packet;
-  /** Creation time of the revision on the steady clock. It replaces `packet.ageSeconds`. */
-  createdAtMs: number;
+  /** Creation time of the revision. It replaces `packet.ageSeconds`. */
+  createdAtSteadyMs: number;
   /** This user wrote the message or reply. */
   isOwn: boolean;
+  /** If false, the packet leaves only while it is repeated: an own distress message, or a scanned packet. */
+  isOffered: boolean;
+  /** The peer that first delivered the id. */
+  sourcePeerId?: string;
 }
 
-/** What a phone holds of one id. */
+/** What a phone stores of one id. */
 export interface PacketVersion {
-  sequence: number;
+  /** The result of `getRevision`. */
+  revision: number;
+  /** `AUTHOR_TTL` on the author's phone. */
   ttl: number;
 }
-
-export type SummaryEntry = [id: string, sequence: number, ttl: number];
 
 /** An unsigned packet has sequence 0. */
 export function getSequence(packet: PacketContent): number {
   return packet.sequence ?? 0;
 }
 
-export function getVersion(packet: Packet): PacketVersion {
-  return { sequence: getSequence(packet), ttl: packet.ttl };
+/** Orders the packets of one id: unsigned ones, which are negative, by `ts`, then signed ones by `sequence`. */
+export function getRevision(packet: PacketContent): number {
+  const sequence = getSequence(packet);
+  if (sequence > 0) return sequence;
+  return Math.min(MIN_REVISION + Math.max(0, Math.floor(packet.ts)), -1);
 }
 
-export function createSummaryEntry(packet: Packet): SummaryEntry {
-  return [packet.id, getSequence(packet), packet.ttl];
+/** A packet that is not offered has `ttl` 0, so that any copy from a peer raises it. */
+export function getVersion({ packet, isOwn, isOffered }: StoredPacket): PacketVersion {
+  const relayTtl = isOffered ? packet.ttl : 0;
+  return { revision: getRevision(packet), ttl: isOwn ? AUTHOR_TTL : relayTtl };
+}
+
+/** Only the original sender transmits a signed packet with `hops` 0. */
+export function isFromOriginalSender(packet: Packet): boolean {
+  return getSequence(packet) > 0 && packet.hops === 0;
 }

@@ -4,7 +4,7 @@ import { countCodePoints, MAX_SENDER_TAG_LENGTH, MAX_TEXT_LENGTH } from '../mess
 import { getSequence, MAX_SEQUENCE, MAX_TTL, type Packet } from './packet';
 
 /** The limit applies to the JSON form, whichever form carries the packet. */
-export const MAX_PACKET_BYTES = 2048;
+const MAX_PACKET_BYTES = 2048;
 /** About 30 years. A larger value would overflow a date. */
 const MAX_AGE_SECONDS = 10 ** 9;
 

@@ -1,105 +1,95 @@
-import { isSafeText } from '../message/templates';
-import { SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import {
+  AUTHOR_TTL,
+  getRevision,
   getSequence,
+  getVersion,
+  isFromOriginalSender,
   MAX_TTL,
   type Packet,
-  PACKET_LIFETIME_MS,
   type PacketVersion,
   type StoredPacket,
 } from './packet';
 
-// The rule numbers are those of docs/mesh.md. `nowMs` is a time on the steady clock.
+// The rule numbers are those of docs/mesh.md.
 
 export const REPEAT_INTERVAL_MS = 10 * SECOND_MS;
-export const SUMMARY_TIMEOUT_MS = 10 * SECOND_MS;
-export const ACKNOWLEDGEMENT_DELAY_MS = SECOND_MS;
-export const MAX_STORED_PACKET_COUNT = 500;
 const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /** The two fields that a phone sets on the copy that it sends. */
 export type Route = Pick<Packet, 'ttl' | 'hops'>;
 
-export function getAgeMs({ createdAtMs }: StoredPacket, nowMs: number): number {
-  return Math.max(0, nowMs - createdAtMs);
+export interface Transmission extends Route {
+  /** `ttl-update`: the peer has this revision, and only gains `ttl`. */
+  type: 'packet' | 'ttl-update';
 }
 
-/** Rule 2: a packet is kept until it is 6 h old. */
-export function isExpired(stored: StoredPacket, nowMs: number): boolean {
-  return getAgeMs(stored, nowMs) >= PACKET_LIFETIME_MS;
+const ORIGIN_ROUTE: Route = { ttl: MAX_TTL, hops: 0 };
+
+export function getAgeMs({ createdAtSteadyMs }: StoredPacket, nowSteadyMs: number): number {
+  return Math.max(0, nowSteadyMs - createdAtSteadyMs);
 }
 
-/** Rule 2: a copy matters only if it has a higher sequence or a higher `ttl`. */
-export function isImprovement(copy: PacketVersion, held: PacketVersion | undefined): boolean {
-  return held === undefined || copy.sequence > held.sequence || copy.ttl > held.ttl;
+function addHop(hops: number): number {
+  return Math.min(hops + 1, MAX_TTL);
 }
 
-/** Rule 2, applied to what a peer is known to hold. */
-export function mergeVersions(copy: PacketVersion, held: PacketVersion | undefined): PacketVersion {
-  return { sequence: Math.max(copy.sequence, held?.sequence ?? 0), ttl: Math.max(copy.ttl, held?.ttl ?? 0) };
+/** Rule 1. An unsigned copy was created by this phone, so its `hops` already counts this link. */
+export function getRepeatRoute({ packet, isOwn }: StoredPacket): Route {
+  if (isOwn) return ORIGIN_ROUTE;
+  return { ttl: MAX_TTL, hops: getSequence(packet) > 0 ? addHop(packet.hops) : packet.hops };
 }
 
-/** Rule 2: keeps the highest sequence, and the highest `ttl` with that copy's `hops`. */
-export function mergePacket(copy: Packet, held: StoredPacket | undefined, nowMs: number): StoredPacket {
-  const received = { packet: copy, createdAtMs: nowMs - (copy.ageSeconds ?? 0) * SECOND_MS, isOwn: false };
-  if (!held) return received;
-  const { packet, createdAtMs } = getSequence(copy) > getSequence(held.packet) ? received : held;
-  const { ttl, hops } = copy.ttl > held.packet.ttl ? copy : held.packet;
-  return { packet: { ...packet, ttl, hops }, createdAtMs, isOwn: held.isOwn };
+/** Rule 2: any other copy is a duplicate. */
+export function hasHigherRevisionOrTtl(received: PacketVersion, stored: PacketVersion): boolean {
+  return received.revision > stored.revision || received.ttl > stored.ttl;
 }
 
-/** Rules 4 and 5: returns the route of the copy that the peer should get, or null if it needs none. */
-export function decideRelay(packet: Packet, peerVersion: PacketVersion | undefined): Route | null {
-  const route = { ttl: packet.ttl - 1, hops: Math.min(packet.hops + 1, MAX_TTL) };
-  if (!peerVersion) return route.ttl >= 1 ? route : null;
-  if (peerVersion.sequence < getSequence(packet)) return { ...route, ttl: Math.max(route.ttl, 1) };
-  // A peer with a newer revision sends that first, and then gains `ttl` from this phone's copy of it.
-  if (peerVersion.sequence > getSequence(packet)) return null;
-  return route.ttl > peerVersion.ttl ? route : null;
+/** Rule 2, applied to what a peer is known to store. */
+export function mergeVersions(received: PacketVersion, stored: PacketVersion = received): PacketVersion {
+  return { revision: Math.max(received.revision, stored.revision), ttl: Math.max(received.ttl, stored.ttl) };
 }
 
-/** Rule 1: the user's own call for help is sent only by its broadcast, but "Safe" and replies keep spreading. */
-function decideOwnOffer(packet: Packet, peerVersion: PacketVersion | undefined): Route | null {
-  if (!isSafeText(packet.text) && packet.replyTo === undefined) return null;
-  const isNeeded = isImprovement({ sequence: getSequence(packet), ttl: MAX_TTL }, peerVersion);
-  return isNeeded ? { ttl: MAX_TTL, hops: 0 } : null;
+/** Rule 2: keeps the highest revision, and the highest `ttl` with that copy's `hops`. */
+export function mergePackets(received: StoredPacket, stored: StoredPacket = received): StoredPacket {
+  const content = getRevision(received.packet) > getRevision(stored.packet) ? received : stored;
+  const route = getVersion(received).ttl > getVersion(stored).ttl ? received : stored;
+  return {
+    ...stored,
+    packet: { ...content.packet, ttl: route.packet.ttl, hops: route.packet.hops },
+    createdAtSteadyMs: content.createdAtSteadyMs,
+    isOffered: route.isOffered,
+  };
 }
 
-/** Returns the route on which a stored packet goes to a peer, or null if it does not. */
-export function decideOffer(
-  stored: StoredPacket,
+/** Rules 4 and 5: returns what a peer with `peerVersion` needs of `stored`, or null if it needs nothing. */
+export function decideTransmission(
+  { packet, isOwn, isOffered }: StoredPacket,
   peerVersion: PacketVersion | undefined,
-  nowMs: number,
-): Route | null {
-  if (isExpired(stored, nowMs)) return null;
-  return stored.isOwn ? decideOwnOffer(stored.packet, peerVersion) : decideRelay(stored.packet, peerVersion);
+): Transmission | null {
+  if (!isOffered) return null;
+  const { ttl, hops } = isOwn ? ORIGIN_ROUTE : { ttl: packet.ttl - 1, hops: addHop(packet.hops) };
+  if (!peerVersion) return ttl >= 1 ? { type: 'packet', ttl, hops } : null;
+  const revision = getRevision(packet);
+  if (peerVersion.revision < revision) return { type: 'packet', ttl: Math.max(ttl, 1), hops };
+  // A peer with a newer revision sends that first, and then gains `ttl` from this phone's copy of it.
+  if (peerVersion.revision > revision) return null;
+  return ttl > peerVersion.ttl ? { type: 'ttl-update', ttl, hops } : null;
 }
 
-/** Returns the packet to send: its age includes the time for which this phone held it. */
-export function createCopy(stored: StoredPacket, { ttl, hops }: Route, nowMs: number): Packet {
-  return { ...stored.packet, ttl, hops, ageSeconds: Math.round(getAgeMs(stored, nowMs) / SECOND_MS) };
+/** Returns the packet to send. Its age includes the time for which this phone has stored it. */
+export function createCopy(stored: StoredPacket, { ttl, hops }: Route, nowSteadyMs: number): Packet {
+  return { ...stored.packet, ttl, hops, ageSeconds: Math.round(getAgeMs(stored, nowSteadyMs) / SECOND_MS) };
 }
 
-/** Returns what the sender of `copy` holds at least. Rule 5 sends `ttl` 1 without having held 2. */
+/** Returns what the peer that sent `copy` stores at least. Rule 5 sends `ttl` 1 without having stored 2. */
 export function inferSenderVersion(copy: Packet): PacketVersion {
-  return { sequence: getSequence(copy), ttl: copy.ttl > 1 ? copy.ttl + 1 : 1 };
+  const relayTtl = copy.ttl > 1 ? Math.min(copy.ttl + 1, MAX_TTL) : 1;
+  return { revision: getRevision(copy), ttl: isFromOriginalSender(copy) ? AUTHOR_TTL : relayTtl };
 }
 
-/** Rule 6: 10 s after the first attempt, then doubling. */
+/** Rule 6: 10, 20 and 40 s, then once a minute. */
 export function getRetryDelayMs(attemptCount: number): number {
-  return FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
-}
-
-/** Returns the oldest packet that is not the user's own. */
-export function selectEviction(packets: readonly StoredPacket[]): StoredPacket | undefined {
-  let oldest: StoredPacket | undefined;
-  for (const stored of packets) {
-    if (!stored.isOwn && (!oldest || stored.createdAtMs < oldest.createdAtMs)) oldest = stored;
-  }
-  return oldest;
-}
-
-/** Orders the user's own packets first, then the newest, since a link may end at any moment. */
-export function compareSendPriority(first: StoredPacket, second: StoredPacket): number {
-  return Number(second.isOwn) - Number(first.isOwn) || second.createdAtMs - first.createdAtMs;
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
 }

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { MeshTransportEvent, MeshTransportStatus } from '../../ports/MeshTransport';
+import type { BaseServices } from '../createBaseServices';
 import { isNoticeAcknowledged } from '../createSettingsService';
-import type { MeshNode } from './createMeshNode';
-import type { MeshContext } from './MeshContext';
+import type { MeshNode } from '../relay/MeshRelay';
 
 export type MeshStatus =
   | 'off'
@@ -32,8 +32,8 @@ export interface MeshService {
 type PromptPolicy = 'always' | 'if-undetermined' | 'never';
 
 /** Runs the radio while the notice is acknowledged and the mesh is switched on. */
-export function createMeshService(context: MeshContext, node: MeshNode): MeshService {
-  const { errorReporter, packetStore, permissions, settings, t } = context;
+export function createMeshService(context: BaseServices, node: MeshNode): MeshService {
+  const { errorReporter, permissions, settings, t } = context;
   const { appLifecycle, meshTransport } = context.ports;
   let isEnabled = false;
   let transportStatus: MeshTransportStatus | 'starting' = 'stopped';
@@ -52,7 +52,7 @@ export function createMeshService(context: MeshContext, node: MeshNode): MeshSer
     return {
       status: getStatus(),
       peerCount: node.getPeerCount(),
-      relayedMessageCount: packetStore.getRelayedCount(),
+      relayedMessageCount: node.getRelayedMessageCount(),
     };
   }
 
@@ -121,7 +121,7 @@ export function createMeshService(context: MeshContext, node: MeshNode): MeshSer
   }
 
   meshTransport.subscribe(handleTransportEvent);
-  packetStore.subscribe(publishState);
+  node.subscribe(publishState);
   settings.store.subscribe(() => applySettings('always'));
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active') void startTransport('never');

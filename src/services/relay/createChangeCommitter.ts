@@ -1,0 +1,42 @@
+import type { Database } from '../../ports/Database';
+import { runTransaction } from '../../storage/runTransaction';
+import type { ErrorReporter } from '../createErrorReporter';
+
+/** A decision that has not taken effect yet. */
+export interface PendingChange {
+  /** Runs inside the caller's transaction. */
+  writeRows: () => void;
+  /** Applies the change in memory, also if the transaction failed. */
+  publish: (isSaved: boolean) => void;
+}
+
+export type CommitChanges = (changes: readonly PendingChange[]) => void;
+
+interface Dependencies {
+  database: Database;
+  errorReporter: ErrorReporter;
+}
+
+/** Writes `changes` in one transaction, then publishes them. Consecutive failures show one error toast. */
+export function createChangeCommitter({ database, errorReporter }: Dependencies): CommitChanges {
+  let hasWriteFailed = false;
+
+  function tryWriteWithoutToast(operation: string, write: () => void): boolean {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      errorReporter.logError(operation, error);
+      return false;
+    }
+  }
+
+  return (changes) => {
+    const tryWrite = hasWriteFailed ? tryWriteWithoutToast : errorReporter.tryWrite;
+    const isSaved = tryWrite('savePacket', () =>
+      runTransaction(database, () => changes.forEach(({ writeRows }) => writeRows())),
+    );
+    hasWriteFailed = !isSaved;
+    for (const { publish } of changes) publish(isSaved);
+  };
+}
