@@ -2,6 +2,10 @@ import type { SqlJsStatic } from 'sql.js';
 import type { Packet } from '../../src/core/mesh/packet';
 import type { Ports } from '../../src/ports/Ports';
 import { type BaseServices, createBaseServices } from '../../src/services/createBaseServices';
+import {
+  createLocationService,
+  type LocationService,
+} from '../../src/services/location/createLocationService';
 import { createMeshServices, type MeshServices } from '../../src/services/mesh/createMeshServices';
 import { createFakeAudioOutput } from '../fakes/createFakeAudioOutput';
 import { createFakeBillingAccount, createFakeBillingClient } from '../fakes/createFakeBillingClient';
@@ -13,6 +17,7 @@ import { createFakeTorch } from '../fakes/createFakeTorch';
 import { createFakeDevice } from '../fakes/fakeDevice';
 
 export interface SimulatedPhone extends BaseServices, MeshServices {
+  location: LocationService;
   closeDatabase: () => void;
 }
 
@@ -48,5 +53,11 @@ export function createSimulatedPhone(
   // A write-ahead log grows to 4 MB, which a thousand phones cannot afford in one process.
   base.database.execute('PRAGMA journal_mode = MEMORY');
   base.settings.acknowledgeNotice();
-  return { ...base, ...createMeshServices(base, verifyPacket), closeDatabase: () => file.close() };
+  const location = createLocationService({ ...base.ports, ...base });
+  return {
+    ...base,
+    ...createMeshServices(base, location, verifyPacket),
+    location,
+    closeDatabase: () => file.close(),
+  };
 }

@@ -47,15 +47,15 @@ export async function simulateTrace(trace: Trace, seed = 1): Promise<SimulationR
   }
 
   function sendMessage(messageIndex: number, phoneIndex: number): void {
-    const broadcast = phones[phoneIndex]?.broadcast;
-    broadcast?.startBroadcast({
-      text: TEMPLATE_TEXTS.sos,
-      senderTag: `Phone ${phoneIndex}`,
-      isLocationShared: true,
-      locationFix: { ...LOCATION, measuredAtSteadyMs: clock.getUnixMs() },
+    const phone = phones[phoneIndex];
+    if (!phone) throw new RangeError(`phoneIndex must be below ${phones.length}; received ${phoneIndex}`);
+    phone.settings.updateSettings({ senderTag: `Phone ${phoneIndex}` });
+    // The simulation runs synchronously, so the location service would never get to read its source.
+    phone.location.store.setState({
+      fix: { ...LOCATION, measuredAtSteadyMs: phone.steadyClock.getSteadyMs() },
     });
-    const id = broadcast?.store.getState().activeBroadcast?.id;
-    if (id === undefined) throw new Error(`phoneIndex ${phoneIndex} did not start a broadcast`);
+    const { id } = phone.incident.openIncident({ text: TEMPLATE_TEXTS.sos });
+    phone.broadcast.startBroadcast();
     messageIndicesById.set(id, messageIndex);
   }
 

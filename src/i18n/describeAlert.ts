@@ -1,13 +1,18 @@
+import type { Reply } from '../core/incident/reply';
 import type { MessageAlert } from '../core/message/MessageAlert';
 import { isolateText } from './isolateText';
 import { joinDetails } from './joinDetails';
 import type { Translate } from './Translate';
 import { translateMessageText } from './translateMessageText';
 
-export function describeReply(t: Translate, senderTag: string | null): string {
-  return senderTag === null
-    ? t('alerts.anonymousReply')
-    : t('alerts.reply', { name: isolateText(senderTag) });
+const REPLY_KEYS = {
+  coming: { named: 'alerts.reply', anonymous: 'alerts.anonymousReply' },
+  reported: { named: 'alerts.reportedReply', anonymous: 'alerts.anonymousReportedReply' },
+} as const;
+
+export function describeReply(t: Translate, { kind, senderTag }: Pick<Reply, 'kind' | 'senderTag'>): string {
+  const keys = REPLY_KEYS[kind];
+  return senderTag === null ? t(keys.anonymous) : t(keys.named, { name: isolateText(senderTag) });
 }
 
 /** The words of the banner, the notification and the screen-reader announcement. */
@@ -30,6 +35,9 @@ export function describeAlert(t: Translate, alert: MessageAlert): { title: strin
         detail: t('alerts.saved'),
       };
     case 'reply':
-      return { title: describeReply(t, senderTag), detail: t('alerts.keepSignalling') };
+      return {
+        title: describeReply(t, alert),
+        detail: t(alert.isToOpenIncident ? 'alerts.keepSignalling' : 'alerts.repliedAfterSafe'),
+      };
   }
 }

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { TEMPLATE_TEXTS } from '../core/message/templates';
 import { ALPINE_DISTRESS_PATTERN, MORSE_SOS_PATTERN } from '../core/signal/distressPatterns';
 import type { Pattern } from '../core/signal/pattern';
 import {
@@ -11,11 +10,8 @@ import {
 } from '../storage/beaconRepository';
 import type { BaseServices } from './createBaseServices';
 import { createBeaconWhistle, isWhistlePlaying } from './createBeaconWhistle';
-import type { LocationService } from './location/createLocationService';
-import { getDistressBroadcast, isSendingSafe } from './mesh/broadcastSelectors';
-import type { BroadcastService } from './mesh/BroadcastService';
-import { enableMesh } from './mesh/enableMesh';
-import type { Sender } from './sending/createSender';
+import type { BroadcastService } from './broadcast/createBroadcastService';
+import { getOpenRevision, type IncidentService } from './incident/IncidentService';
 import type { SignalServices } from './signals/createSignalServices';
 import type { TorchLease } from './signals/createTorchService';
 
@@ -52,8 +48,7 @@ export interface BeaconService {
 
 interface Dependencies extends Pick<SignalServices, 'audio' | 'battery' | 'light' | 'sound' | 'torch'> {
   broadcast: BroadcastService;
-  location: LocationService;
-  sender: Sender;
+  incident: IncidentService;
 }
 
 interface Outputs {
@@ -76,7 +71,7 @@ export function needsFullScreen({ lightOutput, isPowerSavingEnabled }: BeaconSes
 export function createBeaconService(base: BaseServices, dependencies: Dependencies): BeaconService {
   const { database, display, errorReporter, t } = base;
   const { clock, screenReader } = base.ports;
-  const { audio, battery, broadcast, light, location, sender, sound, torch } = dependencies;
+  const { audio, battery, broadcast, incident, light, sound, torch } = dependencies;
   let record = readBeaconRecord(database);
   const store = createStore<BeaconState>(() => ({
     session: null,
@@ -128,15 +123,8 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
   }
 
   function setBroadcastEnabled(isEnabled: boolean): void {
-    const state = broadcast.store.getState();
-    const isBroadcasting = getDistressBroadcast(state) !== null;
-    if (!isEnabled) {
-      if (isBroadcasting) broadcast.pauseBroadcast();
-      return;
-    }
-    if (isBroadcasting) enableMesh(base.settings);
-    else if (state.interruptedBroadcast) broadcast.resumeBroadcast();
-    else sender.sendMessage('mesh', TEMPLATE_TEXTS.sos);
+    if (isEnabled) broadcast.startBroadcast();
+    else broadcast.stopBroadcast();
   }
 
   function setPowerSavingEnabled(isPowerSavingEnabled: boolean): void {
@@ -192,22 +180,15 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
       },
     });
     light.stopLight();
-    releaseFunctions = [display.acquireLock('awake'), battery.startMonitoring()];
+    incident.openIncident();
+    const lease = incident.acquireLease({ channel: 'beacon', onEnd: stopBeacon });
+    releaseFunctions = [lease.release, display.acquireLock('awake'), battery.startMonitoring()];
     setOutputs({ ...switches, isBroadcastEnabled: true });
     screenReader.announceText(t('beacon.announcements.started'));
     saveRecord({ ...switches, startedAt });
-    void requestLocationIfUndetermined();
-  }
-
-  /** The prompt comes after every output has started. */
-  async function requestLocationIfUndetermined(): Promise<void> {
-    if (!base.settings.store.getState().locationIncluded) return;
-    if ((await base.permissions.refreshPermission('location')) === 'undetermined')
-      await location.requestPermission();
   }
 
   function clearState(): void {
-    broadcast.dismissInterruptedBroadcast();
     store.setState({ session: null, interruptedStartedAt: null });
     record = null;
     errorReporter.tryWrite('deleteBeaconRecord', () => deleteBeaconRecord(database));
@@ -221,11 +202,8 @@ export function createBeaconService(base: BaseServices, dependencies: Dependenci
     screenReader.announceText(t('beacon.announcements.stopped'));
   }
 
-  // The light and the whistle would contradict a broadcast "Safe".
-  broadcast.store.subscribe((state, previousState) => {
-    if (!isSendingSafe(state) || isSendingSafe(previousState)) return;
-    if (store.getState().session) stopBeacon();
-    else if (record) clearState();
+  incident.store.subscribe((state) => {
+    if (record && !getOpenRevision(state)) clearState();
   });
 
   return {

@@ -24,11 +24,11 @@ export interface Services extends BaseServices, MeshServices, QrServices, Sendin
 export function createServices(ports: Ports): Services {
   const base = createBaseServices(ports);
   const signalServices = createSignalServices(base);
-  const meshServices = createMeshServices(base);
   const location = createLocationService({ ...ports, ...base });
+  const meshServices = createMeshServices(base, location);
   const { audio } = signalServices;
-  const { broadcast, replies } = meshServices;
-  const sendingServices = createSendingServices(base, { audio, broadcast, location });
+  const { broadcast, incident, replies } = meshServices;
+  const sendingServices = createSendingServices(base, { ...meshServices, audio, location });
 
   return {
     ...base,
@@ -41,8 +41,7 @@ export function createServices(ports: Ports): Services {
     beacon: createBeaconService(base, {
       ...signalServices,
       broadcast,
-      location,
-      sender: sendingServices.sender,
+      incident,
     }),
     billing: createBillingService(base),
     get isStoragePersistent() {

@@ -25,7 +25,7 @@ async function createUsedPhone() {
   neighbour.services.sender.sendMessage('mesh', `${MARKER} neighbour`);
   await jest.advanceTimersByTimeAsync(1000);
   const [entry] = services.database.getRows('SELECT id FROM InboxMessage');
-  services.replies.sendReply(entry.id, MARKER);
+  services.replies.sendReply(entry.id, 'coming');
   services.sender.forwardMessage('mesh', services.inbox.getEntry(entry.id));
   await jest.advanceTimersByTimeAsync(100);
   return phone;
@@ -165,7 +165,7 @@ it('withdraws the offer to resume an interrupted beacon', () => {
   eraseAllData(phone.services);
 
   expect(phone.services.beacon.store.getState().interruptedStartedAt).toBeNull();
-  expect(phone.services.broadcast.store.getState().interruptedBroadcast).toBeNull();
+  expect(phone.services.incident.store.getState().revision).toBeNull();
 });
 
 it('keeps the beacon running if the rows cannot be deleted', async () => {

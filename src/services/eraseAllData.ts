@@ -5,8 +5,11 @@ import type { Services } from './createServices';
 export type EraseOutcome = 'erased' | 'unchanged' | 'incomplete';
 
 function stopActivities(services: Services): void {
-  // First, because stopping a broadcast would otherwise write its key back into the database.
-  services.mesh.resetState();
+  // First, because releasing a lease would otherwise write the incident back into the database.
+  services.incident.resetState();
+  services.forwarding.resetState();
+  services.relay.resetState();
+  services.replies.resetState();
   services.beacon.stopBeacon();
   services.beacon.dismissInterruptedBeacon();
   services.light.resetState();
@@ -14,7 +17,7 @@ function stopActivities(services: Services): void {
   services.sound.resetState();
   services.acousticSender.resetState();
   services.acousticListener.resetState();
-  services.qrCarousel.selectMessage(null);
+  services.qrCarousel.resetState();
   services.audio.resetState();
   services.torch.resetState();
   services.battery.resetState();
@@ -27,7 +30,7 @@ function resetMemory(services: Services): void {
   services.presets.resetState();
   services.savedQrCodes.reloadFromDatabase();
   services.qrScanner.resetScanner();
-  services.sender.draftStore.setState(services.sender.draftStore.getInitialState());
+  services.sender.resetState();
   services.location.resetState();
   services.alerts.dismissAlert();
   // The action of an undo toast holds a deleted item.

@@ -1,42 +1,36 @@
+import type { Reply } from '../core/incident/reply';
 import type { Database } from '../ports/Database';
 
-/** An "I'm coming" answer to the message with the id `replyTo`. */
-export interface Reply {
-  id: string;
-  replyTo: string;
-  senderTag: string | null;
-  receivedAt: number;
-  isOwn: boolean;
-}
+type ReplyRow = Omit<Reply, 'isOwn' | 'isDelivered'> & { own: number; delivered: number };
 
 /** Returns the replies in order of arrival. */
 export function readReplies(database: Database, replyTo: string): Reply[] {
   return database
-    .getRows<Omit<Reply, 'isOwn'> & { own: number }>('SELECT * FROM Reply WHERE replyTo = ? ORDER BY rowid', [
-      replyTo,
-    ])
-    .map(({ own, ...fields }) => ({ ...fields, isOwn: own === 1 }));
+    .getRows<ReplyRow>('SELECT * FROM Reply WHERE replyTo = ? ORDER BY rowid', [replyTo])
+    .map(({ own, delivered, ...fields }) => ({ ...fields, isOwn: own === 1, isDelivered: delivered === 1 }));
 }
 
-export function hasReply(database: Database, id: string): boolean {
-  return database.getRows('SELECT 1 FROM Reply WHERE id = ?', [id]).length > 0;
-}
-
-export function insertReply(database: Database, reply: Reply): void {
-  database.run('INSERT INTO Reply (id, replyTo, senderTag, receivedAt, own) VALUES (?, ?, ?, ?, ?)', [
-    reply.id,
-    reply.replyTo,
-    reply.senderTag,
-    reply.receivedAt,
-    Number(reply.isOwn),
-  ]);
-}
-
-/** Deletes the replies from before `timeMs` whose message this phone does not have. */
-export function deleteOrphanedReplies(database: Database, timeMs: number): void {
+export function writeReply(database: Database, reply: Reply): void {
   database.run(
-    `DELETE FROM Reply WHERE receivedAt < ?
-       AND replyTo NOT IN (SELECT id FROM InboxMessage) AND replyTo NOT IN (SELECT id FROM SentMessage)`,
-    [timeMs],
+    `INSERT INTO Reply (id, replyTo, kind, senderTag, createdAtSteadyMs, own, delivered)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7) ON CONFLICT (id) DO UPDATE SET delivered = ?7`,
+    [
+      reply.id,
+      reply.replyTo,
+      reply.kind,
+      reply.senderTag,
+      reply.createdAtSteadyMs,
+      Number(reply.isOwn),
+      Number(reply.isDelivered),
+    ],
+  );
+}
+
+/** Deletes the replies from before `steadyMs` whose message this phone does not have. */
+export function deleteOrphanedReplies(database: Database, steadyMs: number): void {
+  database.run(
+    `DELETE FROM Reply WHERE createdAtSteadyMs < ?
+       AND replyTo NOT IN (SELECT id FROM InboxMessage) AND replyTo NOT IN (SELECT id FROM Incident)`,
+    [steadyMs],
   );
 }

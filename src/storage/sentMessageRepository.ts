@@ -34,10 +34,7 @@ export function updateSentMessageStatus(database: Database, id: string, status: 
   database.run('UPDATE SentMessage SET status = ? WHERE id = ?', [status, id]);
 }
 
-/** Call it at launch. A broadcast that can be resumed stays `sending`. */
+/** Call it at launch. */
 export function stopInterruptedSentMessages(database: Database): void {
-  database.run(
-    `UPDATE SentMessage SET status = 'stopped'
-     WHERE status = 'sending' AND id NOT IN (SELECT id FROM MessageKey WHERE broadcasting = 1)`,
-  );
+  database.run(`UPDATE SentMessage SET status = 'stopped' WHERE status = 'sending'`);
 }

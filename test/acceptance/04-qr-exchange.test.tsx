@@ -31,7 +31,7 @@ async function scanCode(phone: TestPhone, content: string) {
 async function startBroadcast(phone: TestPhone) {
   phone.services.sender.sendMessage('mesh', 'Injured');
   await advanceTime(3000);
-  return phone.services.broadcast.store.getState().activeBroadcast!.id;
+  return phone.services.incident.store.getState().revision!.id;
 }
 
 it('gives an iPhone a QR entry with the text and tag that an Android phone shows', async () => {

@@ -19,7 +19,6 @@ it.each(SEEDS)('keeps every invariant through the random walk of seed %i', async
   for (const phone of phones) {
     await expectIdleAfterStopping(phone);
     phone.restartApp();
-    phone.services.broadcast.dismissInterruptedBroadcast();
     expectNoLostEntry(phone);
     expectNoDuplicateEntry(phone);
     expectNoUnfinishedSentMessage(phone);

@@ -107,7 +107,7 @@ describe('a launch on the dump', () => {
   it('reads the replies', async () => {
     const { services } = await launchOnDump();
 
-    expect([OWN_MESSAGE_ID, RECEIVED_MESSAGE_ID].flatMap(services.replies.getReplies)).toMatchObject([
+    expect([OWN_MESSAGE_ID, RECEIVED_MESSAGE_ID].flatMap(services.replies.loadReplies)).toMatchObject([
       { senderTag: 'Hut', isOwn: false },
       { senderTag: 'Trail2', isOwn: true },
     ]);
@@ -161,7 +161,7 @@ describe('a launch on the dump', () => {
 
   it('signs "Safe" with the stored key', async () => {
     const { neighbour, services } = await launchOnDump();
-    services.broadcast.resumeBroadcast();
+    services.sender.sendMessage('mesh', 'SOS – need help');
     await advanceSeconds(1);
 
     services.sender.sendMessage('mesh', 'Safe');

@@ -193,7 +193,7 @@ describe('damage that occurs after the integrity check', () => {
     'SeenPacket',
     'SentMessage',
     'StoredPacket',
-    'MessageKey',
+    'Incident',
     'ClockCheckpoint',
     'LightPreset',
     'SavedQr',
@@ -213,7 +213,7 @@ describe('damage that occurs after the integrity check', () => {
     phone.neighbour.services.sender.sendMessage('mesh', 'Trapped');
     await advanceSeconds(1);
 
-    phone.services.replies.getReplies('message-1');
+    phone.services.replies.loadReplies('message-1');
     await advanceSeconds(1);
 
     expect(getInboxEntries(phone)).toMatchObject([{ text: 'Trapped' }, { text: 'Injured' }]);
@@ -222,7 +222,7 @@ describe('damage that occurs after the integrity check', () => {
   it('is reported with a toast', async () => {
     const phone = await launchWithDamage('Reply');
 
-    phone.services.replies.sendReply('message-1', null);
+    phone.services.replies.sendReply('message-1', 'coming');
     await advanceSeconds(1);
 
     expect(getToast(phone)?.title).toBe('Saved data could not be opened');
@@ -231,7 +231,7 @@ describe('damage that occurs after the integrity check', () => {
   it('is reported as not persistent', async () => {
     const { services } = await launchWithDamage('ReplyTarget');
 
-    services.replies.getReplies('message-1');
+    services.replies.loadReplies('message-1');
 
     expect(services.isStoragePersistent).toBe(false);
   });

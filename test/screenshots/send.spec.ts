@@ -21,8 +21,11 @@ describeScreen(
     await phone.getByText('phone reached').waitFor();
     await captureState('sending');
 
-    const id = await phone.evaluate(({ services }) => services.broadcast.store.getState().activeBroadcast.id);
-    await peer.evaluate(({ services }, messageId) => services.replies.sendReply(messageId, 'Hut3'), id);
+    const id = await phone.evaluate(({ services }) => services.incident.store.getState().revision.id);
+    await peer.evaluate(({ services }, messageId) => {
+      services.settings.updateSettings({ senderTag: 'Hut3' });
+      services.replies.sendReply(messageId, 'coming');
+    }, id);
     await phone.getByText('Hut3 says').waitFor();
     await captureState('sending-reply');
 

@@ -2,7 +2,7 @@ import { createFakeMeshBus, type FakeMeshBus } from '../../dev/fakes/createFakeM
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import type { Packet, SummaryEntry } from '../../src/core/mesh/packet';
 import { createBaseServices } from '../../src/services/createBaseServices';
-import type { BroadcastRequest } from '../../src/services/mesh/BroadcastService';
+import { createLocationService } from '../../src/services/location/createLocationService';
 import { createMeshServices } from '../../src/services/mesh/createMeshServices';
 import { advanceSeconds, flushPromises } from './advanceSeconds';
 import { createTestHardware, type TestHardware, type TestHardwareOptions } from './createTestHardware';
@@ -11,21 +11,26 @@ import { encodeJson } from './meshPackets';
 /** Starts the app's services on `hardware`, after killing its previous process. */
 export function launchPhone(hardware: TestHardware) {
   const base = createBaseServices(hardware.createPorts());
-  const services = createMeshServices(base);
+  const services = createMeshServices(base, createLocationService({ ...base.ports, ...base }));
 
   return {
     ...base,
     ...services,
     hardware,
     getEntries: () => base.inbox.store.getState().entries,
-    getBroadcastState: services.broadcast.store.getState,
+    getProgress: () => services.broadcast.store.getState().progress,
     getMeshState: services.mesh.store.getState,
     countRows: (table: string) => base.database.getRows(`SELECT 1 FROM ${table}`).length,
-    /** Returns the id of the new message. */
-    sendMessage: (request: Partial<BroadcastRequest> = {}) => {
-      const defaults = { text: 'Injured', senderTag: 'Trail2', isLocationShared: true, locationFix: null };
-      services.broadcast.startBroadcast({ ...defaults, ...request });
-      return services.broadcast.store.getState().activeBroadcast!.id;
+    /** Broadcasts `text`, which may be "Safe", and returns the id of the incident. */
+    sendMessage: ({
+      text = 'Injured',
+      senderTag = 'Trail2',
+    }: { text?: string; senderTag?: string | null } = {}) => {
+      base.settings.updateSettings({ senderTag: senderTag ?? '' });
+      const { id } =
+        text === 'Safe' ? services.incident.closeIncident() : services.incident.openIncident({ text });
+      services.broadcast.startBroadcast();
+      return id;
     },
   };
 }
@@ -69,7 +74,7 @@ export function createMeshNetwork() {
       .map(({ value }) => value);
 
   async function addPhone(phoneId: string, options: TestHardwareOptions = {}) {
-    const phone = launchPhone(createTestHardware({ phoneId, bus, ...options }));
+    const phone = launchPhone(createTestHardware({ phoneId, bus, location: null, ...options }));
     phone.settings.acknowledgeNotice();
     await flushPromises();
     return phone;

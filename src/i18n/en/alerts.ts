@@ -7,5 +7,8 @@ export const alerts = {
   anonymousSafe: 'A sender is safe',
   reply: '{{name}} says: I’m coming',
   anonymousReply: 'Someone says: I’m coming',
+  reportedReply: '{{name}} says: I told emergency services',
+  anonymousReportedReply: 'Someone says: I told emergency services',
+  repliedAfterSafe: 'Sent before they got your “Safe”',
   keepSignalling: 'Keep signalling',
 } as const;

@@ -19,10 +19,12 @@ export const home = {
   holdForSos: 'Hold for SOS',
   holdForSosDetail: 'Light, whistle and nearby phones',
   beaconOnDetail: 'Tap to see it or stop it',
-  interruptedBeacon: 'Your beacon was interrupted',
-  interruptedBroadcast: 'Sending was interrupted',
-  interruptedBody: 'The app closed while you were calling for help.',
-  resume: 'Resume',
+  incident: {
+    started: 'Started {{age}}',
+    beaconInterrupted: 'Beacon interrupted',
+    resume: 'Resume',
+    safe: 'I’m safe',
+  },
   storageFailed: 'Saved data could not be opened',
   storageFailedDetail: 'Every signal works, but new messages and settings last only until the app closes.',
 } as const;

@@ -22,6 +22,7 @@ export const message = {
   sendReply: 'I’m coming',
   replySent: 'Reply on its way',
   replySentDetail: 'Nearby phones carry it to the sender.',
+  replyExpired: 'No phone took your reply in 3 days',
   replyWaiting: 'Reply waiting',
   replyWaitingDetail: 'It goes out when a phone is in range.',
   forward: {

@@ -10,5 +10,8 @@ export const alerts: SpanishTexts['alerts'] = {
   anonymousSafe: 'Alguien avisa que está a salvo',
   reply: '{{name}} dice: Voy en camino',
   anonymousReply: 'Alguien dice: Voy en camino',
+  reportedReply: '{{name}} dice: avisé a emergencias',
+  anonymousReportedReply: 'Alguien dice: avisé a emergencias',
+  repliedAfterSafe: 'Enviado antes de recibir tu “A salvo”',
   keepSignalling: 'Sigue con las señales',
 };

@@ -22,10 +22,12 @@ export const home: SpanishTexts['home'] = {
   holdForSos: 'Mantén para SOS',
   holdForSosDetail: 'Luz, silbato y teléfonos cerca',
   beaconOnDetail: 'Toca para verla o detenerla',
-  interruptedBeacon: 'Tu baliza se interrumpió',
-  interruptedBroadcast: 'El envío se interrumpió',
-  interruptedBody: 'La app se cerró mientras pedías ayuda.',
-  resume: 'Reanudar',
+  incident: {
+    started: 'Empezó {{age}}',
+    beaconInterrupted: 'Baliza interrumpida',
+    resume: 'Reanudar',
+    safe: 'A salvo',
+  },
   storageFailed: 'No se pudieron abrir tus datos',
   storageFailedDetail:
     'Todas las señales funcionan, pero los mensajes y ajustes nuevos se perderán al cerrar la app.',

@@ -24,6 +24,7 @@ export const message: SpanishTexts['message'] = {
   sendReply: 'Voy en camino',
   replySent: 'Respuesta en camino',
   replySentDetail: 'Los teléfonos cercanos la llevan a esta persona.',
+  replyExpired: 'Ningún teléfono recibió tu respuesta en 3 días',
   replyWaiting: 'Respuesta en espera',
   replyWaitingDetail: 'Saldrá cuando haya un teléfono al alcance.',
   forward: {

@@ -8,5 +8,8 @@ export const alerts: JapaneseTexts['alerts'] = {
   anonymousSafe: '送信者は無事です',
   reply: '{{name}}さん「今向かいます」',
   anonymousReply: '返信「今向かいます」',
+  reportedReply: '{{name}}：緊急通報しました',
+  anonymousReportedReply: '誰かから：緊急通報しました',
+  repliedAfterSafe: '「無事です」が届く前の返信です',
   keepSignalling: '合図を続けてください',
 };

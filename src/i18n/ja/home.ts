@@ -20,10 +20,12 @@ export const home: JapaneseTexts['home'] = {
   holdForSos: '長押しでSOS',
   holdForSosDetail: 'ライト・ホイッスル・近くのスマホ',
   beaconOnDetail: 'タップして確認・停止',
-  interruptedBeacon: 'SOSの発信が中断されました',
-  interruptedBroadcast: '送信が中断されました',
-  interruptedBody: '助けを呼んでいる途中でアプリが終了しました。',
-  resume: '再開',
+  incident: {
+    started: '開始：{{age}}',
+    beaconInterrupted: 'SOSの発信が中断',
+    resume: '再開',
+    safe: '無事です',
+  },
   storageFailed: '保存データを開けませんでした',
   storageFailedDetail: '合図はすべて使えます。新しいメッセージと設定は、アプリを終了すると消えます。',
 };

@@ -24,6 +24,7 @@ export const message: JapaneseTexts['message'] = {
   sendReply: '今向かいます',
   replySent: '返信を送りました',
   replySentDetail: '近くのスマホが送信者へ中継します。',
+  replyExpired: '返信は3日間どのスマホにも届きませんでした',
   replyWaiting: '返信は送信待ちです',
   replyWaitingDetail: '範囲内にスマホが見つかると送信します。',
   forward: {

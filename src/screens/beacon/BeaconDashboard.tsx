@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type BeaconSession, needsFullScreen } from '../../services/createBeaconService';
-import { getDistressBroadcast } from '../../services/mesh/broadcastSelectors';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';
@@ -22,6 +21,7 @@ import { MeshWarning } from '../shared/MeshWarning';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { ReplyCards } from '../shared/ReplyCards';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { useOpenRevision } from '../shared/useOpenRevision';
 import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
 import { BroadcastRow, LightRow, WhistleRow } from './OutputRows';
@@ -46,8 +46,8 @@ function BeaconPattern({ session }: { session: BeaconSession }): ReactNode {
 
 export function BeaconDashboard({ session }: { session: BeaconSession }): ReactNode {
   const { t } = useTranslation();
-  const { battery, beacon, broadcast, ports } = useServices();
-  const messageId = useStore(broadcast.store, (state) => getDistressBroadcast(state)?.id);
+  const { battery, beacon, ports } = useServices();
+  const messageId = useOpenRevision()?.id;
   const replies = useRepliesToOwnMessage(messageId);
   const batterySummary = useBatterySummary();
   const isBatteryLow = useStore(

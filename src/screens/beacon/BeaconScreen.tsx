@@ -39,14 +39,14 @@ function useFullScreenHandover(): void {
 
 export function BeaconScreen(): ReactNode {
   const { t } = useTranslation();
-  const { beacon, broadcast } = useServices();
+  const { beacon, incident } = useServices();
   const session = useStore(beacon.store, (state) => state.session);
   const [isSafeOffered, setIsSafeOffered] = useState(false);
   useFullScreenHandover();
 
   function stopBeacon(): void {
     beacon.stopBeacon();
-    if (broadcast.store.getState().openMessages.length > 0) setIsSafeOffered(true);
+    if (incident.store.getState().hasUnclosedIncident) setIsSafeOffered(true);
     else returnHome();
   }
 

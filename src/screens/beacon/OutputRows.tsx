@@ -12,10 +12,10 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import type { BeaconSession } from '../../services/createBeaconService';
 import { isWhistlePlaying } from '../../services/createBeaconWhistle';
-import { getDistressBroadcast } from '../../services/mesh/broadcastSelectors';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useClockValue } from '../shared/useClockValue';
 import { useMeshStatus } from '../shared/useMeshStatus';
+import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 
 /** A shorter gap lies between two blasts, and is too short to hear an answer. */
@@ -72,12 +72,14 @@ export function WhistleRow(): ReactNode {
 export function BroadcastRow(): ReactNode {
   const { t } = useTranslation();
   const { beacon, broadcast } = useServices();
-  const distressBroadcast = useStore(broadcast.store, getDistressBroadcast);
+  const distressBroadcast = useStore(broadcast.store, (state) => state.progress);
+  const revision = useOpenRevision();
   const { isRunning, peerCount, title } = useMeshStatus();
 
   function getDetail(): string {
-    if (!distressBroadcast) return t('beacon.off');
-    const { acknowledgedPeerCount: reachedCount, location, text } = distressBroadcast;
+    if (!distressBroadcast || !revision) return t('beacon.off');
+    const { acknowledgedPeerCount: reachedCount } = distressBroadcast;
+    const { location, text } = revision;
     const progress =
       isRunning && reachedCount + peerCount > 0 ? t('beacon.reached', { reachedCount, peerCount }) : title;
     // The second line says where the message differs from the SOS with a position that the user expects.

@@ -1,24 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getOpenRevision } from '../../services/incident/IncidentService';
 import { Callout } from '../../ui/Callout';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
 import { LocationCard } from '../shared/LocationCard';
 import { useServices } from '../shared/useServices';
+import { IncidentCard } from './IncidentCard';
 import { MeshBadge } from './MeshBadge';
-import { ResumeOffer } from './ResumeOffer';
 import { SosButton } from './SosButton';
 import { TileGrid } from './TileGrid';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isStoragePersistent } = useServices();
+  const { incident, isStoragePersistent } = useServices();
+  const isBroadcastOnCard = useStore(
+    incident.store,
+    (state) => getOpenRevision(state) !== null && !state.activeChannels.includes('beacon'),
+  );
   return (
     <AppScreen
       title={t('home.title')}
       headerAccessory={<MeshBadge />}
       hasBackButton={false}
-      ownActivity="beacon"
+      ownActivity={isBroadcastOnCard ? 'broadcast' : 'beacon'}
       actions={
         <>
           <CallButton />
@@ -26,7 +32,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      <ResumeOffer />
+      <IncidentCard />
       {!isStoragePersistent && (
         <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
       )}

@@ -104,7 +104,7 @@ describe('a row', () => {
   it('shows the reply of the user', async () => {
     const { services } = await renderInbox({ sequence: 1 });
 
-    await applyChange(() => services.replies.sendReply('message-1', null));
+    await applyChange(() => services.replies.sendReply('message-1', 'coming'));
 
     expect(screen.getByText('You said: I’m coming')).toBeOnTheScreen();
   });

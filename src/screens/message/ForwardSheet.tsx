@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { CHANNEL_ICONS, CHANNELS, FORWARDING_ROUTES } from '../shared/channels';
+import { CHANNEL_ICONS, CHANNELS, getForwardingRoute } from '../shared/channels';
 import { useServices } from '../shared/useServices';
 
 interface ChannelOption {
@@ -49,7 +49,7 @@ export function ForwardSheet({ entry, onClose }: { entry: InboxEntry; onClose: (
 
   function forwardMessage(channel: Channel): void {
     onClose();
-    if (sender.forwardMessage(channel, entry).isStarted) router.push(FORWARDING_ROUTES[channel]);
+    if (sender.forwardMessage(channel, entry).isStarted) router.push(getForwardingRoute(channel, entry.id));
   }
 
   return (

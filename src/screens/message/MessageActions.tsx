@@ -4,22 +4,24 @@ import Forward from 'lucide-react-native/icons/forward';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getReplyStatus } from '../../core/incident/reply';
 import type { InboxEntry } from '../../core/message/message';
 import { Button } from '../../ui/Button';
 import { Pair } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { Toast } from '../../ui/Toast';
 import { CallButton } from '../shared/CallButton';
+import { useClockValue } from '../shared/useClockValue';
 import { useMeshStatus } from '../shared/useMeshStatus';
 import { useReplies } from '../shared/useReplies';
 import { useServices } from '../shared/useServices';
 import { ForwardSheet } from './ForwardSheet';
 
-/** A reply is not acknowledged by the sender, so this says only whether it can leave the phone. */
-function ReplyStatus(): ReactNode {
+/** `isDelivered` means that a peer acknowledged the reply, not that the sender has it. */
+function ReplyStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { status, isRunning, title, action } = useMeshStatus();
-  if (status === 'connected') {
+  const { isRunning, title, action } = useMeshStatus();
+  if (isDelivered) {
     return <Toast icon={Check} title={t('message.replySent')} detail={t('message.replySentDetail')} />;
   }
   const detail = isRunning ? t('message.replyWaitingDetail') : title;
@@ -29,17 +31,26 @@ function ReplyStatus(): ReactNode {
 function ReplyButton({ messageId }: { messageId: string }): ReactNode {
   const { t } = useTranslation();
   const { playHaptic } = useTheme();
-  const { ports, replies, settings } = useServices();
-  const hasReplied = useReplies(messageId).some(({ isOwn }) => isOwn);
+  const { ports, replies, steadyClock } = useServices();
+  const reply = useReplies(messageId)
+    .filter(({ isOwn, kind }) => isOwn && kind === 'coming')
+    .at(-1);
+  const status = useClockValue(() => reply && getReplyStatus(reply, steadyClock.getSteadyMs()));
 
   function sendReply(): void {
-    replies.sendReply(messageId, settings.store.getState().senderTag);
+    replies.sendReply(messageId, 'coming');
     playHaptic('success');
     ports.screenReader.announceText(t('inbox.ownReply'));
   }
 
-  if (hasReplied) return <ReplyStatus />;
-  return <Button variant="primary" icon={Footprints} label={t('message.sendReply')} onPress={sendReply} />;
+  if (status === 'waiting' || status === 'delivered')
+    return <ReplyStatus isDelivered={status === 'delivered'} />;
+  return (
+    <>
+      {status === 'expired' && <Toast icon={Hourglass} title={t('message.replyExpired')} />}
+      <Button variant="primary" icon={Footprints} label={t('message.sendReply')} onPress={sendReply} />
+    </>
+  );
 }
 
 export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {

@@ -28,7 +28,7 @@ async function renderBroadcast() {
   const [origin, receiver] = createPhones(2);
   origin.services.sender.sendMessage('mesh', 'Injured');
   await advanceTime(2000);
-  const { id } = origin.services.broadcast.store.getState().activeBroadcast!;
+  const { id } = origin.services.incident.store.getState().revision!;
   await renderApp(`/message?id=${id}`, receiver);
   return { origin, receiver, id };
 }
@@ -161,7 +161,7 @@ describe('replying', () => {
     await pressControl('I’m coming');
     await advanceTime(2000);
 
-    expect(origin.services.replies.getReplies(id)).toMatchObject([{ senderTag: 'Ridge' }]);
+    expect(origin.services.replies.loadReplies(id)).toMatchObject([{ senderTag: 'Ridge' }]);
     expect(screen.getByText('Reply on its way')).toBeOnTheScreen();
   });
 
@@ -206,7 +206,7 @@ describe('passing on', () => {
   it('ends when the sender is safe', async () => {
     const { origin } = await renderBroadcast();
 
-    origin.services.broadcast.sendSafe(null);
+    origin.services.sender.sendMessage('mesh', 'Safe');
     await advanceTime(2000);
 
     expect(screen.getByText('Safe now')).toBeOnTheScreen();

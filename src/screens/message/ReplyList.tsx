@@ -1,20 +1,20 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Reply } from '../../core/incident/reply';
 import { describeReply } from '../../i18n/describeAlert';
-import type { Reply } from '../../services/mesh/createReplyService';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useAgeText } from '../shared/useAgeText';
 import { useReplies } from '../shared/useReplies';
 
-function ReplyRow({ reply: { isOwn, receivedAt, senderTag } }: { reply: Reply }): ReactNode {
+function ReplyRow({ reply }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
-  const age = useAgeText(receivedAt);
+  const age = useAgeText(reply.createdAtSteadyMs);
   return (
     <ListRow
       icon={Footprints}
-      title={isOwn ? t('inbox.ownReply') : describeReply(t, senderTag)}
+      title={reply.isOwn ? t('inbox.ownReply') : describeReply(t, reply)}
       detail={age}
     />
   );

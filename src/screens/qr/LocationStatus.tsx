@@ -1,23 +1,25 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canUpdateLocation, type CarouselSelection } from '../../services/sending/createQrCarousel';
+import { useStore } from 'zustand';
+import type { MessageLocation } from '../../core/message/message';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { CarouselMessage } from '../../services/sending/createQrCarousel';
 import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { LocationWarning } from '../shared/LocationWarning';
+import { useCoordinatesText } from '../shared/useCoordinatesText';
 import { useLocationProblem } from '../shared/useLocationProblem';
+import { useSentLocationText } from '../shared/useSentLocationText';
+import { useServices } from '../shared/useServices';
 
-function StatusLine({ isIncluded, text }: { isIncluded: boolean; text: string }): ReactNode {
+function MissingLocation({ text }: { text: string }): ReactNode {
   return (
     <Row gap="sm" justify="center">
-      <Icon icon={isIncluded ? MapPin : MapPinOff} size="small" tone={isIncluded ? 'accent' : 'secondary'} />
-      <Text
-        variant="detail"
-        weight={isIncluded ? 'bold' : 'regular'}
-        tone={isIncluded ? 'primary' : 'secondary'}
-      >
+      <Icon icon={MapPinOff} size="small" tone="secondary" />
+      <Text variant="detail" tone="secondary">
         {text}
       </Text>
     </Row>
@@ -26,20 +28,57 @@ function StatusLine({ isIncluded, text }: { isIncluded: boolean; text: string })
 
 function PendingLocation(): ReactNode {
   const { t } = useTranslation();
-  const action = useLocationProblem()?.action;
-  if (!action) return <StatusLine isIncluded={false} text={t('qr.position.searching')} />;
+  const problem = useLocationProblem();
+  if (!problem?.action) return <MissingLocation text={t('qr.position.searching')} />;
+  const { title, action } = problem;
   return (
-    <CardRow icon={MapPinOff} title={t('qr.position.none')} detail={action.label} onPress={action.onPress} />
+    <CardRow
+      icon={MapPinOff}
+      title={t('qr.position.none')}
+      detail={joinDetails(title, action.label)}
+      onPress={action.onPress}
+    />
   );
 }
 
-export function LocationStatus({ selection }: { selection: CarouselSelection }): ReactNode {
+/** For a helper without the app, who reads or photographs them. */
+function ReadableCoordinates({ location, label }: { location: MessageLocation; label: string }): ReactNode {
+  const coordinatesText = useCoordinatesText(location);
+  const qualityText = useSentLocationText(location);
+  return (
+    <Column align="center">
+      <Text variant="title" tone="accent" align="center">
+        {coordinatesText}
+      </Text>
+      <Text variant="detail" tone="secondary" align="center">
+        {joinDetails(label, qualityText)}
+      </Text>
+    </Column>
+  );
+}
+
+export function LocationStatus({
+  message: { kind, location, isForwarded },
+}: {
+  message: CarouselMessage;
+}): ReactNode {
   const { t } = useTranslation();
-  if (selection.message.location) {
-    return (
-      <StatusLine isIncluded text={t(selection.isForwarded ? 'qr.position.forwarded' : 'qr.position.own')} />
+  const isIncluded = useStore(useServices().settings.store, (state) => state.locationIncluded);
+  if (kind === 'safe') return null;
+  if (!location) {
+    return isIncluded && !isForwarded ? (
+      <PendingLocation />
+    ) : (
+      <MissingLocation text={t('qr.position.none')} />
     );
   }
-  if (canUpdateLocation(selection)) return <PendingLocation />;
-  return <StatusLine isIncluded={false} text={t('qr.position.none')} />;
+  return (
+    <>
+      <ReadableCoordinates
+        location={location}
+        label={t(isForwarded ? 'qr.position.forwarded' : 'qr.position.own')}
+      />
+      {!isForwarded && <LocationWarning />}
+    </>
+  );
 }

@@ -1,23 +1,27 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { describeDetails } from '../../i18n/describeDetails';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
+import { canShowIncident } from '../../services/sending/createQrCarousel';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
-import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { AppScreen } from '../shared/AppScreen';
+import { goBack } from '../shared/goBack';
 import { MessageHeading } from '../shared/MessageHeading';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
 import { CodeScreen } from './CodeScreen';
 import { LocationStatus } from './LocationStatus';
-import { useCarouselSession } from './useCarouselSession';
 
 function MakerButton(): ReactNode {
   const { t } = useTranslation();
-  const { proBadge, requirePro } = useProGate();
+  const { isProHidden, proBadge, requirePro } = useProGate();
+  if (isProHidden) return null;
   return (
     <Button
       label={t('qr.makeCode')}
@@ -27,31 +31,79 @@ function MakerButton(): ReactNode {
   );
 }
 
+function NoIncidentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { incident } = useServices();
+
+  function showSosCode(): void {
+    incident.openIncident();
+    router.setParams({ kind: 'distress' });
+  }
+
+  return (
+    <AppScreen
+      title={t('qr.title')}
+      actions={
+        <>
+          <MakerButton />
+          <Button variant="primary" icon={QrCodeIcon} label={t('qr.showSosCode')} onPress={showSosCode} />
+        </>
+      }
+    >
+      <EmptyState icon={QrCodeIcon} title={t('qr.idleTitle')} body={t('qr.idleBody')} />
+    </AppScreen>
+  );
+}
+
+function NoEntryScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppScreen title={t('qr.title')} actions={<Button label={t('common.done')} onPress={goBack} />}>
+      <EmptyState icon={QrCodeIcon} title={t('qr.idleTitle')} body={t('qr.deletedBody')} />
+    </AppScreen>
+  );
+}
+
+/** Shows the inbox entry of the `id` parameter, else the user's revision of `kind`, by default the open incident. */
 export function QrScreen(): ReactNode {
   const { t } = useTranslation();
-  const isMakerPinned = !useIsCompactLayout();
-  const { selection, codes } = useStore(useServices().qrCarousel.store);
-  useCarouselSession();
-  if (!selection) return <AppScreen title={t('qr.title')}>{null}</AppScreen>;
+  const { inbox, incident, qrCarousel } = useServices();
+  const params = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const { id } = params;
+  const kind = params.kind === 'safe' ? 'safe' : 'distress';
+  const hasIncident = useStore(incident.store, (state) => canShowIncident(state, kind));
+  const hasEntry = useStore(inbox.store, () => id !== undefined && inbox.getEntry(id) !== undefined);
+  const hasMessage = id === undefined ? hasIncident : hasEntry;
+  const { message, codes } = useStore(qrCarousel.store);
 
-  const { message, isForwarded } = selection;
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasMessage) return undefined;
+      return id === undefined ? qrCarousel.showIncident(kind) : qrCarousel.showEntry(id);
+    }, [hasMessage, id, kind, qrCarousel]),
+  );
+
+  if (!hasMessage) return id === undefined ? <NoIncidentScreen /> : <NoEntryScreen />;
+  if (!message) return <AppScreen title={t('qr.title')}>{null}</AppScreen>;
+
   const text = translateMessageText(t, message.text);
   return (
-    <CodeScreen codes={codes} text={text} actions={isMakerPinned && <MakerButton />}>
+    <CodeScreen codes={codes} text={text}>
+      <LocationStatus message={message} />
       <MessageHeading
         align="center"
         maxLineCount={2}
         text={text}
         detail={joinDetails(
-          isForwarded && t('qr.forwarded'),
+          message.isForwarded && t('qr.forwarded'),
           message.senderTag ?? t('common.senderTag.none'),
+          ...describeDetails(t, message.details),
         )}
       />
-      <LocationStatus selection={selection} />
       <Text variant="detail" align="center">
-        {t(codes.length > 1 ? 'qr.instructionForParts' : 'qr.instruction')}
+        {t('qr.instructionForParts')}
       </Text>
-      {!isMakerPinned && <MakerButton />}
+      <MakerButton />
     </CodeScreen>
   );
 }

@@ -56,6 +56,6 @@ describe('a screen that throws', () => {
 
     await openBrokenScreen(phone);
 
-    expect(phone.services.broadcast.store.getState().activeBroadcast).not.toBeNull();
+    expect(phone.services.broadcast.store.getState().progress).not.toBeNull();
   });
 });

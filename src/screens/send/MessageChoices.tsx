@@ -15,7 +15,8 @@ import type { Composer } from './useComposer';
 
 function FreeTextInput({ composer }: { composer: Composer }): ReactNode {
   const { t } = useTranslation();
-  const { proBadge, requirePro } = useProGate();
+  const { isProHidden, proBadge, requirePro } = useProGate();
+  if (isProHidden) return null;
 
   if (proBadge !== undefined) {
     return (

@@ -4,13 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Channel } from '../../core/message/message';
+import { getMessageKind } from '../../core/message/templates';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { AppScreen } from '../shared/AppScreen';
-import { CHANNEL_ICONS, CHANNELS, SENDING_ROUTES } from '../shared/channels';
+import { CHANNEL_ICONS, CHANNELS, getSendingRoute } from '../shared/channels';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
+import { LocationWarning } from '../shared/LocationWarning';
 import { SenderTagRow } from '../shared/SenderTagRow';
 import { useServices } from '../shared/useServices';
 import { ChannelNotes } from './ChannelNotes';
@@ -32,7 +34,7 @@ export function SendScreen(): ReactNode {
     }
     Keyboard.dismiss();
     sender.sendMessage(channel, composer.text);
-    router.push(SENDING_ROUTES[channel]);
+    router.push(getSendingRoute(channel, getMessageKind(composer.text)));
   }
 
   return (
@@ -53,6 +55,7 @@ export function SendScreen(): ReactNode {
         <SenderTagRow hasIcon />
         {composer.templateId !== 'safe' && <LocationSwitchRow />}
       </Column>
+      {composer.templateId !== 'safe' && <LocationWarning />}
       <Section title={t('send.sendBy')}>
         <SegmentedControl
           label={t('send.sendBy')}
@@ -64,7 +67,7 @@ export function SendScreen(): ReactNode {
           value={channel}
           onChange={setChannel}
         />
-        <ChannelNotes channel={channel} text={composer.text} />
+        <ChannelNotes channel={channel} />
       </Section>
     </AppScreen>
   );

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../core/message/message';
 import { getMaxTextLength, parseComposedText } from '../../core/message/parseComposedText';
-import { TEMPLATE_TEXTS, type TemplateId } from '../../core/message/templates';
+import { findTemplateId, TEMPLATE_TEXTS, type TemplateId } from '../../core/message/templates';
 import { countCodePoints, normalizeText, type ParsedText, type TextError } from '../../core/message/text';
 import { describeTextError } from '../../i18n/describeTextError';
 import type { Translate } from '../../i18n/Translate';
 import { convertToWireText } from '../../i18n/translateMessageText';
+import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 
 export interface Composer {
@@ -42,8 +43,12 @@ function countCharacters(input: string, parsed: ParsedText): number {
 export function useComposer(channel: Channel): Composer {
   const { t } = useTranslation();
   const { draftStore } = useServices().sender;
-  const freeText = useStore(draftStore, (state) => state.freeText);
-  const [templateId, setTemplateId] = useState<TemplateId | null>('sos');
+  const openText = useOpenRevision()?.text ?? TEMPLATE_TEXTS.sos;
+  const openTemplateId = findTemplateId(openText) ?? null;
+  const freeText =
+    useStore(draftStore, (state) => state.freeText) ?? (openTemplateId === null ? openText : '');
+  // Until the user selects a message, the selection follows the open incident.
+  const [templateId = openTemplateId, setTemplateId] = useState<TemplateId | null>();
   const [isEmptyErrorShown, setIsEmptyErrorShown] = useState(false);
 
   const parsed = parseComposedText(channel, freeText);

@@ -13,16 +13,23 @@ import { useMeshStatus } from '../shared/useMeshStatus';
 interface Step {
   title: string;
   detail: string;
-  isDone: boolean;
+  /** Only a reply is `answered`: a stored message is no success while nobody has read it. */
+  status: 'pending' | 'reached' | 'answered';
 }
 
-function StepRow({ step: { title, detail, isDone }, isLast }: { step: Step; isLast: boolean }): ReactNode {
+function StepRow({ step: { title, detail, status }, isLast }: { step: Step; isLast: boolean }): ReactNode {
   const { accentColor } = useTheme();
+  const markerStyles = {
+    pending: styles.pendingMarker,
+    reached: { borderColor: accentColor },
+    answered: { borderColor: accentColor, backgroundColor: accentColor },
+  };
   return (
     <Row gap="md" align="stretch">
       <Column align="center">
-        <View style={[styles.marker, isDone ? { backgroundColor: accentColor } : styles.pendingMarker]}>
-          {isDone && <Icon icon={Check} size="small" tone="onFill" />}
+        <View style={[styles.marker, markerStyles[status]]}>
+          {status === 'reached' && <View style={[styles.dot, { backgroundColor: accentColor }]} />}
+          {status === 'answered' && <Icon icon={Check} size="small" tone="onFill" />}
         </View>
         {!isLast && <View style={styles.connector} />}
       </Column>
@@ -51,19 +58,19 @@ export function DeliverySteps({ acknowledgedPeerCount, replyCount }: Props): Rea
     {
       title: t(mesh.isRunning ? 'send.steps.broadcasting' : 'send.steps.waitingForMesh'),
       detail: mesh.status === 'searching' ? mesh.body : mesh.title,
-      isDone: mesh.isRunning,
+      status: mesh.isRunning ? 'reached' : 'pending',
     },
     {
       title: isStored ? t('send.steps.stored', { count: acknowledgedPeerCount }) : t('send.steps.notStored'),
       detail: t(isStored ? 'send.steps.storedDetail' : 'send.steps.notStoredDetail'),
-      isDone: isStored,
+      status: isStored ? 'reached' : 'pending',
     },
   ];
   if (replyCount !== null) {
     steps.push({
       title: replyCount > 0 ? t('send.steps.replied', { count: replyCount }) : t('send.steps.noReply'),
       detail: t('send.steps.keepSignalling'),
-      isDone: replyCount > 0,
+      status: replyCount > 0 ? 'answered' : 'pending',
     });
   }
 
@@ -86,9 +93,11 @@ const styles = StyleSheet.create({
     height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 2,
     borderRadius: MARKER_SIZE / 2,
   },
-  pendingMarker: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline },
+  dot: { width: spacing.md, height: spacing.md, borderRadius: spacing.md / 2 },
+  pendingMarker: { borderStyle: 'dashed', borderColor: colors.outline },
   connector: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.border },
   texts: { flex: 1 },
   spacedTexts: { paddingBottom: spacing.lg },

@@ -9,12 +9,12 @@ import { Text } from '../../ui/Text';
 import { useClockValue } from '../shared/useClockValue';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 
-export function RepeatCountdown({ nextRepeatAtMs }: { nextRepeatAtMs: number }): ReactNode {
+export function RepeatCountdown({ nextRepeatAtMonotonicMs }: { nextRepeatAtMonotonicMs: number }): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = useElapsedMsSince(nextRepeatAtMs - REPEAT_INTERVAL_MS);
+  const elapsedMs = useElapsedMsSince(nextRepeatAtMonotonicMs - REPEAT_INTERVAL_MS);
   const progress = useDerivedValue(() => clamp(elapsedMs.get() / REPEAT_INTERVAL_MS, 0, 1));
   const seconds = useClockValue((clock) =>
-    Math.max(0, Math.round((nextRepeatAtMs - clock.getMonotonicMs()) / SECOND_MS)),
+    Math.max(0, Math.round((nextRepeatAtMonotonicMs - clock.getMonotonicMs()) / SECOND_MS)),
   );
 
   return (

@@ -1,34 +1,65 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isSafeText } from '../../core/message/templates';
-import { getOwnBroadcast } from '../../services/mesh/broadcastSelectors';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { AppScreen } from '../shared/AppScreen';
 import { goBack } from '../shared/goBack';
+import { LocationSwitchRow } from '../shared/LocationSwitchRow';
+import { LocationWarning } from '../shared/LocationWarning';
+import { MeshWarning } from '../shared/MeshWarning';
+import { ReplyCards } from '../shared/ReplyCards';
 import { SafeOfferSheet } from '../shared/SafeOfferSheet';
+import { useObservedBroadcast } from '../shared/useObservedBroadcast';
+import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
-import { BroadcastLayout } from './BroadcastLayout';
+import { BroadcastScreen } from './BroadcastScreen';
+import { DeliveryProgress } from './DeliveryProgress';
+import { MessageCard } from './MessageCard';
 
 export function SendingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { broadcast } = useServices();
-  const ownBroadcast = useStore(broadcast.store, getOwnBroadcast);
-  const [isSafeOffered, setIsSafeOffered] = useState(false);
+  const { broadcast, incident } = useServices();
+  const { revision, isDelivered } = useStore(incident.store);
+  const progress = useObservedBroadcast();
+  const replies = useRepliesToOwnMessage(revision?.id);
+  const [isSafeSheetOpen, setIsSafeSheetOpen] = useState(false);
+  const isDistress = revision?.kind === 'distress';
 
   function stopBroadcast(): void {
     broadcast.stopBroadcast();
-    if (ownBroadcast && isSafeText(ownBroadcast.text)) goBack();
-    else setIsSafeOffered(true);
+    if (isDistress) setIsSafeSheetOpen(true);
+    else goBack();
+  }
+
+  if (!revision || !progress) {
+    const body = t(isDelivered ? 'send.stoppedBody' : 'send.undeliveredBody');
+    return (
+      <AppScreen
+        title={t('send.sendingTitle')}
+        actions={<Button label={t('common.done')} onPress={goBack} />}
+      >
+        <ReplyCards replies={replies} />
+        <EmptyState icon={CircleStop} title={t('send.stoppedTitle')} body={body} />
+        {isSafeSheetOpen && <SafeOfferSheet onDecline={goBack} onSent={() => setIsSafeSheetOpen(false)} />}
+      </AppScreen>
+    );
   }
 
   return (
-    <>
-      <BroadcastLayout
-        title={t('send.sendingTitle')}
-        activity="broadcast"
-        broadcast={ownBroadcast}
-        onStop={stopBroadcast}
-      />
-      {isSafeOffered && <SafeOfferSheet onDecline={goBack} onSent={() => setIsSafeOffered(false)} />}
-    </>
+    <BroadcastScreen
+      title={t('send.sendingTitle')}
+      activity="broadcast"
+      progress={progress}
+      onStop={stopBroadcast}
+    >
+      <MessageCard {...revision} />
+      <MeshWarning />
+      <ReplyCards replies={replies} />
+      {isDistress && !revision.location && <LocationSwitchRow />}
+      {isDistress && <LocationWarning />}
+      <DeliveryProgress progress={progress} replyCount={isDistress ? replies.length : null} />
+    </BroadcastScreen>
   );
 }

@@ -19,7 +19,7 @@ import { SafeOffer } from './SafeOffer';
 export function DeleteDataScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.erase' });
   const services = useServices();
-  const hasOpenMessage = useStore(services.broadcast.store, (state) => state.openMessages.length > 0);
+  const hasUnclosedIncident = useStore(services.incident.store, (state) => state.hasUnclosedIncident);
   const [isSafeSkipped, setIsSafeSkipped] = useState(false);
   const [failure, setFailure] = useState<Exclude<EraseOutcome, 'erased'> | null>(null);
 
@@ -32,7 +32,7 @@ export function DeleteDataScreen(): ReactNode {
     );
   }
 
-  if (hasOpenMessage && !isSafeSkipped) return <SafeOffer onSkip={() => setIsSafeSkipped(true)} />;
+  if (hasUnclosedIncident && !isSafeSkipped) return <SafeOffer onSkip={() => setIsSafeSkipped(true)} />;
 
   return (
     <AppScreen

@@ -9,7 +9,7 @@ import { useServices } from '../shared/useServices';
 /** Asks for confirmation before it cuts a running broadcast off from the radio. */
 export function MeshSwitch(): ReactNode {
   const { t } = useTranslation();
-  const { broadcast, settings } = useServices();
+  const { broadcast, forwarding, settings } = useServices();
   const isEnabled = useStore(settings.store, (state) => state.meshEnabled);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -19,7 +19,9 @@ export function MeshSwitch(): ReactNode {
   }
 
   function requestChange(meshEnabled: boolean): void {
-    if (!meshEnabled && broadcast.store.getState().activeBroadcast) setIsConfirming(true);
+    const isBroadcasting =
+      broadcast.store.getState().progress !== null || forwarding.store.getState().broadcasts.length > 0;
+    if (!meshEnabled && isBroadcasting) setIsConfirming(true);
     else setMeshEnabled(meshEnabled);
   }
 

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
 
-/** Precedes the deletion while a call for help is open, because deleting destroys the key that signs "Safe". */
+/** Precedes the deletion while an incident is unclosed, because deleting destroys the key that signs "Safe". */
 export function SafeOffer({ onSkip }: { onSkip: () => void }): ReactNode {
   const { t } = useTranslation();
   const { sender } = useServices();

@@ -2,33 +2,42 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { isLocationShared } from '../../services/incident/createContentSource';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useAllowPermission } from './useAllowPermission';
 import { useFixSummary } from './useFixSummary';
 import { useServices } from './useServices';
 
-/** Whether calls for help carry the user's location. Switching it on asks for the permission. */
+/** Whether distress messages carry the user's location. Switching it on asks for the permission. */
 export function LocationSwitchRow(): ReactNode {
   const { t } = useTranslation();
-  const { location, sender, settings } = useServices();
+  const { location, settings } = useServices();
   const allowPermission = useAllowPermission();
-  const { status, fix } = useStore(location.store);
-  const isPermitted = status !== 'undetermined' && status !== 'refused';
-  const isOn = useStore(settings.store, (state) => state.locationIncluded) && isPermitted;
-  const fixSummary =
-    useFixSummary(fix) ?? t(`common.position.statuses.${status === 'idle' ? 'searching' : status}`);
+  const locationState = useStore(location.store);
+  const { status, fix } = locationState;
+  const isOn = useStore(settings.store, (state) => isLocationShared(state, locationState));
+  const fixSummary = useFixSummary(fix);
 
-  function setIncluded(isIncluded: boolean): void {
-    sender.setLocationIncluded(isIncluded);
-    if (isIncluded && !isPermitted) allowPermission('location');
+  function describeLocation(): string | undefined {
+    if (status === 'refused') return t('common.position.statuses.refused');
+    if (!isOn) return undefined;
+    if (status === 'undetermined') return t('send.locationAskedLater');
+    if (status === 'switched-off' || status === 'failed') {
+      return fixSummary ?? t(`common.position.statuses.${status}`);
+    }
+    return fixSummary ?? t('common.position.statuses.searching');
   }
 
-  const lines = [(isOn || status === 'refused') && fixSummary, t('send.positionIsPublic')];
+  function setIncluded(locationIncluded: boolean): void {
+    settings.updateSettings({ locationIncluded });
+    if (locationIncluded && (status === 'undetermined' || status === 'refused')) allowPermission('location');
+  }
+
   return (
     <SwitchRow
       icon={LocateFixed}
       title={t('send.includePosition')}
-      detail={lines.filter(Boolean).join('\n')}
+      detail={[describeLocation(), t('send.positionIsPublic')].filter(Boolean).join('\n')}
       isOn={isOn}
       onChange={setIncluded}
     />

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
@@ -11,10 +12,11 @@ interface Props {
   onSent: () => void;
 }
 
-/** Shown after a call for help stops. */
+/** Shown after a distress transmission stops. */
 export function SafeOfferSheet({ onDecline, onSent }: Props): ReactNode {
   const { t } = useTranslation();
-  const { sender } = useServices();
+  const { incident, sender } = useServices();
+  const isDelivered = useStore(incident.store, (state) => state.isDelivered);
 
   function sendSafe(): void {
     sender.sendMessage('mesh', TEMPLATE_TEXTS.safe);
@@ -24,7 +26,7 @@ export function SafeOfferSheet({ onDecline, onSent }: Props): ReactNode {
   return (
     <Sheet
       title={t('send.safeOffer.title')}
-      body={t('send.safeOffer.body')}
+      body={t(isDelivered ? 'send.safeOffer.body' : 'send.safeOffer.undeliveredBody')}
       onClose={onDecline}
       actions={
         <>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalId } from '../../core/signal/soundSignal';
 import { isWhistlePlaying } from '../../services/createBeaconWhistle';
-import { getOwnBroadcast } from '../../services/mesh/broadcastSelectors';
+import { useMeshStatus } from './useMeshStatus';
 import { useServices } from './useServices';
 
 export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message';
@@ -18,7 +18,7 @@ export interface Activity {
   icon: LucideIcon;
   title: string;
   route: string;
-  /** Only audio has it, so at most one activity does. A call for help stops by a long press on its own screen. */
+  /** Only audio has it, so at most one activity does. A distress message stops by a long press on its own screen. */
   onStop?: () => void;
 }
 
@@ -26,10 +26,11 @@ const SOUND_ROUTES = { sound: '/sounds', cpr: '/cpr', tone: '/tone', metronome: 
 
 export function useActivities(): Activity[] {
   const { t } = useTranslation();
-  const { acousticSender, beacon, broadcast, sound } = useServices();
+  const { acousticSender, beacon, broadcast, forwarding, sound } = useServices();
   const isBeaconOn = useStore(beacon.store, (state) => state.session !== null);
-  const isBroadcasting = useStore(broadcast.store, (state) => getOwnBroadcast(state) !== null);
-  const isForwarding = useStore(broadcast.store, (state) => state.forwardedBroadcast !== null);
+  const isBroadcasting = useStore(broadcast.store, (state) => state.progress !== null);
+  const isForwarding = useStore(forwarding.store, (state) => state.broadcasts.length > 0);
+  const mesh = useMeshStatus();
   const isPlayingMessage = useStore(acousticSender.store, (state) => state.isPlaying);
   const soundState = useStore(sound.store);
   const signal = isBeaconOn && isWhistlePlaying(soundState) ? undefined : soundState.session?.signal;
@@ -38,10 +39,12 @@ export function useActivities(): Activity[] {
   if (isBeaconOn) {
     activities.push({ id: 'beacon', icon: Radio, title: t('beacon.title'), route: '/beacon' });
   } else if (isBroadcasting) {
-    activities.push({ id: 'broadcast', icon: Waypoints, title: t('send.broadcasting'), route: '/sending' });
+    const title = mesh.isRunning ? t('send.broadcasting') : t('send.notSending', { reason: mesh.title });
+    activities.push({ id: 'broadcast', icon: Waypoints, title, route: '/sending' });
   }
   if (isForwarding) {
-    activities.push({ id: 'forwarding', icon: Waypoints, title: t('send.forwarding'), route: '/forwarding' });
+    const title = mesh.isRunning ? t('send.forwarding') : t('send.notForwarding', { reason: mesh.title });
+    activities.push({ id: 'forwarding', icon: Waypoints, title, route: '/forwarding' });
   }
   if (signal) {
     const title = t(`sounds.names.${getSignalId(signal)}`);

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { getOpenRevision } from '../../services/incident/IncidentService';
 import { useServices } from './useServices';
 
 interface ProGate {
   isPro: boolean;
+  /** A rescue screen then omits its locked controls: the user lacks pro and has an open incident. */
+  isProHidden: boolean;
   /** The badge of a locked control, or undefined with pro. */
   proBadge: string | undefined;
   /** Runs `action` with pro, and otherwise opens the upgrade screen, which returns here after a purchase. */
@@ -13,9 +16,12 @@ interface ProGate {
 
 export function useProGate(): ProGate {
   const { t } = useTranslation();
-  const isPro = useStore(useServices().billing.store, (state) => state.isPro);
+  const { billing, incident } = useServices();
+  const isPro = useStore(billing.store, (state) => state.isPro);
+  const hasOpenIncident = useStore(incident.store, (state) => getOpenRevision(state) !== null);
   return {
     isPro,
+    isProHidden: !isPro && hasOpenIncident,
     proBadge: isPro ? undefined : t('common.pro'),
     requirePro: (action) => (isPro ? action() : router.navigate('/pro')),
   };

@@ -1,17 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Reply } from '../../services/mesh/createReplyService';
+import type { Reply } from '../../core/incident/reply';
 import { useReplies } from './useReplies';
 import { useServices } from './useServices';
 
 /** Returns the replies in order of arrival. The caller shows them, so it dismisses their redundant alert. */
-export function useRepliesToOwnMessage(messageId: string | undefined): Reply[] {
+export function useRepliesToOwnMessage(messageId: string | undefined): readonly Reply[] {
   const { alerts } = useServices();
   const isFocused = useIsFocused();
   const hasReplyAlert = useStore(alerts.store, (state) => state.alert?.type === 'reply');
-  // No message has the empty id.
-  const messageReplies = useReplies(messageId ?? '');
+  const messageReplies = useReplies(messageId);
   const isAlertRedundant = isFocused && hasReplyAlert && messageReplies.length > 0;
 
   useEffect(() => {

@@ -93,11 +93,11 @@ it.each([
 it('reports a restored entry as safe when the phone holds its "Safe"', async () => {
   const [{ services }, sender] = createPhoneChain(2);
   sender.services.sender.sendMessage('mesh', 'Injured');
-  sender.services.sender.selectDefaultQrMessage();
+  sender.services.qrCarousel.showIncident('distress');
   const [code] = sender.services.qrCarousel.store.getState().codes;
   await jest.advanceTimersByTimeAsync(1000);
   sender.services.sender.sendMessage('mesh', 'Safe');
-  services.inbox.deleteEntry(sender.services.broadcast.store.getState().activeBroadcast.id);
+  services.inbox.deleteEntry(sender.services.incident.store.getState().revision.id);
   await jest.advanceTimersByTimeAsync(7000);
 
   services.qrScanner.handleScan(code.content);

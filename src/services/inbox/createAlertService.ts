@@ -5,7 +5,7 @@ import type { MessageAlert } from '../../core/message/MessageAlert';
 import { describeAlert } from '../../i18n/describeAlert';
 import type { HapticEffect } from '../../ports/Haptics';
 import type { BaseServices } from '../createBaseServices';
-import type { ReplyEvent, ReplyService } from '../mesh/createReplyService';
+import type { ReplyEvent, ReplyService } from '../replies/createReplyService';
 
 /** Alerts within this time of the previous vibration and announcement cause no further one. */
 const COALESCING_WINDOW_MS = 3000;
@@ -74,8 +74,8 @@ export function createAlertService(base: BaseServices, replies: ReplyService): A
     store.setState({ alert: null });
   }
 
-  function handleReply({ reply, isToOwnMessage }: ReplyEvent): void {
-    if (isToOwnMessage) raiseAlert({ type: 'reply', senderTag: reply.senderTag });
+  function handleReply({ reply: { kind, senderTag }, isToOwnMessage, isToOpenIncident }: ReplyEvent): void {
+    if (isToOwnMessage) raiseAlert({ type: 'reply', kind, senderTag, isToOpenIncident });
   }
 
   inbox.subscribeToDecisions(handleDecision);

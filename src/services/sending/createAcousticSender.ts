@@ -1,15 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { encodeTransmission, getTransmissionDurationMs } from '../../core/acoustic/encodeTransmission';
+import { composeAcousticText } from '../../core/acoustic/acousticText';
+import type { Coordinates } from '../../core/geo/location';
+import { getFreshCoordinates } from '../../core/incident/getFreshCoordinates';
+import type { InboxEntry } from '../../core/message/message';
+import { getWireText } from '../../core/message/templates';
+import type { TextError } from '../../core/message/text';
 import { SECOND_MS } from '../../core/time';
 import type { AudioClip } from '../../ports/AudioOutput';
 import type { BaseServices } from '../createBaseServices';
+import type { IncidentService, TransmissionLease } from '../incident/IncidentService';
 import type { AudioService, PlaybackLease } from '../signals/createAudioService';
-import { type SentRecord, startSentRecord } from './startSentRecord';
 
 /** The volume rises shortly after playback starts. */
 const LEADING_SILENCE_MS = 400;
 const TRAILING_SILENCE_MS = 2000;
 const POLL_INTERVAL_MS = 100;
+
+/** Only sound can refuse a message that the inbox or the composer accepted. */
+export type SendResult = { isStarted: true } | { isStarted: false; error: TextError };
 
 export interface AcousticMessage {
   /** The exact text that is transmitted. */
@@ -32,6 +41,8 @@ export interface AcousticSender {
   store: StoreApi<AcousticSenderState>;
   /** `message.text` must come from `composeAcousticText`. */
   startSending: (message: AcousticMessage) => void;
+  sendIncident: () => SendResult;
+  forwardEntry: (entry: InboxEntry) => SendResult;
   stopSending: () => void;
   setRepeating: (isRepeating: boolean) => void;
   resetState: () => void;
@@ -55,18 +66,25 @@ function createPaddedClip(text: string): AudioClip {
   return { samples: paddedSamples, sampleRateHz };
 }
 
-export function createAcousticSender(base: BaseServices, audio: AudioService): AcousticSender {
+export function createAcousticSender(
+  base: BaseServices,
+  audio: AudioService,
+  incident: IncidentService,
+): AcousticSender {
   const { errorReporter, t } = base;
   const { clock, haptics, screenReader } = base.ports;
   const store = createStore(() => IDLE_STATE);
-  let playback: { lease: PlaybackLease; cancelPolling: () => void; sentRecord: SentRecord | null } | null =
-    null;
+  let playback: {
+    lease: PlaybackLease;
+    cancelPolling: () => void;
+    transmission: TransmissionLease | null;
+  } | null = null;
 
   function stopSending(): void {
     if (!playback) return;
     playback.cancelPolling();
     playback.lease.release();
-    playback.sentRecord?.finishRecord('stopped');
+    playback.transmission?.release();
     playback = null;
     store.setState({ isPlaying: false });
     screenReader.announceText(t('acoustic.announcements.stopped'));
@@ -80,7 +98,7 @@ export function createAcousticSender(base: BaseServices, audio: AudioService): A
     store.setState({ progress });
     if (progress < 1) return;
 
-    playback?.sentRecord?.finishRecord('sent');
+    playback?.transmission?.markDelivered();
     store.setState({ completedCount: previousState.completedCount + 1 });
     errorReporter.logRejection('playHaptic', haptics.playEffect('success'));
   }
@@ -106,10 +124,25 @@ export function createAcousticSender(base: BaseServices, audio: AudioService): A
     playback = {
       lease,
       cancelPolling: clock.startInterval(() => pollPlayback(durationMs), POLL_INTERVAL_MS),
-      sentRecord: message.forwardedId === null ? startSentRecord(base, 'acoustic', message.text) : null,
+      transmission:
+        message.forwardedId === null
+          ? incident.acquireLease({ channel: 'acoustic', onEnd: resetState })
+          : null,
     };
     store.setState({ message, isPlaying: true, progress: 0, completedCount: 0 });
     screenReader.announceText(t('acoustic.playingTitle'));
+  }
+
+  function playText(text: string, coordinates: Coordinates | null, forwardedId: string | null): SendResult {
+    const composed = composeAcousticText(text, coordinates);
+    if (!composed.isValid) return { isStarted: false, error: composed.error };
+    startSending({ text: composed.text, forwardedId });
+    return { isStarted: true };
+  }
+
+  function sendIncident(): SendResult {
+    const { text } = incident.store.getState().revision ?? incident.openIncident();
+    return playText(text, getFreshCoordinates(incident.getLocation(), base.steadyClock.getSteadyMs()), null);
   }
 
   function resetState(): void {
@@ -125,6 +158,8 @@ export function createAcousticSender(base: BaseServices, audio: AudioService): A
   return {
     store,
     startSending,
+    sendIncident,
+    forwardEntry: (entry) => playText(getWireText(entry), entry.location, entry.id),
     stopSending,
     setRepeating: (isRepeating) => store.setState({ isRepeating }),
     resetState,

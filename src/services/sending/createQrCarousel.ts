@@ -1,76 +1,175 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getDistanceMeters } from '../../core/geo/direction';
-import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
-import { createMessageCodes, type QrMessage } from '../../core/qr/payload';
+import { shallow } from 'zustand/vanilla/shallow';
+import { getFreshCoordinates } from '../../core/incident/getFreshCoordinates';
+import { MAX_TTL, type StoredPacket } from '../../core/mesh/packet';
+import type { IncidentDetails } from '../../core/message/details';
+import type { MessageKind, MessageLocation } from '../../core/message/message';
+import { createPacketCodes } from '../../core/qr/packetCode';
+import { createMessageCodes } from '../../core/qr/payload';
 import { CODE_DISPLAY_MS, type QrCode } from '../../core/qr/qrCode';
-import type { BaseServices } from '../createBaseServices';
+import { SECOND_MS } from '../../core/time';
+import type { Clock } from '../../ports/Clock';
+import type { Unsubscribe } from '../../ports/Unsubscribe';
+import { selectForwardedPacket } from '../broadcast/selectForwardedPacket';
+import type { DisplayService } from '../createDisplayService';
+import type { InboxService } from '../inbox/InboxService';
+import { convertToStoredPacket } from '../incident/createIncidentRecords';
+import type { IncidentService, IncidentState } from '../incident/IncidentService';
 import type { LocationService } from '../location/createLocationService';
-import type { SentRecord } from './startSentRecord';
+import type { MeshRelay } from '../relay/MeshRelay';
+import type { SteadyClock } from '../time/createSteadyClock';
 
-/** A smaller movement is within GPS noise, and would change the code while a camera is reading it. */
-const MIN_MOVEMENT_METERS = 50;
+/** The codes are built for the end of this interval, so that a scan never understates an age. */
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
-const LONGEST_COORDINATES = { lat: -90, lon: -180 };
-
-export interface CarouselSelection {
-  message: QrMessage;
-  /** Whether this user's fixes go into the message. */
-  isLocationShared: boolean;
+export interface CarouselMessage {
+  kind: MessageKind;
+  text: string;
+  details: IncidentDetails;
+  senderTag: string | null;
+  location: MessageLocation | null;
   isForwarded: boolean;
-  /** Absent when the message is forwarded, or recorded by its broadcast. */
-  sentRecord?: SentRecord;
 }
 
 interface CarouselState {
-  selection: CarouselSelection | null;
+  /** Null while nothing is shown. */
+  message: CarouselMessage | null;
+  /** The `SOS1` payload or its parts, then the packet. */
   codes: readonly QrCode[];
 }
 
+/** The codes follow their message, and the display is bright, until the returned function is called. */
 export interface QrCarousel {
   store: StoreApi<CarouselState>;
-  selectMessage: (selection: CarouselSelection | null) => void;
-  /** Call it while the codes are visible. Until it is stopped, the screen is bright and the location follows the user. */
-  startShowing: () => () => void;
+  /** Shows nothing unless `canShowIncident` is true. */
+  showIncident: (kind: MessageKind) => Unsubscribe;
+  /** Shows nothing while the inbox has no entry with `id`. */
+  showEntry: (id: string) => Unsubscribe;
+  resetState: () => void;
 }
 
-/** A scanner could join parts of two versions, so only a message that is one code with any location changes. */
-export function canUpdateLocation({ isLocationShared, message }: CarouselSelection): boolean {
-  return isLocationShared && createMessageCodes({ ...message, location: LONGEST_COORDINATES }).length === 1;
+interface Dependencies {
+  clock: Clock;
+  display: DisplayService;
+  inbox: InboxService;
+  incident: IncidentService;
+  location: LocationService;
+  relay: MeshRelay;
+  steadyClock: SteadyClock;
 }
 
-export function createQrCarousel(
-  { display, steadyClock, ports: { clock } }: BaseServices,
-  location: LocationService,
-): QrCarousel {
-  const store = createStore<CarouselState>(() => ({ selection: null, codes: [] }));
+const IDLE_STATE: CarouselState = { message: null, codes: [] };
 
-  function selectMessage(selection: CarouselSelection | null): void {
-    store.getState().selection?.sentRecord?.finishRecord('stopped');
-    store.setState({ selection, codes: selection ? createMessageCodes(selection.message) : [] });
+/** A dismissed distress message is shown only after the user asks for it again. */
+export function canShowIncident({ revision, isDismissed }: IncidentState, kind: MessageKind): boolean {
+  return revision?.kind === kind && (kind === 'safe' || !isDismissed);
+}
+
+export function createQrCarousel(dependencies: Dependencies): QrCarousel {
+  const { clock, display, inbox, incident, location, relay, steadyClock } = dependencies;
+  const store = createStore(() => IDLE_STATE);
+  let stopFunctions: Unsubscribe[] = [];
+
+  function stopShowing(): void {
+    const functions = stopFunctions;
+    stopFunctions = [];
+    for (const stop of functions) stop();
+    store.setState(IDLE_STATE);
   }
 
-  function updateLocation(): void {
-    const { selection } = store.getState();
-    const coordinates = getFreshCoordinates(location.store.getState().fix, steadyClock.getSteadyMs());
-    if (!selection || !coordinates || !canUpdateLocation(selection)) return;
-    const shownCoordinates = selection.message.location;
-    if (shownCoordinates && getDistanceMeters(shownCoordinates, coordinates) < MIN_MOVEMENT_METERS) return;
-
-    const message = { ...selection.message, location: coordinates };
-    store.setState({ selection: { ...selection, message }, codes: createMessageCodes(message) });
+  function getRefreshTimeSteadyMs(): number {
+    return steadyClock.getSteadyMs() + REFRESH_INTERVAL_MS;
   }
 
-  function startShowing(): () => void {
-    const { selection, codes } = store.getState();
-    const stopFunctions = [
-      display.acquireLock('bright'),
-      clock.startTimeout(() => selection?.sentRecord?.finishRecord('sent'), codes.length * CODE_DISPLAY_MS),
+  function publishCodes(message: CarouselMessage, { packet, createdAtSteadyMs }: StoredPacket): void {
+    const steadyMs = getRefreshTimeSteadyMs();
+    const { id, tag = null, ts, text } = packet;
+    const coordinates = getFreshCoordinates(message.location, steadyMs);
+    const ageSeconds = Math.ceil((steadyMs - createdAtSteadyMs) / SECOND_MS);
+    const codes = [
+      ...createMessageCodes({ id, senderTag: tag, ts, text, location: coordinates }),
+      ...createPacketCodes({ ...packet, ageSeconds }),
     ];
-    if (selection && canUpdateLocation(selection)) {
-      stopFunctions.push(location.store.subscribe(updateLocation), location.startTracking());
-    }
-    return () => stopFunctions.forEach((stop) => stop());
+    store.setState({ message, codes });
   }
 
-  return { store, selectMessage, startShowing };
+  /** Calls `refreshCodes` now, periodically, and when a value of `getInputs` changes with one of `sources`. */
+  function startRefreshing(
+    refreshCodes: () => void,
+    getInputs: () => unknown[],
+    sources: { subscribe: (listener: () => void) => Unsubscribe }[],
+  ): Unsubscribe {
+    let inputs = getInputs();
+    function refreshIfChanged(): void {
+      if (shallow(inputs, getInputs())) return;
+      inputs = getInputs();
+      refreshCodes();
+    }
+    const ownFunctions = [
+      display.acquireLock('bright'),
+      clock.startInterval(refreshCodes, REFRESH_INTERVAL_MS),
+      ...sources.map((source) => source.subscribe(refreshIfChanged)),
+    ];
+    stopFunctions = ownFunctions;
+    refreshCodes();
+    return () => {
+      if (stopFunctions === ownFunctions) stopShowing();
+    };
+  }
+
+  function refreshIncidentCodes(): void {
+    const { revision } = incident.store.getState();
+    if (!revision) return;
+    publishCodes(
+      { ...revision, location: incident.getLocation(), isForwarded: false },
+      convertToStoredPacket(revision),
+    );
+  }
+
+  function getIncidentInputs(): unknown[] {
+    const hasFreshLocation = getFreshCoordinates(incident.getLocation(), getRefreshTimeSteadyMs()) !== null;
+    return [incident.store.getState().revision, hasFreshLocation];
+  }
+
+  function showIncident(kind: MessageKind): Unsubscribe {
+    stopShowing();
+    if (!canShowIncident(incident.store.getState(), kind)) return () => undefined;
+    if (kind === 'distress') incident.openIncident();
+
+    const lease = incident.acquireLease({ channel: 'qr', onEnd: stopShowing });
+    const stopRefreshing = startRefreshing(refreshIncidentCodes, getIncidentInputs, [
+      incident.store,
+      location.store,
+    ]);
+    const cycleMs = store.getState().codes.length * CODE_DISPLAY_MS;
+    stopFunctions.push(clock.startTimeout(lease.markDelivered, cycleMs), lease.release);
+    return stopRefreshing;
+  }
+
+  function refreshEntryCodes(id: string): void {
+    const entry = inbox.getEntry(id);
+    if (!entry) {
+      store.setState(IDLE_STATE);
+      return;
+    }
+    const stored = selectForwardedPacket(relay, entry, steadyClock.getSteadyMs());
+    const entryLocation = entry.kind === 'distress' ? entry.location : null;
+    // A signed packet with `hops` 0 would claim to come directly from its sender.
+    const packet = { ...stored.packet, ttl: MAX_TTL, hops: Math.min(entry.hops + 1, MAX_TTL) };
+    publishCodes(
+      { ...entry, text: packet.text, location: entryLocation, isForwarded: true },
+      { ...stored, packet },
+    );
+  }
+
+  function showEntry(id: string): Unsubscribe {
+    stopShowing();
+    return startRefreshing(
+      () => refreshEntryCodes(id),
+      () => [inbox.getEntry(id)],
+      [inbox.store],
+    );
+  }
+
+  return { store, showIncident, showEntry, resetState: stopShowing };
 }

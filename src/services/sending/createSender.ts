@@ -1,160 +1,62 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { composeAcousticText } from '../../core/acoustic/acousticText';
-import { getFreshCoordinates } from '../../core/geo/getFreshCoordinates';
-import type { Coordinates } from '../../core/geo/location';
-import { type Channel, type InboxEntry, UNKNOWN_TS } from '../../core/message/message';
-import { isSafeText, TEMPLATE_TEXTS } from '../../core/message/templates';
-import { sanitizeSenderTag, type TextError } from '../../core/message/text';
-import { convertToUnixSeconds } from '../../core/time';
-import type { BaseServices } from '../createBaseServices';
-import type { LocationService } from '../location/createLocationService';
-import { getDistressBroadcast, isSendingSafe } from '../mesh/broadcastSelectors';
-import type { BroadcastRequest, BroadcastService, OutgoingMessage } from '../mesh/BroadcastService';
-import { enableMesh } from '../mesh/enableMesh';
-import type { AcousticSender } from './createAcousticSender';
-import type { QrCarousel } from './createQrCarousel';
-import { startSentRecord } from './startSentRecord';
+import { EMPTY_DETAILS, type IncidentDetails } from '../../core/message/details';
+import type { Channel, InboxEntry } from '../../core/message/message';
+import { getMessageKind } from '../../core/message/templates';
+import type { BroadcastService } from '../broadcast/createBroadcastService';
+import type { ForwardingService } from '../broadcast/createForwardingService';
+import { getOpenRevision, type IncidentService } from '../incident/IncidentService';
+import type { AcousticSender, SendResult } from './createAcousticSender';
 
-/** Only sound can refuse a message that the inbox or the composer accepted. */
-export type SendResult = { isStarted: true } | { isStarted: false; error: TextError };
+interface Draft {
+  /** Null until the user types. */
+  freeText: string | null;
+  /** The details of the next incident. Those of an open incident are in its revision. */
+  details: IncidentDetails;
+}
 
-/** Starts a message on a channel, with the user's name tag and, where it applies, location. */
+/** Hands a message to the chosen channel. A QR code is shown by its screen, through `QrCarousel`. */
 export interface Sender {
-  /** The composer's text, kept in memory so that leaving the screen does not lose it. */
-  draftStore: StoreApi<{ freeText: string }>;
-  /** Applies to later messages and to the running or interrupted broadcast. */
-  setLocationIncluded: (isIncluded: boolean) => void;
-  /** `text` is a template's wire text or the result of `parseText`. */
+  /** The composer's input, kept in memory so that leaving the screen does not lose it. */
+  draftStore: StoreApi<Draft>;
+  /** `text` is a template's wire text or the result of `parseComposedText` for `channel`. */
   sendMessage: (channel: Channel, text: string) => SendResult;
-  /** Keeps the sender's id, tag and location as far as the channel carries them. `entry` must not be safe. */
+  /** Keeps the sender's id, tag and location as far as the channel carries them. */
   forwardMessage: (channel: Channel, entry: InboxEntry) => SendResult;
-  /** Selects the user's running broadcast for the carousel, or else the SOS template. */
-  selectDefaultQrMessage: () => void;
+  resetState: () => void;
 }
 
 interface Dependencies {
   acousticSender: AcousticSender;
   broadcast: BroadcastService;
-  location: LocationService;
-  qrCarousel: QrCarousel;
+  forwarding: ForwardingService;
+  incident: IncidentService;
 }
 
-type Draft = Omit<BroadcastRequest, 'locationFix'>;
-
 const STARTED: SendResult = { isStarted: true };
+const EMPTY_DRAFT: Draft = { freeText: null, details: EMPTY_DETAILS };
 
-export function createSender(base: BaseServices, dependencies: Dependencies): Sender {
-  const { settings } = base;
-  const { clock } = base.ports;
-  const { acousticSender, broadcast, location, qrCarousel } = dependencies;
+export function createSender({ acousticSender, broadcast, forwarding, incident }: Dependencies): Sender {
+  const draftStore = createStore(() => EMPTY_DRAFT);
 
-  function getCoordinates(isLocationShared: boolean): Coordinates | null {
-    return isLocationShared
-      ? getFreshCoordinates(location.store.getState().fix, base.steadyClock.getSteadyMs())
-      : null;
-  }
-
-  function playText(text: string, coordinates: Coordinates | null, forwardedId: string | null): SendResult {
-    const composed = composeAcousticText(text, coordinates);
-    if (!composed.isValid) return { isStarted: false, error: composed.error };
-    acousticSender.startSending({ text: composed.text, forwardedId });
-    return STARTED;
-  }
-
-  function selectBroadcast(ownBroadcast: OutgoingMessage): void {
-    const { isLocationShared } = ownBroadcast;
-    const message = { ...ownBroadcast, location: getCoordinates(isLocationShared) };
-    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false });
-  }
-
-  /**
-   * Returns the running or interrupted call for help that `draft` repeats. A second id for it would show
-   * as a second person in distress.
-   */
-  function findRepeatedBroadcast({ text, senderTag }: Draft): OutgoingMessage | null {
-    const state = broadcast.store.getState();
-    const current = getDistressBroadcast(state) ?? state.interruptedBroadcast;
-    return current?.text === text && current.senderTag === senderTag ? current : null;
-  }
-
-  function broadcastDraft(draft: Draft): void {
-    const locationFix = draft.isLocationShared ? location.store.getState().fix : null;
-    if (!findRepeatedBroadcast(draft)) {
-      broadcast.startBroadcast({ ...draft, locationFix });
-      return;
-    }
-    enableMesh(settings);
-    broadcast.resumeBroadcast();
-    if (locationFix) broadcast.updateLocation(locationFix);
-  }
-
-  function selectDraft(draft: Draft): void {
-    const repeatedBroadcast = findRepeatedBroadcast(draft);
-    if (repeatedBroadcast) {
-      selectBroadcast(repeatedBroadcast);
-      return;
-    }
-    const { text, senderTag, isLocationShared } = draft;
-    // Before the new record, which may have the same id as the one that this ends.
-    qrCarousel.selectMessage(null);
-    const sentRecord = startSentRecord(base, 'qr', text);
-    const ts = convertToUnixSeconds(clock.getUnixMs());
-    const message = { id: sentRecord.id, senderTag, ts, text, location: getCoordinates(isLocationShared) };
-    qrCarousel.selectMessage({ message, isLocationShared, isForwarded: false, sentRecord });
+  function reviseIncident(text: string): void {
+    if (getMessageKind(text) === 'safe') incident.closeIncident();
+    else if (getOpenRevision(incident.store.getState())) incident.openIncident({ text });
+    else incident.openIncident({ text, details: draftStore.getState().details });
+    draftStore.setState({ details: EMPTY_DETAILS });
   }
 
   function sendMessage(channel: Channel, text: string): SendResult {
-    const { locationIncluded, senderTag } = settings.store.getState();
-    const draft: Draft = {
-      text,
-      senderTag: sanitizeSenderTag(senderTag),
-      isLocationShared: locationIncluded && !isSafeText(text),
-    };
-
-    // The user's own call for help must not go on playing after "Safe".
-    if (isSafeText(text) && acousticSender.store.getState().message?.forwardedId === null)
-      acousticSender.resetState();
-
-    switch (channel) {
-      case 'acoustic':
-        return playText(text, getCoordinates(draft.isLocationShared), null);
-      case 'mesh':
-        broadcastDraft(draft);
-        return STARTED;
-      case 'qr':
-        selectDraft(draft);
-        return STARTED;
-    }
+    reviseIncident(text);
+    if (channel === 'acoustic') return acousticSender.sendIncident();
+    if (channel === 'mesh') broadcast.startBroadcast();
+    return STARTED;
   }
 
   function forwardMessage(channel: Channel, entry: InboxEntry): SendResult {
-    switch (channel) {
-      case 'acoustic':
-        return playText(entry.text, entry.location, entry.id);
-      case 'mesh':
-        broadcast.forwardMessage(entry);
-        return STARTED;
-      case 'qr': {
-        const message = { ...entry, ts: entry.ts ?? UNKNOWN_TS };
-        qrCarousel.selectMessage({ message, isLocationShared: false, isForwarded: true });
-        return STARTED;
-      }
-    }
+    if (channel === 'acoustic') return acousticSender.forwardEntry(entry);
+    if (channel === 'mesh') forwarding.startForwarding(entry);
+    return STARTED;
   }
 
-  function selectDefaultQrMessage(): void {
-    const state = broadcast.store.getState();
-    const distressBroadcast = getDistressBroadcast(state);
-    if (distressBroadcast) selectBroadcast(distressBroadcast);
-    // "Safe" takes a new id, because a scanner discards an unsigned "Safe" for an id that it holds.
-    else sendMessage('qr', isSendingSafe(state) ? TEMPLATE_TEXTS.safe : TEMPLATE_TEXTS.sos);
-  }
-
-  function setLocationIncluded(isIncluded: boolean): void {
-    settings.updateSettings({ locationIncluded: isIncluded });
-    broadcast.setLocationShared(isIncluded);
-  }
-
-  const draftStore = createStore(() => ({ freeText: '' }));
-  return { draftStore, setLocationIncluded, sendMessage, forwardMessage, selectDefaultQrMessage };
+  return { draftStore, sendMessage, forwardMessage, resetState: () => draftStore.setState(EMPTY_DRAFT) };
 }

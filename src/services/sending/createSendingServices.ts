@@ -1,12 +1,11 @@
-import { stopInterruptedSentMessages } from '../../storage/sentMessageRepository';
 import type { BaseServices } from '../createBaseServices';
+import type { IncidentServices } from '../incident/createIncidentServices';
 import type { LocationService } from '../location/createLocationService';
-import type { BroadcastService } from '../mesh/BroadcastService';
+import type { MeshRelay } from '../relay/MeshRelay';
 import type { AudioService } from '../signals/createAudioService';
 import { type AcousticSender, createAcousticSender } from './createAcousticSender';
 import { createQrCarousel, type QrCarousel } from './createQrCarousel';
 import { createSender, type Sender } from './createSender';
-import { feedLocationToBroadcast } from './feedLocationToBroadcast';
 
 export interface SendingServices {
   sender: Sender;
@@ -14,26 +13,17 @@ export interface SendingServices {
   qrCarousel: QrCarousel;
 }
 
-interface Dependencies {
+interface Dependencies extends IncidentServices {
   audio: AudioService;
-  broadcast: BroadcastService;
   location: LocationService;
+  relay: MeshRelay;
 }
 
-export function createSendingServices(
-  base: BaseServices,
-  { audio, broadcast, location }: Dependencies,
-): SendingServices {
-  base.errorReporter.tryWrite('stopInterruptedSentMessages', () =>
-    stopInterruptedSentMessages(base.database),
-  );
-  const acousticSender = createAcousticSender(base, audio);
-  const qrCarousel = createQrCarousel(base, location);
-  feedLocationToBroadcast(location, broadcast);
-
+export function createSendingServices(base: BaseServices, dependencies: Dependencies): SendingServices {
+  const acousticSender = createAcousticSender(base, dependencies.audio, dependencies.incident);
   return {
-    sender: createSender(base, { acousticSender, broadcast, location, qrCarousel }),
+    sender: createSender({ ...dependencies, acousticSender }),
     acousticSender,
-    qrCarousel,
+    qrCarousel: createQrCarousel({ ...base, ...dependencies, clock: base.ports.clock }),
   };
 }

@@ -63,12 +63,9 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     droppedIds: new Set<string>(),
   };
 
-  function recordMessages({ broadcast, inbox, qrCarousel }: Services) {
-    broadcast.store.subscribe(({ activeBroadcast }) => {
-      if (activeBroadcast) inboxRecord.knownIds.add(activeBroadcast.id);
-    });
-    qrCarousel.store.subscribe(({ selection }) => {
-      if (selection) inboxRecord.knownIds.add(selection.message.id);
+  function recordMessages({ inbox, incident }: Services) {
+    incident.store.subscribe(({ revision }) => {
+      if (revision) inboxRecord.knownIds.add(revision.id);
     });
     inbox.subscribeToDecisions((decision) => {
       if (decision.outcome !== 'created') return;

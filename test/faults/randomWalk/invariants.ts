@@ -17,8 +17,8 @@ function stopActivities({ services, hardwareTester, screenCleanups }: WalkPhone)
   services.sound.stopSound();
   services.acousticSender.stopSending();
   services.acousticListener.stopListening();
-  services.qrCarousel.selectMessage(null);
-  services.broadcast.stopForwarding();
+  services.qrCarousel.resetState();
+  services.forwarding.resetState();
   services.broadcast.stopBroadcast();
 }
 

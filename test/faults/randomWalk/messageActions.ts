@@ -8,9 +8,11 @@ function pickEntry({ phone, pickItem }: WalkStep) {
 }
 
 function scanCodes({ services, otherPhone }: WalkStep) {
-  const { qrCarousel, sender } = otherPhone.services;
-  if (!qrCarousel.store.getState().selection) sender.selectDefaultQrMessage();
-  otherPhone.screenCleanups.push(qrCarousel.startShowing(), () => qrCarousel.selectMessage(null));
+  const { incident, qrCarousel } = otherPhone.services;
+  if (!qrCarousel.store.getState().message) {
+    const { kind } = incident.store.getState().revision ?? incident.openIncident();
+    otherPhone.screenCleanups.push(qrCarousel.showIncident(kind));
+  }
   for (const { content } of qrCarousel.store.getState().codes) services.qrScanner.handleScan(content);
 }
 
@@ -32,8 +34,11 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
   sendByMesh: [4, ({ services, stepIndex }) => services.sender.sendMessage('mesh', `Help ${stepIndex}`)],
   sendSafe: [2, ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
   stopBroadcast: [2, ({ services }) => services.broadcast.stopBroadcast()],
-  resumeBroadcast: [2, ({ services }) => services.broadcast.resumeBroadcast()],
-  dismissInterruptedBroadcast: [1, ({ services }) => services.broadcast.dismissInterruptedBroadcast()],
+  resumeIncident: [
+    2,
+    ({ services }) => services.sender.sendMessage('mesh', services.incident.openIncident().text),
+  ],
+  dismissIncident: [1, ({ services }) => services.incident.dismissIncident()],
   sendBySound: [1, ({ services, stepIndex }) => services.sender.sendMessage('acoustic', `S${stepIndex}`)],
   setRepeating: [1, ({ services, pickBoolean }) => services.acousticSender.setRepeating(pickBoolean())],
   stopSending: [1, ({ services }) => services.acousticSender.stopSending()],
@@ -51,15 +56,18 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
     (step) => {
       const entry = pickEntry(step);
       const channel = step.pickItem(['mesh', 'mesh', 'qr', 'acoustic'] as const);
-      if (entry && entry.kind === 'distress') step.services.sender.forwardMessage(channel, entry);
+      if (!entry) return;
+      step.services.sender.forwardMessage(channel, entry);
+      if (channel === 'qr') step.phone.screenCleanups.push(step.services.qrCarousel.showEntry(entry.id));
     },
   ],
-  stopForwarding: [1, ({ services }) => services.broadcast.stopForwarding()],
+  stopForwarding: [1, (step) => step.services.forwarding.stopForwarding(pickEntry(step)?.id ?? 'unknown')],
   sendReply: [
     2,
     (step) => {
       const entry = pickEntry(step);
-      if (entry?.sequence > 0) step.services.replies.sendReply(entry.id, null);
+      if (entry?.sequence > 0)
+        step.services.replies.sendReply(entry.id, step.pickItem(['coming', 'reported']));
     },
   ],
   openMessage: [

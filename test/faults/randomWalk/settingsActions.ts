@@ -14,7 +14,10 @@ export const SETTINGS_ACTIONS: Record<string, WalkAction> = {
     ({ services, pickBoolean }) => services.settings.updateSettings({ meshEnabled: pickBoolean(0.7) }),
   ],
   retryMesh: [1, ({ services }) => services.mesh.retryStart()],
-  switchLocation: [2, ({ services, pickBoolean }) => services.sender.setLocationIncluded(pickBoolean(0.7))],
+  switchLocation: [
+    2,
+    ({ services, pickBoolean }) => services.settings.updateSettings({ locationIncluded: pickBoolean(0.7) }),
+  ],
   requestLocation: [1, ({ services }) => void services.location.requestPermission()],
   setSenderTag: [
     1,

@@ -1,0 +1,26 @@
+import { INCIDENT_LIFETIME_MS } from './revisionRule';
+
+/** `coming`: "I'm coming". `reported`: "I told emergency services". */
+export type ReplyKind = 'coming' | 'reported';
+
+export interface Reply {
+  id: string;
+  /** The id of the incident. */
+  replyTo: string;
+  kind: ReplyKind;
+  senderTag: string | null;
+  /** When its author sent it, which can be hours before it arrived. */
+  createdAtSteadyMs: number;
+  isOwn: boolean;
+  /** A peer acknowledged the user's own reply. */
+  isDelivered: boolean;
+}
+
+/** `expired`: no peer acknowledged it while the mesh carried it. */
+export type ReplyStatus = 'waiting' | 'delivered' | 'expired';
+
+/** Applies to the user's own replies. */
+export function getReplyStatus({ isDelivered, createdAtSteadyMs }: Reply, nowSteadyMs: number): ReplyStatus {
+  if (isDelivered) return 'delivered';
+  return nowSteadyMs - createdAtSteadyMs < INCIDENT_LIFETIME_MS ? 'waiting' : 'expired';
+}

@@ -1,0 +1,32 @@
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
+import { LongPressButton } from '../../ui/LongPressButton';
+import { AppScreen } from '../shared/AppScreen';
+import { ElapsedTime } from '../shared/ElapsedTime';
+import type { ActivityId } from '../shared/useActivities';
+
+interface Props {
+  title: string;
+  activity: ActivityId;
+  progress: BroadcastProgress;
+  onStop: () => void;
+  children: ReactNode;
+}
+
+export function BroadcastScreen({ title, activity, progress, onStop, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AppScreen
+      title={title}
+      ownActivity={activity}
+      headerAccessory={
+        <ElapsedTime getElapsedMs={(clock) => clock.getMonotonicMs() - progress.startedAtMonotonicMs} />
+      }
+      actions={<LongPressButton icon={Square} label={t('common.holdToStop')} onLongPress={onStop} />}
+    >
+      {children}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
+import { MeshLimitNote } from '../shared/MeshLimitNote';
+import { PeerCount } from '../shared/PeerCount';
+import { useMeshStatus } from '../shared/useMeshStatus';
+import { DeliverySteps } from './DeliverySteps';
+import { RepeatCountdown } from './RepeatCountdown';
+
+interface Props {
+  progress: BroadcastProgress;
+  /** Null unless the broadcast is the user's own distress message. */
+  replyCount: number | null;
+}
+
+export function DeliveryProgress({ progress, replyCount }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { acknowledgedPeerCount, nextRepeatAtMonotonicMs } = progress;
+  const mesh = useMeshStatus();
+  const isUndelivered = acknowledgedPeerCount === 0;
+  const undeliveredTitle = mesh.status === 'searching' ? mesh.title : t('send.noPhoneReached');
+
+  return (
+    <>
+      <PeerCount
+        count={acknowledgedPeerCount}
+        title={isUndelivered ? undeliveredTitle : t('send.phonesReached', { count: acknowledgedPeerCount })}
+        detail={isUndelivered && replyCount !== null ? t('send.useLightAndSound') : undefined}
+      />
+      <DeliverySteps acknowledgedPeerCount={acknowledgedPeerCount} replyCount={replyCount} />
+      {mesh.isRunning && <RepeatCountdown nextRepeatAtMonotonicMs={nextRepeatAtMonotonicMs} />}
+      {isUndelivered && <MeshLimitNote />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { getSequence, type StoredPacket } from '../../core/mesh/packet';
+import { createForwardedPacket } from '../../core/mesh/packetMessage';
+import type { InboxEntry } from '../../core/message/message';
+import { SECOND_MS } from '../../core/time';
+import type { MeshRelay } from '../relay/MeshRelay';
+
+/** Returns the newest revision of `entry` for any channel: the signed packet if it is stored, else an unsigned one. */
+export function selectForwardedPacket(
+  relay: MeshRelay,
+  entry: InboxEntry,
+  nowSteadyMs: number,
+): StoredPacket {
+  const stored = relay.getPacket(entry.id);
+  if (stored && getSequence(stored.packet) > 0) return { ...stored, isOffered: true };
+  const packet = createForwardedPacket(entry, relay.origin, nowSteadyMs);
+  const createdAtSteadyMs = nowSteadyMs - (packet.ageSeconds ?? 0) * SECOND_MS;
+  return { packet, createdAtSteadyMs, isOwn: false, isOffered: true };
+}
