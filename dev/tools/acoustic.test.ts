@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { WaveFile } from 'wavefile';
 import { readWavFile } from './acoustic/readWavFile';
 
-/** The byte offset of the sample rate in a WAV header. */
+/** Byte offsets in a WAV header. */
 const SAMPLE_RATE_OFFSET = 24;
+const DATA_SIZE_OFFSET = 40;
 
 let directory;
 let file;
@@ -35,6 +36,32 @@ it('decodes a file to one JSON line', () => {
     messages: ['HELP AT CAMP 2'],
     failureCount: 0,
     cpuMs: expect.any(Number),
+  });
+});
+
+describe('a beacon loop', () => {
+  let beaconFile;
+
+  beforeAll(() => {
+    beaconFile = join(directory, 'beacon.wav');
+    runTool('encode', '--frame', 'beacon', '--out', beaconFile, 'Injured @46.56037,7.83851');
+  });
+
+  it('lasts one period', () => {
+    expect(readFileSync(beaconFile).readUInt32LE(DATA_SIZE_OFFSET) / 2 / 48_000).toBe(29.9);
+  });
+
+  it('decodes to the text that was encoded', () => {
+    expect(JSON.parse(runTool('decode', beaconFile).stdout).messages).toEqual(['Injured @46.56037,7.83851']);
+  });
+
+  it('refuses a text that is not a template', () => {
+    expect(
+      runTool('encode', '--frame', 'beacon', '--out', join(directory, 'refused.wav'), 'Help'),
+    ).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('must be SOS, Injured, Lost or Safe'),
+    });
   });
 });
 

@@ -1,10 +1,11 @@
 import { createAcousticReceiver } from '../../../src/core/acoustic/createAcousticReceiver';
 import { getCpuTimeMs } from '../getCpuTimeMs';
 import type { Recording } from './readWavFile';
+import { formatStatusText } from './statusText';
 
 const BUFFERS_PER_SECOND = 10;
 /** A microphone keeps running after a frame, so a recording that ends with one is followed by silence. */
-const TRAILING_BUFFER_COUNT = 5;
+const TRAILING_BUFFER_COUNT = 40;
 
 export interface DecodingResult {
   messages: string[];
@@ -28,8 +29,10 @@ export function decodeRecording(recording: Recording): DecodingResult {
   const startMs = getCpuTimeMs();
   const receiver = createAcousticReceiver((event) => {
     if (event.type === 'message') messages.push(event.text);
-    if (event.type === 'failure') failureCount++;
+    if (event.type === 'status' && event.text === null) messages.push(formatStatusText(event.status));
+    if (event.type === 'failure' || event.type === 'faint') failureCount++;
   });
   for (const buffer of buffers) receiver.pushSamples(buffer, recording.sampleRateHz);
+  receiver.finishInput();
   return { messages, failureCount, cpuMs: Math.round(getCpuTimeMs() - startMs) };
 }

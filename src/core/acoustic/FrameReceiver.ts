@@ -1,3 +1,5 @@
+import type { Status } from './status/statusPayload';
+
 interface DecodedFrame {
   type: 'decoded';
   text: string;
@@ -9,6 +11,12 @@ export type LongRangeFrameResult =
   | DecodedFrame
   /** Both values are estimates. `remainingMs` is the time until the frame ends. */
   | { type: 'failed'; textLength: number; remainingMs: number };
+
+export type StatusFrameResult =
+  /** `endedAtMs` is on the sample clock. */
+  | { type: 'decoded'; status: Status; endedAtMs: number }
+  /** The frame is kept, and will be added to its next repeat. */
+  | { type: 'faint' };
 
 /** The streaming receiver of one frame format. */
 export interface FrameReceiver<Result> {

@@ -1,8 +1,10 @@
 import { createBasicReceiver } from './basic/createBasicReceiver';
 import { BLOCK_DURATION_MS, createDownconverter } from './createDownconverter';
 import { createLevelMeter } from './createLevelMeter';
+import { createTextMatcher, type MatchEvent } from './createTextMatcher';
 import { createTransmissionTracker, type TransmissionEvent } from './createTransmissionTracker';
 import { createLongRangeReceiver } from './longRange/createLongRangeReceiver';
+import { createStatusReceiver } from './status/createStatusReceiver';
 
 /** Progress is rounded to this many steps, which bounds the rate of events. */
 const PROGRESS_STEP_COUNT = 50;
@@ -12,26 +14,45 @@ export type ReceiverEvent =
   | { type: 'level'; level: number }
   /** On each change. `ratio` is from 0 to 1, or null when no frame is in progress. */
   | { type: 'progress'; ratio: number | null }
-  | TransmissionEvent;
+  /** A text frame decoded. A `status` or `anonymous-text` event with the same text follows. */
+  | { type: 'message'; text: string }
+  /** The text frames were detected, and neither decoded. */
+  | { type: 'failure' }
+  /** A status frame did not decode, and will be added to its repeats. */
+  | { type: 'faint' }
+  | MatchEvent;
 
 export interface AcousticReceiver {
   /** Takes mono samples at any level. The length and the rate, at least 8 kHz, may change between calls. */
   pushSamples: (samples: Float32Array, sampleRateHz: number) => void;
+  /** Reports the text or the failure that still waits for a later frame. Call when the input ends. */
+  finishInput: () => void;
 }
 
-/** Listens for both frame formats. All time is counted in samples, and events fire inside `pushSamples`. */
+/** Listens for all three frame formats. All time is counted in samples, and events fire inside `pushSamples`. */
 export function createAcousticReceiver(listener: (event: ReceiverEvent) => void): AcousticReceiver {
   const levelMeter = createLevelMeter((level) => listener({ type: 'level', level }));
-  const tracker = createTransmissionTracker(listener);
+  const tracker = createTransmissionTracker(handleTransmissionEvent);
+  const matcher = createTextMatcher(listener);
   const longRangeReceiver = createLongRangeReceiver();
   const basicReceiver = createBasicReceiver();
+  const statusReceiver = createStatusReceiver();
   const downconverter = createDownconverter(handleBlock);
   let nowMs = 0;
   let reportedRatio: number | null = null;
 
+  function handleTransmissionEvent(event: TransmissionEvent): void {
+    if (event.type === 'failure') {
+      listener(event);
+      return;
+    }
+    matcher.handleText(event.text, event.endsAtMs);
+    listener({ type: 'message', text: event.text });
+  }
+
   function reportProgress(): void {
     const basicProgress = tracker.isBasicFrameRedundant(nowMs) ? null : basicReceiver.getProgress();
-    const progress = longRangeReceiver.getProgress() ?? basicProgress;
+    const progress = longRangeReceiver.getProgress() ?? basicProgress ?? statusReceiver.getProgress();
     const ratio = progress === null ? null : Math.round(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
     if (ratio === reportedRatio) return;
     reportedRatio = ratio;
@@ -42,16 +63,24 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
     nowMs += BLOCK_DURATION_MS;
     const longRangeResult = longRangeReceiver.pushBlock(block);
     const basicResult = basicReceiver.pushBlock(block);
+    const statusResult = statusReceiver.pushBlock(block);
     reportProgress();
     if (longRangeResult) tracker.handleLongRangeResult(longRangeResult, nowMs);
     if (basicResult) tracker.handleBasicResult(basicResult, nowMs);
+    if (statusResult?.type === 'decoded') matcher.handleStatus(statusResult.status, statusResult.endedAtMs);
+    if (statusResult?.type === 'faint') listener({ type: 'faint' });
     if (reportedRatio === null) tracker.checkTimeout(nowMs);
+    if (statusReceiver.getProgress() === null) matcher.checkTimeout(nowMs);
   }
 
   return {
     pushSamples: (samples, sampleRateHz) => {
       downconverter.pushSamples(samples, sampleRateHz);
       levelMeter.pushSamples(samples, sampleRateHz);
+    },
+    finishInput: () => {
+      tracker.reportPendingFailure(nowMs);
+      matcher.reportPendingText();
     },
   };
 }

@@ -7,20 +7,24 @@ const FAILURE_SUPPRESSION_MS = 7000;
 /** Allows for the decoding delay and for Doppler shift when the end of a basic frame is predicted. */
 const END_TOLERANCE_MS = 500;
 
-export type TransmissionEvent = { type: 'message'; text: string } | { type: 'failure' };
+export type TransmissionEvent =
+  /** `endsAtMs` is the end of the transmission's basic frame, which may still be playing. */
+  { type: 'message'; text: string; endsAtMs: number } | { type: 'failure' };
 
-/** Turns frame results into at most one event per transmission. Times are on the sample clock. */
+/** Turns the results of the text frames into at most one event per transmission. Times are on the sample clock. */
 export interface TransmissionTracker {
   handleLongRangeResult: (result: LongRangeFrameResult, nowMs: number) => void;
   handleBasicResult: (result: BasicFrameResult, nowMs: number) => void;
   /** Reports a failed long-range frame once its basic frame is overdue. */
   checkTimeout: (nowMs: number) => void;
+  /** Reports a failed long-range frame without waiting for its basic frame. */
+  reportPendingFailure: (nowMs: number) => void;
   /** Returns whether the basic frame of an already decoded transmission is still playing. */
   isBasicFrameRedundant: (nowMs: number) => boolean;
 }
 
-function getBasicFrameDeadlineMs(longRangeEndMs: number, textLength: number): number {
-  return longRangeEndMs + FRAME_GAP_MS + getBasicFrameDurationMs(textLength) + END_TOLERANCE_MS;
+function getBasicFrameEndMs(longRangeEndMs: number, textLength: number): number {
+  return longRangeEndMs + FRAME_GAP_MS + getBasicFrameDurationMs(textLength);
 }
 
 export function createTransmissionTracker(onEvent: (event: TransmissionEvent) => void): TransmissionTracker {
@@ -31,11 +35,11 @@ export function createTransmissionTracker(onEvent: (event: TransmissionEvent) =>
 
   const isBasicFrameRedundant = (nowMs: number): boolean => nowMs <= redundantUntilMs;
 
-  function reportMessage(text: string, nowMs: number): void {
+  function reportMessage(text: string, nowMs: number, endsAtMs: number): void {
     lastText = text;
     lastDecodedAtMs = nowMs;
     failureDeadlineMs = Infinity;
-    onEvent({ type: 'message', text });
+    onEvent({ type: 'message', text, endsAtMs });
   }
 
   function reportFailure(nowMs: number): void {
@@ -46,20 +50,25 @@ export function createTransmissionTracker(onEvent: (event: TransmissionEvent) =>
   return {
     handleLongRangeResult: (result, nowMs) => {
       if (result.type === 'failed') {
-        const deadlineMs = getBasicFrameDeadlineMs(nowMs + result.remainingMs, result.textLength);
+        const deadlineMs =
+          getBasicFrameEndMs(nowMs + result.remainingMs, result.textLength) + END_TOLERANCE_MS;
         failureDeadlineMs = Math.min(failureDeadlineMs, deadlineMs);
         return;
       }
-      redundantUntilMs = getBasicFrameDeadlineMs(nowMs, result.text.length);
-      reportMessage(result.text, nowMs);
+      const endsAtMs = getBasicFrameEndMs(nowMs, result.text.length);
+      redundantUntilMs = endsAtMs + END_TOLERANCE_MS;
+      reportMessage(result.text, nowMs, endsAtMs);
     },
     handleBasicResult: (result, nowMs) => {
       if (result.type === 'failed') reportFailure(nowMs);
       else if (isBasicFrameRedundant(nowMs) && result.text === lastText) lastDecodedAtMs = nowMs;
-      else reportMessage(result.text, nowMs);
+      else reportMessage(result.text, nowMs, nowMs);
     },
     checkTimeout: (nowMs) => {
       if (nowMs >= failureDeadlineMs) reportFailure(nowMs);
+    },
+    reportPendingFailure: (nowMs) => {
+      if (failureDeadlineMs < Infinity) reportFailure(nowMs);
     },
     isBasicFrameRedundant,
   };

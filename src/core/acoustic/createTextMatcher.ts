@@ -1,0 +1,65 @@
+import { findTemplateId } from '../message/templates';
+import { parseAcousticText } from './acousticText';
+import { FRAME_GAP_MS } from './encodeTransmission';
+import { STATUS_FRAME_DURATION_MS } from './status/statusFrame';
+import type { Status } from './status/statusPayload';
+
+/** The time from the start of a status frame by which its sync tones have been detected. */
+const DETECTION_DELAY_MS = 3200;
+/** Allows for the decoding delays and for Doppler shift when the end of a status frame is predicted. */
+const END_TOLERANCE_MS = 1500;
+
+export type MatchEvent =
+  /** `text` is that of the text frames directly before the status frame, if they decoded. */
+  | { type: 'status'; status: Status; text: string | null }
+  /** No status frame identified the sender of `text`. */
+  | { type: 'anonymous-text'; text: string };
+
+/** Matches each decoded text with the status frame that follows it. Times are on the sample clock. */
+export interface TextMatcher {
+  /** `endsAtMs` is the end of the text's basic frame. */
+  handleText: (text: string, endsAtMs: number) => void;
+  handleStatus: (status: Status, endedAtMs: number) => void;
+  /** Call only while no status frame is in progress. */
+  checkTimeout: (nowMs: number) => void;
+  reportPendingText: () => void;
+}
+
+/** Returns whether a sender could have transmitted `receivedText` together with `status`. */
+export function isTextConsistent(receivedText: string, { templateId, location }: Status): boolean {
+  const { text, coordinates } = parseAcousticText(receivedText);
+  if ((findTemplateId(text) ?? null) !== templateId) return false;
+  return !coordinates || !location || (coordinates.lat === location.lat && coordinates.lon === location.lon);
+}
+
+export function createTextMatcher(onEvent: (event: MatchEvent) => void): TextMatcher {
+  let pending: { text: string; statusStartsAtMs: number } | null = null;
+
+  function reportPendingText(): void {
+    const text = pending?.text;
+    pending = null;
+    if (text !== undefined) onEvent({ type: 'anonymous-text', text });
+  }
+
+  function takeMatchingText(status: Status, endedAtMs: number): string | null {
+    if (!pending) return null;
+    const { text, statusStartsAtMs } = pending;
+    const timingErrorMs = Math.abs(endedAtMs - STATUS_FRAME_DURATION_MS - statusStartsAtMs);
+    if (timingErrorMs > END_TOLERANCE_MS || !isTextConsistent(text, status)) return null;
+    pending = null;
+    return text;
+  }
+
+  return {
+    handleText: (text, endsAtMs) => {
+      reportPendingText();
+      pending = { text, statusStartsAtMs: endsAtMs + FRAME_GAP_MS };
+    },
+    handleStatus: (status, endedAtMs) =>
+      onEvent({ type: 'status', status, text: takeMatchingText(status, endedAtMs) }),
+    checkTimeout: (nowMs) => {
+      if (pending && nowMs >= pending.statusStartsAtMs + DETECTION_DELAY_MS) reportPendingText();
+    },
+    reportPendingText,
+  };
+}

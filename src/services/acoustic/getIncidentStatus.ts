@@ -1,0 +1,16 @@
+import { createStatus, type StatusSource } from '../../core/acoustic/status/createStatus';
+import type { Status } from '../../core/acoustic/status/statusPayload';
+import type { IncidentService } from '../incident/IncidentService';
+
+type IncidentReader = Pick<IncidentService, 'store' | 'getLocation'>;
+
+/** Returns the current revision, with the time of the latest fix that confirms its location. */
+export function getIncidentSource(incident: IncidentReader): StatusSource | null {
+  const { revision } = incident.store.getState();
+  return revision && { ...revision, location: incident.getLocation() };
+}
+
+export function getIncidentStatus(incident: IncidentReader, nowSteadyMs: number): Status | null {
+  const source = getIncidentSource(incident);
+  return source && createStatus(source, nowSteadyMs);
+}
