@@ -6,6 +6,7 @@ import { call } from './call';
 import { common } from './common';
 import { cpr } from './cpr';
 import { details } from './details';
+import { detailsForm } from './detailsForm';
 import { home } from './home';
 import { inbox } from './inbox';
 import { light } from './light';
@@ -19,6 +20,7 @@ import { readiness } from './readiness';
 import { receive } from './receive';
 import { send } from './send';
 import { settings } from './settings';
+import { sms } from './sms';
 import { sounds } from './sounds';
 
 export const en = {
@@ -30,6 +32,7 @@ export const en = {
   common,
   cpr,
   details,
+  detailsForm,
   home,
   inbox,
   light,
@@ -43,5 +46,6 @@ export const en = {
   receive,
   send,
   settings,
+  sms,
   sounds,
 } as const;

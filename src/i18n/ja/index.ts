@@ -7,6 +7,7 @@ import { call } from './call';
 import { common } from './common';
 import { cpr } from './cpr';
 import { details } from './details';
+import { detailsForm } from './detailsForm';
 import { home } from './home';
 import { inbox } from './inbox';
 import { light } from './light';
@@ -20,6 +21,7 @@ import { readiness } from './readiness';
 import { receive } from './receive';
 import { send } from './send';
 import { settings } from './settings';
+import { sms } from './sms';
 import { sounds } from './sounds';
 
 /**
@@ -39,6 +41,7 @@ export const ja: JapaneseTexts = {
   common,
   cpr,
   details,
+  detailsForm,
   home,
   inbox,
   light,
@@ -52,5 +55,6 @@ export const ja: JapaneseTexts = {
   receive,
   send,
   settings,
+  sms,
   sounds,
 };

@@ -16,6 +16,7 @@ import { LocationWarning } from '../shared/LocationWarning';
 import { SenderTagRow } from '../shared/SenderTagRow';
 import { useServices } from '../shared/useServices';
 import { ChannelNotes } from './ChannelNotes';
+import { DetailsRow } from './DetailsRow';
 import { MessageChoices } from './MessageChoices';
 import { useComposer } from './useComposer';
 
@@ -52,6 +53,7 @@ export function SendScreen(): ReactNode {
     >
       <MessageChoices composer={composer} />
       <Column>
+        {composer.templateId !== 'safe' && <DetailsRow />}
         <SenderTagRow hasIcon />
         {composer.templateId !== 'safe' && <LocationSwitchRow />}
       </Column>

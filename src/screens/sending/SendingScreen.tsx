@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
 import { AppScreen } from '../shared/AppScreen';
+import { AddDetailsButton } from '../shared/details/AddDetailsButton';
 import { goBack } from '../shared/goBack';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { LocationWarning } from '../shared/LocationWarning';
@@ -57,6 +59,9 @@ export function SendingScreen(): ReactNode {
       <MessageCard {...revision} />
       <MeshWarning />
       <ReplyCards replies={replies} />
+      <Column>
+        <AddDetailsButton />
+      </Column>
       {isDistress && !revision.location && <LocationSwitchRow />}
       {isDistress && <LocationWarning />}
       <DeliveryProgress progress={progress} replyCount={isDistress ? replies.length : null} />

@@ -44,8 +44,8 @@ export interface IncidentService {
   store: StoreApi<IncidentState>;
   /** Continues the open incident with `changes`, or opens one whose default text is SOS. */
   openIncident: (changes?: IncidentChanges) => IncidentRevision;
-  /** Does nothing without an open incident. */
-  setDetails: (details: IncidentDetails) => void;
+  /** Applies `changes` without counting as a transmission. Does nothing without an open incident. */
+  reviseIncident: (changes: IncidentChanges) => void;
   /** Signs "Safe" for every unclosed incident and ends the distress leases. A repeat returns the same revision. */
   closeIncident: () => IncidentRevision;
   dismissIncident: () => void;

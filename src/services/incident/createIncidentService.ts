@@ -27,12 +27,13 @@ const EXPIRY_INTERVAL_MS = MINUTE_MS;
 export type IncidentDependencies = ContentSourceDependencies & IncidentRecordsDependencies;
 
 /** The composer reports invalid input to the user. Here it is a programming error: peers would drop the packet. */
-function requireDistressText(text: string): string {
+function validateChanges({ text, details }: IncidentChanges): IncidentChanges {
+  if (text === undefined) return { details };
   const parsed = parseText(text, MAX_TEXT_LENGTH);
   if (!parsed.isValid) throw new RangeError(`text is invalid: ${JSON.stringify(parsed.error)}`);
   if (getMessageKind(parsed.text) === 'safe')
     throw new RangeError('text must not be "Safe"; call closeIncident');
-  return parsed.text;
+  return { text: parsed.text, details };
 }
 
 export function createIncidentService(dependencies: IncidentDependencies): IncidentService {
@@ -114,8 +115,8 @@ export function createIncidentService(dependencies: IncidentDependencies): Incid
     return record.revision;
   }
 
-  function openIncident({ text, details }: IncidentChanges = {}): IncidentRevision {
-    const changes = { text: text === undefined ? undefined : requireDistressText(text), details };
+  function openIncident(requestedChanges: IncidentChanges = {}): IncidentRevision {
+    const changes = validateChanges(requestedChanges);
     const record = getOpenRecord();
     if (!record) leases.endLeases();
     const content = contentSource.getDistressContent(record?.revision ?? null, changes);
@@ -175,7 +176,7 @@ export function createIncidentService(dependencies: IncidentDependencies): Incid
   return {
     store,
     openIncident,
-    setDetails: (details) => reviseIfDue({ details }),
+    reviseIncident: (changes) => reviseIfDue(validateChanges(changes)),
     closeIncident,
     dismissIncident: () => updateCurrentRecord({ isDismissed: true }),
     acquireLease: (request) => {

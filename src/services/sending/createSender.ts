@@ -18,6 +18,8 @@ interface Draft {
 export interface Sender {
   /** The composer's input, kept in memory so that leaving the screen does not lose it. */
   draftStore: StoreApi<Draft>;
+  /** Revises the open incident at once, or else the draft. */
+  setDetails: (details: IncidentDetails) => void;
   /** `text` is a template's wire text or the result of `parseComposedText` for `channel`. */
   sendMessage: (channel: Channel, text: string) => SendResult;
   /** Keeps the sender's id, tag and location as far as the channel carries them. */
@@ -38,15 +40,20 @@ const EMPTY_DRAFT: Draft = { freeText: null, details: EMPTY_DETAILS };
 export function createSender({ acousticSender, broadcast, forwarding, incident }: Dependencies): Sender {
   const draftStore = createStore(() => EMPTY_DRAFT);
 
-  function reviseIncident(text: string): void {
+  function applyMessage(text: string): void {
     if (getMessageKind(text) === 'safe') incident.closeIncident();
     else if (getOpenRevision(incident.store.getState())) incident.openIncident({ text });
     else incident.openIncident({ text, details: draftStore.getState().details });
     draftStore.setState({ details: EMPTY_DETAILS });
   }
 
+  function setDetails(details: IncidentDetails): void {
+    if (getOpenRevision(incident.store.getState())) incident.reviseIncident({ details });
+    else draftStore.setState({ details });
+  }
+
   function sendMessage(channel: Channel, text: string): SendResult {
-    reviseIncident(text);
+    applyMessage(text);
     if (channel === 'acoustic') return acousticSender.sendIncident();
     if (channel === 'mesh') broadcast.startBroadcast();
     return STARTED;
@@ -58,5 +65,11 @@ export function createSender({ acousticSender, broadcast, forwarding, incident }
     return STARTED;
   }
 
-  return { draftStore, sendMessage, forwardMessage, resetState: () => draftStore.setState(EMPTY_DRAFT) };
+  return {
+    draftStore,
+    setDetails,
+    sendMessage,
+    forwardMessage,
+    resetState: () => draftStore.setState(EMPTY_DRAFT),
+  };
 }
