@@ -5,7 +5,7 @@ interface Props extends Pick<
   AccessibilityProps,
   'aria-checked' | 'aria-selected' | 'aria-busy' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
-  role?: 'button' | 'radio' | 'switch' | 'tab';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
   /** The accessible name. Its parts are joined, and the first must be the visible text. */
   label: string | readonly (string | null | undefined | false)[];
   onPress: () => void;

@@ -19,7 +19,8 @@ interface Props {
 
 export function ColorSection({ colorHex, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isPro, proBadge, requirePro } = useProGate();
+  const { isPro, isProHidden, proBadge, requirePro } = useProGate();
+  if (isProHidden) return null;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCustomColor = LIGHT_SWATCHES.every((swatch) => swatch.colorHex !== colorHex);
 
