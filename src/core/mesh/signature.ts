@@ -1,17 +1,13 @@
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import canonicalize from 'canonicalize';
 import { createMessageId, MESSAGE_ID_BYTE_COUNT } from '../message/message';
+import { getEd25519 } from './ed25519';
 import { MAX_TTL, type Packet, type PacketContent } from './packet';
 
 export const SECRET_KEY_BYTE_COUNT = 32;
 
 const UNSIGNED_FIELDS = ['ttl', 'hops', 'ageSeconds', 'signature'];
-
-// The first signature or verification builds a table of this window size in one synchronous call.
-// Compared with the default of 6, it halves that delay and costs each later call about 1 ms without a JIT.
-ed25519.Point.BASE.precompute(4);
 
 /** `publicKey` is in hexadecimal. */
 export function deriveMessageId(publicKey: string): string {
@@ -33,11 +29,11 @@ export function signPacket(
   fields: Omit<PacketContent, 'id' | 'publicKey'> & { sequence: number },
   secretKey: Uint8Array,
 ): Packet {
-  const publicKey = bytesToHex(ed25519.getPublicKey(secretKey));
+  const publicKey = bytesToHex(getEd25519().getPublicKey(secretKey));
   const content = { ...fields, id: deriveMessageId(publicKey), publicKey };
   const signedJson = getSignedJson(content);
   if (signedJson === undefined) throw new RangeError('fields must contain only finite numbers');
-  const signature = bytesToHex(ed25519.sign(utf8ToBytes(signedJson), secretKey));
+  const signature = bytesToHex(getEd25519().sign(utf8ToBytes(signedJson), secretKey));
   return { ...content, ttl: MAX_TTL, hops: 0, signature };
 }
 
@@ -47,7 +43,7 @@ export function verifyPacket(packet: Packet): boolean {
   const publicKey = hexToBytes(packet.publicKey);
   const signedJson = getSignedJson(packet);
   if (signedJson === undefined || deriveMessageId(packet.publicKey) !== packet.id) return false;
-  return ed25519.verify(hexToBytes(packet.signature), utf8ToBytes(signedJson), publicKey, { zip215: false });
+  return getEd25519().verify(hexToBytes(packet.signature), utf8ToBytes(signedJson), publicKey);
 }
 
 /** Returns whether the packets differ at most in the fields that a relay changes. */
