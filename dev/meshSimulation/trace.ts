@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { TEMPLATE_TEXTS } from '../../src/core/message/templates';
 
 const phoneIndex = type('number.integer >= 0');
 const seconds = type('number >= 0');
@@ -7,8 +8,10 @@ const traceSchema = type({
   phoneCount: 'number.integer >= 1',
   durationSeconds: seconds,
   frameLossRate: '0 <= number <= 1',
-  /** [phoneIndex, sendSeconds] */
-  messages: type([phoneIndex, seconds]).array(),
+  /** Of each direction of a link. Unlimited by default. */
+  'bytesPerSecond?': 'number > 0',
+  /** [phoneIndex, sendSeconds, text]. The default text is the SOS. */
+  messages: type([phoneIndex, seconds, type.enumerated(...Object.values(TEMPLATE_TEXTS)).optional()]).array(),
   /** [phoneIndex, phoneIndex, startSeconds, endSeconds] */
   links: type([phoneIndex, phoneIndex, seconds, seconds]).array(),
 });
