@@ -4,9 +4,9 @@ import { SCHEMA_VERSION_1 } from './schema/version1';
 import { SCHEMA_VERSION_2 } from './schema/version2';
 
 /** Element N upgrades schema version N to N + 1. A released element never changes. */
-const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1, SCHEMA_VERSION_2];
+export const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1, SCHEMA_VERSION_2];
 
-function getSchemaVersion(database: Database): number {
+export function getSchemaVersion(database: Database): number {
   const [row] = database.getRows<{ user_version: number }>('PRAGMA user_version');
   return row?.user_version ?? 0;
 }

@@ -2,7 +2,8 @@ import { createEmitter, type Emitter } from '../core/createEmitter';
 import type { Database, DatabaseProvider } from '../ports/Database';
 import type { Logger } from '../ports/Logger';
 import { createFailoverDatabase } from './createFailoverDatabase';
-import { migrateDatabase } from './migrateDatabase';
+import { getSchemaVersion, migrateDatabase, MIGRATIONS } from './migrateDatabase';
+import { checkSchema, writeSchemaChecksum } from './schemaCheck';
 
 export interface Storage {
   database: Database;
@@ -18,15 +19,16 @@ function checkIntegrity(database: Database): void {
 }
 
 function prepareDatabase(database: Database): Database {
-  // The check only reads, so a corrupt file stays untouched.
-  checkIntegrity(database);
   database.execute('PRAGMA secure_delete = ON');
-  migrateDatabase(database);
+  if (getSchemaVersion(database) !== MIGRATIONS.length) {
+    migrateDatabase(database);
+    writeSchemaChecksum(database);
+  }
   database.execute('PRAGMA journal_mode = WAL');
   return database;
 }
 
-/** Opens the database file. If it fails, now or later, the app runs in memory, so that rescue never waits. */
+/** Opens the database file. If it fails, now or later, the app runs in memory, so that the signals and the mesh still work. */
 export function openStorage(databaseProvider: DatabaseProvider, logger: Logger): Storage {
   const failures = createEmitter();
   let isPersistent = true;
@@ -40,7 +42,11 @@ export function openStorage(databaseProvider: DatabaseProvider, logger: Logger):
 
   function openDatabase(): Database {
     try {
-      return createFailoverDatabase(prepareDatabase(databaseProvider.openFileDatabase()), openFallback);
+      const file = databaseProvider.openFileDatabase();
+      // The checks only read, so a corrupt file stays untouched.
+      checkIntegrity(file);
+      checkSchema(file, databaseProvider.openMemoryDatabase);
+      return createFailoverDatabase(prepareDatabase(file), openFallback);
     } catch (error) {
       return openFallback(error);
     }
