@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
 import type { Packet } from '../../src/core/mesh/packet';
 import { getSignedJson, verifyPacket } from '../../src/core/mesh/signature';
-import { TEMPLATE_TEXTS } from '../../src/core/message/templates';
+import { getMessageKind, TEMPLATE_TEXTS } from '../../src/core/message/templates';
 import { SECOND_MS } from '../../src/core/time';
 import { createSeededRandom } from './createSeededRandom';
 import { createSimulatedClock } from './createSimulatedClock';
@@ -46,26 +45,30 @@ export async function simulateTrace(trace: Trace, seed = 1): Promise<SimulationR
     });
   }
 
-  function sendMessage(messageIndex: number, phoneIndex: number): void {
+  function sendMessage(messageIndex: number, phoneIndex: number, text: string): void {
     const phone = phones[phoneIndex];
     if (!phone) throw new RangeError(`phoneIndex must be below ${phones.length}; received ${phoneIndex}`);
     phone.settings.updateSettings({ senderTag: `Phone ${phoneIndex}` });
-    // The simulation runs synchronously, so the location service would never get to read its source.
+    // The first revision has the location, so that a message causes no further one.
     phone.location.store.setState({
       fix: { ...LOCATION, measuredAtSteadyMs: phone.steadyClock.getSteadyMs() },
     });
-    const { id } = phone.incident.openIncident({ text: TEMPLATE_TEXTS.sos });
+    const { id } =
+      getMessageKind(text) === 'safe'
+        ? phone.incident.closeIncident()
+        : phone.incident.openIncident({ text });
     phone.broadcast.startBroadcast();
     messageIndicesById.set(id, messageIndex);
   }
 
-  for (const [messageIndex, [phoneIndex, sendSeconds]] of trace.messages.entries()) {
-    clock.startTimeout(() => sendMessage(messageIndex, phoneIndex), sendSeconds * SECOND_MS);
+  for (const [
+    messageIndex,
+    [phoneIndex, sendSeconds, text = TEMPLATE_TEXTS.sos],
+  ] of trace.messages.entries()) {
+    clock.startTimeout(() => sendMessage(messageIndex, phoneIndex, text), sendSeconds * SECOND_MS);
   }
 
-  // The radios start asynchronously.
-  await setImmediate();
-  clock.runUntil(trace.durationSeconds * SECOND_MS);
+  await clock.runUntil(trace.durationSeconds * SECOND_MS);
   for (const phone of phones) phone.closeDatabase();
   return { deliveries, ...traffic };
 }

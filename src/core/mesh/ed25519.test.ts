@@ -63,7 +63,10 @@ describe('reduceModuloP', () => {
 
   it('equals the remainder for any sign and size', () => {
     fc.assert(
-      fc.property(fc.bigInt(-(2n ** 1024n), 2n ** 1024n), (value) => reduceModuloP(value) === ((value % P) + P) % P),
+      fc.property(
+        fc.bigInt(-(2n ** 1024n), 2n ** 1024n),
+        (value) => reduceModuloP(value) === ((value % P) + P) % P,
+      ),
       { seed: 1, numRuns: 1000 },
     );
   });
@@ -83,7 +86,10 @@ describe('compared with the stock implementation', () => {
     fc.assert(
       fc.property(keyBytes, fc.nat(95), fc.constantFrom(0, 1, 16, 128), (secretKey, index, mask) => {
         const message = Uint8Array.of(index);
-        const bytes = concatBytes(stockEd25519.sign(message, secretKey), stockEd25519.getPublicKey(secretKey));
+        const bytes = concatBytes(
+          stockEd25519.sign(message, secretKey),
+          stockEd25519.getPublicKey(secretKey),
+        );
         bytes[index] ^= mask;
         const input = [bytes.slice(0, 64), message, bytes.slice(64)];
         expect(getEd25519().verify(...input)).toBe(stockEd25519.verify(...input, { zip215: false }));
@@ -97,7 +103,9 @@ describe('compared with the stock implementation', () => {
 
     fc.assert(
       fc.property(keyBytes, (key) => {
-        expect(getEd25519().utils.isValidPublicKey(key)).toBe(stockEd25519.utils.isValidPublicKey(key, false));
+        expect(getEd25519().utils.isValidPublicKey(key)).toBe(
+          stockEd25519.utils.isValidPublicKey(key, false),
+        );
       }),
       { seed: 1, numRuns: 200, examples: [[nonCanonicalKey]] },
     );

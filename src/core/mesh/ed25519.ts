@@ -24,7 +24,8 @@ const BASE_WINDOW_SIZE = 4;
 /** Returns `value` modulo `P`, for any sign and size, using 2^255 = 19 (mod P). */
 export function reduceModuloP(value: bigint): bigint {
   let result = value;
-  while (result > LOW_BITS_MASK || result < 0n) result = (result & LOW_BITS_MASK) + 19n * (result >> BIT_COUNT);
+  while (result > LOW_BITS_MASK || result < 0n)
+    result = (result & LOW_BITS_MASK) + 19n * (result >> BIT_COUNT);
   return result < P ? result : result - P;
 }
 
@@ -78,7 +79,8 @@ function createField(): IField<bigint> {
 }
 
 /** RFC 8032, section 5.1.5, step 2. */
-function pruneScalar(bytes: Uint8Array): Uint8Array {
+function pruneScalar(hash: Uint8Array): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(hash);
   bytes[0] = (bytes[0] ?? 0) & 0b1111_1000;
   bytes[31] = ((bytes[31] ?? 0) & 0b0111_1111) | 0b0100_0000;
   return bytes;
