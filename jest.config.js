@@ -62,7 +62,7 @@ module.exports = {
         ],
       },
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/', '<rootDir>/benchmarks/night/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakeTimers.ts'],
     },
     // Screens read the platform from `Ports`, so one preset serves the screen tests of both platforms.

@@ -1,8 +1,8 @@
 import type { Ports } from '../ports/Ports';
+import { type BeaconService, createBeaconService } from './beacon/createBeaconService';
 import { type BillingService, createBillingService } from './billing/createBillingService';
 import { type AcousticListener, createAcousticListener } from './createAcousticListener';
 import { type BaseServices, createBaseServices } from './createBaseServices';
-import { type BeaconService, createBeaconService } from './createBeaconService';
 import { type AlertService, createAlertService } from './inbox/createAlertService';
 import { createLocationService, type LocationService } from './location/createLocationService';
 import { createMeshServices, type MeshServices } from './mesh/createMeshServices';
@@ -27,7 +27,7 @@ export function createServices(ports: Ports): Services {
   const location = createLocationService({ ...ports, ...base });
   const meshServices = createMeshServices(base, location);
   const { audio } = signalServices;
-  const { broadcast, incident, replies } = meshServices;
+  const { replies } = meshServices;
   const sendingServices = createSendingServices(base, { ...meshServices, audio, location });
 
   return {
@@ -38,10 +38,12 @@ export function createServices(ports: Ports): Services {
     ...createQrServices(base),
     acousticListener: createAcousticListener(base, audio),
     alerts: createAlertService(base, replies),
-    beacon: createBeaconService(base, {
+    beacon: createBeaconService({
+      ...base,
       ...signalServices,
-      broadcast,
-      incident,
+      ...meshServices,
+      ...sendingServices,
+      location,
     }),
     billing: createBillingService(base),
     get isStoragePersistent() {

@@ -164,7 +164,7 @@ it('withdraws the offer to resume an interrupted beacon', () => {
 
   eraseAllData(phone.services);
 
-  expect(phone.services.beacon.store.getState().interruptedStartedAt).toBeNull();
+  expect(phone.services.beacon.store.getState().isInterrupted).toBe(false);
   expect(phone.services.incident.store.getState().revision).toBeNull();
 });
 
@@ -175,7 +175,7 @@ it('keeps the beacon running if the rows cannot be deleted', async () => {
   const outcome = eraseAllData(services);
 
   expect(outcome).toBe('unchanged');
-  expect(services.beacon.store.getState().session).not.toBeNull();
+  expect(services.beacon.store.getState().plan).not.toBeNull();
 });
 
 it('reports a failed VACUUM and does not open the notice', () => {

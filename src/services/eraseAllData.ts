@@ -10,8 +10,7 @@ function stopActivities(services: Services): void {
   services.forwarding.resetState();
   services.relay.resetState();
   services.replies.resetState();
-  services.beacon.stopBeacon();
-  services.beacon.dismissInterruptedBeacon();
+  services.beacon.resetState();
   services.light.resetState();
   services.marquee.resetState();
   services.sound.resetState();

@@ -1,41 +1,35 @@
 import type { Database } from '../ports/Database';
-import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from './recoveryRepository';
-import { runTransaction } from './runTransaction';
 
-/** The user's switches on the beacon screen. A resumed beacon always broadcasts. */
-export interface BeaconSwitches {
+/** The user's switches. The row exists while the beacon runs, so that the next launch can resume it. */
+export interface BeaconConfiguration {
   isLightEnabled: boolean;
   isWhistleEnabled: boolean;
+  isBroadcastEnabled: boolean;
   isPowerSavingEnabled: boolean;
 }
 
-/** Exists while the beacon runs, so that the next launch can resume it. */
-export interface BeaconRecord extends BeaconSwitches {
-  startedAt: number;
-}
-
-export function readBeaconRecord(database: Database): BeaconRecord | null {
-  const startedAt = readRecoveryValue(database, 'beaconStartedAt');
-  if (startedAt === null) return null;
+export function readBeaconConfiguration(database: Database): BeaconConfiguration | null {
+  const [row] = database.getRows<Record<keyof BeaconConfiguration, number>>(
+    'SELECT * FROM BeaconConfiguration',
+  );
+  if (!row) return null;
   return {
-    startedAt,
-    isLightEnabled: readRecoveryValue(database, 'beaconLight') !== 0,
-    isWhistleEnabled: readRecoveryValue(database, 'beaconWhistle') !== 0,
-    isPowerSavingEnabled: readRecoveryValue(database, 'beaconPowerSaving') === 1,
+    isLightEnabled: row.isLightEnabled === 1,
+    isWhistleEnabled: row.isWhistleEnabled === 1,
+    isBroadcastEnabled: row.isBroadcastEnabled === 1,
+    isPowerSavingEnabled: row.isPowerSavingEnabled === 1,
   };
 }
 
-export function writeBeaconRecord(database: Database, record: BeaconRecord): void {
-  runTransaction(database, () => {
-    writeRecoveryValue(database, 'beaconStartedAt', record.startedAt);
-    writeRecoveryValue(database, 'beaconLight', Number(record.isLightEnabled));
-    writeRecoveryValue(database, 'beaconWhistle', Number(record.isWhistleEnabled));
-    writeRecoveryValue(database, 'beaconPowerSaving', Number(record.isPowerSavingEnabled));
-  });
+export function writeBeaconConfiguration(database: Database, configuration: BeaconConfiguration): void {
+  const { isLightEnabled, isWhistleEnabled, isBroadcastEnabled, isPowerSavingEnabled } = configuration;
+  database.run(
+    `REPLACE INTO BeaconConfiguration (id, isLightEnabled, isWhistleEnabled, isBroadcastEnabled, isPowerSavingEnabled)
+     VALUES (1, ?, ?, ?, ?)`,
+    [isLightEnabled, isWhistleEnabled, isBroadcastEnabled, isPowerSavingEnabled].map(Number),
+  );
 }
 
-export function deleteBeaconRecord(database: Database): void {
-  for (const key of ['beaconStartedAt', 'beaconLight', 'beaconWhistle', 'beaconPowerSaving'] as const) {
-    deleteRecoveryValue(database, key);
-  }
+export function deleteBeaconConfiguration(database: Database): void {
+  database.run('DELETE FROM BeaconConfiguration');
 }

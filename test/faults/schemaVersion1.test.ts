@@ -142,7 +142,7 @@ describe('a launch on the dump', () => {
   it('offers to resume the beacon', async () => {
     const { services } = await launchOnDump();
 
-    expect(services.beacon.store.getState().interruptedStartedAt).toBe(1799606763200);
+    expect(services.beacon.store.getState().isInterrupted).toBe(true);
   });
 
   it('restores the volume from before the beacon', async () => {

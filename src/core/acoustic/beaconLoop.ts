@@ -11,8 +11,14 @@ import { getStatusFrameTones, STATUS_FRAME_DURATION_MS } from './status/statusFr
 import { advanceAges, encodeStatusPayload, type Status } from './status/statusPayload';
 import { synthesizeTones } from './synthesizeTones';
 
-/** `alpine-distress` is the battery-saving pattern. */
-export type BeaconWhistleId = 'rescue-whistle' | 'alpine-distress';
+/** `alpine-distress` is the battery-saving pattern, and `short-whistle` the one for a nearly flat battery. */
+export type BeaconWhistleId = 'rescue-whistle' | 'alpine-distress' | 'short-whistle';
+
+const WHISTLE_PATTERNS: Record<BeaconWhistleId, Pattern> = {
+  'rescue-whistle': SOUNDS['rescue-whistle'].pattern,
+  'alpine-distress': SOUNDS['alpine-distress'].pattern,
+  'short-whistle': [800, 1000, 800, 1000, 800, 12_000],
+};
 
 /** The quiet in which the user can hear an answer. */
 const MIN_QUIET_MS = 10_050;
@@ -28,7 +34,7 @@ export interface BeaconLoop {
 
 /** The frame takes the start of the whistle's final silence, which grows only if too little would remain. */
 export function getBeaconPattern(whistleId: BeaconWhistleId): Pattern {
-  const { pattern } = SOUNDS[whistleId];
+  const pattern = WHISTLE_PATTERNS[whistleId];
   const remainingQuietMs = (pattern.at(-1) ?? 0) - FRAME_GAP_MS - STATUS_FRAME_DURATION_MS;
   return [
     ...pattern.slice(0, -1),
@@ -41,23 +47,29 @@ export function getBeaconPattern(whistleId: BeaconWhistleId): Pattern {
 /**
  * Renders nothing until `renderClip` is called. The ages in `status` are those at the start of the period, and
  * the loop is true for that period only: call this again before each one, and compare `contentKey`.
+ * Without a `status` the frame's interval is silent.
  */
-export function createBeaconLoop(whistleId: BeaconWhistleId, status: Status): BeaconLoop {
+export function createBeaconLoop(whistleId: BeaconWhistleId, status: Status | null): BeaconLoop {
   const pattern = getBeaconPattern(whistleId);
   const frameEndMs = getPeriodMs(pattern.slice(0, -1));
-  const sentStatus = advanceAges(status, frameEndMs + MAX_DECODING_DELAY_MS);
+  const sentStatus = status && advanceAges(status, frameEndMs + MAX_DECODING_DELAY_MS);
 
   function renderClip(sampleRateHz: number = PLAYBACK_RATE_HZ): Transmission {
     const getSampleIndex = (timeMs: number): number => Math.round((timeMs * sampleRateHz) / SECOND_MS);
     const samples = new Int16Array(getSampleIndex(getPeriodMs(pattern)));
-    const whistle = SOUNDS[whistleId];
-    for (const { startMs, durationMs } of getPulses(whistle.pattern)) {
-      samples.set(whistle.renderPulse(durationMs, sampleRateHz), getSampleIndex(startMs));
+    const { renderPulse } = SOUNDS['rescue-whistle'];
+    for (const { startMs, durationMs } of getPulses(WHISTLE_PATTERNS[whistleId])) {
+      samples.set(renderPulse(durationMs, sampleRateHz), getSampleIndex(startMs));
     }
+    if (!sentStatus) return { samples, sampleRateHz };
     const frameSamples = synthesizeTones(getStatusFrameTones(sentStatus), sampleRateHz);
     samples.set(frameSamples, getSampleIndex(frameEndMs - STATUS_FRAME_DURATION_MS));
     return { samples, sampleRateHz };
   }
 
-  return { pattern, contentKey: `${whistleId}:${encodeStatusPayload(sentStatus)}`, renderClip };
+  return {
+    pattern,
+    contentKey: `${whistleId}:${sentStatus ? encodeStatusPayload(sentStatus) : ''}`,
+    renderClip,
+  };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { CPR_MODES, CPR_PATTERNS, getCprPhase } from './cpr';
+import { CPR_MODES, CPR_PATTERNS, getCprPhase, isSwapCueDue } from './cpr';
 import { isPatternOn } from './pattern';
 
 it.each([
@@ -24,4 +24,15 @@ it('begins a beat exactly when the pattern sounds', () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+it.each([
+  [0, false],
+  [113_999, false],
+  [114_000, true],
+  [125_999, true],
+  [126_000, false],
+  [240_000, true],
+])('isSwapCueDue(%i) is %s', (elapsedMs, isDue) => {
+  expect(isSwapCueDue(elapsedMs)).toBe(isDue);
 });

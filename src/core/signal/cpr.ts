@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import type { Pattern } from './pattern';
 
 export const CPR_MODES = ['hands-only', '30:2'] as const;
@@ -13,6 +13,8 @@ const COMPRESSIONS_DURATION_MS = CPR_BEATS_PER_ROUND * BEAT_INTERVAL_MS;
 const BREATHS_PER_ROUND = 2;
 const BREATH_INTERVAL_MS = 3000;
 const BREATH_PAUSE_MS = BREATHS_PER_ROUND * BREATH_INTERVAL_MS;
+const SWAP_INTERVAL_MS = 2 * MINUTE_MS;
+const SWAP_CUE_DURATION_MS = 12 * SECOND_MS;
 
 const BEAT_PATTERN = [BEAT_DURATION_MS, BEAT_INTERVAL_MS - BEAT_DURATION_MS];
 
@@ -57,4 +59,10 @@ export function getCprPhase(mode: CprMode, elapsedMs: number): CprPhase {
 /** Returns the time until the next beat or breath. */
 export function getRemainingPhaseMs({ breathNumber, progress }: CprPhase): number {
   return (1 - progress) * (breathNumber === null ? BEAT_INTERVAL_MS : BREATH_INTERVAL_MS);
+}
+
+/** Whether to prompt a change of rescuer. In 30:2 the cue begins with the breaths that end each fifth round. */
+export function isSwapCueDue(elapsedMs: number): boolean {
+  const shiftedMs = elapsedMs + BREATH_PAUSE_MS;
+  return shiftedMs >= SWAP_INTERVAL_MS && shiftedMs % SWAP_INTERVAL_MS < SWAP_CUE_DURATION_MS;
 }

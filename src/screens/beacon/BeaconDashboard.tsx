@@ -1,102 +1,71 @@
 import { router } from 'expo-router';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Lock from 'lucide-react-native/icons/lock';
 import Maximize from 'lucide-react-native/icons/maximize';
-import Phone from 'lucide-react-native/icons/phone';
+import Moon from 'lucide-react-native/icons/moon';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { type BeaconSession, needsFullScreen } from '../../services/createBeaconService';
+import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';
-import { SignalPattern } from '../../ui/SignalPattern';
-import { SwitchRow } from '../../ui/SwitchRow';
-import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { LocationCard } from '../shared/LocationCard';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
-import { MeshWarning } from '../shared/MeshWarning';
-import { PlaybackWarning } from '../shared/PlaybackWarning';
-import { ReplyCards } from '../shared/ReplyCards';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
-import { useOpenRevision } from '../shared/useOpenRevision';
-import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
+import { MeshLimitNote } from '../shared/MeshLimitNote';
 import { useServices } from '../shared/useServices';
-import { BroadcastRow, LightRow, WhistleRow } from './OutputRows';
-import { useBatterySummary } from './useBatterySummary';
+import { LatestReply, ReachSummary } from './BeaconStatus';
+import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
+import { ProblemCard } from './ProblemCard';
+import { useBeaconProblems } from './useBeaconProblems';
+import { useNextSignalText } from './useNextSignalText';
 
-const POWER_SAVING_OFFER_PERCENT = 20;
-
-function BeaconPattern({ session }: { session: BeaconSession }): ReactNode {
+function SignalNowRow(): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = useElapsedMsSince(
-    session.lightOutput === 'off' ? null : session.patternStartedAtMonotonicMs,
-  );
+  const { beacon } = useServices();
+  const nextSignalText = useNextSignalText();
+  if (nextSignalText === null) return null;
   return (
-    <Column align="center">
-      <Text variant={useIsCompactHeight() ? 'display' : 'hero'} tone="accent">
-        {t('beacon.sos')}
-      </Text>
-      <SignalPattern pattern={session.lightPattern} elapsedMs={elapsedMs} />
-    </Column>
+    <CardRow
+      icon={Radio}
+      title={t('beacon.signalNow')}
+      detail={nextSignalText}
+      onPress={beacon.restartRhythm}
+    />
   );
 }
 
-export function BeaconDashboard({ session }: { session: BeaconSession }): ReactNode {
+/** The first three parts fit the smallest phone: has anyone got it, is anyone coming, what must be fixed. */
+export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
-  const { battery, beacon, ports } = useServices();
-  const messageId = useOpenRevision()?.id;
-  const replies = useRepliesToOwnMessage(messageId);
-  const batterySummary = useBatterySummary();
-  const isBatteryLow = useStore(
-    battery.store,
-    ({ levelPercent, isCharging }) =>
-      !isCharging && levelPercent !== null && levelPercent <= POWER_SAVING_OFFER_PERCENT,
-  );
+  const { beacon, ports } = useServices();
+  const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
+  const problems = useBeaconProblems(plan);
+  const hasFullScreenRow = (isScreenLight || plan.isPowerSavingEnabled) && problems[0]?.id !== 'screen-light';
 
   return (
     <>
-      <BeaconPattern session={session} />
-      <ReplyCards replies={replies} />
-      {needsFullScreen(session) && (
+      <ReachSummary plan={plan} />
+      <LatestReply />
+      <ProblemCard key={problems.map(({ id }) => id).join()} problems={problems} />
+      {hasFullScreenRow && (
         <CardRow
-          isHighlighted
-          icon={Maximize}
-          title={t(session.lightOutput === 'screen' ? 'beacon.flashScreen' : 'beacon.dimScreen')}
+          icon={isScreenLight ? Maximize : Moon}
+          title={t(isScreenLight ? 'beacon.flashScreen' : 'beacon.dimScreen')}
           onPress={() => router.navigate('/beacon-signal')}
         />
       )}
-      {isBatteryLow && !session.isPowerSavingEnabled && (
-        <CardRow
-          isHighlighted
-          icon={BatteryLow}
-          title={t('beacon.powerSavingOffer')}
-          detail={batterySummary}
-          onPress={() => beacon.setPowerSavingEnabled(true)}
-        />
-      )}
-      {replies.length === 0 && <Callout icon={Phone} text={t('beacon.callAdvice')} />}
-      <PlaybackWarning />
+      {plan.isPowerSavingEnabled && <SignalNowRow />}
       <Column>
-        <LightRow session={session} />
-        <WhistleRow />
-        <BroadcastRow />
-      </Column>
-      {messageId !== undefined && <MeshWarning />}
-      <LocationCard />
-      <Column>
-        <SwitchRow
-          icon={BatteryMedium}
-          title={t('beacon.powerSaving')}
-          detail={[batterySummary, t('beacon.powerSavingDetail')].filter(Boolean).join('\n')}
-          isOn={session.isPowerSavingEnabled}
-          onChange={beacon.setPowerSavingEnabled}
-        />
+        <LightRow plan={plan} />
+        <WhistleRow plan={plan} />
+        <BroadcastRow plan={plan} />
+        <PowerSavingRow plan={plan} />
         <LocationSwitchRow />
       </Column>
+      <LocationCard />
       <Callout icon={Lock} text={t(`beacon.whatPauses.${ports.platform}`)} />
+      {plan.isBroadcastEnabled && <MeshLimitNote />}
     </>
   );
 }

@@ -5,7 +5,6 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { needsFullScreen } from '../../services/createBeaconService';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Pair } from '../../ui/layout';
@@ -14,6 +13,7 @@ import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { SafeOfferSheet } from '../shared/SafeOfferSheet';
+import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 import { BeaconDashboard } from './BeaconDashboard';
 
@@ -21,28 +21,27 @@ function returnHome(): void {
   router.dismissTo('/');
 }
 
-/** Hands the display to the signal at the moment that it becomes the light, or that saving battery begins. */
-function useFullScreenHandover(): void {
+/** Navigates to `/beacon-signal` when `isNeeded` becomes true while this screen is focused. */
+function useSignalScreenWhen(isNeeded: boolean): void {
   const isFocused = useIsFocused();
-  const isNeeded = useStore(
-    useServices().beacon.store,
-    ({ session }) => session !== null && needsFullScreen(session),
-  );
-  const openFullScreen = useEffectEvent(() => {
+  const openSignalScreen = useEffectEvent(() => {
     if (isFocused) router.navigate('/beacon-signal');
   });
 
   useEffect(() => {
-    if (isNeeded) openFullScreen();
+    if (isNeeded) openSignalScreen();
   }, [isNeeded]);
 }
 
 export function BeaconScreen(): ReactNode {
   const { t } = useTranslation();
-  const { beacon, incident } = useServices();
-  const session = useStore(beacon.store, (state) => state.session);
+  const { beacon, incident, steadyClock } = useServices();
+  const plan = useStore(beacon.store, (state) => state.plan);
+  const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
+  const revision = useOpenRevision();
   const [isSafeOffered, setIsSafeOffered] = useState(false);
-  useFullScreenHandover();
+  useSignalScreenWhen(isScreenLight);
+  useSignalScreenWhen(plan?.isPowerSavingEnabled ?? false);
 
   function stopBeacon(): void {
     beacon.stopBeacon();
@@ -50,13 +49,13 @@ export function BeaconScreen(): ReactNode {
     else returnHome();
   }
 
-  if (!session) {
+  if (!plan || !revision) {
     return (
       <AppScreen
         title={t('beacon.offTitle')}
         actions={<Button label={t('common.backToHome')} onPress={returnHome} />}
       >
-        <EmptyState icon={Radio} title={t('beacon.stoppedTitle')} body={t('beacon.stoppedBody')} />
+        <EmptyState icon={Radio} title={t('beacon.stopped')} body={t('beacon.stoppedBody')} />
         {isSafeOffered && <SafeOfferSheet onDecline={returnHome} onSent={() => router.replace('/sending')} />}
       </AppScreen>
     );
@@ -66,7 +65,9 @@ export function BeaconScreen(): ReactNode {
     <AppScreen
       title={t('beacon.title')}
       ownActivity="beacon"
-      headerAccessory={<ElapsedTime getElapsedMs={(clock) => clock.getUnixMs() - session.startedAt} />}
+      headerAccessory={
+        <ElapsedTime getElapsedMs={() => steadyClock.getSteadyMs() - revision.startedAtSteadyMs} />
+      }
       actions={
         <>
           <Pair isAlwaysSideBySide>
@@ -77,7 +78,7 @@ export function BeaconScreen(): ReactNode {
         </>
       }
     >
-      <BeaconDashboard session={session} />
+      <BeaconDashboard plan={plan} />
     </AppScreen>
   );
 }

@@ -1,66 +1,80 @@
 import { useFocusEffect } from 'expo-router';
+import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { needsFullScreen } from '../../services/createBeaconService';
+import { needsFullScreen } from '../../services/beacon/beaconState';
+import { Button } from '../../ui/Button';
 import { LongPressArea } from '../../ui/LongPressArea';
-import { Text } from '../../ui/Text';
-import { colors, spacing } from '../../ui/tokens';
+import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { FlashSurface } from '../shared/FlashSurface';
 import { FullScreen } from '../shared/FullScreen';
 import { goBack } from '../shared/goBack';
 import { StopHint } from '../shared/StopHint';
+import { useDisplayLock } from '../shared/useDisplayLock';
+import { useScreenLight } from '../shared/useScreenLight';
 import { useServices } from '../shared/useServices';
-import { useBatterySummary } from './useBatterySummary';
+import { SignalSummary } from './SignalSummary';
 
-/** The beacon's display when it saves battery or replaces the torch: black, or flashing the light pattern. */
+/** The beacon's display while it saves battery or replaces the torch: dark, or flashing the light pattern. */
 export function BeaconSignalScreen(): ReactNode {
   const { t } = useTranslation();
-  const { beacon, display } = useServices();
+  const { beacon } = useServices();
   const insets = useSafeAreaInsets();
-  const session = useStore(beacon.store, (state) => state.session);
-  const batterySummary = useBatterySummary();
-  const isNeeded = session !== null && needsFullScreen(session);
-  const isFlashing = session?.lightOutput === 'screen';
-
+  const plan = useStore(beacon.store, (state) => state.plan);
+  const isNeeded = useStore(beacon.store, needsFullScreen);
+  const screenLight = useScreenLight();
+  // While the screen flashes, the light output's `bright` lock takes precedence.
+  useDisplayLock('dim');
   useFocusEffect(
     useCallback(() => {
-      if (isNeeded) return display.acquireLock(isFlashing ? 'bright' : 'dim');
-      goBack();
-      return undefined;
-    }, [display, isFlashing, isNeeded]),
+      if (!isNeeded) goBack();
+    }, [isNeeded]),
   );
+  const canSignalNow = plan?.isPowerSavingEnabled && (plan.isLightEnabled || plan.isWhistleEnabled);
 
   return (
     <FullScreen>
-      <LongPressArea label={t('beacon.holdForControls')} onLongPress={goBack} style={styles.area}>
+      <LongPressArea
+        label={t('beacon.holdForControls')}
+        onLongPress={goBack}
+        style={[styles.area, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         {(progress) => (
           <>
-            {isFlashing && (
-              <FlashSurface
-                pattern={session.lightPattern}
-                startedAtMonotonicMs={session.patternStartedAtMonotonicMs}
-                color={colors.white}
-              />
-            )}
-            <View style={[styles.footer, { marginBottom: insets.bottom + spacing.lg }]}>
-              {!isFlashing && (
-                <Text variant="caption" tone="secondary" align="center">
-                  {[t('beacon.title'), batterySummary].filter(Boolean).join('\n')}
-                </Text>
-              )}
-              <StopHint progress={progress} label={t('beacon.holdForControls')} />
-            </View>
+            {screenLight && <FlashSurface {...screenLight} color={colors.white} />}
+            <StopHint progress={progress} label={t('beacon.holdForControls')} />
           </>
         )}
       </LongPressArea>
+      {/* Outside the long-press area, whose label would hide its content from a screen reader. */}
+      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom + HINT_HEIGHT }]}>
+        <View style={[styles.panel, styles.summary]}>{plan && <SignalSummary plan={plan} />}</View>
+        {canSignalNow && (
+          <View style={styles.panel}>
+            <Button icon={Radio} label={t('beacon.signalNow')} onPress={beacon.restartRhythm} />
+          </View>
+        )}
+      </View>
     </FullScreen>
   );
 }
 
+/** The hint at 200% text, with its margins. */
+const HINT_HEIGHT = 96;
+
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.md },
+  area: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: sizes.screenMargin },
+  overlay: {
+    position: 'absolute',
+    start: sizes.screenMargin,
+    end: sizes.screenMargin,
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  panel: { borderRadius: radii.card, backgroundColor: colors.background },
+  summary: { flexShrink: 1, overflow: 'hidden', padding: spacing.md, pointerEvents: 'none' },
 });

@@ -1,102 +1,86 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { TEMPLATE_TEXTS } from '../../core/message/templates';
-import { getRemainingGapMs } from '../../core/signal/pattern';
-import { getSignalPattern } from '../../core/signal/soundSignal';
-import { SECOND_MS } from '../../core/time';
-import { joinDetails } from '../../i18n/joinDetails';
-import { translateMessageText } from '../../i18n/translateMessageText';
-import type { BeaconSession } from '../../services/createBeaconService';
-import { isWhistlePlaying } from '../../services/createBeaconWhistle';
+import { MINUTE_MS, SECOND_MS } from '../../core/time';
+import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useClockValue } from '../shared/useClockValue';
 import { useMeshStatus } from '../shared/useMeshStatus';
-import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
+import { useBatterySummary } from './useBatterySummary';
+import { MIN_COUNTDOWN_MS } from './useNextSignalText';
 
-/** A shorter gap lies between two blasts, and is too short to hear an answer. */
-const MIN_LISTENING_GAP_SECONDS = 2;
+interface Props {
+  plan: BeaconPlan;
+}
 
-export function LightRow({
-  session: { lightOutput, isPowerSavingEnabled },
-}: {
-  session: BeaconSession;
-}): ReactNode {
+export function LightRow({ plan }: Props): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
-  const pattern = isPowerSavingEnabled ? 'alpine' : 'morse';
+  const status = useStore(beacon.store, (state) => state.lightStatus);
   return (
     <SwitchRow
       icon={Flashlight}
       title={t('beacon.light')}
-      detail={
-        lightOutput === 'off'
-          ? t('beacon.off')
-          : t(`beacon.lightDetails.${lightOutput === 'screen' ? 'screen' : pattern}`)
-      }
-      isOn={lightOutput !== 'off'}
-      onChange={beacon.setLightEnabled}
+      detail={status === 'torch' ? t(`beacon.rhythms.${plan.rhythm}`) : t(`beacon.statuses.${status}`)}
+      isOn={plan.isLightEnabled}
+      onChange={(isLightEnabled) => beacon.updateConfiguration({ isLightEnabled })}
     />
   );
 }
 
-export function WhistleRow(): ReactNode {
+export function WhistleRow({ plan }: Props): ReactNode {
   const { t } = useTranslation();
-  const { beacon, sound } = useServices();
-  const session = useStore(sound.store, (state) => (isWhistlePlaying(state) ? state.session : null));
+  const { beacon } = useServices();
+  const status = useStore(beacon.store, (state) => state.whistleStatus);
   const detail = useClockValue(() => {
-    if (!session) return t('beacon.off');
-    if (session.status !== 'playing') return t('beacon.whistleWaiting');
-    const gapSeconds = Math.ceil(
-      getRemainingGapMs(getSignalPattern(session.signal), sound.getElapsedMs()) / SECOND_MS,
-    );
-    return gapSeconds < MIN_LISTENING_GAP_SECONDS
-      ? t('beacon.whistleSounding')
-      : t('beacon.whistleQuiet', { count: gapSeconds });
+    if (status !== 'playing') return t(`beacon.statuses.${status}`);
+    const gapMs = beacon.getWhistleGapMs() ?? 0;
+    if (gapMs < MIN_COUNTDOWN_MS) return t('beacon.whistleSounding');
+    if (gapMs > MINUTE_MS) return t('beacon.whistleQuietMinutes', { count: Math.ceil(gapMs / MINUTE_MS) });
+    return t('beacon.whistleQuiet', { count: Math.ceil(gapMs / SECOND_MS) });
   });
   return (
     <SwitchRow
       icon={Volume2}
       title={t('beacon.whistle')}
       detail={detail}
-      isOn={session !== null}
-      onChange={beacon.setWhistleEnabled}
+      isOn={plan.isWhistleEnabled}
+      onChange={(isWhistleEnabled) => beacon.updateConfiguration({ isWhistleEnabled })}
     />
   );
 }
 
-export function BroadcastRow(): ReactNode {
+export function BroadcastRow({ plan }: Props): ReactNode {
   const { t } = useTranslation();
-  const { beacon, broadcast } = useServices();
-  const distressBroadcast = useStore(broadcast.store, (state) => state.progress);
-  const revision = useOpenRevision();
-  const { isRunning, peerCount, title } = useMeshStatus();
-
-  function getDetail(): string {
-    if (!distressBroadcast || !revision) return t('beacon.off');
-    const { acknowledgedPeerCount: reachedCount } = distressBroadcast;
-    const { location, text } = revision;
-    const progress =
-      isRunning && reachedCount + peerCount > 0 ? t('beacon.reached', { reachedCount, peerCount }) : title;
-    // The second line says where the message differs from the SOS with a position that the user expects.
-    const differences = joinDetails(
-      text !== TEMPLATE_TEXTS.sos && translateMessageText(t, text),
-      !location && t('send.withoutPosition'),
-    );
-    return [progress, differences].filter(Boolean).join('\n');
-  }
-
+  const { beacon } = useServices();
+  const { title } = useMeshStatus();
   return (
     <SwitchRow
       icon={Waypoints}
       title={t('beacon.nearbyPhones')}
-      detail={getDetail()}
-      isOn={distressBroadcast !== null}
-      onChange={beacon.setBroadcastEnabled}
+      detail={plan.isBroadcastEnabled ? title : t('beacon.statuses.off')}
+      isOn={plan.isBroadcastEnabled}
+      onChange={(isBroadcastEnabled) => beacon.updateConfiguration({ isBroadcastEnabled })}
+    />
+  );
+}
+
+export function PowerSavingRow({ plan }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { beacon } = useServices();
+  const batterySummary = useBatterySummary();
+  return (
+    <SwitchRow
+      icon={BatteryMedium}
+      title={t('beacon.powerSaving')}
+      detail={[batterySummary, t('beacon.powerSavingDetail')].filter(Boolean).join('\n')}
+      isOn={plan.isPowerSavingEnabled}
+      onChange={(isPowerSavingEnabled) => beacon.updateConfiguration({ isPowerSavingEnabled })}
     />
   );
 }

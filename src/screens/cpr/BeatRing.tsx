@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
 
-const MIN_DIAMETER = 150;
+const MIN_DIAMETER = 190;
 const MAX_DIAMETER = 340;
 const MIN_HERO_DIAMETER = 260;
 const MIN_INNER_CAPTION_DIAMETER = 190;

@@ -1,31 +1,53 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import type { CprMode } from '../../core/signal/cpr';
+import { type CprMode, isSwapCueDue } from '../../core/signal/cpr';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
-import { useServices } from '../shared/useServices';
+import { useClockValue } from '../shared/useClockValue';
 import { BeatRing } from './BeatRing';
+import { HandPositionDrawing } from './HandPositionDrawing';
 import { useCprBeat } from './useCprBeat';
 
-export function CprPacer({ mode }: { mode: CprMode }): ReactNode {
+interface Props {
+  mode: CprMode;
+  startedAtMonotonicMs: number;
+}
+
+function SwapCue(): ReactNode {
+  const text = useTranslation().t('cpr.swap');
+  const { announceText, playHaptic } = useTheme();
+  useEffect(() => {
+    announceText(text);
+    playHaptic('success');
+  }, [announceText, playHaptic, text]);
+  return (
+    <Text variant="title" tone="accent" align="center">
+      {text}
+    </Text>
+  );
+}
+
+/** The instruction comes first, so that it stays in view however little height an alert or large text leaves. */
+export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const isAudible = useStore(
-    useServices().audio.store,
-    ({ playbackStatus, volumeStatus }) =>
-      playbackStatus === 'starting' || (playbackStatus === 'playing' && (volumeStatus ?? 'full') === 'full'),
-  );
   const { phase, pulse } = useCprBeat(mode);
+  const isSwapDue = useClockValue((clock) => isSwapCueDue(clock.getMonotonicMs() - startedAtMonotonicMs));
   const { beatNumber, breathNumber, roundNumber } = phase;
   const instruction = breathNumber === null ? 'push' : 'breathe';
   const beatCaption = mode === '30:2' ? t('cpr.round', { roundNumber }) : t('cpr.keepGoing');
 
   return (
     <>
+      <Column gap="xs">
+        <Text variant="headline" align="center" isHeading>
+          {t(`cpr.${instruction}.title`)}
+        </Text>
+        {isSwapDue && <SwapCue />}
+      </Column>
       <BeatRing
         filledTickCount={beatNumber}
         value={breathNumber ?? beatNumber}
@@ -33,23 +55,11 @@ export function CprPacer({ mode }: { mode: CprMode }): ReactNode {
         isPaused={breathNumber !== null}
         pulse={pulse}
       />
-      <View style={[styles.instruction, !isCompact && styles.spacious]}>
-        <Text variant={isCompact ? 'title' : 'headline'} align="center" isHeading>
-          {t(`cpr.${instruction}.title`)}
-        </Text>
-        {/* A compact layout has room for either the detail or the playback warning. */}
-        {(isAudible || !isCompact) && (
-          <Text variant={isCompact ? 'detail' : 'body'} tone="secondary" align="center">
-            {t(`cpr.${instruction}.detail`)}
-          </Text>
-        )}
-      </View>
       <PlaybackWarning />
+      <Row gap="md">
+        <HandPositionDrawing size={isCompact ? 72 : 96} />
+        <Text weight="bold">{t(`cpr.${instruction}.detail`)}</Text>
+      </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  instruction: { gap: spacing.xs },
-  spacious: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -9,17 +9,20 @@ import { Column, Pair } from '../../ui/layout';
 import { LongPressButton } from '../../ui/LongPressButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { useServices } from '../shared/useServices';
 import { CprInstructions } from './CprInstructions';
 import { CprPacer } from './CprPacer';
+import { PaediatricNotes } from './PaediatricNotes';
 
 export function CprScreen(): ReactNode {
   const { t } = useTranslation();
   const { sound } = useServices();
   const isCompactHeight = useIsCompactHeight();
+  const isCompact = useIsCompactLayout();
   const session = useStore(sound.store, (state) => state.session);
   const runningMode = session?.signal.kind === 'cpr' ? session.signal.mode : null;
   const [chosenMode, setChosenMode] = useState<CprMode>(runningMode ?? 'hands-only');
@@ -46,6 +49,17 @@ export function CprScreen(): ReactNode {
     />
   );
 
+  const modeControl = (
+    <SegmentedControl
+      label={t('cpr.modeLabel')}
+      segments={CPR_MODES.map((value) => ({ value, label: t(`cpr.modes.${value}`) }))}
+      value={mode}
+      onChange={changeMode}
+    />
+  );
+  // Where height is scarce, the instruction of the running pacer takes the top of the screen.
+  const isModeControlFirst = !(isRunning && isCompact);
+
   return (
     <AppScreen
       title={t('cpr.title')}
@@ -57,7 +71,7 @@ export function CprScreen(): ReactNode {
       }
       actions={
         isCompactHeight ? (
-          <Pair>
+          <Pair isAlwaysSideBySide>
             <CallButton />
             {mainAction}
           </Pair>
@@ -69,13 +83,14 @@ export function CprScreen(): ReactNode {
         )
       }
     >
-      <SegmentedControl
-        label={t('cpr.modeLabel')}
-        segments={CPR_MODES.map((value) => ({ value, label: t(`cpr.modes.${value}`) }))}
-        value={mode}
-        onChange={changeMode}
-      />
-      {isRunning ? <CprPacer mode={mode} /> : <CprInstructions mode={mode} />}
+      {isModeControlFirst && modeControl}
+      {isRunning ? (
+        <CprPacer mode={mode} startedAtMonotonicMs={session.startedAtMonotonicMs} />
+      ) : (
+        <CprInstructions mode={mode} />
+      )}
+      {!isModeControlFirst && modeControl}
+      <PaediatricNotes />
     </AppScreen>
   );
 }

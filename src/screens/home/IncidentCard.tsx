@@ -59,7 +59,7 @@ function RunningIncident({
 function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNode {
   const { t } = useTranslation();
   const { beacon, incident, sender } = useServices();
-  const isBeaconInterrupted = useStore(beacon.store, (state) => state.interruptedStartedAt !== null);
+  const isBeaconInterrupted = useStore(beacon.store, (state) => state.isInterrupted);
   const isPlaying = useStore(incident.store, (state) => state.activeChannels.includes('acoustic'));
   const stoppedStatus = t(isBeaconInterrupted ? 'home.incident.beaconInterrupted' : 'send.stoppedTitle');
   const detail = useIncidentDetail(revision, isPlaying ? t('acoustic.playingTitle') : stoppedStatus);

@@ -39,7 +39,7 @@ export function SosButton(): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
   const { accentColor } = useTheme();
-  const isBeaconOn = useStore(beacon.store, (state) => state.session !== null);
+  const isBeaconOn = useStore(beacon.store, (state) => state.plan !== null);
   const style = [styles.button, !useIsCompactHeight() && styles.tallButton, { backgroundColor: accentColor }];
 
   function startBeacon(): void {

@@ -1,7 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BeaconFlashFrame } from '../shared/BeaconFlashFrame';
 import { useStackOptions } from './useStackOptions';
 
 export function MainLayout(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <BeaconFlashFrame />
+    </>
+  );
 }

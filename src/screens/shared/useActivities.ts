@@ -6,7 +6,6 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalId } from '../../core/signal/soundSignal';
-import { isWhistlePlaying } from '../../services/createBeaconWhistle';
 import { useMeshStatus } from './useMeshStatus';
 import { useServices } from './useServices';
 
@@ -27,13 +26,12 @@ const SOUND_ROUTES = { sound: '/sounds', cpr: '/cpr', tone: '/tone', metronome: 
 export function useActivities(): Activity[] {
   const { t } = useTranslation();
   const { acousticSender, beacon, broadcast, forwarding, sound } = useServices();
-  const isBeaconOn = useStore(beacon.store, (state) => state.session !== null);
+  const isBeaconOn = useStore(beacon.store, (state) => state.plan !== null);
   const isBroadcasting = useStore(broadcast.store, (state) => state.progress !== null);
   const isForwarding = useStore(forwarding.store, (state) => state.broadcasts.length > 0);
   const mesh = useMeshStatus();
   const isPlayingMessage = useStore(acousticSender.store, (state) => state.isPlaying);
-  const soundState = useStore(sound.store);
-  const signal = isBeaconOn && isWhistlePlaying(soundState) ? undefined : soundState.session?.signal;
+  const signal = useStore(sound.store, (state) => state.session?.signal);
 
   const activities: Activity[] = [];
   if (isBeaconOn) {

@@ -48,8 +48,7 @@ interface HardwareTest {
 }
 
 function isTorchBusy({ beacon, light }: Services): boolean {
-  const beaconOutput = beacon.store.getState().session?.lightOutput ?? 'off';
-  return beaconOutput !== 'off' || light.store.getState().session !== null;
+  return beacon.store.getState().lightStatus !== 'off' || light.store.getState().session !== null;
 }
 
 function isAudioBusy({ acousticListener, audio }: Services): boolean {

@@ -59,7 +59,6 @@ export interface AudioService {
   acquirePlayback: (client: PlaybackClient) => PlaybackLease;
   /** Does not request the microphone permission. */
   acquireMicrophone: (client: MicrophoneClient) => AudioLease;
-  isInUse: () => boolean;
   /** Overrides the status `call-blocked` once: the next interruption pauses playback again. */
   playDespiteCall: () => void;
   /** Releases every lease. */
@@ -186,7 +185,6 @@ export function createAudioService({ database, display, errorReporter, ports }: 
     store,
     acquirePlayback,
     acquireMicrophone,
-    isInUse: () => leases.getOwner() !== null,
     playDespiteCall: () => playback?.restartDespiteCall(),
     resetState: leases.releaseAllLeases,
   };

@@ -60,6 +60,7 @@ export function createBatteryService({ appLifecycle, battery, clock, logger }: D
   function startMonitoring(): () => void {
     if (monitors.size === 0) {
       resetEstimate();
+      store.setState(store.getInitialState());
       cancelPolling = clock.startInterval(() => void pollBattery(), MINUTE_MS);
       void pollBattery();
     }

@@ -30,11 +30,13 @@ export const SIGNAL_ACTIONS: Record<string, WalkAction> = {
   switchBeaconOutput: [
     4,
     ({ services: { beacon }, pickItem, pickBoolean }) => {
-      if (!beacon.store.getState().session) return;
-      const { setLightEnabled, setWhistleEnabled, setBroadcastEnabled, setPowerSavingEnabled } = beacon;
-      pickItem([setLightEnabled, setWhistleEnabled, setBroadcastEnabled, setPowerSavingEnabled])(
-        pickBoolean(),
-      );
+      const name = pickItem([
+        'isLightEnabled',
+        'isWhistleEnabled',
+        'isBroadcastEnabled',
+        'isPowerSavingEnabled',
+      ]);
+      beacon.updateConfiguration({ [name]: pickBoolean() });
     },
   ],
   testHardware: [

@@ -72,7 +72,7 @@ function PlainTextActions(): ReactNode {
 
 export function ScanActions(): ReactNode {
   const { t } = useTranslation();
-  const { beacon, qrScanner } = useServices();
+  const { qrScanner, torch } = useServices();
   const allowPermission = useAllowPermission();
   const blocker = useScanBlocker();
   if (blocker === 'unknown') return null;
@@ -81,7 +81,7 @@ export function ScanActions(): ReactNode {
   const action = {
     undetermined: { label: t('qr.scan.allow'), onPress: () => allowPermission('camera') },
     refused: { label: t('common.openSettings'), onPress: () => allowPermission('camera') },
-    'torch-in-use': { label: t('qr.scan.pauseLight'), onPress: () => beacon.setLightEnabled(false) },
+    'torch-in-use': { label: t('qr.scan.pauseLight'), onPress: torch.pauseTorch },
     failed: { label: t('common.tryAgain'), onPress: qrScanner.resetScanner },
   }[blocker];
   return <Button variant="primary" {...action} />;

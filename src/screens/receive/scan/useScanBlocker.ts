@@ -8,7 +8,7 @@ export type ScanBlocker = 'unknown' | 'undetermined' | 'refused' | 'torch-in-use
 export function useScanBlocker(): ScanBlocker | null {
   const { beacon, permissions, qrScanner } = useServices();
   const permission = useStore(permissions.store, (state) => state.camera);
-  const isTorchInUse = useStore(beacon.store, (state) => state.session?.lightOutput === 'torch');
+  const isTorchInUse = useStore(beacon.store, (state) => state.lightStatus === 'torch');
   const hasFailed = useStore(qrScanner.cameraStore, (state) => state.hasFailed);
 
   if (permission !== 'granted') return permission ?? 'unknown';

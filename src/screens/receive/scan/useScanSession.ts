@@ -37,35 +37,17 @@ function signalChange(
   }
 }
 
-/** Turns a paused beacon light on again in the background, and when the returned function is called. */
-function guardBeaconLight({ beacon, ports }: Services): () => void {
-  const isLightOff = (): boolean => beacon.store.getState().session?.lightOutput === 'off';
-  const wasLightOff = isLightOff();
-
-  function resumeLight(): void {
-    if (!wasLightOff && isLightOff()) beacon.setLightEnabled(true);
-  }
-
-  const unsubscribe = ports.appLifecycle.subscribe((appStatus) => {
-    if (appStatus === 'background') resumeLight();
-  });
-  return () => {
-    unsubscribe();
-    resumeLight();
-  };
-}
-
 /** Keeps the screen awake while the tab is in view, and resets the scanner on leaving. */
 export function useScanSession(): void {
   const services = useServices();
   useFocusEffect(
     useCallback(() => {
-      const { display, permissions, qrScanner } = services;
+      const { display, permissions, qrScanner, torch } = services;
       void permissions.refreshPermission('camera');
       const stopFunctions = [
         display.acquireLock('awake'),
         qrScanner.store.subscribe((state, previousState) => signalChange(services, state, previousState)),
-        guardBeaconLight(services),
+        torch.resumeTorch,
         qrScanner.resetScanner,
       ];
       return () => stopFunctions.forEach((stop) => stop());

@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { Chevron } from '../../ui/Chevron';
+import { RowContent } from '../../ui/RowContent';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { colors, radii, sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import type { BeaconProblem } from './useBeaconProblems';
+
+/** One problem with its button. It starts with the first, so give it a `key` that changes with the list. */
+export function ProblemCard({ problems }: { problems: readonly BeaconProblem[] }): ReactNode {
+  const { t } = useTranslation();
+  const { accentColor } = useTheme();
+  const isCompactHeight = useIsCompactHeight();
+  const [index, setIndex] = useState(0);
+  const problem = problems[index];
+  if (!problem) return null;
+  const { icon, title, text, action } = problem;
+  const pageText = `${index + 1}/${problems.length}`;
+
+  return (
+    <Card>
+      {/* A short screen has room for the explanation or the button, whose label names the fix. */}
+      <RowContent icon={icon} title={title} detail={isCompactHeight && action ? undefined : text} />
+      {(action !== undefined || problems.length > 1) && (
+        <View style={styles.buttons}>
+          {action && (
+            <Touchable
+              label={action.label}
+              onPress={action.onPress}
+              style={[styles.button, styles.fix, { backgroundColor: accentColor }]}
+            >
+              <Text variant="compact" tone="onFill" align="center" isUppercase>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+          {problems.length > 1 && (
+            <Touchable
+              label={[pageText, t('beacon.nextProblem')]}
+              onPress={() => setIndex((index + 1) % problems.length)}
+              style={[styles.button, styles.pager]}
+            >
+              <Text variant="compact" tone="secondary">
+                {pageText}
+              </Text>
+              <Chevron />
+            </Touchable>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.control,
+  },
+  fix: { flexGrow: 1, flexBasis: '60%' },
+  pager: { borderWidth: 1, borderColor: colors.outline },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { describeReply } from '../../i18n/describeAlert';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { BeaconPlan } from '../../services/beacon/beaconState';
+import { describeRunningOutputs } from '../../services/beacon/runningOutputs';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useAgeText } from '../shared/useAgeText';
+import { useOpenRevision } from '../shared/useOpenRevision';
+import { useReplies } from '../shared/useReplies';
+import { useServices } from '../shared/useServices';
+import { useBatterySummary } from './useBatterySummary';
+import { useBeaconProblems } from './useBeaconProblems';
+import { useNextSignalText } from './useNextSignalText';
+import { useReach } from './useReach';
+
+function NextSignal(): ReactNode {
+  const text = useNextSignalText();
+  return (
+    text !== null && (
+      <Text variant="title" tone="secondary" align="center">
+        {text}
+      </Text>
+    )
+  );
+}
+
+/** The beacon's state in a few lines, for the dark or flashing screen. */
+export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
+  const { t } = useTranslation();
+  const { beacon, mesh } = useServices();
+  const runningText = describeRunningOutputs(t, useStore(beacon.store), useStore(mesh.store));
+  const { reachedCount, label } = useReach();
+  const reply = useReplies(useOpenRevision()?.id).at(-1);
+  const replyAge = useAgeText(reply?.createdAtSteadyMs ?? null);
+  const problem = useBeaconProblems(plan).find(({ id }) => id !== 'screen-light');
+  const batterySummary = useBatterySummary();
+
+  return (
+    <Column gap="xs">
+      <Text variant="title" align="center" isHeading>
+        {`${reachedCount} ${label}`}
+      </Text>
+      {reply && (
+        <Text weight="bold" tone="accent" align="center">
+          {joinDetails(describeReply(t, reply), replyAge)}
+        </Text>
+      )}
+      {plan.isPowerSavingEnabled && <NextSignal />}
+      {problem && (
+        <Text variant="compact" tone="accent" align="center">
+          {problem.title}
+        </Text>
+      )}
+      <Text variant="detail" tone="secondary" align="center">
+        {[runningText, plan.isPowerSavingEnabled && batterySummary].filter(Boolean).join('\n')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+export function PaediatricNotes(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs">
+      {(['child', 'baby'] as const).map((age) => (
+        <Text key={age} variant="detail" tone="secondary">
+          <Text variant="detail" weight="bold">
+            {t(`cpr.${age}.title`)}
+          </Text>{' '}
+          {t(`cpr.${age}.detail`)}
+        </Text>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { isPatternOn } from '../../core/signal/pattern';
+import { colors, spacing } from '../../ui/tokens';
+import { useElapsedMsSince } from './useElapsedMsSince';
+import { type ScreenLight, useScreenLight } from './useScreenLight';
+
+function FlashFrame({ pattern, startedAtMonotonicMs }: ScreenLight): ReactNode {
+  const elapsedMs = useElapsedMsSince(startedAtMonotonicMs);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: isPatternOn(pattern, elapsedMs.get()) ? 1 : 0 }));
+  return (
+    <Animated.View testID="flash-frame" style={[StyleSheet.absoluteFill, styles.frame, animatedStyle]} />
+  );
+}
+
+/** Flashes the margin of every screen while the screen is the beacon's light, so that navigating never ends it. */
+export function BeaconFlashFrame(): ReactNode {
+  const screenLight = useScreenLight();
+  return screenLight && <FlashFrame {...screenLight} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: spacing.md, borderColor: colors.white, pointerEvents: 'none' },
+});

@@ -1,0 +1,28 @@
+import type { PhonePlatform } from '../../ports/Ports';
+import type { DisplayService, ReleaseLock } from '../createDisplayService';
+import type { LocationService } from '../location/createLocationService';
+import type { BeaconOutput, BeaconState } from './beaconState';
+
+interface Dependencies {
+  display: DisplayService;
+  getState: () => BeaconState;
+  location: Pick<LocationService, 'setPowerSavingEnabled'>;
+  platform: PhonePlatform;
+}
+
+/** Keeps the display awake, and lets the display and the GPS receiver rest while power saving is on. */
+export function createPowerOutput({ display, getState, location, platform }: Dependencies): BeaconOutput {
+  let releaseLocks: ReleaseLock[] = [];
+  return {
+    applyPlan: (plan) => {
+      const isSaving = plan?.isPowerSavingEnabled ?? false;
+      // A locked iPhone loses its torch, and another locked iPhone cannot discover it.
+      const canSleep = isSaving && platform === 'android' && getState().lightStatus !== 'screen';
+      releaseLocks.forEach((release) => release());
+      releaseLocks = [];
+      if (plan) releaseLocks.push(display.acquireLock('transmitting'));
+      if (canSleep) releaseLocks.push(display.acquireLock('sleep'));
+      location.setPowerSavingEnabled(isSaving);
+    },
+  };
+}
