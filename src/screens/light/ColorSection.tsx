@@ -20,8 +20,8 @@ interface Props {
 export function ColorSection({ colorHex, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPro, isProHidden, proBadge, requirePro } = useProGate();
-  if (isProHidden) return null;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (isProHidden) return null;
   const isCustomColor = LIGHT_SWATCHES.every((swatch) => swatch.colorHex !== colorHex);
 
   return (
