@@ -11,7 +11,7 @@ const HELLO_BYTE_COUNT = HELLO_HEADER_BYTE_COUNT + PEER_ID_BYTE_COUNT;
 const CLOSE_REASON_CODES = { other: 0, rotation: 1 } as const;
 
 export interface PeerIdentity {
-  /** 16 lower-case hexadecimal digits, random per process. */
+  /** 16 random lower-case hexadecimal digits. */
   peerId: string;
   platform: keyof typeof PLATFORM_CODES;
 }

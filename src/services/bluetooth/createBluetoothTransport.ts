@@ -19,6 +19,8 @@ export interface BluetoothTransport extends MeshTransport {
   setSending: (isSending: boolean) => void;
   /** Call when a packet is stored, so that peers whose links were rotated out can be connected again. */
   clearCooldowns: () => void;
+  /** Call after `identity.peerId` has changed. */
+  restartAdvertising: () => void;
 }
 
 interface Dependencies {
@@ -126,6 +128,7 @@ export function createBluetoothTransport(dependencies: Dependencies): BluetoothT
       isSending = value;
       session?.discovery.updateMode();
     },
+    restartAdvertising: () => session?.discovery.startAdvertising(),
     clearCooldowns: () => session?.connector.clearCooldowns(),
   };
 }

@@ -18,6 +18,7 @@ const SCAN_FAILURE_TIMEOUT_MS = 2 * SECOND_MS;
 /** Keeps the scan and the advertisement running, in the mode that the app's state requires. */
 export interface Discovery {
   restartScan: () => void;
+  startAdvertising: () => void;
   /** Applies a change of the app status or of `isSending`. */
   updateMode: () => void;
   handleFailure: (operation: 'scan' | 'advertise') => void;
@@ -101,6 +102,7 @@ export function startDiscovery(dependencies: Dependencies): Discovery {
 
   return {
     restartScan,
+    startAdvertising,
     updateMode,
     handleFailure,
     isScanFailing: () => failureCounts.scan > 0,
