@@ -8,6 +8,8 @@ import { shareStore } from './shareStore';
 /** The conditions between the phones. */
 export interface Environment {
   links: Record<LinkId, boolean>;
+  /** Bluetooth has no delays or failures. A phone reads this at its launch. */
+  isRadioIdeal: boolean;
   /** The RMS amplitude of the white noise at every simulated microphone, from 0 to 1. */
   noiseLevel: number;
   /** Replaces each acoustic transmission with its basic frame, with one text byte changed. */
@@ -38,8 +40,11 @@ export const INITIAL_LOCATIONS: Record<PhoneId, NonNullable<FakeDeviceInputs['lo
   C: { lat: 46.56041, lon: 7.84192, accuracyMeters: 6, altitudeMeters: 1954 },
 };
 
+const INITIAL_PLATFORMS: Record<PhoneId, FakeDeviceInputs['platform']> = { A: 'ios', B: 'android', C: 'ios' };
+
 const INITIAL_ENVIRONMENT: Environment = {
   links: { AB: true, BC: true, AC: false },
+  isRadioIdeal: false,
   noiseLevel: 0.01,
   isByteCorrupted: false,
 };
@@ -61,7 +66,10 @@ export function openEnvironmentStore(): StoreApi<Environment> {
 
 export function openPhoneStores(phoneId: PhoneId): PhoneStores {
   return {
-    device: shareStore(`${phoneId}/device`, createFakeDevice({ location: INITIAL_LOCATIONS[phoneId] })),
+    device: shareStore(
+      `${phoneId}/device`,
+      createFakeDevice({ location: INITIAL_LOCATIONS[phoneId], platform: INITIAL_PLATFORMS[phoneId] }),
+    ),
     billingAccount: shareStore(`${phoneId}/billingAccount`, createFakeBillingAccount()),
     peripherals: shareStore(
       `${phoneId}/peripherals`,

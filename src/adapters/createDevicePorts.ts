@@ -5,6 +5,7 @@ import { createAudioOutput } from './createAudioOutput';
 import { createBackgroundTimers } from './createBackgroundTimers';
 import { createBattery } from './createBattery';
 import { createBillingClient } from './createBillingClient';
+import { createBluetoothRadio } from './createBluetoothRadio';
 import { createBootClock } from './createBootClock';
 import { createClipboard } from './createClipboard';
 import { createDatabaseProvider } from './createDatabaseProvider';
@@ -36,6 +37,7 @@ export function createDevicePorts(): Ports {
     backgroundTimers: createBackgroundTimers(),
     battery: createBattery(),
     billingClient: createBillingClient(clock),
+    bluetoothRadio: createBluetoothRadio(logger),
     bootClock: createBootClock(),
     clipboard: createClipboard(),
     clock,

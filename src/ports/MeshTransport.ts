@@ -1,7 +1,6 @@
-import type { NotificationText } from './Notifier';
 import type { Unsubscribe } from './Unsubscribe';
 
-/** `bluetooth-off` and `location-off` occur on Android only. */
+/** `location-off` occurs on Android only. */
 export type MeshTransportStatus =
   'stopped' | 'running' | 'permission-refused' | 'bluetooth-off' | 'location-off' | 'unsupported' | 'failed';
 
@@ -17,11 +16,8 @@ export type MeshTransportEvent =
 
 /** Links to nearby phones. A frame is at most 8 KiB and may be lost. */
 export interface MeshTransport {
-  /**
-   * Starts the radio, or checks its preconditions again if it is already started. Always reports a
-   * status. Android shows `serviceNotification` while it relays in the background.
-   */
-  startMesh: (serviceNotification: NotificationText) => Promise<void>;
+  /** Starts the radio, or checks its preconditions again if it is already started. Always reports a status. */
+  startMesh: () => Promise<void>;
   stopMesh: () => Promise<void>;
   /** Resolves when the frame has left, or when `peerId` is not or no longer connected. Never rejects. */
   sendFrame: (peerId: string, bytes: Uint8Array) => Promise<void>;

@@ -3,6 +3,7 @@ import type { AudioOutput } from './AudioOutput';
 import type { BackgroundTimers } from './BackgroundTimers';
 import type { Battery } from './Battery';
 import type { BillingClient } from './BillingClient';
+import type { BluetoothRadio } from './BluetoothRadio';
 import type { BootClock } from './BootClock';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
@@ -33,6 +34,7 @@ export interface Ports {
   backgroundTimers: BackgroundTimers;
   battery: Battery;
   billingClient: BillingClient;
+  bluetoothRadio: BluetoothRadio;
   bootClock: BootClock;
   clipboard: Clipboard;
   clock: Clock;
@@ -41,6 +43,7 @@ export interface Ports {
   haptics: Haptics;
   locationSource: LocationSource;
   logger: Logger;
+  /** The platform's own peer-to-peer framework, which links phones of that platform only. */
   meshTransport: MeshTransport;
   microphone: Microphone;
   notifier: Notifier;

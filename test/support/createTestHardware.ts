@@ -1,6 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
-import type { StoreApi } from 'zustand/vanilla';
+import {
+  createFakeBluetoothMedium,
+  type FakeBluetoothMedium,
+} from '../../dev/fakes/bluetooth/createFakeBluetoothMedium';
+import { createFakeBluetoothRadio } from '../../dev/fakes/bluetooth/createFakeBluetoothRadio';
+import { IDEAL_LINK_MODEL } from '../../dev/fakes/bluetooth/linkModel';
 import { createFakeAudioOutput } from '../../dev/fakes/createFakeAudioOutput';
 import { createFakeBillingAccount, createFakeBillingClient } from '../../dev/fakes/createFakeBillingClient';
 import { createFakeDatabaseProvider } from '../../dev/fakes/createFakeDatabaseProvider';
@@ -8,51 +13,29 @@ import { createFakeLocationSource } from '../../dev/fakes/createFakeLocationSour
 import { createFakeMeshBus, type FakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
 import { createFakeMeshTransport } from '../../dev/fakes/createFakeMeshTransport';
 import { createFakeMicrophone } from '../../dev/fakes/createFakeMicrophone';
+import { createFakeProcess } from '../../dev/fakes/createFakeProcess';
 import { createFakeQrCamera } from '../../dev/fakes/createFakeQrCamera';
 import { createFakeSystemPorts, type FakeSystemEvent } from '../../dev/fakes/createFakeSystemPorts';
 import { createFakeTorch } from '../../dev/fakes/createFakeTorch';
 import { createFakeDeviceClock, rebootFakeDevice } from '../../dev/fakes/fakeClocks';
 import { createFakeDevice, type FakeDeviceInputs, IDLE_DEVICE_OUTPUTS } from '../../dev/fakes/fakeDevice';
+import { createProcessClock, createProcessStore } from '../../dev/fakes/processScope';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createEmitter } from '../../src/core/createEmitter';
 import type { PlaybackRequest } from '../../src/ports/AudioOutput';
-import type { Clock } from '../../src/ports/Clock';
 import type { Ports } from '../../src/ports/Ports';
 import { getSqlJs } from './sqlJs';
 
 export interface TestHardwareOptions extends Partial<FakeDeviceInputs> {
   phoneId?: string;
   bus?: FakeMeshBus;
+  /**
+   * With a medium, the phone links over Bluetooth and is suspended while locked. Without one, it holds a
+   * platform lease and links over `bus`, where a test can read, drop and inject whole frames.
+   */
+  bluetoothMedium?: FakeBluetoothMedium;
   /** The initial `wallClockOffsetMs` of the device. */
   clockOffsetMs?: number;
-}
-
-/** Returns a clock whose timers stop firing once `signal` is aborted, as those of a killed process do. */
-function createProcessClock(signal: AbortSignal, clock: Clock): Clock {
-  const guardCallback = (callback: () => void) => () => {
-    if (!signal.aborted) callback();
-  };
-  return {
-    ...clock,
-    startTimeout: (callback, delayMs) => clock.startTimeout(guardCallback(callback), delayMs),
-    startInterval: (callback, intervalMs) => {
-      const cancelInterval = clock.startInterval(guardCallback(callback), intervalMs);
-      signal.addEventListener('abort', cancelInterval);
-      return cancelInterval;
-    },
-  };
-}
-
-/** Returns a view of `store` whose listeners are removed once `signal` is aborted. */
-function createProcessStore<State>(signal: AbortSignal, store: StoreApi<State>): StoreApi<State> {
-  return {
-    ...store,
-    subscribe: (listener) => {
-      const unsubscribe = store.subscribe(listener);
-      signal.addEventListener('abort', unsubscribe);
-      return unsubscribe;
-    },
-  };
 }
 
 /** One phone's fake hardware, on Jest's fake timers. The device state and the database outlive `createPorts`. */
@@ -60,6 +43,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
   const {
     phoneId = 'A',
     bus = createFakeMeshBus(createSystemClock()),
+    bluetoothMedium,
     clockOffsetMs = 0,
     ...inputs
   } = options;
@@ -73,6 +57,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
   const hardware = {
     phoneId,
     bus,
+    bluetoothMedium,
     device,
     billingAccount: createFakeBillingAccount(),
     databaseFile: new sqlJs.Database(),
@@ -99,6 +84,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
     device.setState(IDLE_DEVICE_OUTPUTS);
     const clock = createProcessClock(signal, createFakeDeviceClock(device, trueClock));
     const processDevice = createProcessStore(signal, device);
+    const fakeProcess = createFakeProcess(processDevice, clock);
 
     return {
       ...createFakeSystemPorts(processDevice, (event) => hardware.systemEvents.push(event), trueClock),
@@ -112,7 +98,14 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
         clock,
         isOffline: () => device.getState().isAirplaneModeOn,
       }),
-      clock,
+      bluetoothRadio: createFakeBluetoothRadio({
+        appProcess: fakeProcess,
+        clock,
+        device: processDevice,
+        model: IDEAL_LINK_MODEL,
+        station: (bluetoothMedium ?? createFakeBluetoothMedium()).attachStation(phoneId),
+      }),
+      clock: bluetoothMedium ? fakeProcess.clock : clock,
       databaseProvider: createFakeDatabaseProvider({ sqlJs, file: hardware.databaseFile, device }),
       locationSource: createFakeLocationSource(processDevice, clock),
       logger: { logError: (operation, error) => hardware.loggedErrors.push({ operation, error }) },

@@ -1,3 +1,4 @@
+import { createFakeBluetoothMedium } from '../../dev/fakes/bluetooth/createFakeBluetoothMedium';
 import { createFakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createServices } from '../../src/services/createServices';
@@ -16,13 +17,20 @@ export function createTestPhone({
   ...options
 }: TestPhoneOptions = {}) {
   const hardware = createTestHardware(options);
+
+  function launchApp() {
+    const services = createServices(hardware.createPorts());
+    if (!hardware.bluetoothMedium) services.mesh.acquirePlatformLease();
+    return services;
+  }
+
   const phone = {
     hardware,
     device: hardware.device,
-    services: createServices(hardware.createPorts()),
+    services: launchApp(),
     /** Kills the app, as a crash does, and launches it again. */
     restartApp: () => {
-      phone.services = createServices(hardware.createPorts());
+      phone.services = launchApp();
     },
   };
   if (isNoticeAcknowledged) phone.services.settings.acknowledgeNotice();
@@ -41,4 +49,17 @@ export function createPhoneChain(phoneCount: number, options: TestPhoneOptions =
   const phoneIds = Array.from({ length: phoneCount }, (_, index) => String.fromCharCode(65 + index));
   phoneIds.slice(1).forEach((phoneId, index) => bus.setInRange(phoneIds[index], phoneId, true));
   return phoneIds.map((phoneId) => createTestPhone({ ...options, phoneId, bus }));
+}
+
+/** As `createPhoneChain`, with one phone per element of `options`. Both media link them, and none holds a lease. */
+export function createBluetoothChain(...options: TestPhoneOptions[]) {
+  const bus = createFakeMeshBus(createSystemClock());
+  const bluetoothMedium = createFakeBluetoothMedium();
+  const phoneIds = options.map((_, index) => String.fromCharCode(65 + index));
+  for (const medium of [bus, bluetoothMedium]) {
+    phoneIds.slice(1).forEach((phoneId, index) => medium.setInRange(phoneIds[index], phoneId, true));
+  }
+  return phoneIds.map((phoneId, index) =>
+    createTestPhone({ ...options[index], phoneId, bus, bluetoothMedium }),
+  );
 }

@@ -12,6 +12,7 @@ import { encodeJson } from './meshPackets';
 export function launchPhone(hardware: TestHardware) {
   const base = createBaseServices(hardware.createPorts());
   const services = createMeshServices(base, createLocationService({ ...base.ports, ...base }));
+  services.mesh.acquirePlatformLease();
 
   return {
     ...base,

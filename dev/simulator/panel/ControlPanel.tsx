@@ -12,7 +12,7 @@ import { PermissionSection, PreferenceSection, SystemSection } from './sections/
 const MAX_NOISE_PERCENT = 50;
 
 function EnvironmentControls({ environment }: Pick<SimulatorProps, 'environment'>): ReactNode {
-  const { links, noiseLevel, isByteCorrupted } = useStore(environment);
+  const { links, isRadioIdeal, noiseLevel, isByteCorrupted } = useStore(environment);
   return (
     <Section title="Between the phones" isInitiallyOpen>
       <div className="links">
@@ -27,6 +27,11 @@ function EnvironmentControls({ environment }: Pick<SimulatorProps, 'environment'
           </label>
         ))}
       </div>
+      <Toggle
+        label="Ideal Bluetooth"
+        value={isRadioIdeal}
+        onChange={(value) => environment.setState({ isRadioIdeal: value })}
+      />
       <Slider
         label="Acoustic noise"
         value={noiseLevel * 100}

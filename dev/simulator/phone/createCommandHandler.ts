@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { MeshService } from '../../../src/services/mesh/createMeshService';
 import type { FakeMeshBus } from '../../fakes/createFakeMeshBus';
 import { DEFAULT_DEVICE_INPUTS } from '../../fakes/fakeDevice';
 import { getLaunchOptionsKey, type LaunchOptions } from '../launchOptions';
@@ -9,11 +10,26 @@ import type { DatabaseFile } from './openDatabaseFile';
 /** An injected frame comes from a peer that is none of the three phones. */
 const INJECTED_FRAME_SENDER_ID = 'injector';
 
-export function createCommandHandler(
-  phoneId: PhoneId,
-  bus: FakeMeshBus,
-  file: DatabaseFile,
-): (command: PhoneCommand) => void {
+interface Dependencies {
+  phoneId: PhoneId;
+  bus: FakeMeshBus;
+  file: DatabaseFile;
+  mesh: MeshService;
+}
+
+export function createCommandHandler({
+  phoneId,
+  bus,
+  file,
+  mesh,
+}: Dependencies): (command: PhoneCommand) => void {
+  /** The frame arrives over the platform transport, which runs only under a lease. */
+  function injectFrame(bytes: Uint8Array): void {
+    const releaseLease = mesh.acquirePlatformLease();
+    bus.injectFrame({ senderId: INJECTED_FRAME_SENDER_ID, receiverId: phoneId, bytes });
+    releaseLease();
+  }
+
   function restartApp(launchOptions: LaunchOptions = {}): void {
     localStorage.setItem(getLaunchOptionsKey(phoneId), JSON.stringify(launchOptions));
     location.replace(getPhonePath(phoneId));
@@ -35,7 +51,7 @@ export function createCommandHandler(
         if (router.canGoBack()) router.back();
         break;
       case 'injectFrame':
-        bus.injectFrame({ senderId: INJECTED_FRAME_SENDER_ID, receiverId: phoneId, bytes: command.bytes });
+        injectFrame(command.bytes);
         break;
     }
   };

@@ -3,12 +3,15 @@ import { createSystemClock } from '../../../src/adapters/createSystemClock';
 import type { DatabaseProvider } from '../../../src/ports/Database';
 import type { Logger } from '../../../src/ports/Logger';
 import type { Ports } from '../../../src/ports/Ports';
+import { createFakeBluetoothRadio } from '../../fakes/bluetooth/createFakeBluetoothRadio';
+import { createRealisticLinkModel, IDEAL_LINK_MODEL } from '../../fakes/bluetooth/linkModel';
 import { createFakeAudioOutput } from '../../fakes/createFakeAudioOutput';
 import { createFakeBillingClient } from '../../fakes/createFakeBillingClient';
 import { createFakeLocationSource } from '../../fakes/createFakeLocationSource';
 import type { FakeMeshBus } from '../../fakes/createFakeMeshBus';
 import { createFakeMeshTransport } from '../../fakes/createFakeMeshTransport';
 import { createFakeMicrophone } from '../../fakes/createFakeMicrophone';
+import { createFakeProcess } from '../../fakes/createFakeProcess';
 import { createFakeSystemPorts, type FakeSystemEvent } from '../../fakes/createFakeSystemPorts';
 import { createFakeTorch } from '../../fakes/createFakeTorch';
 import { createFakeDeviceClock } from '../../fakes/fakeClocks';
@@ -19,6 +22,7 @@ import { getSharedMonotonicMs } from '../getSharedMonotonicMs';
 import type { PhoneId } from '../phoneIds';
 import type { Environment, PhoneStores } from '../sharedStores';
 import { createBroadcastRadio } from './createBroadcastRadio';
+import { createBroadcastStation } from './createBroadcastStation';
 
 interface Options {
   phoneId: PhoneId;
@@ -34,6 +38,7 @@ export function createSimulatedPorts(options: Options): Ports {
   const { device, billingAccount, peripherals } = stores;
   const trueClock = createSystemClock();
   const clock = createFakeDeviceClock(device, trueClock);
+  const appProcess = createFakeProcess(device, clock);
   const logger: Logger = {
     // Expo covers the page with an overlay on console.error, which would hide the app's own error state.
     logError: (operation, error) => console.warn(`Phone ${phoneId}: ${operation} failed`, error),
@@ -48,7 +53,14 @@ export function createSimulatedPorts(options: Options): Ports {
       clock,
       isOffline: () => device.getState().isAirplaneModeOn,
     }),
-    clock,
+    bluetoothRadio: createFakeBluetoothRadio({
+      appProcess,
+      clock,
+      device,
+      model: environment.getState().isRadioIdeal ? IDEAL_LINK_MODEL : createRealisticLinkModel(Math.random),
+      station: createBroadcastStation(phoneId, environment),
+    }),
+    clock: appProcess.clock,
     databaseProvider,
     locationSource: createFakeLocationSource(device, clock),
     logger,

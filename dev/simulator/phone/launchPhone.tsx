@@ -84,9 +84,12 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
     peripherals.setState({ isProStored: hasProEntitlement(services.database) });
   }
 
-  const runCommand = createCommandHandler(phoneId, bus, file);
+  const runCommand = createCommandHandler({ phoneId, bus, file, mesh: services.mesh });
   commands.subscribe(runCommand);
   subscribeToDeviceValue(device, 'platform', () => runCommand({ type: 'restart' }));
+  environment.subscribe(({ isRadioIdeal }, previous) => {
+    if (isRadioIdeal !== previous.isRadioIdeal) runCommand({ type: 'restart' });
+  });
   reportEntitlement();
   patchHistory(phoneId);
   emulateFontScale(device);

@@ -22,21 +22,16 @@ export const mesh = {
   bodies: {
     off: 'This phone does not receive or pass on calls for help from nearby phones.',
     'permission-refused': {
-      ios: 'Allow Local Network in Settings to reach nearby phones. Everything else keeps working.',
+      ios: 'Allow Bluetooth in Settings to reach nearby phones. Everything else keeps working.',
       android: 'Allow Nearby devices in Settings to reach nearby phones. Everything else keeps working.',
     },
     'bluetooth-off': 'The mesh needs Bluetooth. You can turn it on in airplane mode too.',
     'location-off': 'This version of Android finds nearby phones only while Location is on.',
-    unsupported: 'The mesh needs Google Play services. Light, sound, acoustic and QR still work.',
-    failed: 'Light, sound, acoustic and QR still work.',
-    searching: {
-      ios: 'Wi-Fi must be on, also in airplane mode. No network is needed. An iPhone links only while the app is open.',
-      android: 'Searching continues with the screen off. Bluetooth must stay on, also in airplane mode.',
-    },
-    connected: {
-      ios: 'Calls for help are saved and passed on. An iPhone does this only while the app is open.',
-      android: 'Calls for help are saved and passed on, even with the screen off.',
-    },
+    unsupported: 'The mesh needs Bluetooth Low Energy. Light, sound, acoustic and QR still work.',
+    failed:
+      'The app keeps trying. Turning Bluetooth off and on can help. Light, sound, acoustic and QR still work.',
+    searching: 'This phone keeps looking. Leave Bluetooth on, also in airplane mode.',
+    connected: 'Calls for help are saved and passed on, even with the screen off.',
   },
   badges: {
     off: 'Mesh off',
@@ -45,9 +40,10 @@ export const mesh = {
     'location-off': 'Location off',
     unsupported: 'No mesh',
     failed: 'Mesh failed',
-    searching: 'Searching',
+    searching: 'Mesh on',
     connected: '{{count}} nearby',
   },
+  allow: 'Allow',
   turnOn: 'Turn on mesh',
   turnOnBluetooth: 'Turn on Bluetooth',
   turnOnLocation: 'Turn on Location',

@@ -25,23 +25,18 @@ export const mesh: SpanishTexts['mesh'] = {
   bodies: {
     off: 'Este teléfono no recibe ni reenvía peticiones de ayuda de teléfonos cercanos.',
     'permission-refused': {
-      ios: 'Permite Red local en Ajustes para llegar a teléfonos cercanos. Todo lo demás sigue funcionando.',
+      ios: 'Permite Bluetooth en Ajustes para llegar a teléfonos cercanos. Todo lo demás sigue funcionando.',
       android:
         'Permite Dispositivos cercanos en Ajustes para llegar a otros teléfonos. Todo lo demás sigue funcionando.',
     },
     'bluetooth-off': 'La malla necesita Bluetooth. También puedes activarlo en modo avión.',
     'location-off': 'Esta versión de Android solo encuentra teléfonos cercanos con la ubicación activada.',
     unsupported:
-      'La malla necesita los Servicios de Google Play. La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
-    failed: 'La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
-    searching: {
-      ios: 'Deja el Wi-Fi activado, también en modo avión. No hace falta una red. Deja la app abierta: un iPhone solo se conecta así.',
-      android: 'La búsqueda sigue con la pantalla apagada. Deja Bluetooth activado, también en modo avión.',
-    },
-    connected: {
-      ios: 'Las peticiones de ayuda se guardan y se reenvían. Un iPhone solo lo hace con la app abierta.',
-      android: 'Las peticiones de ayuda se guardan y se reenvían, también con la pantalla apagada.',
-    },
+      'La malla necesita Bluetooth de bajo consumo. La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
+    failed:
+      'La app lo sigue intentando. Prueba a apagar y encender Bluetooth. La luz, los sonidos y los mensajes por sonido o QR siguen funcionando.',
+    searching: 'Este teléfono sigue buscando. Deja Bluetooth activado, también en modo avión.',
+    connected: 'Las peticiones de ayuda se guardan y se reenvían, también con la pantalla apagada.',
   },
   badges: {
     off: 'Malla apagada',
@@ -50,9 +45,10 @@ export const mesh: SpanishTexts['mesh'] = {
     'location-off': 'Sin ubicación',
     unsupported: 'Sin malla',
     failed: 'Falló la malla',
-    searching: 'Buscando',
+    searching: 'Malla activa',
     connected: '{{count}} cerca',
   },
+  allow: 'Permitir',
   turnOn: 'Activar la malla',
   turnOnBluetooth: 'Activar Bluetooth',
   turnOnLocation: 'Activar ubicación',

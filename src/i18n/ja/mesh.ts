@@ -23,22 +23,17 @@ export const mesh: JapaneseTexts['mesh'] = {
   bodies: {
     off: '近くのスマホからの救助要請を、受信も中継もしません。',
     'permission-refused': {
-      ios: '近くのスマホとつながるには、「設定」で「ローカルネットワーク」を許可してください。ほかの機能は使えます。',
+      ios: '近くのスマホとつながるには、「設定」でBluetoothを許可してください。ほかの機能は使えます。',
       android:
         '近くのスマホとつながるには、「設定」で「付近のデバイス」を許可してください。ほかの機能は使えます。',
     },
     'bluetooth-off': 'メッシュにはBluetoothが必要です。機内モード中でもオンにできます。',
     'location-off': 'このバージョンのAndroidでは、位置情報がオンのときだけ近くのスマホを探せます。',
-    unsupported: 'メッシュにはGoogle Play開発者サービスが必要です。ライト、サウンド、音波、QRは使えます。',
-    failed: 'ライト、サウンド、音波、QRは使えます。',
-    searching: {
-      ios: '機内モード中もWi-Fiはオンにしてください。ネットワークへの接続は不要です。iPhoneは、アプリを開いている間だけつながります。',
-      android: '画面を消しても探し続けます。機内モード中もBluetoothはオンにしてください。',
-    },
-    connected: {
-      ios: '救助要請を保存し、中継します。iPhoneでは、アプリを開いている間だけ動作します。',
-      android: '画面を消していても、救助要請を保存し、中継します。',
-    },
+    unsupported: 'メッシュにはBluetooth Low Energyが必要です。ライト、サウンド、音波、QRは使えます。',
+    failed:
+      '再試行を続けています。Bluetoothをオフにしてからオンにすると直ることがあります。ライト、サウンド、音波、QRは使えます。',
+    searching: '探し続けています。機内モード中もBluetoothはオンにしてください。',
+    connected: '画面を消していても、救助要請を保存し、中継します。',
   },
   badges: {
     off: 'メッシュ停止',
@@ -47,9 +42,10 @@ export const mesh: JapaneseTexts['mesh'] = {
     'location-off': '位置情報オフ',
     unsupported: 'メッシュなし',
     failed: 'メッシュ失敗',
-    searching: '検索中',
+    searching: 'メッシュ作動',
     connected: '近くに{{count}}台',
   },
+  allow: '許可する',
   turnOn: 'メッシュをオンにする',
   turnOnBluetooth: 'Bluetoothをオンにする',
   turnOnLocation: '位置情報をオンにする',

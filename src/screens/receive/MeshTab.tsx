@@ -4,35 +4,78 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { TransportStatus } from '../../services/mesh/createTransportSupervisor';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
 import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { MeshLimitNote } from '../shared/MeshLimitNote';
-import { PeerCount } from '../shared/PeerCount';
+import { MeshWarning } from '../shared/MeshWarning';
 import { useMeshStatus } from '../shared/useMeshStatus';
 import { useServices } from '../shared/useServices';
+import { MeshDiagram } from './MeshDiagram';
+import { usePlatformLeaseWhileVisible } from './usePlatformLeaseWhileVisible';
+
+function MeshDetails(): ReactNode {
+  const { t } = useTranslation();
+  const { mesh, ports } = useServices();
+  const state = useStore(mesh.store);
+
+  function describeTransport(status: TransportStatus, peerCount: number): string {
+    if (peerCount > 0) return t('receive.linkedPhones', { count: peerCount });
+    if (status === 'running' || status === 'starting') return t('receive.transportStates.on');
+    if (status === 'permission-refused') return t('receive.transportStates.refused');
+    const isUnavailable = status === 'unsupported' || status === 'failed';
+    return t(isUnavailable ? 'receive.transportStates.unavailable' : 'receive.transportStates.off');
+  }
+
+  return (
+    <Column>
+      <DetailRow
+        label={t('receive.bluetooth')}
+        value={describeTransport(state.bluetoothStatus, state.bluetoothPeerCount)}
+      />
+      <DetailRow
+        label={t(`receive.platformTransport.${ports.platform}`)}
+        value={describeTransport(state.platformStatus, state.platformPeerCount)}
+      />
+      {state.relayedMessageCount > 0 && (
+        <DetailRow
+          label={t('receive.carrying')}
+          value={t('receive.messages', { count: state.relayedMessageCount })}
+        />
+      )}
+    </Column>
+  );
+}
 
 export function MeshTab(): ReactNode {
   const { t } = useTranslation();
   const { isRunning, peerCount, title, body } = useMeshStatus();
-  const relayedMessageCount = useStore(useServices().mesh.store, (state) => state.relayedMessageCount);
+  usePlatformLeaseWhileVisible();
   if (!isRunning) return <EmptyState icon={Waypoints} title={title} body={body} />;
 
   return (
     <>
+      <MeshWarning />
       <Card isFlexible>
         <StatusLabel text={t('receive.listening')} />
-        <PeerCount
-          count={peerCount}
-          title={peerCount > 0 ? t('receive.phonesInRange', { count: peerCount }) : title}
-          detail={relayedMessageCount > 0 ? t('receive.carrying', { count: relayedMessageCount }) : undefined}
-        />
-        <Text variant="detail" tone="secondary">
-          {body}
-        </Text>
+        <Column gap="lg" justify="center" isFlexible>
+          <MeshDiagram peerCount={peerCount} />
+          <Column gap="xs">
+            <Text variant="title" align="center" isHeading>
+              {title}
+            </Text>
+            <Text variant="detail" tone="secondary" align="center">
+              {body}
+            </Text>
+          </Column>
+        </Column>
       </Card>
+      <MeshDetails />
       <MeshLimitNote />
     </>
   );

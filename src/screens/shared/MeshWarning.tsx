@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Callout } from '../../ui/Callout';
 import { useMeshStatus } from './useMeshStatus';
 
-/** Says why the mesh is not running, and offers the fix. Renders nothing while it runs. */
+/** Shows why the mesh or its Bluetooth transport is not running, with the action that fixes it. */
 export function MeshWarning(): ReactNode {
-  const { isRunning, title, body, action } = useMeshStatus();
-  return isRunning ? null : <Callout isWarning title={title} text={body} action={action} />;
+  const { warning } = useMeshStatus();
+  return warning && <Callout isWarning title={warning.title} text={warning.body} action={warning.action} />;
 }

@@ -1,44 +1,62 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { MeshStatus } from '../../services/mesh/createMeshService';
+import { isMeshProblem, type MeshStatus } from '../../services/mesh/meshState';
 import { useOpenSettings } from './useOpenSettings';
 import { useServices } from './useServices';
 
-interface MeshStatusDescription {
-  status: MeshStatus;
-  peerCount: number;
-  /** The radio is searching or connected. */
-  isRunning: boolean;
+interface StatusText {
   title: string;
   body: string;
   /** The step that gets the mesh running, if the user can take one. */
   action?: { label: string; onPress: () => void };
 }
 
+interface MeshStatusDescription extends StatusText {
+  status: MeshStatus;
+  peerCount: number;
+  /** The mesh is searching or connected. */
+  isRunning: boolean;
+  /** Why the mesh, or Bluetooth beside a connected platform transport, does not run. */
+  warning: StatusText | null;
+}
+
 export function useMeshStatus(): MeshStatusDescription {
   const { t } = useTranslation();
-  const { mesh, ports, settings } = useServices();
+  const { mesh, permissions, ports, settings } = useServices();
   const openSettings = useOpenSettings();
   const status = useStore(mesh.store, (state) => state.status);
   const peerCount = useStore(mesh.store, (state) => state.peerCount);
+  const bluetoothStatus = useStore(mesh.store, (state) => state.bluetoothStatus);
+  const canPrompt = useStore(permissions.store, (state) => state.nearby === 'undetermined');
+  const isRunning = status === 'searching' || status === 'connected';
 
-  const actions: Partial<Record<MeshStatus, MeshStatusDescription['action']>> = {
+  const actions: Partial<Record<MeshStatus, StatusText['action']>> = {
     off: { label: t('mesh.turnOn'), onPress: () => settings.updateSettings({ meshEnabled: true }) },
-    'permission-refused': { label: t('common.openSettings'), onPress: () => openSettings('app') },
+    'permission-refused': canPrompt
+      ? { label: t('mesh.allow'), onPress: mesh.retryStart }
+      : { label: t('common.openSettings'), onPress: () => openSettings('app') },
     'bluetooth-off': { label: t('mesh.turnOnBluetooth'), onPress: () => openSettings('bluetooth') },
     'location-off': { label: t('mesh.turnOnLocation'), onPress: () => openSettings('location') },
     failed: { label: t('common.tryAgain'), onPress: mesh.retryStart },
   };
-  const dependsOnPlatform =
-    status === 'searching' || status === 'connected' || status === 'permission-refused';
 
-  return {
-    status,
-    peerCount,
-    isRunning: status === 'searching' || status === 'connected',
-    title:
-      status === 'connected' ? t('mesh.phonesInRange', { count: peerCount }) : t(`mesh.titles.${status}`),
-    body: dependsOnPlatform ? t(`mesh.bodies.${status}.${ports.platform}`) : t(`mesh.bodies.${status}`),
-    action: actions[status],
-  };
+  function describeStatus(value: MeshStatus): StatusText {
+    return {
+      title:
+        value === 'connected' ? t('mesh.phonesInRange', { count: peerCount }) : t(`mesh.titles.${value}`),
+      body:
+        value === 'permission-refused'
+          ? t(`mesh.bodies.${value}.${ports.platform}`)
+          : t(`mesh.bodies.${value}`),
+      action: actions[value],
+    };
+  }
+
+  function getWarning(): StatusText | null {
+    if (!isRunning) return describeStatus(status);
+    const isFixable = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
+    return isFixable ? describeStatus(bluetoothStatus) : null;
+  }
+
+  return { ...describeStatus(status), status, peerCount, isRunning, warning: getWarning() };
 }

@@ -1,174 +1,245 @@
+import { setFakePermission } from '../../../dev/fakes/fakeDevice';
 import { advanceSeconds } from '../../../test/support/advanceSeconds';
-import { createTestHardware } from '../../../test/support/createTestHardware';
-import { createMeshNetwork, launchPhone } from '../../../test/support/meshNetwork';
+import { createBluetoothChain, type TestPhone } from '../../../test/support/createTestPhone';
 import { createPacket, encodeJson } from '../../../test/support/meshPackets';
+import { getInboxEntries } from '../../../test/support/phoneQueries';
 
-function addAndroidPhone(inputs = {}) {
-  return createMeshNetwork().addPhone('A', { platform: 'android', ...inputs });
+const ANDROID = { platform: 'android' } as const;
+
+async function startChain(...options) {
+  const phones = createBluetoothChain(...options);
+  await advanceSeconds(3);
+  return phones;
+}
+
+const getState = ({ services }: TestPhone) => services.mesh.store.getState();
+const setMeshEnabled = ({ services }: TestPhone, meshEnabled) =>
+  services.settings.updateSettings({ meshEnabled });
+
+async function sendSos({ services }: TestPhone) {
+  services.incident.openIncident();
+  services.broadcast.startBroadcast();
+  await advanceSeconds(3);
 }
 
 describe('status', () => {
-  it('is off until the notice is acknowledged', async () => {
-    const phone = launchPhone(createTestHardware());
-
-    await advanceSeconds(1);
-
-    expect(phone.getMeshState().status).toBe('off');
-  });
-
   it.each([
+    ['off', { isNoticeAcknowledged: false }],
     ['searching', {}],
+    ['searching', { ...ANDROID, hasPlayServices: false }],
     ['permission-refused', { permissionAnswer: 'refused' }],
     ['bluetooth-off', { isBluetoothOn: false }],
     ['unsupported', { isMeshSupported: false }],
-  ])('is %s with the device inputs %j', async (expectedStatus, inputs) => {
-    const phone = await addAndroidPhone(inputs);
+  ])('is %s with %j', async (expectedStatus, options) => {
+    const [phone] = await startChain(options);
 
-    expect(phone.getMeshState().status).toBe(expectedStatus);
+    expect(getState(phone).status).toBe(expectedStatus);
   });
 
-  it('counts peers and held packets while connected', async () => {
-    const [phoneA, phoneB] = await createMeshNetwork().addChain('A', 'B', 'C');
+  it('stays bluetooth-off while the platform transport runs without a peer', async () => {
+    const [phone] = await startChain({ isBluetoothOn: false });
 
-    phoneA.sendMessage();
-    await advanceSeconds(1);
+    await sendSos(phone);
 
-    expect(phoneB.getMeshState()).toEqual({ status: 'connected', peerCount: 2, relayedMessageCount: 1 });
+    expect(getState(phone)).toMatchObject({ status: 'bluetooth-off', platformStatus: 'running' });
   });
 
-  it('counts the held packets at launch', async () => {
-    const [phoneA, phoneB] = await createMeshNetwork().addChain('A', 'B');
-    phoneA.sendMessage();
-    await advanceSeconds(1);
+  it('counts peers and relayed messages while connected', async () => {
+    const [phoneA, phoneB] = await startChain({}, ANDROID, {});
 
-    expect(launchPhone(phoneB.hardware).getMeshState().relayedMessageCount).toBe(1);
+    await sendSos(phoneA);
+
+    expect(getState(phoneB)).toMatchObject({ status: 'connected', peerCount: 2, relayedMessageCount: 1 });
   });
 });
 
 describe('switching the mesh', () => {
   it('off disconnects the peers', async () => {
-    const [phoneA, phoneB] = await createMeshNetwork().addChain('A', 'B');
+    const [phoneA, phoneB] = await startChain({}, {});
 
-    phoneA.settings.updateSettings({ meshEnabled: false });
+    setMeshEnabled(phoneA, false);
+    await advanceSeconds(1);
 
-    expect([phoneA.getMeshState().status, phoneB.getMeshState().status]).toEqual(['off', 'searching']);
+    expect([getState(phoneA).status, getState(phoneB).status]).toEqual(['off', 'searching']);
   });
 
   it('off ignores a frame that arrives late', async () => {
-    const network = createMeshNetwork();
-    const phone = await network.addPhone('B');
-    phone.settings.updateSettings({ meshEnabled: false });
+    const [phone] = await startChain({});
+    phone.services.mesh.acquirePlatformLease();
+    setMeshEnabled(phone, false);
 
-    network.bus.injectFrame({ senderId: 'A', receiverId: 'B', bytes: encodeJson(createPacket()) });
+    phone.hardware.bus.injectFrame({ senderId: 'X', receiverId: 'A', bytes: encodeJson(createPacket()) });
+    await advanceSeconds(1);
 
-    expect(phone.getEntries()).toEqual([]);
+    expect(getInboxEntries(phone)).toEqual([]);
   });
 
   it('off and on again reconnects', async () => {
-    const [phoneA] = await createMeshNetwork().addChain('A', 'B');
+    const [phoneA] = await startChain({}, {});
 
-    phoneA.settings.updateSettings({ meshEnabled: false });
-    phoneA.settings.updateSettings({ meshEnabled: true });
-    await advanceSeconds(0);
+    setMeshEnabled(phoneA, false);
+    setMeshEnabled(phoneA, true);
+    await advanceSeconds(3);
 
-    expect(phoneA.getMeshState().status).toBe('connected');
+    expect(getState(phoneA).status).toBe('connected');
   });
 
   it('off during the permission prompt leaves the radio stopped', async () => {
-    const [phoneA, phoneB] = await createMeshNetwork().addChain('A', 'B');
-    phoneA.settings.updateSettings({ meshEnabled: false });
+    const [phone] = createBluetoothChain({});
 
-    phoneA.settings.updateSettings({ meshEnabled: true });
-    phoneA.settings.updateSettings({ meshEnabled: false });
+    setMeshEnabled(phone, false);
     await advanceSeconds(1);
 
-    expect(phoneB.getMeshState().peerCount).toBe(0);
+    expect(getState(phone).bluetoothStatus).toBe('stopped');
+  });
+});
+
+describe('the platform transport', () => {
+  it('runs only while the user sends', async () => {
+    const [phone] = await startChain(ANDROID);
+    const statuses = [getState(phone).platformStatus];
+
+    await sendSos(phone);
+    statuses.push(getState(phone).platformStatus);
+    phone.services.broadcast.stopBroadcast();
+    statuses.push(getState(phone).platformStatus);
+
+    expect(statuses).toEqual(['stopped', 'running', 'stopped']);
+  });
+
+  it('adds no peer for a phone that Bluetooth links too', async () => {
+    const [phoneA, phoneB] = await startChain({}, {});
+    phoneB.services.mesh.acquirePlatformLease();
+
+    await sendSos(phoneA);
+
+    expect(getState(phoneA)).toMatchObject({ peerCount: 1, bluetoothPeerCount: 1, platformPeerCount: 1 });
+  });
+
+  it('carries the message when the Bluetooth link of the peer closes', async () => {
+    const [phoneA, phoneB] = await startChain({}, {});
+    [phoneA, phoneB].forEach(({ services }) => services.mesh.acquirePlatformLease());
+    await advanceSeconds(1);
+
+    phoneA.device.setState({ isBluetoothOn: false });
+    await sendSos(phoneA);
+
+    expect(getInboxEntries(phoneB)).toHaveLength(1);
+  });
+
+  it('sends JSON to a peer that sends no hello', async () => {
+    const [phone] = await startChain({});
+    const { bus } = phone.hardware;
+    const texts = [];
+    const releasedPhone = bus.createRadio('released');
+    releasedPhone.subscribe(({ bytes }) => bytes && texts.push(new TextDecoder().decode(bytes)));
+    releasedPhone.setPresence('ios');
+    bus.setInRange('A', 'released', true);
+
+    await sendSos(phone);
+
+    expect(texts).toContainEqual(expect.stringContaining('"text":"SOS – need help"'));
   });
 });
 
 describe('permissions', () => {
-  it('asks for nearby devices and notifications', async () => {
-    const phone = await addAndroidPhone();
+  it('are requested for nearby devices and notifications', async () => {
+    const [phone] = await startChain({});
 
-    expect(phone.hardware.device.getState().permissions).toMatchObject({
+    expect(phone.device.getState().permissions).toMatchObject({
       nearby: 'granted',
       notifications: 'granted',
     });
   });
 
-  it('does not ask again at launch after a refusal', async () => {
-    const { hardware } = await addAndroidPhone({ permissionAnswer: 'refused' });
-    const ports = hardware.createPorts();
-    const requestPermission = jest.spyOn(ports.permissions, 'requestPermission');
+  it('are requested again by a send after the system has reset them', async () => {
+    const [phone] = await startChain(ANDROID);
+    setFakePermission(phone.device, 'nearby', 'undetermined');
+    await advanceSeconds(0);
 
-    launchPhone({ ...hardware, createPorts: () => ports });
-    await advanceSeconds(1);
+    await sendSos(phone);
 
-    expect(requestPermission).not.toHaveBeenCalled();
+    expect(getState(phone).status).toBe('searching');
+  });
+
+  it('are not requested until a phone that launched in the background is on screen', async () => {
+    const [phone] = await startChain({ ...ANDROID, appStatus: 'background' });
+    const statusInBackground = phone.device.getState().permissions.nearby;
+
+    phone.device.setState({ appStatus: 'active' });
+    await advanceSeconds(0);
+
+    expect([statusInBackground, phone.device.getState().permissions.nearby]).toEqual([
+      'undetermined',
+      'granted',
+    ]);
   });
 });
 
-describe('a start that fails once', () => {
+describe('a radio that cannot start', () => {
   async function createFailedPhone() {
-    const phone = await addAndroidPhone();
-    phone.settings.updateSettings({ meshEnabled: false });
-    jest.spyOn(phone.ports.meshTransport, 'startMesh').mockRejectedValueOnce(new Error('radio error'));
-    phone.settings.updateSettings({ meshEnabled: true });
+    const [phone] = createBluetoothChain(ANDROID);
+    const startRadio = jest
+      .spyOn(phone.services.ports.bluetoothRadio, 'startRadio')
+      .mockRejectedValue(new Error('radio error'));
     await advanceSeconds(0);
-    return phone;
+    return { phone, startRadio };
   }
 
-  it('is reported', async () => {
-    expect((await createFailedPhone()).getMeshState().status).toBe('failed');
+  it('is reported as failed', async () => {
+    expect(getState((await createFailedPhone()).phone).status).toBe('failed');
   });
 
-  it('is repeated by retryStart', async () => {
-    const phone = await createFailedPhone();
+  it('is retried at doubling intervals of at most 5 minutes', async () => {
+    const { startRadio } = await createFailedPhone();
+    await advanceSeconds(3600);
+    startRadio.mockClear();
 
-    phone.mesh.retryStart();
-    await advanceSeconds(0);
+    await advanceSeconds(3600);
 
-    expect(phone.getMeshState().status).toBe('searching');
+    expect(startRadio).toHaveBeenCalledTimes(12);
   });
 
-  it('is repeated on return to the foreground', async () => {
-    const phone = await createFailedPhone();
+  it.each([
+    ['retryStart', ({ services }) => services.mesh.retryStart()],
+    ['the first retry', () => advanceSeconds(4)],
+    [
+      'a return to the screen',
+      ({ device }) => ['background', 'active'].forEach((appStatus) => device.setState({ appStatus })),
+    ],
+  ])('recovers after %s', async (_, triggerStart) => {
+    const { phone, startRadio } = await createFailedPhone();
+    startRadio.mockRestore();
 
-    phone.hardware.device.setState({ appStatus: 'background' });
-    phone.hardware.device.setState({ appStatus: 'active' });
+    await triggerStart(phone);
     await advanceSeconds(0);
 
-    expect(phone.getMeshState().status).toBe('searching');
+    expect(getState(phone).status).toBe('searching');
   });
 });
 
-describe('resetState after erasing the tables', () => {
-  const TABLES = ['StoredPacket', 'MessageKey', 'Reply', 'SentMessage', 'ClockCheckpoint'];
-
-  async function createResetPhone() {
-    const [phoneA, phoneB] = await createMeshNetwork().addChain('A', 'B');
-    phoneA.sendMessage();
-    phoneB.sendMessage();
-    await advanceSeconds(2);
-    phoneA.settings.updateSettings({ meshEnabled: false });
-    for (const table of TABLES) phoneA.database.run(`DELETE FROM ${table}`);
-    phoneA.mesh.resetState();
-    phoneA.inbox.resetState();
-    await advanceSeconds(120);
-    return phoneA;
+describe('the advertised peer id', () => {
+  async function countAdvertisedIds(phone: TestPhone) {
+    const ids = new Set();
+    phone.hardware.bluetoothMedium.subscribeToMessages(({ senderId, payload }) => {
+      if (senderId === phone.hardware.phoneId && payload.advertisement)
+        ids.add(payload.advertisement.serviceData.join());
+    });
+    await advanceSeconds(46 * 60);
+    return ids.size;
   }
 
-  it('forgets the broadcast and the held packets', async () => {
-    const phone = await createResetPhone();
+  it('changes every 15 minutes without peers or messages', async () => {
+    const [phone] = await startChain(ANDROID);
 
-    expect({ ...phone.getMeshState(), ...phone.getBroadcastState() }).toMatchObject({
-      relayedMessageCount: 0,
-      activeBroadcast: null,
-      openMessages: [],
-    });
+    expect(await countAdvertisedIds(phone)).toBe(3);
   });
 
-  it('writes nothing back', async () => {
-    expect(TABLES.map((await createResetPhone()).countRows)).toEqual([0, 0, 0, 0, 0]);
+  it('stays the same once a sender has counted the phone', async () => {
+    const [sender, phone] = await startChain({}, ANDROID);
+    await sendSos(sender);
+    setMeshEnabled(sender, false);
+
+    expect(await countAdvertisedIds(phone)).toBe(1);
   });
 });

@@ -1,59 +1,68 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { MeshTransportEvent, MeshTransportStatus } from '../../ports/MeshTransport';
-import type { BaseServices } from '../createBaseServices';
-import { isNoticeAcknowledged } from '../createSettingsService';
+import { MINUTE_MS } from '../../core/time';
+import type { AppLifecycle } from '../../ports/AppLifecycle';
+import type { Clock } from '../../ports/Clock';
+import type { Logger } from '../../ports/Logger';
+import type { PermissionName } from '../../ports/Permissions';
+import type { PermissionService } from '../createPermissionService';
+import { isNoticeAcknowledged, type SettingsService } from '../createSettingsService';
 import type { MeshNode } from '../relay/MeshRelay';
+import type { TransportName } from './createCompositeTransport';
+import type { MeshTransports } from './createMeshTransports';
+import { createTransportSupervisor } from './createTransportSupervisor';
+import { getEnabledStatus, type MeshState } from './meshState';
 
-export type MeshStatus =
-  | 'off'
-  | 'permission-refused'
-  | 'bluetooth-off'
-  | 'location-off'
-  | 'unsupported'
-  | 'failed'
-  | 'searching'
-  | 'connected';
+export type { MeshState, MeshStatus } from './meshState';
 
-export interface MeshState {
-  status: MeshStatus;
-  peerCount: number;
-  /** The packets of other people that this phone holds. */
-  relayedMessageCount: number;
-}
+/** As long as a phone keeps a Bluetooth address. */
+const PEER_ID_LIFETIME_MS = 15 * MINUTE_MS;
 
 export interface MeshService {
   store: StoreApi<MeshState>;
-  /** Asks for the permission again if the system allows it, and starts the radio. */
+  /** Asks for the permission again if the system allows it, and starts the radios. */
   retryStart: () => void;
+  /** Runs the platform transport until the returned function is called. It also runs while a packet is repeated. */
+  acquirePlatformLease: () => () => void;
 }
 
-/** `if-undetermined` keeps a launch from asking again a user who refused. */
-type PromptPolicy = 'always' | 'if-undetermined' | 'never';
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  logger: Logger;
+  node: MeshNode;
+  permissions: PermissionService;
+  settings: SettingsService;
+  transports: MeshTransports;
+}
 
-/** Runs the radio while the notice is acknowledged and the mesh is switched on. */
-export function createMeshService(context: BaseServices, node: MeshNode): MeshService {
-  const { errorReporter, permissions, settings, t } = context;
-  const { appLifecycle, meshTransport } = context.ports;
+/** Runs the transports while the notice is acknowledged and the mesh is switched on. */
+export function createMeshService(dependencies: Dependencies): MeshService {
+  const { appLifecycle, clock, logger, node, permissions, settings, transports } = dependencies;
+  const supervisorOptions = { clock, logger, onStatusChanged: publishState };
+  const bluetooth = createTransportSupervisor({ ...supervisorOptions, transport: transports.bluetooth });
+  const platform = createTransportSupervisor({ ...supervisorOptions, transport: transports.platform });
+  const leases = new Set<symbol>();
   let isEnabled = false;
-  let transportStatus: MeshTransportStatus | 'starting' = 'stopped';
-  /** Identifies the start in progress. Stopping clears it, which abandons that start. */
-  let pendingStart: symbol | undefined;
+  let isSending = false;
+  /** A prompt itself takes the app off the screen, so a return to the screen prompts only once. */
+  let hasPrompted = false;
   const store = createStore(getState);
 
-  function getStatus(): MeshStatus {
-    if (!isEnabled) return 'off';
-    if (transportStatus === 'stopped') return 'failed';
-    if (transportStatus !== 'starting' && transportStatus !== 'running') return transportStatus;
-    return node.getPeerCount() > 0 ? 'connected' : 'searching';
+  function countPeers(name: TransportName): number {
+    return transports.composite.getPeers().filter((peer) => peer.transportNames.includes(name)).length;
   }
 
   function getState(): MeshState {
-    return {
-      status: getStatus(),
-      peerCount: node.getPeerCount(),
+    const state = {
+      peerCount: transports.composite.getPeers().length,
       relayedMessageCount: node.getRelayedMessageCount(),
+      bluetoothStatus: bluetooth.getStatus(),
+      bluetoothPeerCount: countPeers('bluetooth'),
+      platformStatus: platform.getStatus(),
+      platformPeerCount: countPeers('platform'),
     };
+    return { ...state, status: isEnabled ? getEnabledStatus(state) : 'off' };
   }
 
   function publishState(): void {
@@ -61,75 +70,89 @@ export function createMeshService(context: BaseServices, node: MeshNode): MeshSe
     if (!shallow(state, store.getState())) store.setState(state);
   }
 
-  async function requestPermissions(policy: PromptPolicy): Promise<void> {
-    if (policy === 'never') return;
-    if (policy === 'if-undetermined' && (await permissions.refreshPermission('nearby')) !== 'undetermined')
-      return;
-    const status = await permissions.requestPermission('nearby');
-    if (status === 'granted') void permissions.requestPermission('notifications');
+  function updatePlatformTransport(): void {
+    const isNeeded = bluetooth.getStatus() !== 'stopped' && (isSending || leases.size > 0);
+    if (!isNeeded) platform.stopTransport();
+    else if (platform.getStatus() !== 'running') platform.startTransport();
   }
 
-  async function startTransport(policy: PromptPolicy): Promise<void> {
-    if (!isEnabled || pendingStart || transportStatus === 'running') return;
-    const start = Symbol('start');
-    pendingStart = start;
-    if (transportStatus === 'stopped') transportStatus = 'starting';
-    publishState();
-
-    await requestPermissions(policy);
-    if (pendingStart !== start) return;
-    try {
-      // Without the permission the transport reports `permission-refused`.
-      await meshTransport.startMesh({
-        title: t('mesh.service.title'),
-        body: t('mesh.service.body'),
-        channelName: t('mesh.service.channelName'),
-      });
-    } catch (error) {
-      errorReporter.logError('startMesh', error);
-      if (pendingStart === start) transportStatus = 'stopped';
-    }
-    if (pendingStart === start) pendingStart = undefined;
-    publishState();
+  /** Without the permission, a transport reports `permission-refused`. */
+  function startTransports(): void {
+    if (!isEnabled) return;
+    bluetooth.startTransport();
+    updatePlatformTransport();
   }
 
-  function stopTransport(): void {
-    pendingStart = undefined;
-    transportStatus = 'stopped';
-    node.closeLinks();
-    errorReporter.logRejection('stopMesh', meshTransport.stopMesh());
-    publishState();
+  /** Returns whether `name` is granted. A permission that the system has reset is `undetermined`. */
+  async function requestIfUndetermined(name: PermissionName): Promise<boolean> {
+    const status = await permissions.refreshPermission(name);
+    // Android records a request from the background as a permanent refusal.
+    if (status !== 'undetermined' || !isEnabled || appLifecycle.getStatus() === 'background')
+      return status === 'granted';
+    return (await permissions.requestPermission(name)) === 'granted';
   }
 
-  function applySettings(policy: PromptPolicy): void {
+  async function promptAndStart(): Promise<void> {
+    hasPrompted = appLifecycle.getStatus() !== 'background';
+    const isGranted = await requestIfUndetermined('nearby');
+    startTransports();
+    if (isGranted && !isSending) await requestIfUndetermined('notifications');
+  }
+
+  function applySettings(): void {
     const wasEnabled = isEnabled;
     isEnabled = isNoticeAcknowledged(settings.store.getState()) && settings.store.getState().meshEnabled;
     if (isEnabled === wasEnabled) return;
-    if (isEnabled) void startTransport(policy);
-    else stopTransport();
-  }
-
-  function handleTransportEvent(event: MeshTransportEvent): void {
-    if (!isEnabled) return;
-    node.handleTransportEvent(event);
-    if (event.type === 'payloadReceived') return;
-    if (event.type === 'statusChanged') {
-      // During a start, `stopped` is the late answer to the previous stop.
-      transportStatus = event.status === 'stopped' && pendingStart ? 'starting' : event.status;
+    if (isEnabled) void promptAndStart();
+    else {
+      bluetooth.stopTransport();
+      platform.stopTransport();
+      node.closeLinks();
     }
     publishState();
   }
 
-  meshTransport.subscribe(handleTransportEvent);
-  node.subscribe(publishState);
-  settings.store.subscribe(() => applySettings('always'));
+  function handleRelayChange(): void {
+    transports.bluetooth.clearCooldowns();
+    publishState();
+    if (node.isRepeating() === isSending) return;
+    isSending = node.isRepeating();
+    transports.bluetooth.setSending(isSending);
+    updatePlatformTransport();
+    if (isSending && bluetooth.getStatus() !== 'running') void promptAndStart();
+  }
+
+  function acquirePlatformLease(): () => void {
+    const lease = Symbol('lease');
+    leases.add(lease);
+    updatePlatformTransport();
+    return () => {
+      leases.delete(lease);
+      updatePlatformTransport();
+    };
+  }
+
+  /** A sender counts the phones that store its message by peer id, so such a phone keeps its id. */
+  function renewPeerIdIfUnused(): void {
+    const { peerCount, relayedMessageCount } = store.getState();
+    if (peerCount === 0 && relayedMessageCount === 0) transports.renewPeerId();
+  }
+
+  clock.startInterval(renewPeerIdIfUnused, PEER_ID_LIFETIME_MS);
+  transports.composite.subscribe(node.handleTransportEvent);
+  transports.composite.subscribeToPeers(publishState);
+  node.subscribe(handleRelayChange);
+  settings.store.subscribe(applySettings);
   appLifecycle.subscribe((appStatus) => {
-    if (appStatus === 'active') void startTransport('never');
+    if (appStatus !== 'active' || !isEnabled) return;
+    if (hasPrompted) startTransports();
+    else void promptAndStart();
   });
   permissions.store.subscribe(({ nearby }, previous) => {
-    if (nearby === 'granted' && previous.nearby !== 'granted') void startTransport('never');
+    if (nearby === 'granted' && previous.nearby !== 'granted') startTransports();
   });
-  applySettings('if-undetermined');
+  applySettings();
+  handleRelayChange();
 
-  return { store, retryStart: () => void startTransport('always') };
+  return { store, retryStart: () => void promptAndStart(), acquirePlatformLease };
 }

@@ -1,38 +1,23 @@
-import { verifyPacket as verifySignedPacket } from '../../core/mesh/signature';
+import { verifyPacket } from '../../core/mesh/signature';
 import type { BaseServices } from '../createBaseServices';
-import { createIncidentServices, type IncidentServices } from '../incident/createIncidentServices';
 import type { LocationService } from '../location/createLocationService';
-import { createRelay } from '../relay/createRelay';
-import type { MeshRelay } from '../relay/MeshRelay';
-import { createReplyLog } from '../replies/createReplyLog';
 import { createMeshService, type MeshService } from './createMeshService';
+import { createMeshTransports } from './createMeshTransports';
+import { createRelayServices, type RelayServices } from './createRelayServices';
 
-export interface MeshServices extends IncidentServices {
+export interface MeshServices extends RelayServices {
   mesh: MeshService;
-  relay: MeshRelay;
 }
 
-/** The simulator passes a memoised `verifyPacket`, which its phones share. */
-export function createMeshServices(
-  base: BaseServices,
-  location: LocationService,
-  verifyPacket = verifySignedPacket,
-): MeshServices {
-  const { battery, clock, meshTransport, randomSource } = base.ports;
-  const replyLog = createReplyLog({ ...base, clock });
-  const { prepareReply } = replyLog;
-  const { relay, node } = createRelay({
-    ...base,
-    clock,
-    meshTransport,
-    prepareReply,
-    randomSource,
+export function createMeshServices(base: BaseServices, location: LocationService): MeshServices {
+  const { permissions, ports, settings, steadyClock, t } = base;
+  const isPeerIdle = (peerId: string): boolean => node.isPeerIdle(peerId);
+  const transports = createMeshTransports({ ...ports, isPeerIdle, steadyClock, t });
+  const { node, ...relayServices } = createRelayServices(base, {
+    location,
+    meshTransport: transports.composite,
     verifyPacket,
   });
 
-  return {
-    ...createIncidentServices({ ...base, battery, clock, location, randomSource, relay, replyLog }),
-    mesh: createMeshService(base, node),
-    relay,
-  };
+  return { ...relayServices, mesh: createMeshService({ ...ports, node, permissions, settings, transports }) };
 }

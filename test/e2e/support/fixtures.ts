@@ -54,6 +54,9 @@ async function storeLaunchOptions(page: Page, setups: (readonly [PhoneId, PhoneS
     route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }),
   );
   await page.goto(EMPTY_PAGE_PATH);
+  await page.evaluate(() => {
+    if (!localStorage.getItem('environment')) localStorage.setItem('environment', '{"isRadioIdeal":true}');
+  });
   await page.evaluate(
     (entries) => entries.forEach(({ key, value }) => localStorage.setItem(key, value)),
     setups.map(([phoneId, setup]) => ({

@@ -95,6 +95,7 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
       clock: trackIntervals(ports.clock, intervals),
       randomSource: random,
     });
+    services.mesh.acquirePlatformLease();
     recordMessages(services);
     return {
       services,
