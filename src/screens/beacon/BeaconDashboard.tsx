@@ -10,9 +10,12 @@ import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';
+import { AddDetailsButton } from '../shared/details/AddDetailsButton';
 import { LocationCard } from '../shared/LocationCard';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { MeshLimitNote } from '../shared/MeshLimitNote';
+import { MessageCard } from '../shared/MessageCard';
+import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 import { LatestReply, ReachSummary } from './BeaconStatus';
 import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
@@ -40,6 +43,7 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
   const { beacon, ports } = useServices();
   const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
+  const revision = useOpenRevision();
   const problems = useBeaconProblems(plan);
   const hasFullScreenRow = (isScreenLight || plan.isPowerSavingEnabled) && problems[0]?.id !== 'screen-light';
 
@@ -56,6 +60,8 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
         />
       )}
       {plan.isPowerSavingEnabled && <SignalNowRow />}
+      {revision && <MessageCard {...revision} />}
+      <AddDetailsButton />
       <Column>
         <LightRow plan={plan} />
         <WhistleRow plan={plan} />

@@ -21,7 +21,7 @@ function countHapticBeats(phone) {
   return phone.hardware.systemEvents.filter(({ effect }) => effect === 'beat').length;
 }
 
-it('says to call first, in hands-only mode, before it starts', async () => {
+it('shows the call step first, in hands-only mode, before it starts', async () => {
   await renderApp('/cpr');
 
   expect(screen.getByText('Call first')).toBeOnTheScreen();
@@ -96,6 +96,14 @@ it('keeps the elapsed time when the mode changes', async () => {
   await pressControl('30 : 2', 'radio');
 
   expect(screen.getByText('00:05')).toBeOnTheScreen();
+});
+
+it('prompts a change of rescuer after two minutes', async () => {
+  await startPacer();
+
+  await advanceTime(120_000);
+
+  expect(screen.getByText('Swap if someone can take over')).toBeOnTheScreen();
 });
 
 it('stops after a long press', async () => {

@@ -18,7 +18,7 @@ import { getMessageIcon } from '../shared/templateIcons';
 import { useServices } from '../shared/useServices';
 import { BroadcastScreen } from './BroadcastScreen';
 import { DeliveryProgress } from './DeliveryProgress';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../shared/MessageCard';
 
 function BroadcastList({ broadcasts }: { broadcasts: readonly ForwardedBroadcast[] }): ReactNode {
   const { t } = useTranslation();

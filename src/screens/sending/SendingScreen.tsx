@@ -18,7 +18,7 @@ import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
 import { BroadcastScreen } from './BroadcastScreen';
 import { DeliveryProgress } from './DeliveryProgress';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../shared/MessageCard';
 
 export function SendingScreen(): ReactNode {
   const { t } = useTranslation();

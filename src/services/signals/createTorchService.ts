@@ -173,6 +173,10 @@ export function createTorchService({ permissions, ports, t, toasts }: Dependenci
     if (owner) reportStatus(owner, 'failed');
   });
 
+  permissions.store.subscribe(({ camera }, previousState) => {
+    if (owner && previousState.camera === 'refused' && camera !== 'refused') enqueueUpdate();
+  });
+
   // In the background iOS switches the torch off, and the user may change the camera permission.
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'background') resumeTorch();

@@ -9,6 +9,7 @@ const VARIANTS: Record<string, Variant> = {
   ja: { ...DEFAULT_VARIANT, languageTags: ['ja-JP'] },
   es: { ...DEFAULT_VARIANT, languageTags: ['es-ES'] },
   'text-200': { ...DEFAULT_VARIANT, fontScale: 2 },
+  '320-text-200': { ...DEFAULT_VARIANT, width: 320, height: 568, fontScale: 2 },
 };
 
 /** Returns the variants in the comma-separated SCREENSHOT_VARIANTS, or all of them. */

@@ -6,8 +6,8 @@ import { describeDetails } from '../../i18n/describeDetails';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { CardRow } from '../../ui/CardRow';
-import { getMessageIcon } from '../shared/templateIcons';
-import { useSentLocationText } from '../shared/useSentLocationText';
+import { getMessageIcon } from './templateIcons';
+import { useSentLocationText } from './useSentLocationText';
 
 interface Props {
   text: string;
