@@ -2,7 +2,7 @@ import type { Clock } from '../../src/ports/Clock';
 import type { HapticEffect } from '../../src/ports/Haptics';
 import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
 import type { Ports } from '../../src/ports/Ports';
-import type { SettingsPage } from '../../src/ports/SystemApps';
+import type { SettingsPage, SmsDraft } from '../../src/ports/SystemApps';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakeBootClock } from './fakeClocks';
 import {
@@ -12,12 +12,13 @@ import {
   subscribeToDeviceValue,
 } from './fakeDevice';
 
-/** A request to the system that leaves no state. No fake dials. */
+/** A request to the system that leaves no state. No fake dials or sends an SMS. */
 export type FakeSystemEvent =
   | { type: 'announcement'; text: string }
   | { type: 'dialer'; phoneNumber: string }
   | { type: 'haptic'; effect: HapticEffect }
-  | { type: 'settings'; page: SettingsPage };
+  | { type: 'settings'; page: SettingsPage }
+  | ({ type: 'sms' } & SmsDraft);
 
 type SystemPorts = Pick<
   Ports,
@@ -94,6 +95,7 @@ export function createFakeSystemPorts(
     screenReader: { announceText: (text) => onEvent({ type: 'announcement', text }) },
     systemApps: {
       openDialer: (phoneNumber) => reportEvent({ type: 'dialer', phoneNumber }),
+      openSmsComposer: (draft) => reportEvent({ type: 'sms', ...draft }),
       openSettings: (page) => reportEvent({ type: 'settings', page }),
     },
     systemPreferences: {

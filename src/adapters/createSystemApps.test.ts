@@ -1,5 +1,8 @@
+import { sendSMSAsync } from 'expo-sms';
 import { Linking, Platform } from 'react-native';
 import { createSystemApps } from './createSystemApps';
+
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
 
 const systemApps = createSystemApps();
 
@@ -25,6 +28,34 @@ describe('openDialer', () => {
     Linking.openURL.mockRejectedValue(new Error('no dialer'));
 
     await expect(systemApps.openDialer('5550100')).rejects.toThrow('no dialer');
+  });
+});
+
+describe('openSmsComposer', () => {
+  beforeEach(() => sendSMSAsync.mockReset().mockResolvedValue({ result: 'unknown' }));
+
+  it('passes no address without a recipient', async () => {
+    await systemApps.openSmsComposer({ recipient: null, body: 'Lost' });
+
+    expect(sendSMSAsync).toHaveBeenCalledWith([], 'Lost');
+  });
+
+  it('opens one composer on iOS for two requests at once', async () => {
+    const draft = { recipient: '+15555550100', body: 'Lost' };
+
+    await Promise.all([systemApps.openSmsComposer(draft), systemApps.openSmsComposer(draft)]);
+
+    expect(sendSMSAsync).toHaveBeenCalledTimes({ ios: 1, android: 2 }[Platform.OS]);
+  });
+
+  it('opens again after a rejection', async () => {
+    const draft = { recipient: '+15555550100', body: 'Lost' };
+    sendSMSAsync.mockRejectedValueOnce(new Error('SMS service is not available'));
+    await expect(systemApps.openSmsComposer(draft)).rejects.toThrow('not available');
+
+    await systemApps.openSmsComposer(draft);
+
+    expect(sendSMSAsync).toHaveBeenNthCalledWith(2, ['+15555550100'], 'Lost');
   });
 });
 

@@ -1,5 +1,6 @@
+import { sendSMSAsync } from 'expo-sms';
 import { Linking, Platform } from 'react-native';
-import type { SystemApps } from '../ports/SystemApps';
+import type { SmsDraft, SystemApps } from '../ports/SystemApps';
 
 const DIALABLE_NUMBER = /^\+?\d+$/;
 
@@ -9,7 +10,21 @@ const ANDROID_SETTINGS_ACTIONS = {
 };
 
 export function createSystemApps(): SystemApps {
+  let isComposerOpen = false;
+
+  async function openSmsComposer({ recipient, body }: SmsDraft): Promise<void> {
+    // iOS rejects the second request of a double tap, which is no failure for the user.
+    if (isComposerOpen && Platform.OS === 'ios') return;
+    isComposerOpen = true;
+    try {
+      await sendSMSAsync(recipient === null ? [] : [recipient], body);
+    } finally {
+      isComposerOpen = false;
+    }
+  }
+
   return {
+    openSmsComposer,
     openDialer: async (phoneNumber) => {
       if (!DIALABLE_NUMBER.test(phoneNumber)) {
         throw new RangeError(

@@ -46,6 +46,6 @@ export function getCodeContents({ services }: TestPhone) {
 }
 
 export function scanContents({ services }: TestPhone, contents: string[]) {
-  services.qrScanner.resetState();
+  services.qrScanner.resetScanner();
   for (const content of contents) services.qrScanner.handleScan(content);
 }

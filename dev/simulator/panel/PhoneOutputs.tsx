@@ -14,6 +14,8 @@ function describeSystemEvent(event: FakeSystemEvent): string {
       return `Dialer: ${event.phoneNumber}`;
     case 'haptic':
       return `Haptic: ${event.effect}`;
+    case 'sms':
+      return `SMS to ${event.recipient ?? 'nobody yet'}: ${event.body}`;
     case 'settings':
       return `Settings: ${event.page}`;
   }

@@ -1,8 +1,8 @@
 export const sms = {
   textForHelp: 'Text for help',
   noPosition: 'Position unknown',
-  failed: 'Could not open a text message',
-  failedDetail: 'This device may not send texts. Call, or use light and sound.',
+  failed: 'The text was not sent',
+  failedDetail: 'Try again where you have signal, or call.',
   contact: {
     title: 'Contact for help',
     fieldLabel: 'Mobile number',

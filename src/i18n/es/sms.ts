@@ -3,8 +3,8 @@ import type { SpanishTexts } from '../Texts';
 export const sms: SpanishTexts['sms'] = {
   textForHelp: 'SMS de ayuda',
   noPosition: 'Ubicación desconocida',
-  failed: 'No se pudo abrir el SMS',
-  failedDetail: 'Puede que este dispositivo no envíe SMS. Llama, o usa luz y sonido.',
+  failed: 'El SMS no se envió',
+  failedDetail: 'Inténtalo donde haya cobertura, o llama.',
   contact: {
     title: 'Contacto de ayuda',
     fieldLabel: 'Número de móvil',

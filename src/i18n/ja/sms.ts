@@ -3,8 +3,8 @@ import type { JapaneseTexts } from '../Texts';
 export const sms: JapaneseTexts['sms'] = {
   textForHelp: 'SMSで救助要請',
   noPosition: '位置は不明',
-  failed: 'SMSを開けませんでした',
-  failedDetail: 'この端末ではSMSを送れない可能性があります。電話するか、ライトと音を使ってください。',
+  failed: 'SMSは送信されていません',
+  failedDetail: '電波のある場所でやり直すか、電話してください。',
   contact: {
     title: '緊急連絡先',
     fieldLabel: '携帯電話番号',

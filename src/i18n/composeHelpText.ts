@@ -1,0 +1,56 @@
+import { formatDecimalDegrees } from '../core/geo/coordinateFormats';
+import type { IncidentContent, IncidentLocation } from '../core/incident/revision';
+import type { Formatter } from './createFormatter';
+import { describeBattery, describeDetails } from './describeDetails';
+import { formatAge } from './formatTime';
+import type { Translate } from './Translate';
+import { translateMessageText } from './translateMessageText';
+
+const COORDINATE_DECIMAL_COUNT = 5;
+
+interface Context {
+  t: Translate;
+  formatter: Formatter;
+  nowSteadyMs: number;
+  nowUnixMs: number;
+}
+
+/** One character outside the GSM alphabet cuts each SMS segment from 153 characters to 67. */
+function replaceTypographicCharacters(text: string): string {
+  return text
+    .replaceAll('–', '-')
+    .replaceAll('’', "'")
+    .replaceAll('±', '+/-')
+    .replace(/[\u00A0\u202F]/g, ' ');
+}
+
+function describeLocation(
+  location: IncidentLocation,
+  { t, formatter, nowSteadyMs, nowUnixMs }: Context,
+): string[] {
+  const { lat, lon, accuracyMeters, locatedAtSteadyMs } = location;
+  const ageMs = nowSteadyMs - locatedAtSteadyMs;
+  const accuracy =
+    accuracyMeters === null ? t('common.position.unknownAccuracy') : formatter.formatAccuracy(accuracyMeters);
+  return [
+    `${formatDecimalDegrees(location).text} (${accuracy})`,
+    // The age is stated too, because the wall clock may be wrong after a flat battery.
+    `${formatter.formatDateTime(nowUnixMs - ageMs)} (${formatAge(t, ageMs)})`,
+    `https://maps.google.com/?q=${lat.toFixed(COORDINATE_DECIMAL_COUNT)},${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`,
+  ];
+}
+
+/** Returns the body of an SMS in the user's language, the most urgent line first. */
+export function composeHelpText(content: IncidentContent, context: Context): string {
+  const { t, formatter, nowUnixMs } = context;
+  const { senderTag, text, details, location, batteryPercent } = content;
+  const lines = [
+    [senderTag, translateMessageText(t, text)].filter(Boolean).join(': '),
+    describeDetails(t, details).join(', '),
+    ...(location
+      ? describeLocation(location, context)
+      : [t('sms.noPosition'), formatter.formatDateTime(nowUnixMs)]),
+    batteryPercent !== null && describeBattery(t, batteryPercent),
+  ];
+  return replaceTypographicCharacters(lines.filter(Boolean).join('\n'));
+}

@@ -1,0 +1,64 @@
+import { selectLocation } from '../../core/incident/revisionRule';
+import { TEMPLATE_TEXTS } from '../../core/message/templates';
+import { composeHelpText } from '../../i18n/composeHelpText';
+import type { Translate } from '../../i18n/Translate';
+import type { Ports } from '../../ports/Ports';
+import type { ErrorReporter } from '../createErrorReporter';
+import type { LocalizationService } from '../createLocalizationService';
+import type { SettingsService } from '../createSettingsService';
+import type { ToastService } from '../createToastService';
+import { getOpenRevision, type IncidentService } from '../incident/IncidentService';
+import type { LocationService } from '../location/createLocationService';
+import type { SteadyClock } from '../time/createSteadyClock';
+
+interface Dependencies {
+  errorReporter: ErrorReporter;
+  incident: IncidentService;
+  localization: LocalizationService;
+  location: LocationService;
+  ports: Pick<Ports, 'battery' | 'clock' | 'systemApps'>;
+  settings: SettingsService;
+  steadyClock: SteadyClock;
+  t: Translate;
+  toasts: ToastService;
+}
+
+async function readBatteryPercent({ errorReporter, ports }: Dependencies): Promise<number | null> {
+  try {
+    return (await ports.battery.readBattery()).levelPercent;
+  } catch (error) {
+    errorReporter.logError('readBattery', error);
+    return null;
+  }
+}
+
+/** The location switch does not apply: it governs what anyone nearby can read, and the user sends this text. */
+function createBody(dependencies: Dependencies, batteryPercent: number | null): string {
+  const { incident, localization, location, ports, steadyClock, t } = dependencies;
+  const nowSteadyMs = steadyClock.getSteadyMs();
+  const content = incident.previewContent(
+    getOpenRevision(incident.store.getState())?.text ?? TEMPLATE_TEXTS.sos,
+  );
+  const latestLocation = selectLocation(content.location, location.store.getState().fix, nowSteadyMs);
+  return composeHelpText(
+    { ...content, batteryPercent, location: latestLocation },
+    {
+      t,
+      formatter: localization.store.getState().formatter,
+      nowSteadyMs,
+      nowUnixMs: ports.clock.getUnixMs(),
+    },
+  );
+}
+
+/** Opens the system's SMS composer. It reports only a failure, since no platform confirms delivery. Never rejects. */
+export async function openHelpText(dependencies: Dependencies): Promise<void> {
+  const { errorReporter, ports, t, toasts } = dependencies;
+  const body = createBody(dependencies, await readBatteryPercent(dependencies));
+  try {
+    await ports.systemApps.openSmsComposer({ recipient: null, body });
+  } catch (error) {
+    errorReporter.logError('openSmsComposer', error);
+    toasts.showToast({ tone: 'error', title: t('sms.failed'), detail: t('sms.failedDetail') });
+  }
+}
