@@ -76,6 +76,12 @@ describe('after a refusal in this process', () => {
   });
 });
 
+it('does not count an unanswered request as a refusal', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue(NEVER_REQUESTED);
+
+  expect(await createPermissions().requestPermission('camera')).toBe('undetermined');
+});
+
 it('grants nearby with the Bluetooth permissions alone', async () => {
   NearbyMeshModule.requestNearbyPermissionsAsync.mockResolvedValue(DENIED);
   const { getPermissionsAsync, requestPermissionsAsync } = BluetoothRadioModule;

@@ -24,15 +24,18 @@ function createExpoHandler(
 ): PermissionHandler {
   let wasRefused = false;
 
+  function toStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+    if (granted) return 'granted';
+    return canAskAgain && !wasRefused ? 'undetermined' : 'refused';
+  }
+
   return {
-    getStatus: async () => {
-      const { granted, canAskAgain } = await getResponse();
-      if (granted) return 'granted';
-      return canAskAgain && !wasRefused ? 'undetermined' : 'refused';
-    },
+    getStatus: async () => toStatus(await getResponse()),
     requestPermission: async () => {
-      wasRefused = !(await requestResponse()).granted;
-      return wasRefused ? 'refused' : 'granted';
+      const response = await requestResponse();
+      // iOS can answer `undetermined` without a prompt while Bluetooth is off.
+      wasRefused = response.status === 'denied';
+      return toStatus(response);
     },
   };
 }
