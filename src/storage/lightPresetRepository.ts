@@ -15,7 +15,3 @@ export function insertLightPreset(database: Database, preset: LightPreset): void
     preset.mode,
   ]);
 }
-
-export function deleteLightPreset(database: Database, id: string): void {
-  database.run('DELETE FROM LightPreset WHERE id = ?', [id]);
-}

@@ -14,7 +14,3 @@ export function writeMarqueePreset(database: Database, { id, text, speed }: Marq
     [id, text, speed],
   );
 }
-
-export function deleteMarqueePreset(database: Database, id: string): void {
-  database.run('DELETE FROM MarqueePreset WHERE id = ?', [id]);
-}

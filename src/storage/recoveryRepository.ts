@@ -1,7 +1,7 @@
 import type { Database } from '../ports/Database';
 
 /** Each value exists while an operation is in progress, so that the next launch can finish it after a crash. */
-export type RecoveryKey = 'volumePercentBeforeSignal' | 'purchaseStartedAt';
+export type RecoveryKey = 'volumePercentBeforeSignal' | 'purchaseStartedAt' | 'paymentPending';
 
 export function readRecoveryValue(database: Database, key: RecoveryKey): number | null {
   const [row] = database.getRows<{ value: number }>('SELECT value FROM RecoveryValue WHERE key = ?', [key]);

@@ -32,3 +32,22 @@ test('a double tap on the Send tile does not switch the position off', async ({ 
 
   await expect(phone.getByRole('switch', { name: 'Include my position' })).toBeChecked();
 });
+
+test('a double tap on a sound leaves it playing', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/sounds' });
+
+  await phone.getByRole('button', { name: /^Rescue whistle/ }).dblclick({ delay: 40 });
+
+  await expect(phone.getByRole('button', { name: 'Rescue whistle, Stop' })).toBeVisible();
+});
+
+test('a double tap on the Delete button of a preset deletes one preset', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/marquee', isPro: true });
+  await phone.evaluate(({ services }) => {
+    for (const text of ['A', 'B', 'C']) services.presets.saveMarqueePreset({ text, speed: 3 });
+  });
+
+  await phone.getByRole('button', { name: 'Delete A' }).dblclick({ delay: 40 });
+
+  await expect(phone.getByRole('button', { name: /^Delete/ })).toHaveCount(2);
+});

@@ -36,7 +36,7 @@ export function createTestPhone({
   if (isNoticeAcknowledged) phone.services.settings.acknowledgeNotice();
   if (isPro) {
     writeEntitlement(phone.services.database, { transactionId: 'test', verifiedAt: 0, source: 'purchase' });
-    phone.services.billing.reloadFromDatabase();
+    phone.services.billing.resetState();
   }
   return phone;
 }

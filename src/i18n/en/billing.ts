@@ -15,6 +15,8 @@ export const billing = {
   buy: 'Buy Pro',
   buyForPrice: 'Buy Pro · {{price}}',
   restore: 'Restore purchases',
+  pending: 'Waiting for approval',
+  buyAgain: 'Declined? Buy again',
   waiting: 'Waiting for the store',
   unlocked: 'Pro is unlocked',
   unlockOutcomes: {
@@ -28,6 +30,8 @@ export const billing = {
     cancelled: 'Cancelled. You were not charged.',
     'nothing-to-restore':
       'This store account has not bought Pro. If you bought it with another one, switch to that.',
+    revoked:
+      'Pro was removed: this store account has no purchase of it. If you bought it with another account, switch to that and restore again.',
     'not-for-sale': 'The store does not offer Pro right now – rescue features remain free.',
     unreachable: 'Store unreachable – rescue features remain free.',
     'timed-out': 'The store did not answer in time – rescue features remain free.',

@@ -17,6 +17,8 @@ export const billing: SpanishTexts['billing'] = {
   buy: 'Comprar Pro',
   buyForPrice: 'Comprar Pro · {{price}}',
   restore: 'Restaurar compras',
+  pending: 'Esperando aprobación',
+  buyAgain: '¿Rechazado? Comprar de nuevo',
   waiting: 'Esperando a la tienda',
   unlocked: 'Ya tienes Pro',
   unlockOutcomes: {
@@ -30,6 +32,8 @@ export const billing: SpanishTexts['billing'] = {
     cancelled: 'Cancelado. No se te cobró nada.',
     'nothing-to-restore':
       'Esta cuenta de la tienda no compró Pro. Si lo compraste con otra, cambia a esa cuenta.',
+    revoked:
+      'Se quitó Pro: esta cuenta de la tienda no tiene la compra. Si lo compraste con otra cuenta, cámbiala y vuelve a restaurar.',
     'not-for-sale': 'La tienda no ofrece Pro ahora. Las funciones de rescate siguen siendo gratis.',
     unreachable: 'Sin conexión con la tienda. Las funciones de rescate siguen siendo gratis.',
     'timed-out': 'La tienda no respondió a tiempo. Las funciones de rescate siguen siendo gratis.',

@@ -17,6 +17,8 @@ export const billing: JapaneseTexts['billing'] = {
   buy: 'Proを購入',
   buyForPrice: 'Proを購入 · {{price}}',
   restore: '購入を復元',
+  pending: '承認待ち',
+  buyAgain: '却下された場合は再購入',
   waiting: 'ストアの応答待ち',
   unlocked: 'Proを利用できます',
   unlockOutcomes: {
@@ -30,6 +32,8 @@ export const billing: JapaneseTexts['billing'] = {
     cancelled: 'キャンセルしました。請求はありません。',
     'nothing-to-restore':
       'このストアアカウントにProの購入履歴はありません。別のアカウントで購入した場合は、切り替えてください。',
+    revoked:
+      'このストアアカウントに購入履歴がないため、Proを解除しました。別のアカウントで購入した場合は、切り替えてもう一度復元してください。',
     'not-for-sale': '現在ストアでProを購入できません。救助機能は無料で使えます。',
     unreachable: 'ストアに接続できません。救助機能は無料で使えます。',
     'timed-out': 'ストアから応答がありません。救助機能は無料で使えます。',

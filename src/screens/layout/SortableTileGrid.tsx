@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import type { TileId } from '../../core/tileLayout';
+import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
+import { ScrollAreaContext, useScrollArea } from '../../ui/useScrollArea';
 import { EditableTile } from './EditableTile';
 import { GridLayoutGuard } from './GridLayoutGuard';
 import type { LayoutEditor } from './useLayoutEditor';
@@ -26,6 +28,7 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   const { isMotionReduced, isTextLarge, playHaptic } = useTheme();
   const columnCount = isTextLarge ? 1 : COLUMN_COUNT;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
 
   function dropTile({ data, toIndex }: SortableGridDragEndParams<TileId>): void {
     const id = data[toIndex];
@@ -35,7 +38,7 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} indicatorStyle="white" contentContainerStyle={styles.content}>
+    <Animated.ScrollView {...scrollProps} ref={scrollViewRef} indicatorStyle="white" contentContainerStyle={styles.content}>
       <Text variant="detail" tone="secondary">
         {t('settings.layout.hint')}
       </Text>
@@ -51,15 +54,15 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
           onDragStart={() => playHaptic('selection')}
           onDragEnd={dropTile}
           renderItem={({ item: id }) => (
-            <>
+            <ScrollAreaContext value={scrollArea}><ScrollIntoView isActive={id === selectedId}>
               <EditableTile
                 id={id}
                 editor={editor}
                 isSelected={id === selectedId}
                 onSelect={() => onSelect(id)}
               />
-              <GridLayoutGuard />
-            </>
+</ScrollIntoView><GridLayoutGuard />
+            </ScrollAreaContext>
           )}
         />
       </View>

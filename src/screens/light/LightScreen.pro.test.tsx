@@ -86,3 +86,12 @@ it('restores a deleted preset', async () => {
 
   expect(getControl('Delete Camp')).toBeOnTheScreen();
 });
+
+it('keeps the colour after the screen is reopened', async () => {
+  const phone = await renderApp('/light', createPhone({ isPro: true }));
+  await pressControl('Green', 'radio');
+
+  await renderApp('/light', phone);
+
+  expect(getControl('Green', 'radio')).toBeChecked();
+});

@@ -57,7 +57,6 @@ export function RateAndPresets({
         emptyText={t('light.presets.empty')}
         onSelect={applyPreset}
         onDelete={presets.deleteLightPreset}
-        onRestore={presets.saveLightPreset}
         onSave={isFlashingMode(mode) ? () => setIsSaving(true) : undefined}
       />
       {isSaving && isFlashingMode(mode) && (

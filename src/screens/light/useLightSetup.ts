@@ -28,13 +28,12 @@ export interface LightSetup {
 
 /** The choices on the Light screen. The mode is the route's parameter, and each mode keeps its own rate. */
 export function useLightSetup(): LightSetup {
-  const { torch } = useServices();
+  const { toolSettings, torch } = useServices();
   const { isPro } = useProGate();
   const params = useLocalSearchParams();
   const mode = LIGHT_MODES.find((candidate) => candidate === params.mode) ?? 'morse';
   const [chosenOutput, setOutput] = useState<LightOutput>();
-  const [colorHex, setColorHex] = useState<string>();
-  const [ratesHz, setRatesHz] = useState<Partial<Record<LightMode, number>>>({});
+  const { lightColorHex: colorHex, lightRatesHz: ratesHz } = useStore(toolSettings.store);
   const availability = useStore(torch.store, (state) => state.availability);
   const torchProblem = availability === 'unknown' || availability === 'available' ? null : availability;
   // A white screen would dazzle the person who holds a torch.
@@ -48,12 +47,11 @@ export function useLightSetup(): LightSetup {
     torchProblem,
     setMode: (nextMode) => router.setParams({ mode: nextMode }),
     setOutput,
-    setColorHex,
-    setRateHz: (rateHz) => setRatesHz({ ...ratesHz, [mode]: rateHz }),
+    setColorHex: (lightColorHex) => toolSettings.updateSettings({ lightColorHex }),
+    setRateHz: (rateHz) => toolSettings.updateSettings({ lightRatesHz: { ...ratesHz, [mode]: rateHz } }),
     applyPreset: (preset) => {
       router.setParams({ mode: preset.mode });
-      setColorHex(preset.colorHex);
-      setRatesHz({ ...ratesHz, [preset.mode]: preset.rateHz });
+      toolSettings.updateSettings({ lightColorHex: preset.colorHex, lightRatesHz: { ...ratesHz, [preset.mode]: preset.rateHz } });
     },
   };
 }

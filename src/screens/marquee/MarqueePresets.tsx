@@ -36,7 +36,6 @@ export function MarqueePresets({
       emptyText={t('marquee.presetsEmpty')}
       onSelect={applyPreset}
       onDelete={presets.deleteMarqueePreset}
-      onRestore={presets.saveMarqueePreset}
       onSave={message === 'custom' ? savePreset : undefined}
     />
   );

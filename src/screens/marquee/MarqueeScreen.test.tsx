@@ -141,3 +141,13 @@ describe('own text', () => {
     expect(screen.getByText(/^Write your own text, then save it/)).toBeOnTheScreen();
   });
 });
+
+it('offers to stop a sound that plays behind the full-screen signal', async () => {
+  const { services } = await renderApp('/marquee');
+  await applyChange(() => services.sound.startSound({ kind: 'sound', id: 'siren' }));
+  await pressControl('Start');
+
+  await pressControl('Stop Siren');
+
+  expect(services.sound.store.getState().session).toBeNull();
+});

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { ParsedText } from '../../core/message/text';
-import { DEFAULT_MARQUEE_SPEED, type MarqueeSpeed, parseMarqueeText } from '../../core/signal/marquee';
+import { type MarqueeSpeed, parseMarqueeText } from '../../core/signal/marquee';
 import type { MarqueePreset } from '../../core/signal/presets';
 import { describeTextError } from '../../i18n/describeTextError';
 import { useProGate } from '../shared/useProGate';
+import { useServices } from '../shared/useServices';
 
 export type MarqueeMessage = 'sos' | 'help' | 'custom';
 
@@ -27,11 +29,16 @@ export function useMarqueeSetup(): MarqueeSetup {
   const { isPro } = useProGate();
   const [chosenMessage, setMessage] = useState<MarqueeMessage>('sos');
   const [input, setInput] = useState('');
-  const [speed, setSpeed] = useState(DEFAULT_MARQUEE_SPEED);
+  const { toolSettings } = useServices();
+  const speed = useStore(toolSettings.store, (state) => state.marqueeSpeed);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const message = chosenMessage === 'custom' && !isPro ? 'sos' : chosenMessage;
   const parsedText = parseMarqueeText(message === 'custom' ? input : t(`marquee.messages.${message}`));
   const isErrorShown = !parsedText.isValid && (isSubmitted || parsedText.error.reason !== 'empty');
+
+  function setSpeed(marqueeSpeed: MarqueeSpeed): void {
+    toolSettings.updateSettings({ marqueeSpeed });
+  }
 
   return {
     message,

@@ -119,3 +119,12 @@ it('keeps a running signal playing through a purchase', async () => {
 
   expect(device.getState().playbackTitle).toBe('Rescue whistle');
 });
+
+it('shows a pending payment in place of the Buy button when reopened', async () => {
+  const phone = await openFromSettings({ nextPurchaseOutcome: 'pending' });
+  await pressControl(BUY_LABEL);
+
+  await renderApp('/pro', phone);
+
+  expect(getControl('Waiting for approval')).toBeDisabled();
+});

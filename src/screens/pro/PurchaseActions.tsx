@@ -11,11 +11,14 @@ import { useServices } from '../shared/useServices';
 function BuyButton(): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { activity, displayPrice } = useStore(billing.store);
+  const { activity, displayPrice, isPaymentPending } = useStore(billing.store);
   const isBusy = activity === 'loading' || activity === 'purchasing';
   const idleLabel =
     displayPrice === null ? t('common.tryAgain') : t('billing.buyForPrice', { price: displayPrice });
 
+  if (isPaymentPending && activity !== 'purchasing') {
+    return <Button label={t('billing.pending')} isDisabled onPress={() => undefined} />;
+  }
   return (
     <Button
       variant={isBusy ? 'secondary' : 'primary'}

@@ -47,12 +47,16 @@ function RestoreRow(): ReactNode {
 export function ProSection(): ReactNode {
   const { t } = useTranslation();
   const { isPro, proBadge, requirePro } = useProGate();
+  const isPaymentPending = useStore(useServices().billing.store, (state) => state.isPaymentPending);
   return (
     <Section title={t('settings.sections.pro')} gap="none">
       {isPro ? (
         <ListRow title={t('billing.unlocked')} trailing={<Icon icon={Check} tone="accent" />} />
       ) : (
-        <ListRow title={t('billing.buy')} onPress={() => router.navigate('/pro')} />
+        <ListRow
+          title={t(isPaymentPending ? 'billing.pending' : 'billing.buy')}
+          onPress={() => router.navigate('/pro')}
+        />
       )}
       <RestoreRow />
       <AccentColorRow />

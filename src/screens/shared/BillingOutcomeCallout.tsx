@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isUnlockOutcome } from '../../services/billing/billingState';
 import { Callout } from '../../ui/Callout';
+import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { useServices } from './useServices';
 
 /** Shows and announces why the latest request to the store did not unlock pro. */
 export function BillingOutcomeCallout(): ReactNode {
   const { t } = useTranslation();
   const { billing, ports } = useServices();
-  const outcome = useStore(billing.store, (state) => state.outcome);
+  const outcome = useStore(
+    billing.store,
+    (state) => state.outcome ?? (state.isPaymentPending ? 'pending' : null),
+  );
   const text = outcome === null || isUnlockOutcome(outcome) ? null : t(`billing.otherOutcomes.${outcome}`);
 
   useEffect(() => {
@@ -19,10 +23,17 @@ export function BillingOutcomeCallout(): ReactNode {
 
   if (text === null) return null;
   return (
-    <Callout
-      text={text}
-      isWarning={outcome !== 'cancelled'}
-      icon={outcome === 'pending' ? Hourglass : undefined}
-    />
+    <ScrollIntoView key={outcome}>
+      <Callout
+        text={text}
+        isWarning={outcome !== 'cancelled'}
+        icon={outcome === 'pending' ? Hourglass : undefined}
+        action={
+          outcome === 'pending'
+            ? { label: t('billing.buyAgain'), onPress: () => void billing.purchasePro() }
+            : undefined
+        }
+      />
+    </ScrollIntoView>
   );
 }

@@ -5,6 +5,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { AlertOutlet } from './AlertOutlet';
+import { AudioStopButton } from './AudioStopButton';
 
 /** Gives the whole display to a signal: no system bars, and no back gesture or button that could end it by accident. */
 export function FullScreen({ children }: { children: ReactNode }): ReactNode {
@@ -25,6 +26,7 @@ export function FullScreen({ children }: { children: ReactNode }): ReactNode {
       <StatusBar hidden />
       {children}
       <View style={[styles.alert, { top: insets.top + spacing.sm }]}>
+        <AudioStopButton />
         <AlertOutlet canOpen={false} />
       </View>
     </View>

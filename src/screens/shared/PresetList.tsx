@@ -3,13 +3,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { UndoDeletion } from '../../services/signals/createPresetService';
 import { Button } from '../../ui/Button';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { colors, sizes, spacing } from '../../ui/tokens';
+import { colors, doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useServices } from './useServices';
 
@@ -18,10 +20,7 @@ interface Props<Preset> {
   describePreset: (preset: Preset) => { title: string; detail: string; trailing?: ReactNode };
   emptyText: string;
   onSelect: (preset: Preset) => void;
-  /** Returns whether it succeeded. */
-  onDelete: (id: string) => boolean;
-  /** Undoes a deletion. */
-  onRestore: (preset: Preset) => void;
+  onDelete: (id: string) => UndoDeletion | null;
   /** Absent while the current settings cannot be saved. */
   onSave?: () => void;
 }
@@ -32,19 +31,19 @@ export function PresetList<Preset extends { id: string }>({
   emptyText,
   onSelect,
   onDelete,
-  onRestore,
   onSave,
 }: Props<Preset>): ReactNode {
   const { t } = useTranslation();
   const { toasts } = useServices();
 
   function deletePreset(preset: Preset): void {
-    if (!onDelete(preset.id)) return;
+    const undoDeletion = onDelete(preset.id);
+    if (!undoDeletion) return;
     toasts.showToast({
       tone: 'success',
       title: t('common.presets.deleted'),
       detail: describePreset(preset).title,
-      action: { label: t('common.undo'), onPress: () => onRestore(preset) },
+      action: { label: t('common.undo'), onPress: undoDeletion },
     });
   }
 
@@ -75,6 +74,7 @@ export function PresetList<Preset extends { id: string }>({
             </View>
           );
         })}
+        <DoubleTapGuard key={presets.length} durationMs={doubleTapGuardsMs.screen} />
       </Column>
       {onSave && <Button icon={Plus} label={t('common.presets.save')} onPress={onSave} />}
     </Section>

@@ -9,6 +9,7 @@ import { useCardStyle } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { listRowStyles } from '../../ui/ListRow';
 import { RowContent } from '../../ui/RowContent';
+import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -34,39 +35,29 @@ export function SoundRow({ id, isPlaying, lockedLabel, onStart }: Props): ReactN
   const detail = t(`sounds.details.${id}`);
   const { pattern } = SOUNDS[id];
 
-  if (isPlaying) {
-    return (
-      <Touchable label={[title, t('common.stop')]} onPress={sound.stopSound} style={[cardStyle, styles.card]}>
-        <PlayingSound title={title} pattern={pattern} />
-      </Touchable>
-    );
-  }
+  const idleTrailing = (
+    <>
+      {!isTextLarge && (
+        <View style={styles.pattern}>
+          <SignalPattern pattern={pattern} periodCount={getDrawnPeriodCount(pattern)} size="medium" isMuted />
+        </View>
+      )}
+      {lockedLabel === undefined ? <Icon icon={Play} /> : <Icon icon={Lock} tone="secondary" />}
+    </>
+  );
+
   return (
-    <Touchable
-      label={[title, detail, lockedLabel ?? t('sounds.play')]}
-      onPress={onStart}
-      style={listRowStyles.row}
-    >
-      <RowContent
-        title={title}
-        detail={detail}
-        trailing={
-          <>
-            {!isTextLarge && (
-              <View style={styles.pattern}>
-                <SignalPattern
-                  pattern={pattern}
-                  periodCount={getDrawnPeriodCount(pattern)}
-                  size="medium"
-                  isMuted
-                />
-              </View>
-            )}
-            {lockedLabel === undefined ? <Icon icon={Play} /> : <Icon icon={Lock} tone="secondary" />}
-          </>
-        }
-      />
-    </Touchable>
+    <ScrollIntoView isActive={isPlaying}>
+      {isPlaying ? (
+        <Touchable label={[title, t('common.stop')]} onPress={sound.stopSound} style={[cardStyle, styles.card]}>
+          <PlayingSound title={title} pattern={pattern} />
+        </Touchable>
+      ) : (
+        <Touchable label={[title, detail, lockedLabel ?? t('sounds.play')]} onPress={onStart} style={listRowStyles.row}>
+          <RowContent title={title} detail={detail} trailing={idleTrailing} />
+        </Touchable>
+      )}
+    </ScrollIntoView>
   );
 }
 

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FREE_SOUND_IDS, PRO_SOUND_IDS, type SoundId } from '../../core/signal/sounds';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { doubleTapGuardsMs } from '../../ui/tokens';
 import { AppScreen } from '../shared/AppScreen';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { useProGate } from '../shared/useProGate';
@@ -54,6 +56,7 @@ export function SoundsScreen(): ReactNode {
           onPress={() => requirePro(() => router.navigate('/tone'))}
         />
       </Section>
+      <DoubleTapGuard key={playingId} durationMs={doubleTapGuardsMs.screen} />
     </AppScreen>
   );
 }

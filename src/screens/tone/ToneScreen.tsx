@@ -5,9 +5,11 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { doubleTapGuardsMs } from '../../ui/tokens';
 import { AppScreen } from '../shared/AppScreen';
 import { LockedScreen } from '../shared/LockedScreen';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
@@ -44,12 +46,13 @@ export function ToneScreen(): ReactNode {
       title={t('sounds.practice.title')}
       ownActivity={isPlaying ? 'sound' : undefined}
       actions={
-        <Button
+        <><Button
           variant="primary"
           icon={isPlaying ? Square : Play}
           label={t(isPlaying ? 'common.stop' : 'sounds.play')}
           onPress={isPlaying ? sound.stopSound : startPlaying}
         />
+<DoubleTapGuard key={String(isPlaying)} durationMs={doubleTapGuardsMs.screen} /></>
       }
     >
       <SegmentedControl

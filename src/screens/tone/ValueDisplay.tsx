@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalPattern } from '../../core/signal/soundSignal';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
@@ -11,6 +11,7 @@ import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useFormatter } from '../shared/useFormatter';
 import { usePlaybackElapsedMs } from '../shared/usePlaybackElapsedMs';
 import { useServices } from '../shared/useServices';
+import { Pendulum } from './Pendulum';
 import type { PracticeKind } from './practiceKinds';
 import { ToneWave } from './ToneWave';
 
@@ -37,12 +38,15 @@ export function ValueDisplay({ kind, value, isPlaying }: Props): ReactNode {
         isActive={status === 'playing'}
         tone={isPlaying ? 'accent' : 'secondary'}
       />
-      <Column isFlexible align="center" justify="center">
+      <Row justify="center" gap="sm">
         <Text variant={isCompactHeight ? 'value' : 'display'}>{formatNumber(value)}</Text>
         <Text variant="title" tone="secondary">
           {t(`sounds.practice.${kind}.unit`)}
         </Text>
-      </Column>
+      </Row>
+      {kind === 'metronome' && !isCompactHeight && (
+        <Pendulum tempoBpm={value} isPlaying={status === 'playing'} elapsedMs={elapsedMs} />
+      )}
       {kind === 'tone' ? (
         <ToneWave frequencyHz={value} isMuted={!isPlaying} />
       ) : (

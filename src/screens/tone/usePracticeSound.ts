@@ -1,11 +1,7 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { isPracticeSignal } from '../../core/signal/soundSignal';
 import { useServices } from '../shared/useServices';
 import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
-
-const DEFAULT_FREQUENCY_HZ = 440;
-const DEFAULT_TEMPO_BPM = 120;
 
 interface PracticeSound {
   kind: PracticeKind;
@@ -16,15 +12,11 @@ interface PracticeSound {
   startPlaying: () => void;
 }
 
-/** Starts from the sound that is playing, if any. A change applies to that sound immediately. */
+/** A change is saved, and applies immediately to a playing tone or metronome. */
 export function usePracticeSound(): PracticeSound {
-  const { sound } = useServices();
+  const { sound, toolSettings } = useServices();
   const signal = useStore(sound.store, (state) => state.session?.signal);
-  const [kind, setKind] = useState<PracticeKind>(signal?.kind === 'metronome' ? 'metronome' : 'tone');
-  const [values, setValues] = useState({
-    tone: signal?.kind === 'tone' ? signal.frequencyHz : DEFAULT_FREQUENCY_HZ,
-    metronome: signal?.kind === 'metronome' ? signal.tempoBpm : DEFAULT_TEMPO_BPM,
-  });
+  const { practiceKind: kind, practiceValues: values } = useStore(toolSettings.store);
   const isPlaying = signal !== undefined && isPracticeSignal(signal);
 
   function playSignal(playedKind: PracticeKind, value: number): void {
@@ -35,12 +27,12 @@ export function usePracticeSound(): PracticeSound {
     kind,
     value: values[kind],
     isPlaying,
-    setKind: (nextKind) => {
-      setKind(nextKind);
-      if (isPlaying) playSignal(nextKind, values[nextKind]);
+    setKind: (practiceKind) => {
+      toolSettings.updateSettings({ practiceKind });
+      if (isPlaying) playSignal(practiceKind, values[practiceKind]);
     },
     setValue: (value) => {
-      setValues({ ...values, [kind]: value });
+      toolSettings.updateSettings({ practiceValues: { ...values, [kind]: value } });
       if (isPlaying) playSignal(kind, value);
     },
     startPlaying: () => playSignal(kind, values[kind]),

@@ -10,6 +10,8 @@ export type BillingOutcome =
   | 'pending'
   | 'cancelled'
   | 'nothing-to-restore'
+  /** A restore found no purchase, and deleted the stored entitlement. */
+  | 'revoked'
   | 'not-for-sale'
   | 'unreachable'
   /** A price or a purchase that arrives later replaces this outcome. */
@@ -18,6 +20,8 @@ export type BillingOutcome =
 
 export interface BillingState {
   isPro: boolean;
+  /** A payment awaits approval. It persists across launches. */
+  isPaymentPending: boolean;
   /** Null until the store has answered. */
   displayPrice: string | null;
   activity: BillingActivity;

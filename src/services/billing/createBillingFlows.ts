@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { SECOND_MS } from '../../core/time';
 import type { BillingFailure, BillingResult, Purchase } from '../../ports/BillingClient';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../../storage/recoveryRepository';
-import type { BaseServices } from '../createBaseServices';
+import type { BillingDependencies } from './BillingDependencies';
 import type { BillingOutcome, BillingState } from './billingState';
 import type { EntitlementWriter, SuccessOutcome } from './createEntitlementWriter';
 
@@ -19,7 +19,7 @@ export interface BillingFlows {
 }
 
 export function createBillingFlows(
-  { database, errorReporter, ports: { billingClient, clock } }: BaseServices,
+  { database, errorReporter, ports: { billingClient, clock } }: BillingDependencies,
   store: StoreApi<BillingState>,
   entitlementWriter: EntitlementWriter,
 ): BillingFlows {
@@ -54,6 +54,7 @@ export function createBillingFlows(
   function applyPurchase(purchase: Purchase, outcome: SuccessOutcome): BillingOutcome {
     if (purchase.state === 'purchased') return entitlementWriter.grantPro(purchase.transactionId, outcome);
     markPurchaseStarted();
+    entitlementWriter.setPaymentPending(true);
     return 'pending';
   }
 
@@ -114,7 +115,8 @@ export function createBillingFlows(
 
     const outcomeAfterSync = await recoverPurchase('restored');
     if (outcomeAfterSync) return outcomeAfterSync;
-    return entitlementWriter.revokePro() ? 'nothing-to-restore' : 'failed';
+    if (!store.getState().isPro) return 'nothing-to-restore';
+    return entitlementWriter.revokePro() ? 'revoked' : 'failed';
   }
 
   return { loadPrice, buyProduct, restoreProduct };

@@ -1,9 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DAY_MS } from '../../core/time';
+import { DAY_MS, SECOND_MS } from '../../core/time';
+import type { Translate } from '../../i18n/Translate';
 import type { Purchase } from '../../ports/BillingClient';
+import type { CancelTimer } from '../../ports/Clock';
+import type { Ports } from '../../ports/Ports';
 import { hasProEntitlement } from '../../storage/entitlementRepository';
 import { deleteRecoveryValue, readRecoveryValue } from '../../storage/recoveryRepository';
-import type { BaseServices } from '../createBaseServices';
+import type { ToastService } from '../createToastService';
+import type { BillingDependencies } from './BillingDependencies';
 import {
   type BillingActivity,
   type BillingOutcome,
@@ -15,6 +19,8 @@ import { createEntitlementWriter } from './createEntitlementWriter';
 
 /** iOS does not report a purchase that awaits approval, and such a request expires after one day. */
 const APPROVAL_WINDOW_MS = 2 * DAY_MS;
+/** An approval that happens while the phone is offline raises no event. */
+const PENDING_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** The asynchronous methods report through `store.outcome`, and do nothing during a purchase or a restore. */
 export interface BillingService {
@@ -22,22 +28,36 @@ export interface BillingService {
   loadProduct: () => Promise<void>;
   purchasePro: () => Promise<void>;
   restorePurchases: () => Promise<void>;
-  clearOutcome: () => void;
-  reloadFromDatabase: () => void;
+  /** Reloads the entitlement from the database. */
+  resetState: () => void;
 }
 
-export function createBillingService(base: BaseServices): BillingService {
-  const { database, errorReporter, t, toasts } = base;
-  const { appLifecycle, billingClient, clock } = base.ports;
+interface Dependencies extends BillingDependencies {
+  ports: Pick<Ports, 'appLifecycle' | 'billingClient' | 'clock'>;
+  t: Translate;
+  toasts: ToastService;
+}
+
+export function createBillingService(dependencies: Dependencies): BillingService {
+  const { database, errorReporter, t, toasts } = dependencies;
+  const { appLifecycle, billingClient, clock } = dependencies.ports;
   const store = createStore<BillingState>(() => ({
-    isPro: hasProEntitlement(database),
+    ...readStoredState(),
     displayPrice: null,
     activity: 'idle',
     outcome: null,
   }));
-  const entitlementWriter = createEntitlementWriter(base, store);
-  const flows = createBillingFlows(base, store, entitlementWriter);
+  const entitlementWriter = createEntitlementWriter(dependencies, store);
+  const flows = createBillingFlows(dependencies, store, entitlementWriter);
   let latestFlowId = 0;
+  let cancelPolling: CancelTimer | undefined;
+
+  function readStoredState(): Pick<BillingState, 'isPro' | 'isPaymentPending'> {
+    return {
+      isPro: hasProEntitlement(database),
+      isPaymentPending: readRecoveryValue(database, 'paymentPending') !== null,
+    };
+  }
 
   function isTransactionInProgress(): boolean {
     const { activity } = store.getState();
@@ -62,7 +82,10 @@ export function createBillingService(base: BaseServices): BillingService {
 
   /** Handles a purchase that no flow is waiting for. */
   function receivePurchase(purchase: Purchase): void {
-    if (purchase.state === 'pending') return;
+    if (purchase.state === 'pending') {
+      entitlementWriter.setPaymentPending(true);
+      return;
+    }
     const wasPro = store.getState().isPro;
     const outcome = entitlementWriter.grantPro(purchase.transactionId, 'purchased');
     if (!wasPro || store.getState().outcome === 'write-failed') store.setState({ outcome });
@@ -84,7 +107,23 @@ export function createBillingService(base: BaseServices): BillingService {
 
     const isUnchanged = readRecoveryValue(database, 'purchaseStartedAt') === startedAt;
     const hasExpired = Math.abs(clock.getUnixMs() - startedAt) > APPROVAL_WINDOW_MS;
-    if (isUnchanged && hasExpired) deleteRecoveryValue(database, 'purchaseStartedAt');
+    if (!isUnchanged || !hasExpired) return;
+    deleteRecoveryValue(database, 'purchaseStartedAt');
+    entitlementWriter.setPaymentPending(false);
+  }
+
+  function startResumption(): void {
+    errorReporter.logRejection('resumePurchase', resumePurchase());
+  }
+
+  function updatePolling(): void {
+    const isPollingNeeded = store.getState().isPaymentPending && appLifecycle.getStatus() === 'active';
+    if (isPollingNeeded) {
+      cancelPolling ??= clock.startInterval(startResumption, PENDING_POLL_INTERVAL_MS);
+      return;
+    }
+    cancelPolling?.();
+    cancelPolling = undefined;
   }
 
   store.subscribe(({ outcome }, previousState) => {
@@ -95,21 +134,23 @@ export function createBillingService(base: BaseServices): BillingService {
       detail: t(`billing.unlockOutcomes.${outcome}`),
     });
   });
+  store.subscribe(updatePolling);
   billingClient.subscribe(receivePurchase);
   appLifecycle.subscribe((appStatus) => {
-    if (appStatus === 'active') errorReporter.logRejection('resumePurchase', resumePurchase());
+    if (appStatus === 'active') startResumption();
+    updatePolling();
   });
-  errorReporter.logRejection('resumePurchase', resumePurchase());
+  startResumption();
+  updatePolling();
 
   return {
     store,
     loadProduct: () => runFlow('loading', flows.loadPrice),
     purchasePro: () => runFlow('purchasing', flows.buyProduct),
     restorePurchases: () => runFlow('restoring', flows.restoreProduct),
-    clearOutcome: () => store.setState({ outcome: null }),
-    reloadFromDatabase: () => {
+    resetState: () => {
       entitlementWriter.cancelRetry();
-      store.setState({ isPro: hasProEntitlement(database), outcome: null });
+      store.setState({ ...readStoredState(), outcome: null });
     },
   };
 }

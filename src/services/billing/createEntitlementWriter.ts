@@ -4,7 +4,7 @@ import type { CancelTimer } from '../../ports/Clock';
 import { deleteEntitlement, writeEntitlement } from '../../storage/entitlementRepository';
 import { deleteRecoveryValue, writeRecoveryValue } from '../../storage/recoveryRepository';
 import { runTransaction } from '../../storage/runTransaction';
-import type { BaseServices } from '../createBaseServices';
+import type { BillingDependencies } from './BillingDependencies';
 import type { BillingOutcome, BillingState } from './billingState';
 
 const WRITE_RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -16,11 +16,12 @@ export interface EntitlementWriter {
   grantPro: (transactionId: string, outcome: SuccessOutcome) => BillingOutcome;
   /** Returns whether the entitlement was deleted. */
   revokePro: () => boolean;
+  setPaymentPending: (isPaymentPending: boolean) => void;
   cancelRetry: () => void;
 }
 
 export function createEntitlementWriter(
-  { database, errorReporter, ports: { billingClient, clock } }: BaseServices,
+  { database, errorReporter, ports: { billingClient, clock } }: BillingDependencies,
   store: StoreApi<BillingState>,
 ): EntitlementWriter {
   let cancelRetryTimer: CancelTimer | undefined;
@@ -34,6 +35,7 @@ export function createEntitlementWriter(
     const source = outcome === 'purchased' ? 'purchase' : 'restore';
     runTransaction(database, () => {
       writeEntitlement(database, { transactionId, verifiedAt, source });
+      deleteRecoveryValue(database, 'paymentPending');
       // A restored purchase can be unfinished too.
       writeRecoveryValue(database, 'purchaseStartedAt', verifiedAt);
     });
@@ -62,7 +64,7 @@ export function createEntitlementWriter(
   function grantPro(transactionId: string, outcome: SuccessOutcome): BillingOutcome {
     cancelRetry();
     const isWritten = errorReporter.tryWrite('writeEntitlement', () => writePurchase(transactionId, outcome));
-    store.setState({ isPro: true });
+    store.setState({ isPro: true, isPaymentPending: false });
     if (!isWritten) {
       cancelRetryTimer = clock.startInterval(
         () => retryWrite(transactionId, outcome),
@@ -75,12 +77,20 @@ export function createEntitlementWriter(
   }
 
   function revokePro(): boolean {
-    if (!store.getState().isPro) return true;
     if (!errorReporter.tryWrite('deleteEntitlement', () => deleteEntitlement(database))) return false;
     cancelRetry();
     store.setState({ isPro: false });
     return true;
   }
 
-  return { grantPro, revokePro, cancelRetry };
+  function setPaymentPending(isPaymentPending: boolean): void {
+    if (store.getState().isPaymentPending === isPaymentPending) return;
+    store.setState({ isPaymentPending });
+    errorReporter.tryWrite('writePaymentPending', () => {
+      if (isPaymentPending) writeRecoveryValue(database, 'paymentPending', 1);
+      else deleteRecoveryValue(database, 'paymentPending');
+    });
+  }
+
+  return { grantPro, revokePro, setPaymentPending, cancelRetry };
 }

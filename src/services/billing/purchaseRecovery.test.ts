@@ -60,7 +60,7 @@ describe('a failed entitlement write', () => {
     const { billing, database, hardware } = await purchaseWithFullDisk();
     hardware.device.setState({ isDiskFull: false });
 
-    billing.reloadFromDatabase();
+    billing.resetState();
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(database.getRows('SELECT * FROM Entitlement')).toEqual([]);

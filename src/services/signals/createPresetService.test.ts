@@ -50,6 +50,16 @@ describe('light presets', () => {
 
     expect(presets.store.getState().lightPresets).toEqual([]);
   });
+
+  it('return to their index when a deletion is undone', () => {
+    const { presets } = startSignals();
+    const ids = ['A', 'B', 'C'].map((name) => presets.saveLightPreset({ ...LIGHT_PRESET, name }).id);
+    const undoDeletion = presets.deleteLightPreset(ids[1]);
+
+    undoDeletion();
+
+    expect(presets.store.getState().lightPresets.map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+  });
 });
 
 describe('marquee presets', () => {

@@ -5,9 +5,9 @@ import { parseMarqueeText } from '../../core/signal/marquee';
 import { type LightPreset, type MarqueePreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/presets';
 import type { Database } from '../../ports/Database';
 import type { Ports } from '../../ports/Ports';
-import { deleteLightPreset, insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
+import { deleteRow, type PresetTable } from '../../storage/deleteRow';
+import { insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
 import {
-  deleteMarqueePreset,
   readMarqueePresets,
   writeMarqueePreset,
 } from '../../storage/marqueePresetRepository';
@@ -25,16 +25,17 @@ export type PresetError = TextError | { reason: 'duplicate-name' } | { reason: '
 
 export type SavePresetResult = { isSaved: true; id: string } | { isSaved: false; error: PresetError };
 
+/** Restores a deleted preset at its index. A deletion that failed returns null instead. */
+export type UndoDeletion = () => void;
+
 export interface PresetService {
   store: StoreApi<PresetState>;
   /** `name` is the typed text. Names that differ only in case are duplicates. */
   saveLightPreset: (preset: Omit<LightPreset, 'id'>) => SavePresetResult;
   /** `text` is the typed text. Saving an existing text updates its speed. */
   saveMarqueePreset: (preset: Omit<MarqueePreset, 'id'>) => SavePresetResult;
-  /** Returns whether it succeeded. */
-  deleteLightPreset: (id: string) => boolean;
-  /** Returns whether it succeeded. */
-  deleteMarqueePreset: (id: string) => boolean;
+  deleteLightPreset: (id: string) => UndoDeletion | null;
+  deleteMarqueePreset: (id: string) => UndoDeletion | null;
   /** Reloads both lists from the database. */
   resetState: () => void;
 }
@@ -91,12 +92,20 @@ export function createPresetService({ database, errorReporter, ports }: Dependen
     return savePreset(id, () => writeMarqueePreset(database, { id, text, speed: preset.speed }));
   }
 
+  function deletePreset(table: PresetTable, id: string): UndoDeletion | null {
+    let restoreRow: (() => void) | undefined;
+    const isDeleted = writePresets('deletePreset', () => {
+      restoreRow = deleteRow(database, table, id);
+    });
+    return isDeleted ? () => writePresets('restorePreset', () => restoreRow?.()) : null;
+  }
+
   return {
     store,
     saveLightPreset,
     saveMarqueePreset,
-    deleteLightPreset: (id) => writePresets('deleteLightPreset', () => deleteLightPreset(database, id)),
-    deleteMarqueePreset: (id) => writePresets('deleteMarqueePreset', () => deleteMarqueePreset(database, id)),
+    deleteLightPreset: (id) => deletePreset('LightPreset', id),
+    deleteMarqueePreset: (id) => deletePreset('MarqueePreset', id),
     resetState: reloadFromDatabase,
   };
 }

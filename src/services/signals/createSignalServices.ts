@@ -11,6 +11,7 @@ import { createLightService, type LightService } from './createLightService';
 import { createMarqueeService, type MarqueeService } from './createMarqueeService';
 import { createPresetService, type PresetService } from './createPresetService';
 import { createSoundService, type SoundService } from './createSoundService';
+import { createToolSettingsService, type ToolSettingsService } from './createToolSettingsService';
 import { createTorchService, type TorchService } from './createTorchService';
 
 export interface SignalServices {
@@ -21,6 +22,7 @@ export interface SignalServices {
   marquee: MarqueeService;
   battery: BatteryService;
   presets: PresetService;
+  toolSettings: ToolSettingsService;
 }
 
 interface Dependencies {
@@ -59,5 +61,6 @@ export function createSignalServices(dependencies: Dependencies): SignalServices
     marquee: createMarqueeService({ display, ports, t }),
     battery: createBatteryService(ports),
     presets: createPresetService({ database, errorReporter, ports }),
+    toolSettings: createToolSettingsService({ clock: ports.clock, database, errorReporter }),
   };
 }
