@@ -24,10 +24,11 @@ function stopActivities(services: Services): void {
 }
 
 function resetMemory(services: Services): void {
-  services.billing.reloadFromDatabase();
+  services.billing.resetState();
   services.inbox.resetState();
   services.presets.resetState();
-  services.savedQrCodes.reloadFromDatabase();
+  services.toolSettings.resetState();
+  services.savedQrCodes.resetState();
   services.qrScanner.resetScanner();
   services.sender.resetState();
   services.location.resetState();

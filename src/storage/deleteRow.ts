@@ -10,7 +10,10 @@ export function deleteRow(database: Database, table: PresetTable, id: string): (
     for (const row of rows) {
       const columns = Object.keys(row);
       const placeholders = columns.map(() => '?');
-      database.run(`INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`, Object.values(row));
+      database.run(
+        `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
+        Object.values(row),
+      );
     }
   };
 }

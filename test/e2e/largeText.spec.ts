@@ -1,7 +1,10 @@
 import { expect, type SinglePhoneSetup, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
-async function openSmallPhone(openPhone: (setup: SinglePhoneSetup) => Promise<Phone>, setup: SinglePhoneSetup) {
+async function openSmallPhone(
+  openPhone: (setup: SinglePhoneSetup) => Promise<Phone>,
+  setup: SinglePhoneSetup,
+) {
   const phone = await openPhone({ ...setup, device: { preferences: { fontScale: 2 } } });
   await phone.page.setViewportSize({ width: 320, height: 568 });
   return phone;
@@ -9,7 +12,10 @@ async function openSmallPhone(openPhone: (setup: SinglePhoneSetup) => Promise<Ph
 
 test.describe('at 200% text on 320 × 568', () => {
   test('a failed purchase scrolls into view', async ({ browserErrors, openPhone }) => {
-    const phone = await openSmallPhone(openPhone, { route: '/pro', billingAccount: { nextPurchaseOutcome: 'failed' } });
+    const phone = await openSmallPhone(openPhone, {
+      route: '/pro',
+      billingAccount: { nextPurchaseOutcome: 'failed' },
+    });
     await phone.getByText(/^Pay once/).scrollIntoViewIfNeeded();
 
     await phone.getByRole('button', { name: /^Buy Pro/ }).click();

@@ -38,7 +38,12 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   }
 
   return (
-    <Animated.ScrollView {...scrollProps} ref={scrollViewRef} indicatorStyle="white" contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      {...scrollProps}
+      ref={scrollViewRef}
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    >
       <Text variant="detail" tone="secondary">
         {t('settings.layout.hint')}
       </Text>
@@ -54,14 +59,16 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
           onDragStart={() => playHaptic('selection')}
           onDragEnd={dropTile}
           renderItem={({ item: id }) => (
-            <ScrollAreaContext value={scrollArea}><ScrollIntoView isActive={id === selectedId}>
-              <EditableTile
-                id={id}
-                editor={editor}
-                isSelected={id === selectedId}
-                onSelect={() => onSelect(id)}
-              />
-</ScrollIntoView><GridLayoutGuard />
+            <ScrollAreaContext value={scrollArea}>
+              <ScrollIntoView isActive={id === selectedId}>
+                <EditableTile
+                  id={id}
+                  editor={editor}
+                  isSelected={id === selectedId}
+                  onSelect={() => onSelect(id)}
+                />
+              </ScrollIntoView>
+              <GridLayoutGuard />
             </ScrollAreaContext>
           )}
         />

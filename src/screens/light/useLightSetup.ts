@@ -51,7 +51,10 @@ export function useLightSetup(): LightSetup {
     setRateHz: (rateHz) => toolSettings.updateSettings({ lightRatesHz: { ...ratesHz, [mode]: rateHz } }),
     applyPreset: (preset) => {
       router.setParams({ mode: preset.mode });
-      toolSettings.updateSettings({ lightColorHex: preset.colorHex, lightRatesHz: { ...ratesHz, [preset.mode]: preset.rateHz } });
+      toolSettings.updateSettings({
+        lightColorHex: preset.colorHex,
+        lightRatesHz: { ...ratesHz, [preset.mode]: preset.rateHz },
+      });
     },
   };
 }

@@ -3,6 +3,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
 import {
   advanceTime,
+  applyChange,
   createPhone,
   getControl,
   longPressControl,

@@ -13,11 +13,21 @@ export function AudioStopButton(): ReactNode {
   if (!activity?.onStop) return null;
   return (
     <View style={styles.background}>
-      <Button icon={VolumeX} label={t('common.stopNamed', { name: activity.title })} onPress={activity.onStop} />
+      <Button
+        icon={VolumeX}
+        label={t('common.stopNamed', { name: activity.title })}
+        onPress={activity.onStop}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { alignSelf: 'center', maxWidth: '100%', marginBottom: spacing.sm, borderRadius: radii.card, backgroundColor: colors.background },
+  background: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginBottom: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
 });

@@ -49,11 +49,19 @@ export function SoundRow({ id, isPlaying, lockedLabel, onStart }: Props): ReactN
   return (
     <ScrollIntoView isActive={isPlaying}>
       {isPlaying ? (
-        <Touchable label={[title, t('common.stop')]} onPress={sound.stopSound} style={[cardStyle, styles.card]}>
+        <Touchable
+          label={[title, t('common.stop')]}
+          onPress={sound.stopSound}
+          style={[cardStyle, styles.card]}
+        >
           <PlayingSound title={title} pattern={pattern} />
         </Touchable>
       ) : (
-        <Touchable label={[title, detail, lockedLabel ?? t('sounds.play')]} onPress={onStart} style={listRowStyles.row}>
+        <Touchable
+          label={[title, detail, lockedLabel ?? t('sounds.play')]}
+          onPress={onStart}
+          style={listRowStyles.row}
+        >
           <RowContent title={title} detail={detail} trailing={idleTrailing} />
         </Touchable>
       )}

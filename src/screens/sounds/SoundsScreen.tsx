@@ -17,7 +17,7 @@ import { SoundRow } from './SoundRow';
 export function SoundsScreen(): ReactNode {
   const { t } = useTranslation();
   const { sound } = useServices();
-  const { proBadge, requirePro } = useProGate();
+  const { isProHidden, proBadge, requirePro } = useProGate();
   const signal = useStore(sound.store, (state) => state.session?.signal);
   // CPR, the tone and the metronome have their own screens, and an activity bar here.
   const playingId = signal?.kind === 'sound' ? signal.id : null;
@@ -40,22 +40,24 @@ export function SoundsScreen(): ReactNode {
           <SoundRow key={id} id={id} isPlaying={id === playingId} onStart={() => startSound(id)} />
         ))}
       </Column>
-      <Section title={t('sounds.proSection')} badge={proBadge} gap="none">
-        {PRO_SOUND_IDS.map((id) => (
-          <SoundRow
-            key={id}
-            id={id}
-            isPlaying={id === playingId}
-            lockedLabel={proBadge}
-            onStart={() => requirePro(() => startSound(id))}
+      {!isProHidden && (
+        <Section title={t('sounds.proSection')} badge={proBadge} gap="none">
+          {PRO_SOUND_IDS.map((id) => (
+            <SoundRow
+              key={id}
+              id={id}
+              isPlaying={id === playingId}
+              lockedLabel={proBadge}
+              onStart={() => requirePro(() => startSound(id))}
+            />
+          ))}
+          <ListRow
+            title={t('sounds.practice.title')}
+            detail={t('sounds.practice.detail')}
+            onPress={() => requirePro(() => router.navigate('/tone'))}
           />
-        ))}
-        <ListRow
-          title={t('sounds.practice.title')}
-          detail={t('sounds.practice.detail')}
-          onPress={() => requirePro(() => router.navigate('/tone'))}
-        />
-      </Section>
+        </Section>
+      )}
       <DoubleTapGuard key={playingId} durationMs={doubleTapGuardsMs.screen} />
     </AppScreen>
   );

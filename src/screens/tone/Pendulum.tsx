@@ -48,7 +48,13 @@ export function Pendulum({ tempoBpm, isPlaying, elapsedMs }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, alignItems: 'center' },
-  arm: { flexGrow: 1, width: 4, alignItems: 'center', backgroundColor: colors.secondaryText, transformOrigin: 'bottom' },
+  arm: {
+    flexGrow: 1,
+    width: 4,
+    alignItems: 'center',
+    backgroundColor: colors.secondaryText,
+    transformOrigin: 'bottom',
+  },
   weight: { position: 'absolute', width: 32, height: 24, borderRadius: radii.badge },
   base: { width: 96, height: 8, borderRadius: radii.badge, backgroundColor: colors.inactiveSignal },
 });

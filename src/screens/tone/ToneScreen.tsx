@@ -46,13 +46,15 @@ export function ToneScreen(): ReactNode {
       title={t('sounds.practice.title')}
       ownActivity={isPlaying ? 'sound' : undefined}
       actions={
-        <><Button
-          variant="primary"
-          icon={isPlaying ? Square : Play}
-          label={t(isPlaying ? 'common.stop' : 'sounds.play')}
-          onPress={isPlaying ? sound.stopSound : startPlaying}
-        />
-<DoubleTapGuard key={String(isPlaying)} durationMs={doubleTapGuardsMs.screen} /></>
+        <>
+          <Button
+            variant="primary"
+            icon={isPlaying ? Square : Play}
+            label={t(isPlaying ? 'common.stop' : 'sounds.play')}
+            onPress={isPlaying ? sound.stopSound : startPlaying}
+          />
+          <DoubleTapGuard key={String(isPlaying)} durationMs={doubleTapGuardsMs.screen} />
+        </>
       }
     >
       <SegmentedControl

@@ -26,7 +26,13 @@ export function ToneWave({ frequencyHz, isMuted }: { frequencyHz: number; isMute
 
   return (
     <View aria-hidden style={styles.plot}>
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Path d={GRID_PATH} stroke={colors.border} strokeWidth={1} vectorEffect="non-scaling-stroke" />
         <Path
           d={firstHalfCycle + ` t ${halfCycleWidth} 0`.repeat(Math.floor(halfCycleCount))}

@@ -56,11 +56,11 @@ describe('deleteCode', () => {
   });
 });
 
-it('reloadFromDatabase reflects an erased table', () => {
-  const { database, reloadFromDatabase, getTexts } = createService(['first']);
+it('resetState reflects an erased table', () => {
+  const { database, resetState, getTexts } = createService(['first']);
   database.run('DELETE FROM SavedQr');
 
-  reloadFromDatabase();
+  resetState();
 
   expect(getTexts()).toEqual([]);
 });

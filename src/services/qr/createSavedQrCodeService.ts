@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TextError } from '../../core/message/text';
 import { parseMakerText, type SavedQrCode } from '../../core/qr/maker';
+import type { Database } from '../../ports/Database';
+import type { Ports } from '../../ports/Ports';
 import { deleteSavedQrCode, readSavedQrCodes, writeSavedQrCode } from '../../storage/savedQrRepository';
-import type { BaseServices } from '../createBaseServices';
+import type { ErrorReporter } from '../createErrorReporter';
 import { createRandomId } from '../createRandomId';
 
 type SaveCodeResult =
@@ -20,14 +22,21 @@ export interface SavedQrCodeService {
   deleteCode: (id: string) => boolean;
   /** Undoes `deleteCode`. Returns whether it succeeded. */
   restoreCode: (code: SavedQrCode) => boolean;
-  reloadFromDatabase: () => void;
+  /** Reloads `codes` from the database. */
+  resetState: () => void;
+}
+
+interface Dependencies {
+  database: Database;
+  errorReporter: ErrorReporter;
+  ports: Pick<Ports, 'clock' | 'randomSource'>;
 }
 
 export function createSavedQrCodeService({
   database,
   errorReporter,
   ports,
-}: BaseServices): SavedQrCodeService {
+}: Dependencies): SavedQrCodeService {
   const store: SavedQrCodeService['store'] = createStore(() => ({ codes: readSavedQrCodes(database) }));
 
   function reloadFromDatabase(): void {
@@ -57,5 +66,5 @@ export function createSavedQrCodeService({
     return writeCode(code) ? { outcome: 'saved', code } : { outcome: 'save-failed' };
   }
 
-  return { store, saveCode, deleteCode, restoreCode: writeCode, reloadFromDatabase };
+  return { store, saveCode, deleteCode, restoreCode: writeCode, resetState: reloadFromDatabase };
 }

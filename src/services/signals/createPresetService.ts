@@ -7,10 +7,7 @@ import type { Database } from '../../ports/Database';
 import type { Ports } from '../../ports/Ports';
 import { deleteRow, type PresetTable } from '../../storage/deleteRow';
 import { insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
-import {
-  readMarqueePresets,
-  writeMarqueePreset,
-} from '../../storage/marqueePresetRepository';
+import { readMarqueePresets, writeMarqueePreset } from '../../storage/marqueePresetRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createRandomId } from '../createRandomId';
 

@@ -19,7 +19,11 @@ interface Dependencies {
   errorReporter: ErrorReporter;
 }
 
-export function createToolSettingsService({ clock, database, errorReporter }: Dependencies): ToolSettingsService {
+export function createToolSettingsService({
+  clock,
+  database,
+  errorReporter,
+}: Dependencies): ToolSettingsService {
   const store = createStore(() => readToolSettings(database));
   let cancelWrite: CancelTimer | undefined;
 
