@@ -72,6 +72,7 @@ export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {
   preferences: {
     languageTags: ['en-GB'],
     regionCode: 'CH',
+    timeZone: 'Europe/Zurich',
     isMetric: true,
     fontScale: 1,
     isMotionReduced: false,

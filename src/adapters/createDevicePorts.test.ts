@@ -21,7 +21,10 @@ jest.mock('expo-iap', () => ({
   initConnection: jest.fn(),
   purchaseUpdatedListener: jest.fn(),
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'UTC' }],
+  getLocales: () => [{ languageTag: 'en-GB' }],
+}));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
 
 it.each([

@@ -2,7 +2,10 @@ import { getLocales } from 'expo-localization';
 import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
 import { createSystemPreferences } from './createSystemPreferences';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Asia/Tokyo' }],
+  getLocales: jest.fn(),
+}));
 
 const LOCALE = { languageTag: 'de-CH', regionCode: 'CH', measurementSystem: 'metric' };
 
@@ -31,6 +34,7 @@ it('reads the system settings', async () => {
   expect(preferences.getPreferences()).toEqual({
     languageTags: ['de-CH', 'en-GB'],
     regionCode: 'CH',
+    timeZone: 'Asia/Tokyo',
     isMetric: true,
     fontScale: 1,
     isMotionReduced: true,

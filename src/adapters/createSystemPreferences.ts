@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AccessibilityInfo, AppState, Dimensions, PixelRatio } from 'react-native';
 import { createEmitter } from '../core/createEmitter';
 import type { Logger } from '../ports/Logger';
@@ -13,6 +13,7 @@ function readPreferences(isMotionReduced: boolean): Preferences {
   return {
     languageTags: locales.map((locale) => locale.languageTag),
     regionCode: COUNTRY_CODE.test(regionCode) ? regionCode : null,
+    timeZone: getCalendars()[0].timeZone,
     // The `uk` system uses miles on roads, but metres on maps.
     isMetric: locales[0].measurementSystem !== 'us',
     fontScale: PixelRatio.getFontScale(),

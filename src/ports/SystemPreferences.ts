@@ -5,6 +5,8 @@ export interface Preferences {
   languageTags: readonly string[];
   /** ISO 3166-1 alpha-2. */
   regionCode: string | null;
+  /** An IANA name, such as `Asia/Tokyo`. */
+  timeZone: string | null;
   isMetric: boolean;
   /** 1 is the default text size. */
   fontScale: number;

@@ -6,8 +6,10 @@ export interface Settings {
   noticeVersion: number;
   /** Null selects the default accent. */
   accentHex: string | null;
-  /** Null selects the default of the device's region. */
+  /** Null selects the default of the current country. */
   emergencyNumber: string | null;
+  /** The country in which `emergencyNumber` was chosen. */
+  emergencyNumberCountryCode: string | null;
   senderTag: string;
   meshEnabled: boolean;
   locationIncluded: boolean;
@@ -31,6 +33,7 @@ const DEFAULT_SETTINGS: Settings = {
   noticeVersion: 0,
   accentHex: null,
   emergencyNumber: null,
+  emergencyNumberCountryCode: null,
   senderTag: '',
   meshEnabled: true,
   locationIncluded: true,
@@ -38,13 +41,14 @@ const DEFAULT_SETTINGS: Settings = {
   hiddenTileIds: [],
 };
 
-const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, senderTag, meshEnabled,
-  locationIncluded, homeLayout, hiddenTileIds`;
+const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
+  senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds`;
 
 /** A damaged tile list reads as the default layout, so that it costs no other setting. */
 export function readSettings(database: Database): Settings {
   const [row] = database.getRows<SettingsRow>(
-    `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, senderTag, meshEnabled, locationIncluded,
+    `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
+       senderTag, meshEnabled, locationIncluded,
        iif(json_valid(homeLayout), homeLayout, '[]') AS homeLayout,
        iif(json_valid(hiddenTileIds), hiddenTileIds, '[]') AS hiddenTileIds
      FROM Settings`,
@@ -60,11 +64,12 @@ export function readSettings(database: Database): Settings {
 }
 
 export function writeSettings(database: Database, settings: Settings): void {
-  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
+  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
     settings.safetyAckAt,
     settings.noticeVersion,
     settings.accentHex,
     settings.emergencyNumber,
+    settings.emergencyNumberCountryCode,
     settings.senderTag,
     Number(settings.meshEnabled),
     Number(settings.locationIncluded),

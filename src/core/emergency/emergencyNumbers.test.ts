@@ -1,13 +1,33 @@
 import { PhoneNumberUtil, ShortNumberInfo } from 'google-libphonenumber';
-import { getRegionalEmergencyNumbers } from './emergencyNumbers';
+import { getCountryNumbers, resolveChosenNumber } from './emergencyNumbers';
 import { REGION_TABLE } from './regionTable';
 
 const phoneNumberUtil = PhoneNumberUtil.getInstance();
 const shortNumberInfo = ShortNumberInfo.getInstance();
 const regionCodes = Object.keys(REGION_TABLE).flatMap((key) => key.split(' '));
 const rows = regionCodes.flatMap((regionCode) =>
-  getRegionalEmergencyNumbers(regionCode).map((number, index) => ({ ...number, regionCode, index })),
+  getCountryNumbers(regionCode).map((number, index) => ({ ...number, regionCode, index })),
 );
+
+/** Listed by the Android Open Source Project's database, but not by libphonenumber. */
+const ANDROID_ONLY_NUMBERS = {
+  CI: ['185'],
+  CM: ['119', '118'],
+  HN: ['911'],
+  HT: ['116', '115'],
+  IO: ['112'],
+  IQ: ['911'],
+  LA: ['1195', '1190', '1191'],
+  LS: ['121', '122', '123'],
+  LY: ['1515'],
+  MM: ['192', '191'],
+  NG: ['112'],
+  PG: ['112'],
+  RS: ['194', '193', '192'],
+  SN: ['15'],
+  UZ: ['103', '101', '102'],
+  VU: ['113', '111'],
+};
 
 const isSpecialistRow = ({ service, index }) => index > 0 && (service === 'mountain' || service === 'sea');
 
@@ -16,9 +36,12 @@ describe('the region table', () => {
     expect(new Set(regionCodes).size).toBe(regionCodes.length);
   });
 
-  it('holds only emergency numbers of libphonenumber, apart from mountain and sea rescue', () => {
+  it('holds only published emergency numbers, apart from mountain and sea rescue', () => {
     const unknownRows = rows.filter(
-      (row) => !isSpecialistRow(row) && !shortNumberInfo.isEmergencyNumber(row.phoneNumber, row.regionCode),
+      (row) =>
+        !isSpecialistRow(row) &&
+        !ANDROID_ONLY_NUMBERS[row.regionCode]?.includes(row.phoneNumber) &&
+        !shortNumberInfo.isEmergencyNumber(row.phoneNumber, row.regionCode),
     );
 
     expect(unknownRows).toEqual([]);
@@ -40,24 +63,34 @@ describe('the region table', () => {
       .getSupportedRegions()
       .filter((code) => !regionCodes.includes(code) && !shortNumberInfo.isEmergencyNumber('112', code));
 
-    expect(missingRegionCodes.sort().join(' ')).toBe('CD GN GQ HN IO LY NF NG PG SX TA TK UZ');
+    expect(missingRegionCodes.sort().join(' ')).toBe('CD GN GQ NF SX TA TK');
   });
 });
 
-describe('getRegionalEmergencyNumbers', () => {
+describe('getCountryNumbers', () => {
   it.each([
     ['US', '911'],
     ['GB', '999'],
     ['AU', '000'],
     ['NZ', '111'],
     ['CH', '112'],
+    ['BR', '192'],
+    ['CN', '120'],
+    ['NO', '113'],
+    ['TG', '118'],
     ['us', '911'],
   ])('defaults in %s to %s', (regionCode, phoneNumber) => {
-    expect(getRegionalEmergencyNumbers(regionCode)[0].phoneNumber).toBe(phoneNumber);
+    expect(getCountryNumbers(regionCode)[0].phoneNumber).toBe(phoneNumber);
+  });
+
+  it('defaults to the police only where no other number is known', () => {
+    const policeDefaults = rows.filter(({ index, service }) => index === 0 && service === 'police');
+
+    expect(policeDefaults.map(({ regionCode }) => regionCode)).toEqual(['NA']);
   });
 
   it('lists every service of a region', () => {
-    expect(getRegionalEmergencyNumbers('JP')).toEqual([
+    expect(getCountryNumbers('JP')).toEqual([
       { phoneNumber: '119', service: 'ambulance-fire' },
       { phoneNumber: '110', service: 'police' },
       { phoneNumber: '118', service: 'sea' },
@@ -65,6 +98,18 @@ describe('getRegionalEmergencyNumbers', () => {
   });
 
   it.each([null, '', 'ZZ', 'U', '419'])('falls back to 112 for %j', (regionCode) => {
-    expect(getRegionalEmergencyNumbers(regionCode)).toEqual([{ phoneNumber: '112', service: 'general' }]);
+    expect(getCountryNumbers(regionCode)).toEqual([{ phoneNumber: '112', service: 'general' }]);
+  });
+});
+
+describe('resolveChosenNumber', () => {
+  it.each([
+    ['118', 'CH', 'fire'],
+    ['118', 'JP', undefined],
+    ['0330000000', 'CH', 'private'],
+    ['0330000000', 'FR', undefined],
+    ['+442079460000', 'FR', 'private'],
+  ])('resolves %s, chosen in CH, in %s to the service %s', (phoneNumber, countryCode, service) => {
+    expect(resolveChosenNumber({ phoneNumber, countryCode: 'CH' }, countryCode)?.service).toBe(service);
   });
 });

@@ -5,7 +5,7 @@ export const settings = {
   safetyNotice: 'Safety notice',
   emergencyNumber: {
     title: 'Emergency number',
-    body: 'The Call button offers this number first. The list follows your phone’s region setting, so check it when you travel.',
+    body: 'The Call button offers this number first in this country. Only a number that starts with + also applies abroad. CPR always offers the default.',
     regionDefault: '{{service}} · Default',
     custom: 'Another number',
     customDetail: 'Such as a local rescue service',

@@ -7,7 +7,7 @@ export const settings: SpanishTexts['settings'] = {
   safetyNotice: 'Aviso de seguridad',
   emergencyNumber: {
     title: 'Número de emergencia',
-    body: 'El botón Llamar ofrece primero este número. La lista depende de la región de tu teléfono: revísala cuando viajes.',
+    body: 'El botón Llamar ofrece primero este número en este país. Solo un número que empieza por + vale también en el extranjero. La RCP siempre ofrece el número por defecto.',
     regionDefault: '{{service}} · Por defecto',
     custom: 'Otro número',
     customDetail: 'Por ejemplo, un equipo de rescate local',

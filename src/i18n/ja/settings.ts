@@ -7,7 +7,7 @@ export const settings: JapaneseTexts['settings'] = {
   safetyNotice: '安全上の注意',
   emergencyNumber: {
     title: '緊急通報番号',
-    body: '電話ボタンで最初に表示する番号です。一覧はスマホの地域設定に従うため、海外では確認してください。',
+    body: 'この国で電話ボタンが最初に表示する番号です。国外でも使われるのは「+」で始まる番号だけです。心肺蘇生では常に標準の番号を表示します。',
     regionDefault: '{{service}} · 標準',
     custom: 'ほかの番号',
     customDetail: '地元の救助隊など',

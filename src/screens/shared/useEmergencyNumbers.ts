@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { type EmergencyNumber, getRegionalEmergencyNumbers } from '../../core/emergency/emergencyNumbers';
+import { type EmergencyNumber, getCountryNumbers } from '../../core/emergency/emergencyNumbers';
 import { useServices } from './useServices';
 
 interface EmergencyNumbers {
@@ -12,6 +12,6 @@ export function useEmergencyNumbers(): EmergencyNumbers {
   const { localization, settings } = useServices();
   const regionCode = useStore(localization.store, (state) => state.regionCode);
   const customNumber = useStore(settings.store, (state) => state.emergencyNumber);
-  const regionalNumbers = getRegionalEmergencyNumbers(regionCode);
+  const regionalNumbers = getCountryNumbers(regionCode);
   return { primaryNumber: customNumber ?? regionalNumbers[0].phoneNumber, regionalNumbers };
 }

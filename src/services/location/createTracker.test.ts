@@ -172,11 +172,14 @@ describe('with power saving', () => {
   });
 
   it('leaves no timer after the transmission', async () => {
-    const { stopTracking } = await startRestingTransmission();
+    const { setPowerSavingEnabled, startBackgroundTracking } = createService();
+    const initialTimerCount = jest.getTimerCount();
+    setPowerSavingEnabled(true);
+    const stopTracking = startBackgroundTracking();
+    await advanceTime(2 * MINUTE_MS);
 
     stopTracking();
-    await advanceTime();
 
-    expect(jest.getTimerCount()).toBe(0);
+    expect(jest.getTimerCount()).toBe(initialTimerCount);
   });
 });

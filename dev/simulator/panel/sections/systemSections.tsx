@@ -17,6 +17,14 @@ const PERMISSIONS: { name: PermissionName; label: string }[] = [
 
 const LANGUAGES: Record<string, string> = { 'en-GB': 'English', 'ja-JP': 'Japanese', 'es-ES': 'Spanish' };
 
+const TIME_ZONES: Record<string, string> = {
+  'America/Denver': 'Denver',
+  'America/Sao_Paulo': 'São Paulo',
+  'Asia/Tokyo': 'Tokyo',
+  'Europe/Zurich': 'Zurich',
+  UTC: 'UTC',
+};
+
 const REGIONS: Record<string, string> = {
   AU: 'Australia',
   JP: 'Japan',
@@ -81,6 +89,12 @@ export function PreferenceSection({ phone: { device } }: PhoneProps): ReactNode 
         value={preferences.regionCode ?? ''}
         options={REGIONS}
         onChange={(code) => updatePreferences({ regionCode: code || null, isMetric: code !== 'US' })}
+      />
+      <Select
+        label="Time zone"
+        value={preferences.timeZone ?? 'UTC'}
+        options={TIME_ZONES}
+        onChange={(timeZone) => updatePreferences({ timeZone })}
       />
       <Slider
         label="Text size"
