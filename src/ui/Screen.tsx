@@ -1,6 +1,15 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollCue } from './ScrollCue';
 import { colors, sizes, spacing } from './tokens';
 import { ScrollAreaContext, useScrollArea } from './useScrollArea';
 
@@ -24,8 +33,15 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
   const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
   const { viewportHeight } = scrollArea;
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   // A line above the footer shows that the content continues below it.
   const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollProps.onScroll?.(event);
+    setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+  }
+
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -33,19 +49,23 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
         {hasOwnScroll ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            {...scrollProps}
-            ref={scrollViewRef}
-            indicatorStyle="white"
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            persistentScrollbar
-            onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
-            style={styles.fill}
-            contentContainerStyle={styles.content}
-          >
-            <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
-          </ScrollView>
+          <View style={styles.fill}>
+            <ScrollView
+              {...scrollProps}
+              ref={scrollViewRef}
+              onScroll={handleScroll}
+              indicatorStyle="white"
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              persistentScrollbar
+              onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
+              style={styles.fill}
+              contentContainerStyle={styles.content}
+            >
+              <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
+            </ScrollView>
+            {isOverflowing && !isScrolled && <ScrollCue />}
+          </View>
         )}
         <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>
           <ScrollView

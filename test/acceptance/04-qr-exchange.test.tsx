@@ -38,6 +38,7 @@ it('gives an iPhone a QR entry with the text and tag that an Android phone shows
   const iphone = preparePhone(createPhone({ platform: 'ios' }));
   await renderApp('/', preparePhone(createPhone({ platform: 'android' }), 'Trail2'));
   await pressControl('QR');
+  await pressControl('Show SOS code');
 
   await scanCode(iphone, getVisibleCodeContent());
   await renderApp('/inbox', iphone);

@@ -20,7 +20,8 @@ test('an iPhone scans the SOS that an Android phone shows', async ({ openPhone }
   const android = await openPhone(SENDER);
   await android.evaluate(({ services }) => services.settings.updateSettings({ senderTag: 'Trail2' }));
   await android.getByRole('button', { name: /^QR/ }).click();
-  await android.getByText('Your position is included').waitFor();
+  await android.getByRole('button', { name: 'Show SOS code' }).click();
+  await android.getByText(/^Your position · /).waitFor();
 
   const iphone = await openPhone(SCANNER);
   await iphone.getByRole('button', { name: /^SOS – need help/ }).click({ timeout: SCAN_TIMEOUT_MS });

@@ -8,11 +8,15 @@ const scanContent = (phone: Phone, content: string) =>
   phone.evaluate(({ services }, value) => services.qrScanner.handleScan(value), content);
 
 describeScreen('qr-parts', { route: '/qr' }, async (phone, { captureState }) => {
+  await captureState('qr-idle');
+
+  await phone.setDevice({ isLocationOn: false });
+  await pressButton(phone, 'Show SOS code');
   await phone.getByText('No position included').waitFor();
   await captureState('qr-no-position');
 
-  await pressButton(phone, /Allow location/);
-  await phone.getByText('Your position is included').waitFor();
+  await phone.setDevice({ isLocationOn: true });
+  await phone.getByText(/^Your position · /).waitFor();
   await captureState('qr');
 
   await phone.evaluate(({ services }, text) => {

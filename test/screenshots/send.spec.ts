@@ -14,6 +14,12 @@ describeScreen(
     await phone.getByRole('button', { name: 'Save' }).click();
     await captureState('send');
 
+    await phone.getByRole('button', { name: 'Add details' }).click();
+    await phone.getByRole('checkbox', { name: 'Trapped' }).click();
+    await phone.getByRole('button', { name: 'More people' }).click({ clickCount: 3 });
+    await captureState('send-details');
+    await phone.getByRole('button', { name: 'Done' }).click();
+
     await phone.getByRole('button', { name: 'Send to nearby phones' }).click();
     await captureState('sending-alone');
 
@@ -28,6 +34,10 @@ describeScreen(
     }, id);
     await phone.getByText('Hut3 says').waitFor();
     await captureState('sending-reply');
+
+    await phone.getByRole('button', { name: 'Edit details' }).last().click();
+    await captureState('sending-details');
+    await phone.getByRole('button', { name: 'Done' }).click();
 
     await phone.setDevice({ permissions: { nearby: 'refused' } });
     await captureState('sending-mesh-refused');
@@ -47,7 +57,7 @@ describeScreen(
     await captureState('send-free-text-error');
 
     await phone.getByRole('radio', { name: 'Injured' }).click();
-    await phone.getByText('Exactly this is played').scrollIntoViewIfNeeded();
+    await phone.getByText('Sound carries your message').scrollIntoViewIfNeeded();
     await captureState('send-acoustic');
 
     await phone.getByRole('button', { name: 'Play as sound' }).click();
@@ -59,10 +69,19 @@ describeScreen(
 );
 
 describeScreen('forwarding', {}, async (phone) => {
-  await phone.receiveMessage({ id: 'forwarded', channel: 'qr', text: 'Lost', senderTag: 'Tent7' });
-  await phone.evaluate(({ services }) =>
-    services.sender.forwardMessage('mesh', services.inbox.getEntry('forwarded')),
-  );
-  await phone.getByRole('button', { name: 'Dismiss' }).click();
+  await phone.receiveMessage({ id: 'first', channel: 'qr', text: 'Injured', senderTag: 'Hut3' });
+  await phone.receiveMessage({ id: 'second', channel: 'qr', text: 'Lost', senderTag: 'Tent7' });
+  await phone.evaluate(({ services: { alerts, inbox, sender } }) => {
+    for (const id of ['first', 'second']) sender.forwardMessage('mesh', inbox.getEntry(id));
+    alerts.dismissAlert();
+  });
   await phone.getByRole('button', { name: 'Passing on' }).click();
+});
+
+describeScreen('home-incident-stopped', { device: LOCATED }, async (phone, { captureState }) => {
+  await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
+  await captureState('home-incident');
+
+  await phone.restartApp();
+  await phone.getByRole('button', { name: 'Resume' }).waitFor();
 });

@@ -1,5 +1,6 @@
 export const home = {
   title: 'SOS Beacon',
+  groups: { signal: 'Be seen and heard', message: 'Messages' },
   tiles: {
     strobe: { title: 'Strobe', detail: 'Fast flashes' },
     morse: { title: 'Morse SOS', detail: 'Short, long, short' },

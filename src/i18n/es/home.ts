@@ -2,6 +2,7 @@ import type { SpanishTexts } from '../Texts';
 
 export const home: SpanishTexts['home'] = {
   title: 'SOS Beacon',
+  groups: { signal: 'Hazte ver y oír', message: 'Mensajes' },
   tiles: {
     strobe: { title: 'Estrobo', detail: 'Destellos' },
     morse: { title: 'SOS morse', detail: 'Corto, largo, corto' },

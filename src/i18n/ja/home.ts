@@ -2,6 +2,7 @@ import type { JapaneseTexts } from '../Texts';
 
 export const home: JapaneseTexts['home'] = {
   title: 'SOS Beacon',
+  groups: { signal: '光と音で知らせる', message: 'メッセージ' },
   tiles: {
     strobe: { title: 'ストロボ', detail: '速い点滅' },
     morse: { title: 'モールス', detail: '光でSOS' },

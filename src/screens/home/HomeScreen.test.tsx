@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_DEVICE_INPUTS } from '../../../dev/fakes/fakeDevice';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
+import { getRevision, sendByMesh } from '../../../test/support/incidentPhones';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
 import {
   advanceTime,
@@ -12,6 +13,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../test/support/renderApp';
+import { HOUR_MS } from '../../core/time';
 
 function createPhoneInRegion(regionCode: string | null) {
   return createPhone({ preferences: { ...DEFAULT_DEVICE_INPUTS.preferences, regionCode } });
@@ -130,39 +132,74 @@ describe('an incoming message', () => {
   });
 });
 
-describe('an interrupted broadcast', () => {
-  async function restartDuringBroadcast() {
+describe('an open incident', () => {
+  async function restartDuringBroadcast(elapsedMs = 0) {
     const phone = createPhone();
     phone.services.sender.sendMessage('mesh', 'Injured');
-    const id = phone.services.broadcast.store.getState().activeBroadcast?.id;
+    const { id } = getRevision(phone);
+    jest.setSystemTime(Date.now() + elapsedMs);
     await relaunchApp(phone);
     return { phone, id };
   }
 
-  it('resumes with the same id', async () => {
+  it('shows its age', async () => {
+    await restartDuringBroadcast(7 * HOUR_MS);
+
+    expect(screen.getByText('Not sending · Started 7 h ago')).toBeOnTheScreen();
+  });
+
+  it('is not shown after 72 h', async () => {
+    await restartDuringBroadcast(72 * HOUR_MS);
+
+    expect(screen.queryByText('Injured')).toBeNull();
+  });
+
+  it('resumes with the same id and text', async () => {
     const { phone, id } = await restartDuringBroadcast();
 
     await pressControl('Resume');
 
-    expect(phone.services.broadcast.store.getState().activeBroadcast).toMatchObject({ id, text: 'Injured' });
+    expect(getRevision(phone)).toMatchObject({ id, text: 'Injured' });
+    expect(screen.getByRole('heading', { name: 'Sending' })).toBeOnTheScreen();
   });
 
-  it('offers "Safe" when it is dismissed', async () => {
+  it('is closed by "Safe" after a confirmation', async () => {
     const { phone, id } = await restartDuringBroadcast();
-    await pressControl('Dismiss');
+    await pressControl('I’m safe');
 
     await pressControl('Send “Safe”');
 
-    expect(phone.services.broadcast.store.getState().activeBroadcast).toMatchObject({ id, text: 'Safe' });
+    expect(getRevision(phone)).toMatchObject({ id, kind: 'safe' });
   });
 
-  it('is not offered again after it was dismissed', async () => {
+  it('stays dismissed after a restart', async () => {
     const { phone } = await restartDuringBroadcast();
     await pressControl('Dismiss');
 
     await relaunchApp(phone);
 
-    expect(screen.queryByText('Sending was interrupted')).toBeNull();
+    expect(screen.queryByText('Injured')).toBeNull();
+  });
+
+  it('shows a reply that arrived after Stop, also after a restart', async () => {
+    const [phone, peer] = createPhones(2);
+    const id = await sendByMesh(phone, 'Injured');
+    phone.services.broadcast.stopBroadcast();
+    peer.services.replies.sendReply(id, 'reported');
+    await advanceTime(2000);
+
+    await relaunchApp(phone);
+
+    expect(screen.getByText(/Someone says: I told emergency services · just now/)).toBeOnTheScreen();
+  });
+
+  it('states that nothing is sent while the radios are off', async () => {
+    const phone = createPhone({ permissionAnswer: 'refused' });
+    await sendByMesh(phone, 'Injured');
+
+    await renderApp('/', phone);
+
+    expect(screen.getByText(/^Not sending: Mesh unavailable/)).toBeOnTheScreen();
   });
 });
 

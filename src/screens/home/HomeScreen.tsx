@@ -24,6 +24,7 @@ export function HomeScreen(): ReactNode {
       title={t('home.title')}
       headerAccessory={<MeshBadge />}
       hasBackButton={false}
+      hasOwnScroll
       ownActivity={isBroadcastOnCard ? 'broadcast' : 'beacon'}
       actions={
         <>
@@ -32,12 +33,17 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      <IncidentCard />
-      {!isStoragePersistent && (
-        <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
-      )}
-      <LocationCard />
-      <TileGrid />
+      <TileGrid
+        header={
+          <>
+            <IncidentCard />
+            {!isStoragePersistent && (
+              <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
+            )}
+            <LocationCard />
+          </>
+        }
+      />
     </AppScreen>
   );
 }

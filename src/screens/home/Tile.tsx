@@ -12,33 +12,42 @@ import { useTheme } from '../../ui/theme';
 import { sizes, spacing, textVariants } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { TILE_REGISTRY } from '../shared/tileRegistry';
+import { TILE_GROUPS } from './tileRows';
 
-interface Props {
+const ICON_TONES = { signal: 'accent', message: 'primary', other: 'secondary' } as const;
+
+/** `segment` is a borderless part of its row's card. `wide` has the icon beside the text. */
+export type TileShape = 'card' | 'segment' | 'wide';
+
+export interface TileProps {
   id: TileId;
+  shape: TileShape;
+  /** Omits the detail line. */
+  isCompact: boolean;
   /** Replaces the tile's fixed detail. */
   detail?: string;
   badge?: { text: string; label: string };
-  /** Omits the detail line. */
-  isCompact: boolean;
 }
 
-export function Tile({ id, detail: liveDetail, badge, isCompact }: Props): ReactNode {
+export function Tile({ id, shape, isCompact, detail: liveDetail, badge }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const cardStyle = useCardStyle();
   const { icon, route, preview } = TILE_REGISTRY[id];
   const title = t(`home.tiles.${id}.title`);
   const detail = liveDetail ?? t(`home.tiles.${id}.detail`);
+  const align = shape === 'segment' ? 'center' : undefined;
+  const isWide = shape === 'wide';
 
   return (
     <Touchable
       label={[title, detail, badge?.label]}
       onPress={() => router.navigate(route)}
-      style={[cardStyle, styles.tile, isCompact && styles.compactTile, isTextLarge && styles.rowTile]}
+      style={[shape !== 'segment' && cardStyle, styles.tile, isCompact && styles.compactTile, styles[shape]]}
     >
-      <Icon icon={icon} size={isCompact ? 'medium' : 'large'} tone="accent" />
-      <View style={isTextLarge && styles.rowTexts}>
-        <Text variant={isCompact && !isTextLarge ? 'caption' : 'compact'} weight="bold">
+      <Icon icon={icon} size={isCompact || isWide ? 'medium' : 'large'} tone={ICON_TONES[TILE_GROUPS[id]]} />
+      <View style={isWide ? styles.wideTexts : styles.texts}>
+        <Text variant={isCompact && !isWide ? 'caption' : 'compact'} weight="bold" align={align}>
           {title}
         </Text>
         {!isCompact && preview && (
@@ -47,7 +56,7 @@ export function Tile({ id, detail: liveDetail, badge, isCompact }: Props): React
           </View>
         )}
         {!isCompact && !preview && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" align={align}>
             {detail}
           </Text>
         )}
@@ -62,15 +71,19 @@ export function Tile({ id, detail: liveDetail, badge, isCompact }: Props): React
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
-  compactTile: {
-    minHeight: sizes.rescueTarget,
-    gap: spacing.xs,
-    padding: spacing.sm,
-    paddingVertical: spacing.sm - 1,
+  tile: { flex: 1, minHeight: sizes.rescueTarget, gap: spacing.sm },
+  compactTile: { gap: spacing.xs, padding: spacing.sm, paddingVertical: spacing.sm - 1 },
+  card: { justifyContent: 'space-between' },
+  segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  wide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  rowTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.md },
-  rowTexts: { flex: 1 },
+  texts: { alignSelf: 'stretch' },
+  wideTexts: { flex: 1 },
   preview: { height: textVariants.caption.lineHeight, justifyContent: 'center' },
-  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  badge: { position: 'absolute', top: spacing.xs, end: spacing.xs },
 });

@@ -15,14 +15,18 @@ const MIN_CODE_SIZE = 160;
 interface Props extends Pick<ComponentProps<typeof AppScreen>, 'actions' | 'children'> {
   codes: readonly QrCode[];
   text: string;
+  /** The height to leave in view below the code, for the first of `children`. */
+  reservedHeight?: number;
 }
 
 /** Shows codes as large as they fit whole, also when toasts and activity bars take height. */
-export function CodeScreen({ codes, text, actions, children }: Props): ReactNode {
+export function CodeScreen({ codes, text, reservedHeight = 0, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(height);
-  const size = Math.floor(Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight)));
+  const size = Math.floor(
+    Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight - reservedHeight)),
+  );
 
   return (
     <AppScreen

@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { MessageLocation } from '../../core/message/message';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { CarouselMessage } from '../../services/sending/createQrCarousel';
@@ -9,8 +10,8 @@ import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { CoordinateLines } from '../shared/CoordinateLines';
 import { LocationWarning } from '../shared/LocationWarning';
-import { useCoordinatesText } from '../shared/useCoordinatesText';
 import { useLocationProblem } from '../shared/useLocationProblem';
 import { useSentLocationText } from '../shared/useSentLocationText';
 import { useServices } from '../shared/useServices';
@@ -43,13 +44,10 @@ function PendingLocation(): ReactNode {
 
 /** For a helper without the app, who reads or photographs them. */
 function ReadableCoordinates({ location, label }: { location: MessageLocation; label: string }): ReactNode {
-  const coordinatesText = useCoordinatesText(location);
   const qualityText = useSentLocationText(location);
   return (
     <Column align="center">
-      <Text variant="title" tone="accent" align="center">
-        {coordinatesText}
-      </Text>
+      <CoordinateLines coordinates={formatDecimalDegrees(location)} align="center" />
       <Text variant="detail" tone="secondary" align="center">
         {joinDetails(label, qualityText)}
       </Text>

@@ -18,6 +18,9 @@ import { useServices } from '../shared/useServices';
 import { CodeScreen } from './CodeScreen';
 import { LocationStatus } from './LocationStatus';
 
+/** The part indicator and two lines of coordinates. */
+const COORDINATES_HEIGHT = 112;
+
 function MakerButton(): ReactNode {
   const { t } = useTranslation();
   const { isProHidden, proBadge, requirePro } = useProGate();
@@ -88,7 +91,7 @@ export function QrScreen(): ReactNode {
 
   const text = translateMessageText(t, message.text);
   return (
-    <CodeScreen codes={codes} text={text}>
+    <CodeScreen codes={codes} text={text} reservedHeight={message.location ? COORDINATES_HEIGHT : 0}>
       <LocationStatus message={message} />
       <MessageHeading
         align="center"

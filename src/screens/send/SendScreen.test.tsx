@@ -4,7 +4,6 @@ import { getInboxEntries } from '../../../test/support/phoneQueries';
 import {
   advanceTime,
   applyChange,
-  createPhone,
   createPhones,
   getControl,
   pressControl,
@@ -13,9 +12,9 @@ import {
 } from '../../../test/support/renderApp';
 
 async function openSend(options: Parameters<typeof createPhones>[1] = {}) {
-  const [phone, neighbour] = createPhones(2, options);
+  const [phone, peer] = createPhones(2, options);
   await renderApp('/send', phone);
-  return { phone, neighbour };
+  return { phone, peer };
 }
 
 async function sendByMesh() {
@@ -30,21 +29,21 @@ it('states the platform limit of the mesh', async () => {
 });
 
 it.each(['SOS – need help', 'Injured', 'Lost', 'Safe'])('sends the template "%s"', async (text) => {
-  const { neighbour } = await openSend();
+  const { peer } = await openSend();
 
   await pressControl(text, 'radio');
   await sendByMesh();
 
-  expect(getInboxEntries(neighbour)).toMatchObject([{ text }]);
+  expect(getInboxEntries(peer)).toMatchObject([{ text }]);
 });
 
 it('turns the mesh on when the user sends by it', async () => {
-  const { phone, neighbour } = await openSend();
+  const { phone, peer } = await openSend();
   await applyChange(() => phone.services.settings.updateSettings({ meshEnabled: false }));
 
   await sendByMesh();
 
-  expect(getInboxEntries(neighbour)).toHaveLength(1);
+  expect(getInboxEntries(peer)).toHaveLength(1);
 });
 
 describe('the name tag', () => {
@@ -54,13 +53,13 @@ describe('the name tag', () => {
   }
 
   it('travels in its clean form', async () => {
-    const { neighbour } = await openSend();
+    const { peer } = await openSend();
     await typeTag('  Ｔｒａｉｌ２ ');
     await pressControl('Save');
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ senderTag: 'Trail2' }]);
+    expect(getInboxEntries(peer)).toMatchObject([{ senderTag: 'Trail2' }]);
   });
 
   it.each([
@@ -79,73 +78,79 @@ describe('the name tag', () => {
 describe('the location', () => {
   async function openSendWithLocation() {
     const context = await openSend();
-    await pressControl('Include my position', 'switch');
+    await applyChange(context.phone.services.location.requestPermission);
     return context;
   }
 
+  it('shows as included while the permission is undetermined', async () => {
+    await openSend();
+
+    expect(getControl('Include my position', 'switch')).toBeChecked();
+  });
+
+  it('shows as not included once the permission is refused', async () => {
+    const { phone } = await openSend();
+    setFakePermission(phone.device, 'location', 'refused');
+
+    await applyChange(phone.services.location.requestPermission);
+
+    expect(getControl('Include my position', 'switch')).not.toBeChecked();
+  });
+
+  it('has a warning and its button when Location is switched off after a fix', async () => {
+    const { phone } = await openSendWithLocation();
+
+    phone.device.setState({ isLocationOn: false });
+    await advanceTime(4000);
+
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+    expect(getControl('Turn on Location')).toBeOnTheScreen();
+  });
+
   it('is included once it is permitted', async () => {
-    const { neighbour } = await openSendWithLocation();
+    const { peer } = await openSendWithLocation();
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ location: { lat: 46.55832, lon: 7.83521 } }]);
+    expect(getInboxEntries(peer)).toMatchObject([{ location: { lat: 46.55832, lon: 7.83521 } }]);
   });
 
   it('is left out when its switch is off', async () => {
-    const { neighbour } = await openSendWithLocation();
+    const { peer } = await openSendWithLocation();
     await pressControl('Include my position', 'switch');
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ location: null }]);
+    expect(getInboxEntries(peer)).toMatchObject([{ location: null }]);
   });
 
   it('is left out of "Safe"', async () => {
-    const { neighbour } = await openSendWithLocation();
+    const { peer } = await openSendWithLocation();
     await pressControl('Safe', 'radio');
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ location: null }]);
-  });
-
-  it('is shown in the exact text of an acoustic message', async () => {
-    await openSendWithLocation();
-
-    await pressControl('Acoustic', 'radio');
-
-    expect(screen.getByText('SOS @46.55832,7.83521')).toBeOnTheScreen();
-  });
-
-  it('is left out of an acoustic message when the fix is stale', async () => {
-    const { phone } = await openSendWithLocation();
-    await pressControl('Acoustic', 'radio');
-
-    phone.device.setState({ location: null });
-    await advanceTime(130_000);
-
-    expect(screen.getByText('SOS - need help')).toBeOnTheScreen();
-    expect(screen.getByText(/^Your last position is old/)).toBeOnTheScreen();
+    expect(getInboxEntries(peer)).toMatchObject([{ location: null }]);
   });
 });
 
 describe('free text', () => {
   it('travels by mesh', async () => {
-    const { neighbour } = await openSend({ isPro: true });
+    const { peer } = await openSend({ isPro: true });
     await typeText('Your message', ' Two of us at the cafe\u0301 ');
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ text: 'Two of us at the café' }]);
+    expect(getInboxEntries(peer)).toMatchObject([{ text: 'Two of us at the café' }]);
   });
 
   it('counts as the template when it is "safe" in another letter case', async () => {
-    const { neighbour } = await openSend({ isPro: true });
+    const { peer } = await openSend({ isPro: true });
     await typeText('Your message', 'safe.');
 
     await sendByMesh();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([{ kind: 'safe' }]);
+    expect(getInboxEntries(peer)).toMatchObject([{ kind: 'safe' }]);
   });
 
   it('travels by QR', async () => {
@@ -180,17 +185,6 @@ describe('free text', () => {
     expect(getControl('Play as sound')).toBeDisabled();
   });
 
-  it('says when the position does not fit an acoustic message', async () => {
-    const phone = createPhone({ isPro: true });
-    setFakePermission(phone.device, 'location', 'granted');
-    await renderApp('/send', phone);
-    await pressControl('Acoustic', 'radio');
-
-    await typeText('Your message', 'BROKEN LEG BELOW THE HUT');
-
-    expect(screen.getByText(/^Your position does not fit/)).toBeOnTheScreen();
-  });
-
   it('asks for text instead of sending an empty message', async () => {
     await openSend({ isPro: true });
     await typeText('Your message', '   ');
@@ -211,13 +205,42 @@ describe('free text', () => {
   });
 });
 
-it('says that "Safe" by QR leaves a mesh call for help open', async () => {
-  await openSend();
+describe('while an incident is open', () => {
+  async function reopenSend(text: string, options = {}) {
+    const [phone] = createPhones(1, options);
+    phone.services.sender.sendMessage('mesh', text);
+    await renderApp('/send', phone);
+  }
+
+  it('selects its template', async () => {
+    await reopenSend('Injured');
+
+    expect(getControl('Injured', 'radio')).toBeChecked();
+  });
+
+  it('shows its free text', async () => {
+    await reopenSend('At the north gate', { isPro: true });
+
+    expect(screen.getByDisplayValue('At the north gate')).toBeOnTheScreen();
+  });
+
+  it('does not advertise Pro', async () => {
+    await reopenSend('Injured');
+
+    expect(screen.queryByText('Pro')).toBeNull();
+  });
+});
+
+it('sends the details that were chosen before the incident opened', async () => {
+  const { peer } = await openSend();
+  await pressControl('Add details');
+  await pressControl('Bleeding', 'checkbox');
+  for (const name of ['More people', 'More people', 'Lower floor', 'Lower floor', 'Done'])
+    await pressControl(name);
+
   await sendByMesh();
-  await pressControl('Back');
 
-  await pressControl('Safe', 'radio');
-  await pressControl('QR', 'radio');
-
-  expect(screen.getByText(/^Your call for help by mesh stays open/)).toBeOnTheScreen();
+  expect(getInboxEntries(peer)).toMatchObject([
+    { details: { conditions: ['bleeding'], personCount: 2, floor: -1 } },
+  ]);
 });

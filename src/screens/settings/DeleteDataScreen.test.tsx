@@ -35,7 +35,7 @@ it('says that the random ids remain', async () => {
   expect(screen.getByText(/Random message numbers stay for 24 hours/)).toBeOnTheScreen();
 });
 
-it('offers "Safe" instead of the deletion while a call for help is open', async () => {
+it('offers "Safe" instead of the deletion while an incident is open', async () => {
   await openDuringBeacon();
 
   expect(getControl('Send “Safe” first')).toBeOnTheScreen();
@@ -67,15 +67,15 @@ it('warns while "Safe" has reached no phone', async () => {
   expect(screen.getByText('“Safe” has reached no phone yet')).toBeOnTheScreen();
 });
 
-it('confirms that "Safe" reached a neighbour', async () => {
-  const [phone, neighbour] = createPhones(2);
+it('confirms that "Safe" reached a peer', async () => {
+  const [phone, peer] = createPhones(2);
   await openDuringBeacon(phone);
 
   await pressControl('Send “Safe” first');
   await advanceTime(3000);
 
   expect(screen.getByText('“Safe” reached 1 phone')).toBeOnTheScreen();
-  expect(neighbour.services.database.getRows('SELECT safe FROM InboxMessage')).toEqual([{ safe: 1 }]);
+  expect(peer.services.inbox.store.getState().entries).toMatchObject([{ kind: 'safe' }]);
 });
 
 it('says that nothing was deleted when the disk is full', async () => {
