@@ -1,5 +1,6 @@
 import type { SeededRandom } from '../../../dev/meshSimulation/createSeededRandom';
 import { decodeFrame } from '../../../src/core/mesh/frame';
+import { computeShortId } from '../../../src/core/mesh/shortId';
 import type { Clock } from '../../../src/ports/Clock';
 import type { Ports } from '../../../src/ports/Ports';
 import { createServices, type Services } from '../../../src/services/createServices';
@@ -77,13 +78,16 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     });
   }
 
-  const messageIds = new Set<string>();
+  const messageIdsByShortId = new Map<string, string>();
   hardware.bus.subscribeToSentFrames(({ senderId, bytes }) => {
     const frame = decodeFrame(bytes);
-    if (frame.kind === 'packet' && frame.packet.replyTo === undefined) messageIds.add(frame.packet.id);
-    if (frame.kind !== 'summary' || senderId !== hardware.phoneId) return;
-    for (const [id] of frame.entries) {
-      if (messageIds.has(id) && !inboxRecord.knownIds.has(id)) inboxRecord.droppedIds.add(id);
+    if (frame.kind === 'packet' && frame.packet.replyTo === undefined) {
+      messageIdsByShortId.set(computeShortId(frame.packet.id), frame.packet.id);
+    }
+    if (!('entries' in frame) || senderId !== hardware.phoneId) return;
+    for (const { shortId } of frame.entries) {
+      const id = messageIdsByShortId.get(shortId);
+      if (id !== undefined && !inboxRecord.knownIds.has(id)) inboxRecord.droppedIds.add(id);
     }
   });
 

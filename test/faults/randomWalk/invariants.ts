@@ -8,6 +8,8 @@ import type { WalkPhone } from './createWalkPhone';
 const INJECTED_ERROR =
   /disk is full|a call holds the audio|torch is absent|microphone permission|fake store returned/;
 
+const MAX_ROW_COUNT = 10_000;
+
 function stopActivities({ services, hardwareTester, screenCleanups }: WalkPhone) {
   screenCleanups.splice(0).forEach((cleanUp) => cleanUp());
   hardwareTester.stopTest();
@@ -60,8 +62,8 @@ export function expectNoDuplicateEntry(phone: WalkPhone) {
 /** Every message that a phone is relaying has reached each phone, in its latest revision. */
 export function expectConvergedInboxes(phones: WalkPhone[]) {
   const relayedPackets = phones
-    .flatMap(({ services }) => readStoredPackets(services.database, { isOwn: false }))
-    .filter(({ createdAtMs }) => Date.now() - createdAtMs < HOUR_MS)
+    .flatMap(({ services }) => readStoredPackets(services.database, '', MAX_ROW_COUNT))
+    .filter(({ createdAtSteadyMs, isOffered }) => isOffered && Date.now() - createdAtSteadyMs < HOUR_MS)
     .map(({ packet }) => packet)
     .filter(({ replyTo, ttl }) => replyTo === undefined && ttl > 1);
 
