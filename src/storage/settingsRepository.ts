@@ -10,6 +10,8 @@ export interface Settings {
   emergencyNumber: string | null;
   /** The country in which `emergencyNumber` was chosen. */
   emergencyNumberCountryCode: string | null;
+  /** The recipient of "Text for help", in E.164 form. */
+  contactNumber: string | null;
   senderTag: string;
   meshEnabled: boolean;
   locationIncluded: boolean;
@@ -34,6 +36,7 @@ const DEFAULT_SETTINGS: Settings = {
   accentHex: null,
   emergencyNumber: null,
   emergencyNumberCountryCode: null,
+  contactNumber: null,
   senderTag: '',
   meshEnabled: true,
   locationIncluded: true,
@@ -42,13 +45,13 @@ const DEFAULT_SETTINGS: Settings = {
 };
 
 const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
-  senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds`;
+  contactNumber, senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds`;
 
 /** A damaged tile list reads as the default layout, so that it costs no other setting. */
 export function readSettings(database: Database): Settings {
   const [row] = database.getRows<SettingsRow>(
     `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
-       senderTag, meshEnabled, locationIncluded,
+       contactNumber, senderTag, meshEnabled, locationIncluded,
        iif(json_valid(homeLayout), homeLayout, '[]') AS homeLayout,
        iif(json_valid(hiddenTileIds), hiddenTileIds, '[]') AS hiddenTileIds
      FROM Settings`,
@@ -64,12 +67,13 @@ export function readSettings(database: Database): Settings {
 }
 
 export function writeSettings(database: Database, settings: Settings): void {
-  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
+  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
     settings.safetyAckAt,
     settings.noticeVersion,
     settings.accentHex,
     settings.emergencyNumber,
     settings.emergencyNumberCountryCode,
+    settings.contactNumber,
     settings.senderTag,
     Number(settings.meshEnabled),
     Number(settings.locationIncluded),

@@ -71,6 +71,7 @@ describe('a launch on the dump', () => {
       accentHex: '#00E5FF',
       emergencyNumber: '1414',
       emergencyNumberCountryCode: null,
+      contactNumber: null,
       senderTag: 'Trail2',
       meshEnabled: true,
       locationIncluded: true,

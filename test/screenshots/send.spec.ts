@@ -85,3 +85,8 @@ describeScreen('home-incident-stopped', { device: LOCATED }, async (phone, { cap
   await phone.restartApp();
   await phone.getByRole('button', { name: 'Resume' }).waitFor();
 });
+
+describeScreen('settings-contact', { route: '/settings' }, async (phone) => {
+  await phone.getByRole('button', { name: 'Contact for help' }).click();
+  await phone.getByLabel('Mobile number').fill('079 123 45 67');
+});

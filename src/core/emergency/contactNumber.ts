@@ -6,19 +6,16 @@ export type ContactNumberError = PhoneNumberError | { reason: 'unknown-country' 
 export type ParsedContactNumber =
   { isValid: true; phoneNumber: string } | { isValid: false; error: ContactNumberError };
 
-/**
- * Returns the number in E.164 form, which works from any country. A number typed without a country code
- * takes that of the first of `countryCodes` in which it is valid.
- */
-export function parseContactNumber(input: string, countryCodes: readonly string[]): ParsedContactNumber {
+/** Returns the number in E.164 form, which works from any country. `regionCode` applies if it has no country code. */
+export function parseContactNumber(input: string, regionCode: string | null): ParsedContactNumber {
   const parsed = parsePhoneNumber(input);
   if (!parsed.isValid) return parsed;
   const digits = parsed.phoneNumber;
-  const candidates = [
-    ...countryCodes.filter(isSupportedCountry).map((country) => parsePhoneNumberFromString(digits, country)),
-    // People also write the international prefix as 00 where the network's own prefix differs.
-    parsePhoneNumberFromString(digits.replace(/^00/, '+')),
-  ];
+  const region = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
+  // People also write the international prefix as 00 in a region whose own prefix differs.
+  const candidates = [digits, digits.replace(/^00/, '+')].map((text) =>
+    parsePhoneNumberFromString(text, region),
+  );
   const phoneNumber = candidates.find((candidate) => candidate?.isValid())?.number;
   if (phoneNumber !== undefined) return { isValid: true, phoneNumber };
   return { isValid: false, error: { reason: digits.startsWith('+') ? 'invalid-number' : 'unknown-country' } };

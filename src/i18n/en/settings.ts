@@ -95,7 +95,7 @@ export const settings = {
       'Light, sound and sending end. The mesh stays off until you confirm the safety notice again.',
     keptTitle: 'What remains',
     keptBody:
-      'Random message numbers stay for 24 hours, so that nearby phones do not refill your inbox. They hold no text, name or position. Other phones keep what you sent them.',
+      'Random message numbers stay for 3 days, so that nearby phones do not refill your inbox. They hold no text, name or position. Other phones keep what you sent them.',
     confirm: 'Hold to delete',
     done: 'All data was deleted.',
     openTitle: 'Your call for help is still open',

@@ -98,7 +98,7 @@ export const settings: SpanishTexts['settings'] = {
       'Se detienen la luz, el sonido y los envíos. La malla queda desactivada hasta que aceptes de nuevo el aviso de seguridad.',
     keptTitle: 'Qué se conserva',
     keptBody:
-      'Los números aleatorios de los mensajes se guardan 24 horas, para que otros teléfonos no vuelvan a llenar tu buzón. No contienen texto, nombre ni ubicación. Los demás teléfonos conservan lo que les enviaste.',
+      'Los números aleatorios de los mensajes se guardan 3 días, para que otros teléfonos no vuelvan a llenar tu buzón. No contienen texto, nombre ni ubicación. Los demás teléfonos conservan lo que les enviaste.',
     confirm: 'Mantén para borrar',
     done: 'Se borraron todos los datos.',
     openTitle: 'Tu petición de ayuda sigue abierta',

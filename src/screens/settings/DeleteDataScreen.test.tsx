@@ -32,7 +32,7 @@ it('deletes nothing after a short press', async () => {
 it('says that the random ids remain', async () => {
   await renderApp(ROUTE);
 
-  expect(screen.getByText(/Random message numbers stay for 24 hours/)).toBeOnTheScreen();
+  expect(screen.getByText(/Random message numbers stay for 3 days/)).toBeOnTheScreen();
 });
 
 it('offers "Safe" instead of the deletion while an incident is open', async () => {

@@ -13,6 +13,7 @@ import { AppScreen } from '../shared/AppScreen';
 import { SenderTagRow } from '../shared/SenderTagRow';
 import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
 import { useReadinessChecks } from '../shared/useReadinessChecks';
+import { ContactRow } from './ContactRow';
 import { MeshSwitch } from './MeshSwitch';
 import { ProSection } from './ProSection';
 
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
             value={primaryNumber}
             onPress={() => router.navigate('/settings/emergency-number')}
           />
+          <ContactRow />
           <SenderTagRow />
           <MeshSwitch />
         </Section>

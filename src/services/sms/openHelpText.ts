@@ -53,10 +53,10 @@ function createBody(dependencies: Dependencies, batteryPercent: number | null): 
 
 /** Opens the system's SMS composer. It reports only a failure, since no platform confirms delivery. Never rejects. */
 export async function openHelpText(dependencies: Dependencies): Promise<void> {
-  const { errorReporter, ports, t, toasts } = dependencies;
+  const { errorReporter, ports, settings, t, toasts } = dependencies;
   const body = createBody(dependencies, await readBatteryPercent(dependencies));
   try {
-    await ports.systemApps.openSmsComposer({ recipient: null, body });
+    await ports.systemApps.openSmsComposer({ recipient: settings.store.getState().contactNumber, body });
   } catch (error) {
     errorReporter.logError('openSmsComposer', error);
     toasts.showToast({ tone: 'error', title: t('sms.failed'), detail: t('sms.failedDetail') });

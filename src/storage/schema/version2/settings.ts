@@ -1,6 +1,7 @@
 // SQL cannot read the device's region, so the country service sets the country of a version 1 number.
 export const SETTINGS_MIGRATION = `
   ALTER TABLE Settings ADD COLUMN emergencyNumberCountryCode TEXT;
+  ALTER TABLE Settings ADD COLUMN contactNumber TEXT;
   CREATE TABLE CountryChoice (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     countryCode TEXT NOT NULL,
