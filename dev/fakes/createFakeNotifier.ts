@@ -31,7 +31,7 @@ export function createFakeNotifier(device: FakeDevice, systemClock: Clock): Noti
   }
 
   return {
-    postNotification: async (request) => {
+    postNotification: (request) => {
       removeNotification(request.kind);
       deliverNotification(request);
       cancelFunctionsByKind.set(
@@ -40,7 +40,11 @@ export function createFakeNotifier(device: FakeDevice, systemClock: Clock): Noti
           systemClock.startTimeout(() => deliverNotification(request), delayMs),
         ),
       );
+      return Promise.resolve();
     },
-    dismissNotification: async (kind) => (kind ? [kind] : KINDS).forEach(removeNotification),
+    dismissNotification: (kind) => {
+      (kind ? [kind] : KINDS).forEach(removeNotification);
+      return Promise.resolve();
+    },
   };
 }

@@ -14,7 +14,8 @@ const MIN_REPEAT_DELAY_MS = 1000;
 const MAX_REPEAT_DELAY_MS = 120_000;
 
 function validateRepeatDelays(delaysMs: readonly number[]): void {
-  const isInRange = (delayMs: number) => delayMs >= MIN_REPEAT_DELAY_MS && delayMs <= MAX_REPEAT_DELAY_MS;
+  const isInRange = (delayMs: number): boolean =>
+    delayMs >= MIN_REPEAT_DELAY_MS && delayMs <= MAX_REPEAT_DELAY_MS;
   if (delaysMs.length <= MAX_REPEAT_COUNT && delaysMs.every(isInRange)) return;
   throw new RangeError(
     `repeatDelaysMs must have at most ${MAX_REPEAT_COUNT} values from ${MIN_REPEAT_DELAY_MS} to ${MAX_REPEAT_DELAY_MS}; received [${delaysMs.join(', ')}]`,

@@ -9,6 +9,7 @@ import { PermissionResetModule } from '../../modules/permission-reset';
 import { createPermissions } from './createPermissions';
 
 jest.mock('expo', () => ({
+  PermissionStatus: { DENIED: 'denied' },
   requireNativeModule: () => ({
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),

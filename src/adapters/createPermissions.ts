@@ -1,4 +1,4 @@
-import type { PermissionResponse } from 'expo';
+import { type PermissionResponse, PermissionStatus as ExpoPermissionStatus } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
@@ -34,7 +34,7 @@ function createExpoHandler(
     requestPermission: async () => {
       const response = await requestResponse();
       // iOS can answer `undetermined` without a prompt while Bluetooth is off.
-      wasRefused = response.status === 'denied';
+      wasRefused = response.status === ExpoPermissionStatus.DENIED;
       return toStatus(response);
     },
   };

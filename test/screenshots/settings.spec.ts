@@ -100,6 +100,11 @@ describeScreen(
   async (phone, { captureState }) => {
     await captureState('readiness');
 
+    await phone
+      .getByText('Keep permissions', { exact: true })
+      .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+    await captureState('readiness-reset-exemption');
+
     await phone.setDevice({ isBluetoothOn: false, audioRoute: 'external', permissionAnswer: 'refused' });
     await pressButton(phone, /^Location/);
     await phone.getByText('Not on the loudspeaker').waitFor();
