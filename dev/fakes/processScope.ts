@@ -1,5 +1,13 @@
+import { setMaxListeners } from 'node:events';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../src/ports/Clock';
+
+/** Aborting the controller kills the process. */
+export function createProcessLifetime(): AbortController {
+  const lifetime = new AbortController();
+  setMaxListeners(Infinity, lifetime.signal);
+  return lifetime;
+}
 
 /** Returns a clock whose timers stop firing once `signal` is aborted, as those of a killed process do. */
 export function createProcessClock(signal: AbortSignal, clock: Clock): Clock {
