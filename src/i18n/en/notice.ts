@@ -9,7 +9,7 @@ export const notice = {
   dataBody: {
     ios: 'No account and no ads. Only what you send reaches nearby phones.',
     android:
-      'No account and no ads. Only what you send reaches nearby phones. Google’s Nearby service, which links them, reports its own usage statistics unless you turn off Usage & diagnostics in your Google settings.',
+      'No account and no ads. Only what you send reaches nearby phones. While you send or watch the Mesh tab, Google’s Nearby service also runs. It reports its own usage statistics unless you turn off Usage & diagnostics in your Google settings.',
   },
   acknowledge: 'I understand',
 } as const;

@@ -11,7 +11,7 @@ export const notice: SpanishTexts['notice'] = {
   dataBody: {
     ios: 'Sin cuenta ni anuncios. A los teléfonos cercanos solo llega lo que tú envías.',
     android:
-      'Sin cuenta ni anuncios. A los teléfonos cercanos solo llega lo que tú envías. El servicio Nearby de Google, que los conecta, envía sus propias estadísticas de uso, salvo que desactives Uso y diagnóstico en tus ajustes de Google.',
+      'Sin cuenta ni anuncios. A los teléfonos cercanos solo llega lo que tú envías. Mientras envías o miras la pestaña Malla, también funciona el servicio Nearby de Google. Envía sus propias estadísticas de uso, salvo que desactives Uso y diagnóstico en tus ajustes de Google.',
   },
   acknowledge: 'Entendido',
 };
