@@ -1,5 +1,5 @@
 const DEVICE_LIBRARIES =
-  'node_modules/expo-(audio|battery|brightness|camera|clipboard|crypto|file-system|haptics|iap|keep-awake|localization|location|sqlite)/';
+  'node_modules/expo-(audio|battery|brightness|camera|clipboard|crypto|file-system|haptics|iap|keep-awake|localization|location|sqlite|task-manager)/';
 
 /** Forbids imports from `src/<layer>` into every layer that is not in `allowedLayers`. */
 function restrictLayer(layer, allowedLayers) {

@@ -8,9 +8,11 @@ import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
+import { Pair } from '../../ui/layout';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
+import { TextForHelpButton } from '../shared/TextForHelpButton';
 import { useDisplayLock } from '../shared/useDisplayLock';
 import { type LocationProblem, useLocationProblem } from '../shared/useLocationProblem';
 import { useServices } from '../shared/useServices';
@@ -37,7 +39,10 @@ export function LocationScreen(): ReactNode {
       headerAccessory={status === 'located' && <StatusBadge text={t('location.live')} />}
       actions={
         <>
-          <CallButton />
+          <Pair>
+            <TextForHelpButton />
+            <CallButton />
+          </Pair>
           {!fix && problem?.action && <Button variant="primary" {...problem.action} />}
         </>
       }
