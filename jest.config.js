@@ -55,12 +55,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      transform: {
-        '\\.(ts|m?js)$': [
-          'babel-jest',
-          { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } },
-        ],
-      },
+      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/', '<rootDir>/benchmarks/night/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakeTimers.ts'],
