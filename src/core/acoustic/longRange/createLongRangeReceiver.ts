@@ -6,6 +6,7 @@ import { getLongRangeSymbolCount, LONG_RANGE_CODE } from './longRangeFrame';
 
 const PROFILE: DecoderProfile = {
   code: LONG_RANGE_CODE,
+  rowsPerSymbol: 4,
   fftLength: 512,
   marginColumnCount: 4,
   echoPersistence: 0.6,

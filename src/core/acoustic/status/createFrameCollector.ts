@@ -12,7 +12,7 @@ const MIN_PARTIAL_SYNC_SCORE = -9;
 /** The sync score from which a frame counts as detected, so that it shows progress and can be faint. */
 const DETECTION_SCORE = 16;
 /** Candidates that start within this many rows of each other are alignments of one frame. */
-const SAME_FRAME_ROW_COUNT = 8;
+const SAME_FRAME_ROW_COUNT = 6;
 const MAX_CAPTURE_COUNT = 8;
 
 interface Capture extends Reception {

@@ -3,6 +3,7 @@ import { STATUS_CODE } from './statusFrame';
 
 export const STATUS_PROFILE: DecoderProfile = {
   code: STATUS_CODE,
+  rowsPerSymbol: 3,
   fftLength: 1024,
   marginColumnCount: 6,
   echoPersistence: 0.35,

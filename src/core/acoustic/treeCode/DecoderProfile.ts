@@ -3,6 +3,8 @@ import type { TreeCode } from './treeCode';
 /** The parameters of the shared decoder for one frame format. */
 export interface DecoderProfile {
   code: TreeCode;
+  /** Spectrogram rows per symbol. It divides the number of baseband blocks in a symbol. */
+  rowsPerSymbol: number;
   /** A power of two that covers one symbol of baseband samples and puts every tone on a bin. */
   fftLength: number;
   /** Columns beyond the outermost tones, for Doppler shift. */

@@ -2,7 +2,7 @@ import { createSpectrogram } from './createSpectrogram';
 import { createSyncDetector, type SyncCandidate } from './createSyncDetector';
 import type { DecoderProfile } from './DecoderProfile';
 import { createDopplerGrids } from './dopplerGrid';
-import { createEchoModel, LOOKAHEAD_ROW_COUNT, scoreWithoutEcho } from './roomModels';
+import { createEchoModel, LOOKAHEAD_SYMBOL_COUNT, scoreWithoutEcho } from './roomModels';
 
 /** Reads the symbols of one sync candidate in order, from its first sync tone. */
 export interface SymbolReader {
@@ -15,9 +15,9 @@ export interface SymbolReader {
 export type FrameFinder = (block: Float64Array) => SymbolReader[];
 
 export function createFrameFinder(profile: DecoderProfile): FrameFinder {
-  const { syncTones, toneCount } = profile.code;
+  const { toneCount } = profile.code;
   const spectrogram = createSpectrogram(profile);
-  const search = { spectrogram, syncTones, grids: createDopplerGrids(profile) };
+  const search = { profile, spectrogram, grids: createDopplerGrids(profile) };
   const syncDetectors = [
     createSyncDetector({
       ...search,
@@ -37,7 +37,7 @@ export function createFrameFinder(profile: DecoderProfile): FrameFinder {
 
     function readSymbol(): Float64Array | null {
       const row = Math.round(startRow + symbolCount * grid.rowsPerSymbol);
-      if (row + LOOKAHEAD_ROW_COUNT > newestRow) return null;
+      if (row + LOOKAHEAD_SYMBOL_COUNT * profile.rowsPerSymbol > newestRow) return null;
       symbolCount++;
       const getLikelihood = roomModel(spectrogram, row);
       const likelihoods = new Float64Array(toneCount);

@@ -16,43 +16,42 @@ const MIN_ENERGY = 1e-30;
 /** Divides each energy, in place, by the noise level around it, so that noise has a mean of about 1. */
 export type NoiseNormalizer = (energies: Float64Array) => void;
 
-/** Writes the mean of each column's neighbours to `levels`. The row is mirrored at both ends. */
-function measureLocalLevels(energies: Float64Array, levels: Float64Array): void {
+/** Writes the running total of `energies` to `totals`. The row is mirrored at both ends. */
+function accumulateEnergies(energies: Float64Array, totals: Float64Array): void {
   const lastColumn = energies.length - 1;
-  const cumulativeEnergies = [0];
   let total = 0;
-  for (let column = -NEIGHBOR_RADIUS_COLUMNS; column <= lastColumn + NEIGHBOR_RADIUS_COLUMNS; column++) {
-    total += energies[column > lastColumn ? 2 * lastColumn - column : Math.abs(column)] ?? 0;
-    cumulativeEnergies.push(total);
-  }
-
-  const sideLength = NEIGHBOR_RADIUS_COLUMNS - GUARD_RADIUS_COLUMNS;
-  const upperOffset = NEIGHBOR_RADIUS_COLUMNS + GUARD_RADIUS_COLUMNS + 1;
-  for (let column = 0; column <= lastColumn; column++) {
-    const upperStart = column + upperOffset;
-    const lowerSum = (cumulativeEnergies[column + sideLength] ?? 0) - (cumulativeEnergies[column] ?? 0);
-    const upperSum =
-      (cumulativeEnergies[upperStart + sideLength] ?? 0) - (cumulativeEnergies[upperStart] ?? 0);
-    levels[column] = MIN_ENERGY + (lowerSum + upperSum) / (2 * sideLength);
+  for (let index = 1, length = totals.length; index < length; index++) {
+    const column = index - 1 - NEIGHBOR_RADIUS_COLUMNS;
+    const distance = column < 0 ? -column : column;
+    total += energies[distance > lastColumn ? 2 * lastColumn - distance : distance] ?? 0;
+    totals[index] = total;
   }
 }
 
 export function createNoiseNormalizer(columnCount: number): NoiseNormalizer {
-  const localLevels = new Float64Array(columnCount);
+  const totals = new Float64Array(columnCount + 2 * NEIGHBOR_RADIUS_COLUMNS + 1);
   const backgroundLevels = new Float64Array(columnCount);
 
+  // The limits are comparisons, because a call of Math.min or Math.max is slow without a JIT.
   return (energies) => {
-    const { min, max } = Math;
-    measureLocalLevels(energies, localLevels);
-    for (let column = 0; column < energies.length; column++) {
-      const local = localLevels[column] ?? 0;
-      const previous = min(
-        max(backgroundLevels[column] ?? 0, MIN_BACKGROUND_RATIO * local),
-        MAX_LEVEL_RATIO * local,
-      );
-      const background = previous + BACKGROUND_RATE * (min(local, MAX_LEVEL_RATIO * previous) - previous);
+    const sideLength = NEIGHBOR_RADIUS_COLUMNS - GUARD_RADIUS_COLUMNS;
+    const upperOffset = NEIGHBOR_RADIUS_COLUMNS + GUARD_RADIUS_COLUMNS + 1;
+    accumulateEnergies(energies, totals);
+    for (let column = 0; column < columnCount; column++) {
+      const upperStart = column + upperOffset;
+      const lowerSum = (totals[column + sideLength] ?? 0) - (totals[column] ?? 0);
+      const upperSum = (totals[upperStart + sideLength] ?? 0) - (totals[upperStart] ?? 0);
+      const local = MIN_ENERGY + (lowerSum + upperSum) / (2 * sideLength);
+
+      let background = backgroundLevels[column] ?? 0;
+      if (background > MAX_LEVEL_RATIO * local) background = MAX_LEVEL_RATIO * local;
+      else if (background < MIN_BACKGROUND_RATIO * local) background = MIN_BACKGROUND_RATIO * local;
+      const maxTarget = MAX_LEVEL_RATIO * background;
+      background += BACKGROUND_RATE * ((local < maxTarget ? local : maxTarget) - background);
       backgroundLevels[column] = background;
-      energies[column] = (energies[column] ?? 0) / max(background, LOCAL_LEVEL_WEIGHT * local);
+
+      const weightedLocal = LOCAL_LEVEL_WEIGHT * local;
+      energies[column] = (energies[column] ?? 0) / (background > weightedLocal ? background : weightedLocal);
     }
   };
 }

@@ -44,7 +44,7 @@ export function createSpectrogram(profile: DecoderProfile): Spectrogram {
     if (!energies) return null;
     normalizeNoise(energies);
     const row = getRow(rowCount);
-    for (let column = 0; column < row.length; column++)
+    for (let column = 0; column < columnCount; column++)
       row[column] = getToneLikelihood(energies[column] ?? 0);
     return rowCount++;
   }

@@ -3,9 +3,6 @@ import { BASEBAND_RATE_HZ, BLOCK_DURATION_MS, BLOCK_LENGTH } from '../createDown
 import type { DecoderProfile } from './DecoderProfile';
 import { getToneFrequencyHz } from './treeCode';
 
-/** A symbol must last a multiple of this many baseband blocks. */
-export const ROWS_PER_SYMBOL = 4;
-
 function getFftBin({ fftLength }: DecoderProfile, frequencyHz: number): number {
   return Math.round((frequencyHz * fftLength) / BASEBAND_RATE_HZ);
 }
@@ -24,21 +21,22 @@ export function getColumnCount(profile: DecoderProfile): number {
 }
 
 /**
- * Takes the next block. `ROWS_PER_SYMBOL` times per symbol period it returns each column's energy over the
+ * Takes the next block. `rowsPerSymbol` times per symbol period it returns each column's energy over the
  * last period, in a reused array, and otherwise null.
  */
 export type SpectrumAnalyzer = (block: Float64Array) => Float64Array | null;
 
 export function createSpectrumAnalyzer(profile: DecoderProfile): SpectrumAnalyzer {
-  const { code, fftLength } = profile;
+  const { code, rowsPerSymbol, fftLength } = profile;
   const blocksPerSymbol = code.symbolDurationMs / BLOCK_DURATION_MS;
-  const blocksPerRow = blocksPerSymbol / ROWS_PER_SYMBOL;
+  const blocksPerRow = blocksPerSymbol / rowsPerSymbol;
   const firstFftBin = getFirstFftBin(profile);
   const fft = new FFT(fftLength);
   const windowEnd = 2 * BLOCK_LENGTH * blocksPerSymbol;
   const paddedWindow = new Float64Array(2 * fftLength);
   const spectrum = new Float64Array(2 * fftLength);
-  const energies = new Float64Array(getColumnCount(profile));
+  const columnCount = getColumnCount(profile);
+  const energies = new Float64Array(columnCount);
   let blockCount = 0;
 
   return (block) => {
@@ -47,7 +45,7 @@ export function createSpectrumAnalyzer(profile: DecoderProfile): SpectrumAnalyze
     if (++blockCount % blocksPerRow !== 0) return null;
 
     fft.transform(spectrum, paddedWindow);
-    for (let column = 0; column < energies.length; column++) {
+    for (let column = 0; column < columnCount; column++) {
       const offset = 2 * ((firstFftBin + column) % fftLength);
       const real = spectrum[offset] ?? 0;
       const imaginary = spectrum[offset + 1] ?? 0;

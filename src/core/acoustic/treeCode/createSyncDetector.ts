@@ -1,7 +1,7 @@
 import type { Spectrogram } from './createSpectrogram';
-import { ROWS_PER_SYMBOL } from './createSpectrumAnalyzer';
+import type { DecoderProfile } from './DecoderProfile';
 import type { DopplerGrid } from './dopplerGrid';
-import { LOOKAHEAD_ROW_COUNT, type RoomModel } from './roomModels';
+import { LOOKAHEAD_SYMBOL_COUNT, type RoomModel } from './roomModels';
 
 /** The smallest log-likelihood ratio of the sync tones that starts a decoder. */
 const MIN_SYNC_SCORE = 6;
@@ -22,7 +22,7 @@ export type SyncDetector = (newestRow: number) => SyncCandidate[];
 
 interface SyncDetectorOptions {
   spectrogram: Spectrogram;
-  syncTones: readonly number[];
+  profile: DecoderProfile;
   grids: readonly DopplerGrid[];
   roomModel: RoomModel;
   candidateCount: number;
@@ -30,32 +30,40 @@ interface SyncDetectorOptions {
 
 export function createSyncDetector({
   spectrogram,
-  syncTones,
+  profile: { code, rowsPerSymbol },
   grids,
   roomModel,
   candidateCount,
 }: SyncDetectorOptions): SyncDetector {
-  const detectionDelayRows = (syncTones.length - 1) * ROWS_PER_SYMBOL + LOOKAHEAD_ROW_COUNT;
+  const detectionDelayRows = (code.syncTones.length - 1 + LOOKAHEAD_SYMBOL_COUNT) * rowsPerSymbol;
+  const syncColumns = code.syncTones.map((tone) => grids.map(({ toneColumns }) => toneColumns[tone] ?? 0));
   let candidates: SyncCandidate[] = [];
 
-  function findCandidates(startRow: number): SyncCandidate[] {
-    const scorers = syncTones.map((_, index) => roomModel(spectrogram, startRow + index * ROWS_PER_SYMBOL));
-    return grids
-      .map((grid) => {
-        let likelihood = 1;
-        for (let index = 0; index < syncTones.length; index++) {
-          likelihood *= scorers[index]?.(grid.toneColumns[syncTones[index] ?? 0] ?? 0) ?? 0;
-        }
-        return { startRow, grid, roomModel, score: Math.log(likelihood) };
-      })
-      .filter(({ score }) => score >= MIN_SYNC_SCORE);
+  /** Returns the likelihood ratio of the sync tones for each grid. */
+  function scoreGrids(startRow: number): Float64Array {
+    const likelihoods = new Float64Array(grids.length).fill(1);
+    for (const [toneIndex, columns] of syncColumns.entries()) {
+      const getLikelihood = roomModel(spectrogram, startRow + toneIndex * rowsPerSymbol);
+      let likelihood = 0;
+      for (let gridIndex = 0; gridIndex < columns.length; gridIndex++) {
+        const column = columns[gridIndex] ?? 0;
+        // Adjacent grids often share a column.
+        if (gridIndex === 0 || column !== columns[gridIndex - 1]) likelihood = getLikelihood(column);
+        likelihoods[gridIndex] = (likelihoods[gridIndex] ?? 0) * likelihood;
+      }
+    }
+    return likelihoods;
   }
 
   return (newestRow) => {
     const startRow = newestRow - detectionDelayRows;
-    candidates = [...candidates, ...findCandidates(startRow)]
-      .sort((first, second) => second.score - first.score)
-      .slice(0, candidateCount);
+    const likelihoods = scoreGrids(startRow);
+    grids.forEach((grid, gridIndex) => {
+      const score = Math.log(likelihoods[gridIndex] ?? 0);
+      if (score >= MIN_SYNC_SCORE) candidates.push({ startRow, grid, roomModel, score });
+    });
+    if (candidates.length === 0) return [];
+    candidates = candidates.sort((first, second) => second.score - first.score).slice(0, candidateCount);
 
     const [best] = candidates;
     if (!best || startRow - best.startRow < PEAK_HOLD_ROW_COUNT) return [];

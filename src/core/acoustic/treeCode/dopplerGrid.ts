@@ -1,4 +1,4 @@
-import { getColumn, ROWS_PER_SYMBOL } from './createSpectrumAnalyzer';
+import { getColumn } from './createSpectrumAnalyzer';
 import type { DecoderProfile } from './DecoderProfile';
 import { getToneFrequencyHz } from './treeCode';
 
@@ -16,7 +16,7 @@ export function createDopplerGrids(profile: DecoderProfile): DopplerGrid[] {
   return Array.from({ length: 2 * MAX_STEP_COUNT + 1 }, (_, index) => {
     const factor = 1 + (index - MAX_STEP_COUNT) * DOPPLER_STEP;
     return {
-      rowsPerSymbol: ROWS_PER_SYMBOL / factor,
+      rowsPerSymbol: profile.rowsPerSymbol / factor,
       toneColumns: Array.from({ length: profile.code.toneCount }, (__, tone) =>
         getColumn(profile, getToneFrequencyHz(profile.code, tone) * factor),
       ),

@@ -1,12 +1,11 @@
 import type { Spectrogram } from './createSpectrogram';
-import { ROWS_PER_SYMBOL } from './createSpectrumAnalyzer';
 import type { DecoderProfile } from './DecoderProfile';
 
 const PAST_SYMBOL_OFFSETS = [-3, -2, -1];
 const FUTURE_SYMBOL_OFFSETS = [2, 1];
 
-/** A model reads at most this many rows after the row that it scores. */
-export const LOOKAHEAD_ROW_COUNT = Math.max(...FUTURE_SYMBOL_OFFSETS) * ROWS_PER_SYMBOL;
+/** A model reads at most this many symbols after the row that it scores. */
+export const LOOKAHEAD_SYMBOL_COUNT = Math.max(...FUTURE_SYMBOL_OFFSETS);
 
 /** Returns a function that gives the likelihood ratio that a tone starts in a column of the row. */
 export type RoomModel = (spectrogram: Spectrogram, rowIndex: number) => (column: number) => number;
@@ -21,7 +20,7 @@ export const scoreWithoutEcho: RoomModel = (spectrogram, rowIndex) => {
  * Treats each column as a hidden Markov chain with the states audible and silent. Energy before the row
  * explains a cell as an echo; energy after it supports an onset, even when the cell itself is weak.
  */
-export function createEchoModel({ code, echoPersistence }: DecoderProfile): RoomModel {
+export function createEchoModel({ code, rowsPerSymbol, echoPersistence }: DecoderProfile): RoomModel {
   const onsetProbability = 1 / code.toneCount;
 
   /** Returns the probability that an earlier tone still sounds after `pastRows`. */
@@ -48,7 +47,7 @@ export function createEchoModel({ code, echoPersistence }: DecoderProfile): Room
 
   return (spectrogram, rowIndex) => {
     const getRelativeRow = (symbolOffset: number): Float32Array =>
-      spectrogram.getRow(rowIndex + symbolOffset * ROWS_PER_SYMBOL);
+      spectrogram.getRow(rowIndex + symbolOffset * rowsPerSymbol);
     const pastRows = PAST_SYMBOL_OFFSETS.map(getRelativeRow);
     const futureRows = FUTURE_SYMBOL_OFFSETS.map(getRelativeRow);
     const row = getRelativeRow(0);
