@@ -1,7 +1,8 @@
 import type { Ports } from '../ports/Ports';
+import { type AcousticListener, createAcousticListener } from './acoustic/createAcousticListener';
 import { type BeaconService, createBeaconService } from './beacon/createBeaconService';
 import { type BillingService, createBillingService } from './billing/createBillingService';
-import { type AcousticListener, createAcousticListener } from './createAcousticListener';
+import { type CountryService, createCountryService } from './country/createCountryService';
 import { type BaseServices, createBaseServices } from './createBaseServices';
 import { type AlertService, createAlertService } from './inbox/createAlertService';
 import { createLocationService, type LocationService } from './location/createLocationService';
@@ -15,6 +16,7 @@ export interface Services extends BaseServices, MeshServices, QrServices, Sendin
   alerts: AlertService;
   beacon: BeaconService;
   billing: BillingService;
+  country: CountryService;
   /** The current value of `storage.isPersistent`. */
   readonly isStoragePersistent: boolean;
   location: LocationService;
@@ -36,7 +38,7 @@ export function createServices(ports: Ports): Services {
     ...meshServices,
     ...sendingServices,
     ...createQrServices(base),
-    acousticListener: createAcousticListener(base, audio),
+    acousticListener: createAcousticListener({ ...base, ...meshServices, audio }),
     alerts: createAlertService(base, replies),
     beacon: createBeaconService({
       ...base,
@@ -46,6 +48,7 @@ export function createServices(ports: Ports): Services {
       location,
     }),
     billing: createBillingService(base),
+    country: createCountryService({ ...ports, ...base, location }),
     get isStoragePersistent() {
       return base.storage.isPersistent();
     },

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
 const TEXT = 'HELP AT CAMP 2';
-const TRANSMISSION_TIMEOUT = { timeout: 30_000 };
+const TRANSMISSION_TIMEOUT = { timeout: 45_000 };
 
 async function playText(phone: Phone) {
   await phone.getByLabel('Your message').fill(TEXT);

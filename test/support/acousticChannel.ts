@@ -2,7 +2,8 @@ import type { AudioClip } from '../../src/ports/AudioOutput';
 import type { TestPhone } from './createTestPhone';
 
 const BUFFER_DURATION_SECONDS = 0.1;
-const TRAILING_SILENCE_SECONDS = 2;
+/** A text is saved once its status frame is overdue. */
+const TRAILING_SILENCE_SECONDS = 4;
 /** About -26 dB, with noise 20 dB below it. */
 const SIGNAL_GAIN = 0.05 / 32768;
 const NOISE_AMPLITUDE = 0.005;

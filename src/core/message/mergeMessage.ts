@@ -79,11 +79,11 @@ function hasEarlierLocation(message: IncomingMessage, entry: InboxEntry, time: R
   );
 }
 
-/** Returns whether `received` is `stored` in a format without accuracy and time. */
-function isBareCopy(received: MessageLocation, stored: MessageLocation): boolean {
-  const isBare = received.accuracyMeters === null && received.locatedAtSteadyMs === null;
-  const isStoredBare = stored.accuracyMeters === null && stored.locatedAtSteadyMs === null;
-  return isBare && !isStoredBare && getDistanceMeters(received, stored) <= MAX_ROUNDING_METERS;
+/** Returns whether `copy` is `original` in a format without accuracy and time. */
+function isBareCopy(copy: MessageLocation, original: MessageLocation): boolean {
+  const isBare = copy.accuracyMeters === null && copy.locatedAtSteadyMs === null;
+  const isOriginalBare = original.accuracyMeters === null && original.locatedAtSteadyMs === null;
+  return isBare && !isOriginalBare && getDistanceMeters(copy, original) <= MAX_ROUNDING_METERS;
 }
 
 /** An unsigned format also omits a location that is merely stale, so its absence removes nothing. */
@@ -93,6 +93,7 @@ function selectLocation(
   time: ReceptionTime,
 ): MessageLocation | null {
   if (!message.location || !entry.location) return message.location ?? entry.location;
+  if (isBareCopy(entry.location, message.location)) return message.location;
   const isObsolete = hasEarlierLocation(message, entry, time) || isBareCopy(message.location, entry.location);
   return isObsolete ? entry.location : message.location;
 }

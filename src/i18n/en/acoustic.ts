@@ -2,7 +2,7 @@ export const acoustic = {
   sendTitle: 'Send by sound',
   playingTitle: 'Playing a message',
   statuses: { playing: 'Playing', finished: 'Finished', stopped: 'Stopped' },
-  exactText: 'The exact text',
+  noLocation: 'No position',
   progress: 'Progress',
   playedCount_one: 'Played once',
   playedCount_other: 'Played {{count}} times',
@@ -20,7 +20,12 @@ export const acoustic = {
   listenAdvice: 'Keep still and point the bottom of your phone at the sender. Nothing is recorded.',
   decodeFailed: 'Could not decode – ask sender to repeat',
   repeated: 'Heard again. It is already in your inbox.',
-  notSaved: 'This message could not be saved. Write it down.',
+  deleted: 'Heard again. You deleted this message, so it is not saved.',
+  faint: {
+    title: 'Faint signal. Stand still',
+    body: 'Each repeat makes it clearer. It can take a few minutes.',
+  },
+  listeningTitle: 'Listening',
   startListening: 'Start listening',
   stopListening: 'Stop listening',
   notListening: {

@@ -4,7 +4,7 @@ export const acoustic: SpanishTexts['acoustic'] = {
   sendTitle: 'Envío por sonido',
   playingTitle: 'Enviando por sonido',
   statuses: { playing: 'Sonando', finished: 'Terminado', stopped: 'Detenido' },
-  exactText: 'Texto exacto',
+  noLocation: 'Sin posición',
   progress: 'Progreso',
   playedCount_one: 'Sonó una vez',
   playedCount_many: 'Sonó {{count}} de veces',
@@ -23,7 +23,12 @@ export const acoustic: SpanishTexts['acoustic'] = {
   listenAdvice: 'No te muevas y apunta la parte inferior del teléfono hacia quien envía. No se graba nada.',
   decodeFailed: 'No se entendió. Pide que lo repitan.',
   repeated: 'Se oyó otra vez. Ya está en tu buzón.',
-  notSaved: 'No se pudo guardar este mensaje. Anótalo.',
+  deleted: 'Se oyó otra vez. Borraste este mensaje, así que no se guarda.',
+  faint: {
+    title: 'Señal débil. No te muevas',
+    body: 'Cada repetición la aclara. Puede tardar unos minutos.',
+  },
+  listeningTitle: 'Escuchando',
   startListening: 'Escuchar',
   stopListening: 'Dejar de escuchar',
   notListening: {

@@ -4,7 +4,7 @@ export const acoustic: JapaneseTexts['acoustic'] = {
   sendTitle: '音波で送信',
   playingTitle: '音波で送信中',
   statuses: { playing: '再生中', finished: '再生完了', stopped: '停止中' },
-  exactText: '送信する文字',
+  noLocation: '位置なし',
   progress: '進行状況',
   playedCount_other: '{{count}}回再生しました',
   repeat: '止めるまで繰り返す',
@@ -21,7 +21,12 @@ export const acoustic: JapaneseTexts['acoustic'] = {
   listenAdvice: 'スマホの下側を相手に向け、動かさないでください。録音はしません。',
   decodeFailed: '聞き取れません。再送信を頼んでください。',
   repeated: '同じメッセージです。すでに受信箱にあります。',
-  notSaved: 'このメッセージは保存できませんでした。メモしてください。',
+  deleted: '削除したメッセージです。保存はしません。',
+  faint: {
+    title: '信号が弱いです。動かないでください',
+    body: '繰り返すたびに聞き取りやすくなります。数分かかることがあります。',
+  },
+  listeningTitle: '聞き取り中',
   startListening: '受信を開始',
   stopListening: '受信を停止',
   notListening: {

@@ -1,13 +1,18 @@
+import { router } from 'expo-router';
+import Ear from 'lucide-react-native/icons/ear';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { ListeningOutcome } from '../../services/createAcousticListener';
+import { isSameIncident } from '../../core/message/idPrefix';
+import { translateMessageText } from '../../i18n/translateMessageText';
+import type { ListeningOutcome } from '../../services/acoustic/createAcousticListener';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { LabelledProgress } from '../shared/LabelledProgress';
@@ -18,24 +23,44 @@ import { useListeningWhileVisible } from './useListeningWhileVisible';
 
 function IncomingProgress(): ReactNode {
   const { t } = useTranslation();
-  const progress = useStore(useServices().acousticListener.store, (state) => state.progress);
+  const { acousticListener } = useServices();
+  const progress = useStore(acousticListener.store, (state) => state.progress);
+  const incomingText = useStore(acousticListener.store, (state) => state.incomingText);
+  const isWaiting = progress === null && incomingText === null;
   return (
-    <LabelledProgress
-      label={t(progress === null ? 'acoustic.waiting' : 'acoustic.incoming')}
-      progress={progress}
-    />
+    <>
+      {incomingText !== null && (
+        <ScrollIntoView>
+          <Text variant="title">{translateMessageText(t, incomingText)}</Text>
+        </ScrollIntoView>
+      )}
+      <LabelledProgress label={t(isWaiting ? 'acoustic.waiting' : 'acoustic.incoming')} progress={progress} />
+    </>
   );
 }
 
 function OutcomeNote({ outcome }: { outcome: ListeningOutcome }): ReactNode {
   const { t } = useTranslation();
+  const isListed = useStore(
+    useServices().inbox.store,
+    ({ entries }) =>
+      outcome.type === 'repeated' && entries.some(({ id }) => isSameIncident(id, outcome.entryId)),
+  );
   switch (outcome.type) {
     case 'decode-failed':
       return <Callout isWarning text={t('acoustic.decodeFailed')} />;
-    case 'repeated':
-      return <Callout text={t('acoustic.repeated')} />;
-    case 'save-failed':
-      return <Callout isWarning title={outcome.text} text={t('acoustic.notSaved')} />;
+    case 'faint':
+      return (
+        <Callout isWarning icon={Ear} title={t('acoustic.faint.title')} text={t('acoustic.faint.body')} />
+      );
+    case 'deleted':
+      return <Callout text={t('acoustic.deleted')} />;
+    case 'repeated': {
+      const onPress = (): void => router.navigate({ pathname: '/message', params: { id: outcome.entryId } });
+      return (
+        isListed && <Callout text={t('acoustic.repeated')} action={{ label: t('common.open'), onPress }} />
+      );
+    }
   }
 }
 
@@ -68,7 +93,11 @@ export function AcousticTab(): ReactNode {
         <LevelMeter />
         <IncomingProgress />
       </Card>
-      {outcome && <OutcomeNote outcome={outcome} />}
+      {outcome && (
+        <ScrollIntoView key={outcome.type}>
+          <OutcomeNote outcome={outcome} />
+        </ScrollIntoView>
+      )}
       <Text variant="compact" weight="regular" tone="secondary">
         {t('acoustic.listenAdvice')}
       </Text>

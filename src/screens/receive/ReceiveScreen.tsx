@@ -22,7 +22,7 @@ export function ReceiveScreen(): ReactNode {
   const { Content, Actions } = TABS[channel];
 
   return (
-    <AppScreen title={t('receive.title')} actions={<Actions />}>
+    <AppScreen title={t('receive.title')} ownActivity="listening" actions={<Actions />}>
       <SegmentedControl
         isTabList
         label={t('receive.title')}

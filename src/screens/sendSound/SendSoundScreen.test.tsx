@@ -9,17 +9,17 @@ async function playSos() {
   return phone;
 }
 
-it('shows the exact text while it plays', async () => {
+it('shows the message as the reader sees it while it plays', async () => {
   await playSos();
 
-  expect(screen.getByText('SOS - need help')).toBeOnTheScreen();
+  expect(screen.getByText('SOS – need help')).toBeOnTheScreen();
   expect(screen.getByText('Playing')).toBeOnTheScreen();
 });
 
 it('stops after one transmission', async () => {
   const phone = await playSos();
 
-  await advanceTime(9000);
+  await advanceTime(24_000);
 
   expect(phone.device.getState().playbackTitle).toBeNull();
   expect(screen.getByText('Played once')).toBeOnTheScreen();
@@ -29,7 +29,7 @@ it('repeats while the switch is on', async () => {
   await playSos();
 
   await pressControl('Repeat until stopped', 'switch');
-  await advanceTime(30_000);
+  await advanceTime(70_000);
 
   expect(screen.getByText('Played 3 times')).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ it('repeats while the switch is on', async () => {
 it('records a finished transmission as sent', async () => {
   const phone = await playSos();
 
-  await advanceTime(9000);
+  await advanceTime(24_000);
 
   expect(getSentStatuses(phone)).toEqual(['sent']);
 });

@@ -53,7 +53,7 @@ export function SendSoundScreen(): ReactNode {
         variant="primary"
         icon={Play}
         label={t('acoustic.playAgain')}
-        onPress={() => acousticSender.startSending(message)}
+        onPress={acousticSender.playAgain}
       />
     </>
   );
@@ -61,7 +61,7 @@ export function SendSoundScreen(): ReactNode {
   return (
     <AppScreen title={t('acoustic.sendTitle')} ownActivity="acoustic-message" actions={actions}>
       {isPlaying && <PlaybackWarning />}
-      <TransmissionCard text={message.text} />
+      <TransmissionCard message={message} />
       <SwitchRow
         icon={Repeat}
         title={t('acoustic.repeat')}

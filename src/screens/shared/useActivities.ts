@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Mic from 'lucide-react-native/icons/mic';
 import Radio from 'lucide-react-native/icons/radio';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
@@ -9,7 +10,7 @@ import { getSignalId } from '../../core/signal/soundSignal';
 import { useMeshStatus } from './useMeshStatus';
 import { useServices } from './useServices';
 
-export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message';
+export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message' | 'listening';
 
 /** Something that continues across screens. */
 export interface Activity {
@@ -25,12 +26,13 @@ const SOUND_ROUTES = { sound: '/sounds', cpr: '/cpr', tone: '/tone', metronome: 
 
 export function useActivities(): Activity[] {
   const { t } = useTranslation();
-  const { acousticSender, beacon, broadcast, forwarding, sound } = useServices();
+  const { acousticListener, acousticSender, beacon, broadcast, forwarding, sound } = useServices();
   const isBeaconOn = useStore(beacon.store, (state) => state.plan !== null);
   const isBroadcasting = useStore(broadcast.store, (state) => state.progress !== null);
   const isForwarding = useStore(forwarding.store, (state) => state.broadcasts.length > 0);
   const mesh = useMeshStatus();
   const isPlayingMessage = useStore(acousticSender.store, (state) => state.isPlaying);
+  const isListening = useStore(acousticListener.store, (state) => state.status === 'listening');
   const signal = useStore(sound.store, (state) => state.session?.signal);
 
   const activities: Activity[] = [];
@@ -58,6 +60,11 @@ export function useActivities(): Activity[] {
     const title = t('acoustic.playingTitle');
     const onStop = acousticSender.stopSending;
     activities.push({ id: 'acoustic-message', icon: AudioLines, title, route: '/send-sound', onStop });
+  }
+  if (isListening) {
+    const title = t('acoustic.listeningTitle');
+    const onStop = acousticListener.stopListening;
+    activities.push({ id: 'listening', icon: Mic, title, route: '/receive?tab=acoustic', onStop });
   }
   return activities;
 }

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_DETAILS, type IncidentDetails } from '../../core/message/details';
 import type { Channel, InboxEntry } from '../../core/message/message';
 import { getMessageKind } from '../../core/message/templates';
+import type { AcousticSender, SendResult } from '../acoustic/createAcousticSender';
 import type { BroadcastService } from '../broadcast/createBroadcastService';
 import type { ForwardingService } from '../broadcast/createForwardingService';
 import { getOpenRevision, type IncidentService } from '../incident/IncidentService';
-import type { AcousticSender, SendResult } from './createAcousticSender';
 
 interface Draft {
   /** Null until the user types. */

@@ -1,9 +1,9 @@
+import { type AcousticSender, createAcousticSender } from '../acoustic/createAcousticSender';
 import type { BaseServices } from '../createBaseServices';
 import type { IncidentServices } from '../incident/createIncidentServices';
 import type { LocationService } from '../location/createLocationService';
 import type { MeshRelay } from '../relay/MeshRelay';
 import type { AudioService } from '../signals/createAudioService';
-import { type AcousticSender, createAcousticSender } from './createAcousticSender';
 import { createQrCarousel, type QrCarousel } from './createQrCarousel';
 import { createSender, type Sender } from './createSender';
 
@@ -20,7 +20,7 @@ interface Dependencies extends IncidentServices {
 }
 
 export function createSendingServices(base: BaseServices, dependencies: Dependencies): SendingServices {
-  const acousticSender = createAcousticSender(base, dependencies.audio, dependencies.incident);
+  const acousticSender = createAcousticSender({ ...base, ...dependencies });
   return {
     sender: createSender({ ...dependencies, acousticSender }),
     acousticSender,

@@ -1,7 +1,7 @@
 import type { ToneSequence } from '../synthesizeTones';
 
-const LOWEST_TONE_HZ = 1500;
-const BANDWIDTH_HZ = 2500;
+export const LOWEST_TONE_HZ = 1500;
+export const BANDWIDTH_HZ = 2500;
 
 export const INITIAL_STATE = 0;
 
