@@ -12,7 +12,7 @@ describeScreen('home-resume', {}, async (phone, { captureState, openPhone }) => 
     services.settings.updateSettings({ senderTag: 'Hut3' });
     services.replies.sendReply(messageId, 'coming');
   }, id);
-  await phone.getByText('Hut3 says').waitFor();
+  await phone.getByText('Hut3 says: I’m coming', { exact: true }).waitFor();
   await captureState('beacon-reply');
 
   await phone.getByText('A call pauses the whistle').scrollIntoViewIfNeeded();

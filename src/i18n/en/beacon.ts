@@ -3,11 +3,12 @@ export const beacon = {
   offTitle: 'Beacon off',
   phonesReached_one: 'phone reached',
   phonesReached_other: 'phones reached',
+  noneReached: 'No phone reached yet',
   inRange: '{{count}} in range now',
   searching: 'Looking for phones nearby',
   notBroadcasting: 'Not sending to phones',
   noReply: 'No reply yet',
-  callAdvice: 'Try calling. It may work without signal.',
+  callAdvice: 'Try calling. Any carrier may connect you.',
   nextProblem: 'Next problem',
   problems: {
     allOff: { text: 'Light, whistle and nearby phones are all off.', action: 'Turn all on' },

@@ -6,11 +6,12 @@ export const beacon: SpanishTexts['beacon'] = {
   phonesReached_one: 'teléfono alcanzado',
   phonesReached_many: 'teléfonos alcanzados',
   phonesReached_other: 'teléfonos alcanzados',
+  noneReached: 'Aún no llegó a nadie',
   inRange: '{{count}} al alcance ahora',
   searching: 'Buscando teléfonos cerca',
   notBroadcasting: 'Sin enviar a teléfonos',
   noReply: 'Aún sin respuesta',
-  callAdvice: 'Intenta llamar. Puede funcionar sin cobertura.',
+  callAdvice: 'Intenta llamar. Puede conectarte otro operador.',
   nextProblem: 'Siguiente problema',
   problems: {
     allOff: { text: 'La luz, el silbato y los teléfonos cerca están apagados.', action: 'Activar todo' },

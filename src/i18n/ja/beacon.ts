@@ -4,11 +4,12 @@ export const beacon: JapaneseTexts['beacon'] = {
   title: 'SOS発信中',
   offTitle: 'SOS停止中',
   phonesReached_other: '台に到達',
+  noneReached: 'まだ届いていません',
   inRange: '範囲内に{{count}}台',
   searching: '近くのスマホを検索中',
   notBroadcasting: 'スマホには送信していません',
   noReply: 'まだ返信はありません',
-  callAdvice: '電話も試してください。圏外でもつながる場合があります。',
+  callAdvice: '電話も試してください。他社の回線でつながる場合があります。',
   nextProblem: '次の問題',
   problems: {
     allOff: { text: 'ライト、ホイッスル、近くのスマホがすべてオフです。', action: 'すべてオンにする' },

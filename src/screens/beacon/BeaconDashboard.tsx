@@ -7,61 +7,64 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
+import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
-import { CardRow } from '../../ui/CardRow';
-import { Column } from '../../ui/layout';
+import { Column, Pair } from '../../ui/layout';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { AddDetailsButton } from '../shared/details/AddDetailsButton';
 import { LocationCard } from '../shared/LocationCard';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { MeshLimitNote } from '../shared/MeshLimitNote';
 import { MessageCard } from '../shared/MessageCard';
+import { TextForHelpButton } from '../shared/TextForHelpButton';
 import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 import { LatestReply, ReachSummary } from './BeaconStatus';
 import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
 import { ProblemCard } from './ProblemCard';
 import { useBeaconProblems } from './useBeaconProblems';
-import { useNextSignalText } from './useNextSignalText';
 
-function SignalNowRow(): ReactNode {
+/** The way back to the flashing or dark screen, and the way to skip a gap of the saving rhythms. */
+function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffered: boolean }): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
-  const nextSignalText = useNextSignalText();
-  if (nextSignalText === null) return null;
-  return (
-    <CardRow
-      icon={Radio}
-      title={t('beacon.signalNow')}
-      detail={nextSignalText}
-      onPress={beacon.restartRhythm}
+  const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
+  const screenButton = (
+    <Button
+      icon={isScreenLight ? Maximize : Moon}
+      label={t(isScreenLight ? 'beacon.flashScreen' : 'beacon.dimScreen')}
+      onPress={() => router.navigate('/beacon-signal')}
     />
+  );
+  if (!plan.isPowerSavingEnabled) return isScreenLight && !isFlashOffered && screenButton;
+  if (!plan.isLightEnabled && !plan.isWhistleEnabled) return screenButton;
+  return (
+    <Pair>
+      {screenButton}
+      <Button icon={Radio} label={t('beacon.signalNow')} onPress={beacon.restartRhythm} />
+    </Pair>
   );
 }
 
 /** The first three parts fit the smallest phone: has anyone got it, is anyone coming, what must be fixed. */
 export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
-  const { beacon, ports } = useServices();
-  const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
+  const { ports } = useServices();
+  const isCompact = useIsCompactLayout();
   const revision = useOpenRevision();
   const problems = useBeaconProblems(plan);
-  const hasFullScreenRow = (isScreenLight || plan.isPowerSavingEnabled) && problems[0]?.id !== 'screen-light';
 
   return (
     <>
       <ReachSummary plan={plan} />
-      <LatestReply />
+      <LatestReply hasCallAdvice={!isCompact || problems.length === 0} />
       <ProblemCard key={problems.map(({ id }) => id).join()} problems={problems} />
-      {hasFullScreenRow && (
-        <CardRow
-          icon={isScreenLight ? Maximize : Moon}
-          title={t(isScreenLight ? 'beacon.flashScreen' : 'beacon.dimScreen')}
-          onPress={() => router.navigate('/beacon-signal')}
-        />
-      )}
-      {plan.isPowerSavingEnabled && <SignalNowRow />}
+      <SignalActions plan={plan} isFlashOffered={problems[0]?.id === 'screen-light'} />
       {revision && <MessageCard {...revision} />}
-      <AddDetailsButton />
+      <Pair>
+        <AddDetailsButton />
+        <TextForHelpButton />
+      </Pair>
       <Column>
         <LightRow plan={plan} />
         <WhistleRow plan={plan} />

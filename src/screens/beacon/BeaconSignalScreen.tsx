@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { needsFullScreen } from '../../services/beacon/beaconState';
 import { Button } from '../../ui/Button';
 import { LongPressArea } from '../../ui/LongPressArea';
+import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { FlashSurface } from '../shared/FlashSurface';
 import { FullScreen } from '../shared/FullScreen';
@@ -18,11 +19,15 @@ import { useScreenLight } from '../shared/useScreenLight';
 import { useServices } from '../shared/useServices';
 import { SignalSummary } from './SignalSummary';
 
+/** With its margins. Large text wraps onto a second line. */
+const HINT_HEIGHTS = { normal: 72, large: 112 };
+
 /** The beacon's display while it saves battery or replaces the torch: dark, or flashing the light pattern. */
 export function BeaconSignalScreen(): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
   const insets = useSafeAreaInsets();
+  const hintHeight = useTheme().isTextLarge ? HINT_HEIGHTS.large : HINT_HEIGHTS.normal;
   const plan = useStore(beacon.store, (state) => state.plan);
   const isNeeded = useStore(beacon.store, needsFullScreen);
   const screenLight = useScreenLight();
@@ -50,7 +55,7 @@ export function BeaconSignalScreen(): ReactNode {
         )}
       </LongPressArea>
       {/* Outside the long-press area, whose label would hide its content from a screen reader. */}
-      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom + HINT_HEIGHT }]}>
+      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom + hintHeight }]}>
         <View style={[styles.panel, styles.summary]}>{plan && <SignalSummary plan={plan} />}</View>
         {canSignalNow && (
           <View style={styles.panel}>
@@ -61,9 +66,6 @@ export function BeaconSignalScreen(): ReactNode {
     </FullScreen>
   );
 }
-
-/** The hint at 200% text, with its margins. */
-const HINT_HEIGHT = 96;
 
 const styles = StyleSheet.create({
   area: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: sizes.screenMargin },

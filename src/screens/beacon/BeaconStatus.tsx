@@ -1,11 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BEACON_LIGHT_PATTERNS } from '../../core/signal/beaconRhythm';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
-import { CardRow } from '../../ui/CardRow';
+import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
+import { RowContent } from '../../ui/RowContent';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
@@ -27,16 +29,17 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const elapsedMs = useElapsedMsSince(isLit ? plan.rhythmStartedAtMonotonicMs : null);
 
   return (
-    <Column gap={isCompactHeight ? 'xs' : 'sm'}>
-      <Row gap="lg">
-        <Column>
-          <Text
-            variant={isCompactHeight ? 'value' : 'display'}
-            tone={reachedCount > 0 ? 'accent' : 'secondary'}
-          >
-            {reachedCount}
-          </Text>
-        </Column>
+    <Column gap={isCompactHeight ? 'sm' : 'md'}>
+      <Row gap="md">
+        {reachedCount > 0 ? (
+          <Column>
+            <Text variant={isCompactHeight ? 'value' : 'display'} tone="accent">
+              {reachedCount}
+            </Text>
+          </Column>
+        ) : (
+          <Icon icon={Waypoints} tone="secondary" />
+        )}
         <Column isFlexible>
           <Text variant={isCompactHeight ? 'title' : 'headline'}>{label}</Text>
           <Text variant="detail" tone="secondary">
@@ -54,16 +57,10 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
 }
 
 /** Answers "is anyone coming?" with the newest reply. */
-export function LatestReply(): ReactNode {
+export function LatestReply({ hasCallAdvice }: { hasCallAdvice: boolean }): ReactNode {
   const { t } = useTranslation();
   const replies = useRepliesToOwnMessage(useOpenRevision()?.id);
   if (replies.length > 0) return <ReplyCards replies={replies} maxCount={1} />;
-  return (
-    <CardRow
-      icon={Hourglass}
-      iconTone="secondary"
-      title={t('beacon.noReply')}
-      detail={t('beacon.callAdvice')}
-    />
-  );
+  const detail = hasCallAdvice ? t('beacon.callAdvice') : undefined;
+  return <RowContent icon={Hourglass} iconTone="secondary" title={t('beacon.noReply')} detail={detail} />;
 }

@@ -8,49 +8,44 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import type { BeaconProblem } from './useBeaconProblems';
 
 /** One problem with its button. It starts with the first, so give it a `key` that changes with the list. */
 export function ProblemCard({ problems }: { problems: readonly BeaconProblem[] }): ReactNode {
   const { t } = useTranslation();
-  const { accentColor } = useTheme();
-  const isCompactHeight = useIsCompactHeight();
+  const { accentColor, isTextLarge } = useTheme();
   const [index, setIndex] = useState(0);
   const problem = problems[index];
   if (!problem) return null;
   const { icon, title, text, action } = problem;
   const pageText = `${index + 1}/${problems.length}`;
+  const pager = problems.length > 1 && (
+    <Touchable
+      label={[pageText, t('beacon.nextProblem')]}
+      onPress={() => setIndex((index + 1) % problems.length)}
+      style={[styles.button, styles.pager]}
+    >
+      <Text variant="compact" tone="secondary">
+        {pageText}
+      </Text>
+      <Chevron />
+    </Touchable>
+  );
+  const hasButtonRow = action !== undefined || (isTextLarge && problems.length > 1);
 
   return (
     <Card>
-      {/* A short screen has room for the explanation or the button, whose label names the fix. */}
-      <RowContent icon={icon} title={title} detail={isCompactHeight && action ? undefined : text} />
-      {(action !== undefined || problems.length > 1) && (
+      <RowContent icon={icon} title={title} titleTone="accent" detail={text} trailing={!hasButtonRow && pager} />
+      {hasButtonRow && (
         <View style={styles.buttons}>
           {action && (
-            <Touchable
-              label={action.label}
-              onPress={action.onPress}
-              style={[styles.button, styles.fix, { backgroundColor: accentColor }]}
-            >
+            <Touchable label={action.label} onPress={action.onPress} style={[styles.button, styles.fix, { backgroundColor: accentColor }]}>
               <Text variant="compact" tone="onFill" align="center" isUppercase>
                 {action.label}
               </Text>
             </Touchable>
           )}
-          {problems.length > 1 && (
-            <Touchable
-              label={[pageText, t('beacon.nextProblem')]}
-              onPress={() => setIndex((index + 1) % problems.length)}
-              style={[styles.button, styles.pager]}
-            >
-              <Text variant="compact" tone="secondary">
-                {pageText}
-              </Text>
-              <Chevron />
-            </Touchable>
-          )}
+          {pager}
         </View>
       )}
     </Card>

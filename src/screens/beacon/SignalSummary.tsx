@@ -41,7 +41,7 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="title" align="center" isHeading>
-        {`${reachedCount} ${label}`}
+        {reachedCount > 0 ? `${reachedCount} ${label}` : label}
       </Text>
       {reply && (
         <Text weight="bold" tone="accent" align="center">

@@ -6,7 +6,7 @@ import { useServices } from '../shared/useServices';
 interface Reach {
   /** The peers that acknowledged the running broadcast. */
   reachedCount: number;
-  /** Follows the number: "phones reached". */
+  /** Follows the number, as in "phones reached". For 0 it stands alone. */
   label: string;
   detail: string;
 }
@@ -25,5 +25,6 @@ export function useReach(): Reach {
     return peerCount > 0 ? t('beacon.inRange', { count: peerCount }) : t('beacon.searching');
   }
 
-  return { reachedCount, label: t('beacon.phonesReached', { count: reachedCount }), detail: getDetail() };
+  const label = reachedCount > 0 ? t('beacon.phonesReached', { count: reachedCount }) : t('beacon.noneReached');
+  return { reachedCount, label, detail: getDetail() };
 }

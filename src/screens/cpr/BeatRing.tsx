@@ -7,10 +7,10 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
 
-const MIN_DIAMETER = 190;
+/** Large text leaves less height, and moves the caption out of the ring. */
+const MIN_DIAMETERS = { normal: 190, largeText: 124 };
 const MAX_DIAMETER = 340;
 const MIN_HERO_DIAMETER = 260;
-const MIN_INNER_CAPTION_DIAMETER = 190;
 const MAX_PULSE_OPACITY = 0.45;
 const TICK_ANGLE_DEGREES = 360 / CPR_BEATS_PER_ROUND;
 
@@ -26,11 +26,11 @@ interface Props {
 /** Takes the free height of the screen, and draws the largest ring that fits it. */
 export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: Props): ReactNode {
   const { accentColor, isTextLarge } = useTheme();
-  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+  const minDiameter = isTextLarge ? MIN_DIAMETERS.largeText : MIN_DIAMETERS.normal;
+  const [diameter, setDiameter] = useState(minDiameter);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() * MAX_PULSE_OPACITY }));
   const filledColor = isPaused ? colors.text : accentColor;
   const isHero = diameter >= MIN_HERO_DIAMETER;
-  const isCaptionInside = !isTextLarge && diameter >= MIN_INNER_CAPTION_DIAMETER;
   const captionText = (
     <Text variant="label" align="center">
       {caption}
@@ -43,7 +43,7 @@ export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: P
         onLayout={({ nativeEvent: { layout } }) =>
           setDiameter(Math.min(layout.width, layout.height, MAX_DIAMETER))
         }
-        style={styles.space}
+        style={[styles.space, { minHeight: minDiameter }]}
       >
         <View style={[styles.ring, { width: diameter, height: diameter }]}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -62,16 +62,16 @@ export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: P
             </Svg>
           </View>
           <Text variant={isHero ? 'hero' : 'display'}>{value}</Text>
-          {isCaptionInside && <View style={isHero && styles.heroCaption}>{captionText}</View>}
+          {!isTextLarge && <View style={isHero && styles.heroCaption}>{captionText}</View>}
         </View>
       </View>
-      {!isCaptionInside && captionText}
+      {isTextLarge && captionText}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  space: { flexGrow: 1, minHeight: MIN_DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  space: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   // Absolute, so that the ring's size cannot feed back into the space that it is measured from.
   ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   // Takes the descender space that digits leave empty.

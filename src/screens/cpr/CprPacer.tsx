@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CprMode, isSwapCueDue } from '../../core/signal/cpr';
 import { Column, Row } from '../../ui/layout';
+import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
@@ -42,12 +43,14 @@ export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
 
   return (
     <>
-      <Column gap="xs">
-        <Text variant="headline" align="center" isHeading>
-          {t(`cpr.${instruction}.title`)}
-        </Text>
-        {isSwapDue && <SwapCue />}
-      </Column>
+      <ScrollIntoView key={mode}>
+        <Column gap="xs">
+          <Text variant="headline" align="center" isHeading>
+            {t(`cpr.${instruction}.title`)}
+          </Text>
+          {isSwapDue && <SwapCue />}
+        </Column>
+      </ScrollIntoView>
       <BeatRing
         filledTickCount={beatNumber}
         value={breathNumber ?? beatNumber}

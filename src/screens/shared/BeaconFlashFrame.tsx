@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,7 +18,8 @@ function FlashFrame({ pattern, startedAtMonotonicMs }: ScreenLight): ReactNode {
 /** Flashes the margin of every screen while the screen is the beacon's light, so that navigating never ends it. */
 export function BeaconFlashFrame(): ReactNode {
   const screenLight = useScreenLight();
-  return screenLight && <FlashFrame {...screenLight} />;
+  const isWholeScreenFlashing = usePathname() === '/beacon-signal';
+  return screenLight && !isWholeScreenFlashing && <FlashFrame {...screenLight} />;
 }
 
 const styles = StyleSheet.create({
