@@ -56,6 +56,16 @@ export function startConnector(dependencies: Dependencies): Connector {
   let cancelTimer: CancelTimer | undefined;
   let lastConnectedAtSteadyMs = -Infinity;
 
+  /**
+   * An idle Android with links holds no wake lock for an attempt, which is often to a linked iPhone's new
+   * address. The scan's repeated reports of its peers resume it.
+   */
+  function startTimer(callback: () => void, delayMs: number, canHoldWakeLock = true): void {
+    const isDeferrable =
+      !canHoldWakeLock || (platform === 'android' && links.getLinkCount() > 0 && !isSending());
+    cancelTimer = (isDeferrable ? timers.startDeferrableTimeout : timers.startTimeout)(callback, delayMs);
+  }
+
   /** Returns the time until an attempt may start, or Infinity without candidates. */
   function getWaitMs(): number {
     const nowSteadyMs = timers.getSteadyMs();
@@ -74,15 +84,11 @@ export function startConnector(dependencies: Dependencies): Connector {
     cancelTimer?.();
     const waitMs = getWaitMs();
     if (waitMs === Infinity) return;
-    if (waitMs > 0) {
-      const startTimeout = waitMs <= MAX_AWAKE_WAIT_MS ? timers.startTimeout : timers.startDeferrableTimeout;
-      cancelTimer = startTimeout(scheduleAttempt, waitMs);
-      return;
-    }
+    if (waitMs > 0) return startTimer(scheduleAttempt, waitMs, waitMs <= MAX_AWAKE_WAIT_MS);
     if (platform === 'ios') return startAttempt();
     const [randomByte = 0] = randomSource.getRandomBytes(1);
     isJitterPending = true;
-    cancelTimer = timers.startTimeout(startAttempt, (MAX_ANDROID_JITTER_MS * randomByte) / 0xff);
+    startTimer(startAttempt, (MAX_ANDROID_JITTER_MS * randomByte) / 0xff);
   }
 
   function startAttempt(): void {
@@ -93,7 +99,7 @@ export function startConnector(dependencies: Dependencies): Connector {
     const linkId = reconnections.takeReconnection(deviceId) ?? radio.openLink(deviceId);
     const timeoutMs = getAttemptTimeoutMs(platform === 'ios' && appLifecycle.getStatus() === 'background');
     attempt = { linkId, deviceId };
-    cancelTimer = timers.startTimeout(() => {
+    startTimer(() => {
       radio.closeLink(linkId);
       failAttempt(deviceId, false);
     }, timeoutMs);

@@ -10,7 +10,10 @@ import type { LinkTimers } from './createLinkTimers';
 /** Android ignores a sixth scan start within 30 s. */
 const MIN_ANDROID_SCAN_INTERVAL_MS = 7 * SECOND_MS;
 /** Android downgrades a scan after 10 min, and any scan can stop without a callback. */
-const IDLE_SCAN_INTERVAL_MS = 4 * MINUTE_MS;
+const IDLE_SCAN_INTERVALS_MS: Record<RadioMode, number> = {
+  'low-latency': 4 * MINUTE_MS,
+  'low-power': 9 * MINUTE_MS,
+};
 const SENDING_SCAN_INTERVAL_MS = 15 * SECOND_MS;
 /** The radio reports no success: a scan that has not failed within this time is running. */
 const SCAN_FAILURE_TIMEOUT_MS = 2 * SECOND_MS;
@@ -57,7 +60,7 @@ export function startDiscovery(dependencies: Dependencies): Discovery {
     }
     scanStartedAtSteadyMs = timers.getSteadyMs();
     radio.restartScan(getMode());
-    const intervalMs = isSending() ? SENDING_SCAN_INTERVAL_MS : IDLE_SCAN_INTERVAL_MS;
+    const intervalMs = isSending() ? SENDING_SCAN_INTERVAL_MS : IDLE_SCAN_INTERVALS_MS[getMode()];
     cancelScanTimer = timers.startDeferrableTimeout(restartScan, intervalMs);
     if (failureCounts.scan > 0) startRecoveryTimer();
   }
