@@ -3,6 +3,13 @@ import { MINUTE_MS } from './time';
 /** A wall clock that falls short of the time since boot by more than this has been reset. */
 const MAX_WALL_CLOCK_ERROR_MS = MINUTE_MS;
 
+/** The part of the steady clock that an age needs. */
+export interface AgeClock {
+  getSteadyMs: () => number;
+  /** True if the device was off for an unknown time after `steadyMs`, so that its age is a lower bound. */
+  hasGapSince: (steadyMs: number) => boolean;
+}
+
 /** Simultaneous readings of the device's clocks. */
 export interface ClockReading {
   unixMs: number;

@@ -27,6 +27,7 @@ export function createServices(ports: Ports): Services {
   const base = createBaseServices(ports);
   const signalServices = createSignalServices(base);
   const location = createLocationService({ ...ports, ...base });
+  base.inbox.setFixProvider(() => location.store.getState().fix);
   const meshServices = createMeshServices(base, location);
   const { audio } = signalServices;
   const { replies } = meshServices;
@@ -37,7 +38,7 @@ export function createServices(ports: Ports): Services {
     ...signalServices,
     ...meshServices,
     ...sendingServices,
-    ...createQrServices(base),
+    ...createQrServices(base, meshServices.relay),
     acousticListener: createAcousticListener({ ...base, ...meshServices, audio }),
     alerts: createAlertService(base, replies),
     beacon: createBeaconService({

@@ -2,10 +2,10 @@ import { createIncomingMessage } from '../support/createIncomingMessage';
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/swipeLeft';
 
-test('scrolling loads every page of the inbox', async ({ openPhone }) => {
+test('scrolling reaches the last of 100 rows', async ({ openPhone }) => {
   const phone = await openPhone({ route: '/inbox' });
   const messages = Array.from({ length: 100 }, (_, index) =>
-    createIncomingMessage({ id: `id-${index}`, text: `Message ${index}` }),
+    createIncomingMessage({ id: `id-${index}`, text: `Message ${index}`, startedAtSteadyMs: 100 - index }),
   );
   await phone.evaluate(
     ({ services }, values) => values.forEach((message) => services.inbox.receiveMessage(message)),
@@ -31,4 +31,54 @@ test('a tap closes a swiped row without opening its message', async ({ openPhone
 
   await expect(phone.getByRole('button', { name: 'Delete' })).toBeHidden();
   await expect(row).toBeVisible();
+});
+
+test('a double tap on Delete does not open the next message', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/inbox' });
+  for (const text of ['Injured', 'Help', 'Lost']) await phone.receiveMessage({ id: text, text });
+  await swipeLeft(phone.getByRole('button', { name: /^Injured, Unread/ }));
+
+  await phone.getByRole('button', { name: 'Delete' }).dblclick({ delay: 60 });
+
+  await expect(phone.getByText('Message deleted')).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Help, Unread/ })).toBeVisible();
+});
+
+test('the list throws no error when it shrinks while layout events are pending', async ({
+  browserErrors,
+  openPhone,
+}) => {
+  const phone = await openPhone({ route: '/inbox' });
+  const messages = Array.from({ length: 4 }, (_, index) =>
+    createIncomingMessage({ id: `id-${index}`, sequence: 1 }),
+  );
+  await phone.receiveMessage({ id: 'closed', text: 'Safe' });
+
+  await phone.evaluate(async ({ services: { inbox } }, values) => {
+    const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+    for (const [index, message] of values.entries()) {
+      const ids = [message.id, `${message.id}-b`];
+      for (const id of ids) inbox.receiveMessage({ ...message, id });
+      await waitForFrame();
+      if (index % 2 === 1) await new Promise((resolve) => setTimeout(resolve));
+      for (const id of ids) inbox.receiveMessage({ ...message, id, kind: 'safe', text: 'Safe', sequence: 2 });
+      await waitForFrame();
+    }
+  }, messages);
+
+  await expect(phone.getByText('Earlier · 9')).toBeVisible();
+  expect(browserErrors).toEqual([]);
+});
+
+test('a tap on a mark of the plot opens its message', async ({ openPhone }) => {
+  const phone = await openPhone({ route: '/plot', device: { permissions: { location: 'granted' } } });
+  const location = { lat: 46.56191, lon: 7.83521, accuracyMeters: 12, locatedAtSteadyMs: Date.now() };
+  await phone.receiveMessage({ location });
+  await phone.getByText('Radius 500 m').waitFor();
+  const plot = phone.getByRole('img', { name: /^Plot of/ });
+  const center = ((await plot.boundingBox())?.width ?? 0) / 2;
+
+  await plot.click({ position: { x: center, y: center - 0.8 * (center - 22) } });
+
+  await expect(phone.getByText('north · 000°')).toBeVisible();
 });

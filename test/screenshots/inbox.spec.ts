@@ -1,5 +1,8 @@
+import { createBenchmarkMessages } from '../../benchmarks/inbox/createBenchmarkMessages';
+import { convertToMessage } from '../../src/core/mesh/packetMessage';
 import type { Phone } from '../e2e/support/Phone';
 import { swipeLeft } from '../e2e/support/swipeLeft';
+import { createSignedPacket } from '../support/meshPackets';
 import { describeScreen } from './support/describeScreen';
 import { pressButton } from './support/pressButton';
 
@@ -24,7 +27,7 @@ async function fillInbox(phone: Phone) {
     sequence: 1,
     sentAtSteadyMs: sentAtSteadyMs - 180 * MINUTE_MS,
   });
-  await phone.receiveMessage({ id: 'safe', text: 'Safe', sequence: 2 });
+  await phone.receiveMessage({ id: 'safe', text: 'Safe', senderTag: 'Ridge', sequence: 2, sentAtSteadyMs });
   await phone.receiveMessage({
     id: 'long',
     text: LONG_TEXT,
@@ -44,9 +47,28 @@ async function fillInbox(phone: Phone) {
     id: 'injured',
     hops: 2,
     sequence: 1,
+    details: { personCount: 2, conditions: ['cannotWalk', 'bleeding'], floor: null },
+    batteryPercent: 14,
+    startedAtSteadyMs: sentAtSteadyMs,
     sentAtSteadyMs,
     location: createLocation(46.56037, 7.83851),
   });
+  await phone.receiveMessage({
+    id: 'old',
+    text: 'SOS – need help',
+    senderTag: 'Hut',
+    hops: 1,
+    sequence: 4,
+    startedAtSteadyMs: sentAtSteadyMs - 30 * 60 * MINUTE_MS,
+    sentAtSteadyMs: sentAtSteadyMs - 180 * MINUTE_MS,
+    location: {
+      lat: 46.5545,
+      lon: 7.83,
+      accuracyMeters: 250,
+      locatedAtSteadyMs: sentAtSteadyMs - 180 * MINUTE_MS,
+    },
+  });
+  await phone.receiveMessage({ id: 'old', text: 'Safe', channel: 'acoustic', ts: null });
   await phone.evaluate(({ services }) => {
     services.inbox.markRead('long');
     services.alerts.dismissAlert();
@@ -66,7 +88,7 @@ describeScreen(
     await fillInbox(phone);
     await captureState('inbox');
 
-    await swipeLeft(phone.getByText('HELP AT CAMP 2'));
+    await swipeLeft(phone.getByText('Injured', { exact: true }));
     await captureState('inbox-swiped');
 
     await pressButton(phone, 'Delete');
@@ -82,6 +104,12 @@ describeScreen('message-safe', { route: '/inbox' }, async (phone, { captureState
   await phone.getByText('340 m', { exact: true }).waitFor();
   await captureState('message');
 
+  await phone.goBack();
+  await pressButton(phone, /^SOS – need help/);
+  await captureState('message-old-position');
+
+  await phone.goBack();
+  await pressButton(phone, /^Injured/);
   await phone.setDevice({
     headingDegrees: 320,
     location: { lat: 46.56035, lon: 7.83845, accuracyMeters: 8, altitudeMeters: 2061 },
@@ -89,6 +117,9 @@ describeScreen('message-safe', { route: '/inbox' }, async (phone, { captureState
   await pressButton(phone, 'I’m coming');
   await phone.getByText('Too close for a direction').waitFor();
   await captureState('message-replied-very-close');
+
+  await phone.getByRole('radio', { name: 'Reported' }).click();
+  await captureState('message-progress');
 
   await phone.goBack();
   await phone.setDevice({ headingDegrees: null });
@@ -106,6 +137,49 @@ describeScreen('message-safe', { route: '/inbox' }, async (phone, { captureState
   await phone.goBack();
   await pressButton(phone, /^Lost/);
 });
+
+describeScreen('plot-empty', { route: '/inbox' }, async (phone, { captureState }) => {
+  await fillInbox(phone);
+  await pressButton(phone, 'Around you');
+  await captureState('plot-location-needed');
+
+  await pressButton(phone, 'Allow location');
+  await phone.getByText(/^You ·/).waitFor();
+  await captureState('plot');
+
+  await phone.evaluate(
+    ({ services }, messages) => {
+      messages.forEach((message) => services.inbox.receiveMessage(message));
+      services.alerts.dismissAlert();
+    },
+    createBenchmarkMessages(40, Date.now()),
+  );
+  await captureState('plot-crowded');
+
+  await phone.evaluate(({ services: { inbox } }) =>
+    inbox.setProgress(
+      inbox.store.getState().entries.map(({ id }) => id),
+      'done',
+    ),
+  );
+});
+
+describeScreen(
+  'message-direct-range',
+  { route: '/inbox', device: LOCATION_ALLOWED },
+  async (phone, { captureState }) => {
+    const packet = createSignedPacket({ hops: 3 });
+    await phone.receiveMessage(convertToMessage(packet, Date.now() - 12 * MINUTE_MS));
+    await pressButton(phone, /^Injured/);
+    await captureState('message-relayed-no-position');
+
+    await phone.evaluate(({ services }, copy) => services.inbox.recordPacketCopy(copy), {
+      ...packet,
+      hops: 0,
+    });
+    await phone.getByText('In direct range now').last().waitFor();
+  },
+);
 
 describeScreen('message-missing', { route: '/message' }, (phone) =>
   phone.getByText('This message is gone').waitFor(),

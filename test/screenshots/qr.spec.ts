@@ -69,7 +69,7 @@ describeScreen('scan-refused', { route: '/receive?tab=qr' }, async (phone, { cap
   await pressButton(phone, 'Dismiss');
   await phone.setDevice({ isDiskFull: true });
   await scanContent(phone, 'SOS1|a3|Tent7|1718000000|Lost @46.56037,7.83851');
-  await captureState('scan-save-failed');
+  await captureState('scan-disk-full');
 
   await phone.setDevice({ isDiskFull: false });
   await phone.evaluate(({ services }) => {

@@ -71,7 +71,6 @@ export const qr = {
     ownMessageDetail: 'It is not added to your inbox.',
     plainText: 'Plain text · not saved',
     blankText: 'This code has no readable text.',
-    saveFailed: 'Not saved · note it down',
     copy: 'Copy',
   },
 } as const;

@@ -72,7 +72,6 @@ export const qr: SpanishTexts['qr'] = {
     ownMessageDetail: 'No se guarda en tu buzón.',
     plainText: 'Solo texto · sin guardar',
     blankText: 'Este código no tiene texto legible.',
-    saveFailed: 'Sin guardar · anótalo',
     copy: 'Copiar',
   },
 };

@@ -72,7 +72,6 @@ export const qr: JapaneseTexts['qr'] = {
     ownMessageDetail: '受信箱には追加されません。',
     plainText: '通常のテキスト · 未保存',
     blankText: 'このコードに読める文字はありません。',
-    saveFailed: '未保存 · メモしてください',
     copy: 'コピー',
   },
 };

@@ -1,14 +1,25 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { isEntryOpen } from '../../core/inbox/entryStatus';
+import { sortEntries } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
+import { ListCell } from '../../ui/ListCell';
 import { Section } from '../../ui/Section';
-import { sizes, spacing } from '../../ui/tokens';
+import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
+import { useDeleteEntry } from '../shared/useDeleteEntry';
+import { useOrigin } from '../shared/useOrigin';
+import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
+import { ListControls } from './ListControls';
+import { useRowContext } from './useRowContext';
 
 interface SectionItem {
   sectionId: 'help' | 'earlier';
+  entryCount: number;
   isFirst: boolean;
 }
 
@@ -18,30 +29,24 @@ type ListItem = SectionItem | InboxEntry;
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.rescueTarget };
 
 /** About one screenful. FlashList's default of 2 fills the screen in several render and layout passes. */
-const FIRST_RENDER = { initialDrawBatchSize: 10 };
+const FIRST_RENDER = { initialDrawBatchSize: 7 };
 
-function createItems(entries: readonly InboxEntry[]): ListItem[] {
-  const helpEntries = entries.filter(({ kind }) => kind === 'distress');
-  const safeEntries = entries.filter(({ kind }) => kind === 'safe');
-  const createSection = (section: SectionItem, sectionEntries: InboxEntry[]): ListItem[] =>
-    sectionEntries.length === 0 ? [] : [section, ...sectionEntries];
-  return [
-    ...createSection({ sectionId: 'help', isFirst: true }, helpEntries),
-    ...createSection({ sectionId: 'earlier', isFirst: helpEntries.length === 0 }, safeEntries),
-  ];
+function createSection(
+  sectionId: SectionItem['sectionId'],
+  entries: InboxEntry[],
+  isFirst: boolean,
+): ListItem[] {
+  const items: ListItem[] = [{ sectionId, entryCount: entries.length, isFirst }];
+  return entries.length === 0 ? [] : items.concat(entries);
 }
 
-function SectionTitle({ sectionId, isFirst }: SectionItem): ReactNode {
+function SectionTitle({ sectionId, entryCount, isFirst }: SectionItem): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[styles.sectionTitle, !isFirst && styles.laterSectionTitle]}>
-      <Section title={t(`inbox.sections.${sectionId}`)} />
+      <Section title={`${t(`inbox.sections.${sectionId}`)} · ${entryCount}`} />
     </View>
   );
-}
-
-function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
-  return 'sectionId' in item ? <SectionTitle {...item} /> : <InboxRow entry={item} />;
 }
 
 function getItemKey(item: ListItem): string {
@@ -52,19 +57,56 @@ function getItemType(item: ListItem): string {
   return 'sectionId' in item ? 'section' : 'entry';
 }
 
-export function InboxList({ entries }: { entries: readonly InboxEntry[] }): ReactNode {
-  const items = useMemo(() => createItems(entries), [entries]);
+interface Props {
+  entries: readonly InboxEntry[];
+  openEntries: readonly InboxEntry[];
+}
+
+export function InboxList({ entries, openEntries }: Props): ReactNode {
+  const { inbox } = useServices();
+  const sortOrder = useStore(inbox.store, (state) => state.sortOrder);
+  const ownOrigin = useOrigin();
+  const origin = sortOrder === 'distance' ? ownOrigin : null;
+  const context = useRowContext();
+  const deleteEntry = useDeleteEntry();
+  const [deletionCount, setDeletionCount] = useState(0);
+
+  const items = useMemo(() => {
+    const closedEntries = entries.filter((entry) => !isEntryOpen(entry));
+    return createSection('help', sortEntries(openEntries, sortOrder, origin), true).concat(
+      createSection('earlier', closedEntries, openEntries.length === 0),
+    );
+  }, [entries, openEntries, origin, sortOrder]);
+
+  const deleteRow = useCallback(
+    (id: string) => {
+      setDeletionCount((count) => count + 1);
+      deleteEntry(id);
+    },
+    [deleteEntry],
+  );
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+    if ('sectionId' in item) return <SectionTitle {...item} />;
+    return <InboxRow entry={item} context={context} onDelete={deleteRow} />;
+  }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      overrideProps={FIRST_RENDER}
-      indicatorStyle="white"
-    />
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={<ListControls openEntries={openEntries} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        overrideProps={FIRST_RENDER}
+        indicatorStyle="white"
+      />
+      {/* The next row moves under the finger that pressed Delete. */}
+      {deletionCount > 0 && <DoubleTapGuard key={deletionCount} durationMs={doubleTapGuardsMs.sheet} />}
+    </>
   );
 }
 

@@ -1,107 +1,90 @@
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isEntryOpen } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
-import { isSafeText } from '../../core/message/templates';
 import { joinDetails } from '../../i18n/joinDetails';
-import { translateMessageText } from '../../i18n/translateMessageText';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
 import { StatusDot } from '../../ui/StatusDot';
 import { SwipeableRow } from '../../ui/SwipeableRow';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { CHANNEL_ICONS } from '../shared/channels';
-import { describeChannel, describeEntryAge } from '../shared/describeEntry';
-import { useClockValue } from '../shared/useClockValue';
-import { useServices } from '../shared/useServices';
-import { useDeleteEntry } from '../shared/useDeleteEntry';
+import { getMessageIcon } from '../shared/templateIcons';
 import { useReplies } from '../shared/useReplies';
-import { useLocationSummary } from './useLocationSummary';
+import { describeRow, type RowContext } from './describeRow';
 
-interface StatusLine {
-  icon: LucideIcon;
-  text: string;
+interface Props {
+  entry: InboxEntry;
+  /** A new object whenever a distance or an age may have changed. */
+  context: RowContext;
+  onDelete: (id: string) => void;
 }
 
-function useStatusLines(entry: InboxEntry): StatusLine[] {
-  const { t } = useTranslation();
-  const locationSummary = useLocationSummary(entry.location);
-  const replies = useReplies(entry.id);
-  if (entry.kind === 'safe')
-    return isSafeText(entry.text) ? [] : [{ icon: CircleCheck, text: t('inbox.safeNow') }];
-
-  const lines: StatusLine[] = [];
-  if (locationSummary !== null) lines.push({ icon: Navigation, text: locationSummary });
-  if (replies.length > 0) {
-    const isOnlyOwn = replies.every(({ isOwn }) => isOwn);
-    const text = isOnlyOwn ? t('inbox.ownReply') : t('inbox.comingCount', { count: replies.length });
-    lines.push({ icon: Footprints, text });
-  }
-  return lines;
-}
-
-export function InboxRow({ entry }: { entry: InboxEntry }): ReactNode {
-  const { t } = useTranslation();
-  const { isTextLarge } = useTheme();
-  const deleteEntry = useDeleteEntry();
-  const { steadyClock } = useServices();
-  const age = useClockValue(() => describeEntryAge(t, entry, steadyClock.getSteadyMs()));
-  const statusLines = useStatusLines(entry);
+export const InboxRow = memo(function InboxRow({ entry, context, onDelete }: Props): ReactNode {
   const { id, isRead } = entry;
-  const text = translateMessageText(t, entry.text);
-  const origin = joinDetails(entry.senderTag ?? t('common.senderTag.none'), describeChannel(t, entry));
+  const replies = useReplies(id);
+  const { title, details, distance, caveat, status, sender, route, age } = describeRow(
+    context,
+    entry,
+    replies,
+  );
+  const isOpen = isEntryOpen(entry);
 
   return (
     <SwipeableRow
       itemId={id}
-      label={[text, !isRead && t('inbox.unread'), origin, age, ...statusLines.map((line) => line.text)]}
+      label={[
+        title,
+        !isRead && context.t('inbox.unread'),
+        details,
+        distance,
+        caveat,
+        status,
+        age,
+        sender,
+        route,
+      ]}
       onPress={() => router.navigate({ pathname: '/message', params: { id } })}
-      onDelete={() => deleteEntry(id)}
+      onDelete={() => onDelete(id)}
     >
-      <Row gap="md" align="start">
+      <View style={styles.row}>
         <Icon
-          icon={isSafeText(entry.text) ? CircleCheck : CHANNEL_ICONS[entry.channel]}
+          icon={isOpen ? getMessageIcon(entry.text) : CircleCheck}
           tone={isRead ? 'secondary' : 'accent'}
         />
         <View style={styles.texts}>
-          <Row gap="sm" justify="between">
-            <Text variant="title" weight={isRead ? 'regular' : 'bold'} maxLineCount={2}>
-              {text}
+          <Text variant="title" weight={isRead ? 'regular' : 'bold'} maxLineCount={2}>
+            {title}
+          </Text>
+          {details !== '' && (
+            <Text variant="compact" tone="accent">
+              {details}
             </Text>
-            {!isRead && <StatusDot />}
-          </Row>
-          <View style={!isTextLarge && styles.details}>
-            <Text variant="detail" tone="secondary">
-              {origin}
+          )}
+          {distance !== '' && <Text variant="compact">{distance}</Text>}
+          {caveat !== '' && (
+            <Text variant="caption" tone="secondary">
+              {caveat}
             </Text>
-            <View>
-              <Text variant="detail" tone="secondary">
-                {age}
-              </Text>
-            </View>
-          </View>
-          {statusLines.map((line) => (
-            <Row key={line.text} gap="sm">
-              <Icon icon={line.icon} size="small" />
-              <Text variant="detail" weight="bold">
-                {line.text}
-              </Text>
-            </Row>
-          ))}
+          )}
+          {status !== '' && <Text variant="detail">{status}</Text>}
+          <Text variant="caption" tone="secondary">
+            {`${sender}\n${joinDetails(age, route)}`}
+          </Text>
         </View>
-      </Row>
+        {!isRead && (
+          <View style={styles.unreadMark}>
+            <StatusDot />
+          </View>
+        )}
+      </View>
     </SwipeableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  texts: { flex: 1, gap: spacing.xs },
-  details: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs / 2 },
+  unreadMark: { paddingTop: spacing.sm },
 });

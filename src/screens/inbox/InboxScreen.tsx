@@ -1,8 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 import Antenna from 'lucide-react-native/icons/antenna';
-import { type ReactNode, useCallback } from 'react';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { isEntryOpen } from '../../core/inbox/entryStatus';
+import type { InboxEntry } from '../../core/message/message';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { AppScreen } from '../shared/AppScreen';
@@ -12,8 +15,9 @@ import { InboxList } from './InboxList';
 
 const MAX_BADGE_COUNT = 99;
 
-function UnreadBadge({ count }: { count: number }): ReactNode {
+function UnreadBadge(): ReactNode {
   const { t } = useTranslation();
+  const count = useStore(useServices().inbox.store, (state) => state.unreadCount);
   if (count === 0) return null;
   const text =
     count <= MAX_BADGE_COUNT
@@ -22,36 +26,44 @@ function UnreadBadge({ count }: { count: number }): ReactNode {
   return <Badge text={text} tone="primary" />;
 }
 
+function InboxActions({ openEntries }: { openEntries: readonly InboxEntry[] }): ReactNode {
+  const { t } = useTranslation();
+  if (!openEntries.some(({ location }) => location !== null)) return null;
+  return <Button icon={LocateFixed} label={t('inbox.plot.title')} onPress={() => router.navigate('/plot')} />;
+}
+
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const { alerts, inbox, location } = useServices();
-  const { entries, unreadCount } = useStore(inbox.store);
+  const { alerts, inbox } = useServices();
+  const entries = useStore(inbox.store, (state) => state.entries);
+  const openEntries = useMemo(() => entries.filter(isEntryOpen), [entries]);
   const isEmpty = entries.length === 0;
 
   useFocusEffect(
     useCallback(() => {
       // A reply to the user's own message has no entry, so the list does not replace its alert.
       if (alerts.store.getState().alert?.type !== 'reply') alerts.dismissAlert();
-      void location.loadLastKnownFix();
-    }, [alerts, location]),
+    }, [alerts]),
   );
 
   return (
     <AppScreen
       title={t('inbox.title')}
-      headerAccessory={<UnreadBadge count={unreadCount} />}
+      headerAccessory={<UnreadBadge />}
       hasOwnScroll={!isEmpty}
       actions={
-        isEmpty && (
+        isEmpty ? (
           <Button
             icon={Antenna}
             label={t('inbox.listenOrScan')}
             onPress={() => router.navigate('/receive')}
           />
+        ) : (
+          <InboxActions openEntries={openEntries} />
         )
       }
     >
-      {isEmpty ? <EmptyInbox /> : <InboxList entries={entries} />}
+      {isEmpty ? <EmptyInbox /> : <InboxList entries={entries} openEntries={openEntries} />}
     </AppScreen>
   );
 }

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatBearing } from '../../core/geo/direction';
-import type { RelativePosition } from '../../core/geo/relativePosition';
+import type { DistanceDescription } from '../../i18n/describeDistance';
 import { joinDetails } from '../../i18n/joinDetails';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { describeRelativePosition } from '../shared/describeEntry';
 import { useFormatter } from '../shared/useFormatter';
 import { CompassDial } from './CompassDial';
 import { useCompassRotation } from './useCompassRotation';
@@ -18,35 +17,35 @@ const COMPACT_DIAL_SIZE = 216;
 /** A longer distance, such as "1,250 km", would touch the arrow. */
 const MAX_LARGE_DISTANCE_LENGTH = 6;
 
-export function Compass({ position }: { position: RelativePosition }): ReactNode {
+export function Compass({ position, hasDirection, text, caveats }: DistanceDescription): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const isCompact = useIsCompactHeight();
   const formatter = useFormatter();
-  const { distanceMeters, bearingDegrees, compassPoint, isVeryClose } = position;
+  const { distanceMeters, bearingDegrees, compassPoint } = position;
   const { dialDegrees, arrowDegrees, hasHeading } = useCompassRotation(bearingDegrees);
 
-  const distance = formatter.formatDistance(distanceMeters);
+  const distance = `${caveats.length > 0 ? '~' : ''}${formatter.formatDistance(distanceMeters)}`;
   const [largeVariant, smallVariant] = isCompact
     ? (['largeHeadline', 'title'] as const)
     : (['value', 'headline'] as const);
   const isDirectionInside = !isCompact && !isTextLarge;
   const direction = (
     <Text variant="label" tone="secondary" align="center">
-      {isVeryClose
-        ? t('location.veryClose')
-        : joinDetails(t(`location.compassPoints.${compassPoint}`), formatBearing(bearingDegrees))}
+      {hasDirection
+        ? joinDetails(t(`location.compassPoints.${compassPoint}`), formatBearing(bearingDegrees))
+        : text}
     </Text>
   );
 
   return (
     <Column gap="sm" align="center">
-      <View accessible role="img" aria-label={describeRelativePosition(t, formatter, position)}>
+      <View accessible role="img" aria-label={text}>
         <CompassDial
           size={isCompact ? COMPACT_DIAL_SIZE : DIAL_SIZE}
           dialDegrees={dialDegrees}
           arrowDegrees={arrowDegrees}
-          hasArrow={!isVeryClose}
+          hasArrow={hasDirection}
         >
           <Text variant={distance.length <= MAX_LARGE_DISTANCE_LENGTH ? largeVariant : smallVariant}>
             {distance}
@@ -55,9 +54,14 @@ export function Compass({ position }: { position: RelativePosition }): ReactNode
         </CompassDial>
       </View>
       {!isDirectionInside && direction}
-      {(isVeryClose || !hasHeading) && (
+      {caveats.map((caveat) => (
+        <Text key={caveat} variant="detail" weight="bold" align="center">
+          {caveat}
+        </Text>
+      ))}
+      {(!hasDirection || !hasHeading) && (
         <Text variant="detail" tone="secondary" align="center">
-          {t(isVeryClose ? 'message.veryCloseBody' : 'message.noCompass')}
+          {t(hasDirection ? 'message.noCompass' : 'message.veryCloseBody')}
         </Text>
       )}
     </Column>

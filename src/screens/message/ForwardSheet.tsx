@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import type { Channel, InboxEntry } from '../../core/message/message';
+import { getWireText } from '../../core/message/templates';
 import type { TextError } from '../../core/message/text';
 import type { Translate } from '../../i18n/Translate';
 import { Button } from '../../ui/Button';
@@ -28,14 +29,10 @@ function describeAcousticError(t: Translate, error: TextError): string {
   }
 }
 
-function getAcousticOption(t: Translate, { text, location }: InboxEntry): ChannelOption {
-  const composed = composeAcousticText(text, location);
+function getAcousticOption(t: Translate, entry: InboxEntry): ChannelOption {
+  const composed = composeAcousticText(getWireText(entry), null);
   if (!composed.isValid) return { isAvailable: false, detail: describeAcousticError(t, composed.error) };
-  const isLocationLost = location !== null && !composed.hasLocation;
-  return {
-    isAvailable: true,
-    detail: t(isLocationLost ? 'message.forward.acousticWithoutPosition' : 'message.forward.acoustic'),
-  };
+  return { isAvailable: true, detail: t('message.forward.acoustic') };
 }
 
 export function ForwardSheet({ entry, onClose }: { entry: InboxEntry; onClose: () => void }): ReactNode {

@@ -4,18 +4,14 @@ import Forward from 'lucide-react-native/icons/forward';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getReplyStatus } from '../../core/incident/reply';
 import type { InboxEntry } from '../../core/message/message';
 import { Button } from '../../ui/Button';
 import { Pair } from '../../ui/layout';
-import { useTheme } from '../../ui/theme';
 import { Toast } from '../../ui/Toast';
 import { CallButton } from '../shared/CallButton';
-import { useClockValue } from '../shared/useClockValue';
 import { useMeshStatus } from '../shared/useMeshStatus';
-import { useReplies } from '../shared/useReplies';
-import { useServices } from '../shared/useServices';
 import { ForwardSheet } from './ForwardSheet';
+import { useOwnReply } from './useOwnReply';
 
 /** `isDelivered` means that a peer acknowledged the reply, not that the sender has it. */
 function ReplyStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
@@ -30,19 +26,7 @@ function ReplyStatus({ isDelivered }: { isDelivered: boolean }): ReactNode {
 
 function ReplyButton({ messageId }: { messageId: string }): ReactNode {
   const { t } = useTranslation();
-  const { playHaptic } = useTheme();
-  const { ports, replies, steadyClock } = useServices();
-  const reply = useReplies(messageId)
-    .filter(({ isOwn, kind }) => isOwn && kind === 'coming')
-    .at(-1);
-  const status = useClockValue(() => reply && getReplyStatus(reply, steadyClock.getSteadyMs()));
-
-  function sendReply(): void {
-    replies.sendReply(messageId, 'coming');
-    playHaptic('success');
-    ports.screenReader.announceText(t('inbox.ownReply'));
-  }
-
+  const { status, sendReply } = useOwnReply(messageId, 'coming');
   if (status === 'waiting' || status === 'delivered')
     return <ReplyStatus isDelivered={status === 'delivered'} />;
   return (
@@ -56,7 +40,7 @@ function ReplyButton({ messageId }: { messageId: string }): ReactNode {
 export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const [isForwardSheetOpen, setIsForwardSheetOpen] = useState(false);
-  if (entry.kind === 'safe') return <CallButton />;
+  const canReply = entry.kind === 'distress' && entry.sequence > 0;
   return (
     <>
       <Pair isAlwaysSideBySide>
@@ -67,7 +51,7 @@ export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
         />
         <CallButton />
       </Pair>
-      {entry.sequence > 0 && <ReplyButton messageId={entry.id} />}
+      {canReply && <ReplyButton messageId={entry.id} />}
       {isForwardSheetOpen && <ForwardSheet entry={entry} onClose={() => setIsForwardSheetOpen(false)} />}
     </>
   );

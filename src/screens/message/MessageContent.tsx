@@ -1,47 +1,78 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getEntryReference } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
+import { describeDetails } from '../../i18n/describeDetails';
+import { describeEntryAge } from '../../i18n/describeEntryTime';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Text } from '../../ui/Text';
-import { describeEntryAge } from '../shared/describeEntry';
 import { MessageHeading } from '../shared/MessageHeading';
 import { useClockValue } from '../shared/useClockValue';
 import { useServices } from '../shared/useServices';
-import { MessageFacts } from './MessageFacts';
+import { MessageMetadata } from './MessageMetadata';
+import { ProgressControl } from './ProgressControl';
 import { ReplyList } from './ReplyList';
+import { ReportButton } from './ReportButton';
 import { SenderDirection } from './SenderDirection';
+import { SenderSearch } from './SenderSearch';
 
-function SenderState({ entry: { kind, location } }: { entry: InboxEntry }): ReactNode {
+function SafeNotice({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
-  if (kind === 'safe')
-    return (
-      <CardRow isHighlighted icon={CircleCheck} title={t('inbox.safeNow')} detail={t('message.safeBody')} />
-    );
-  if (location) return <SenderDirection senderLocation={location} />;
-  return <Callout icon={MapPinOff} title={t('message.noPositionTitle')} text={t('message.noPositionBody')} />;
+  if (entry.kind === 'safe' && entry.sequence > 0) {
+    return <CardRow icon={CircleCheck} title={t('inbox.safeNow')} detail={t('message.safeBody')} />;
+  }
+  if (entry.kind === 'distress' && entry.unconfirmedSafeAtSteadyMs === null) return null;
+  return (
+    <Callout
+      isWarning
+      title={t('inbox.unconfirmedSafe')}
+      text={t(`inbox.unconfirmedSafeBodies.${entry.kind}`)}
+    />
+  );
+}
+
+function SenderLocation({ entry }: { entry: InboxEntry }): ReactNode {
+  return entry.location ? (
+    <SenderDirection senderLocation={entry.location} />
+  ) : (
+    <SenderSearch entry={entry} />
+  );
 }
 
 export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { steadyClock } = useServices();
-  const age = useClockValue(() => describeEntryAge(t, entry, steadyClock.getSteadyMs()));
+  const age = useClockValue(() => describeEntryAge(t, steadyClock, entry));
+  const isDistress = entry.kind === 'distress';
+  const details = joinDetails(...describeDetails(t, entry.details));
   return (
     <>
       <MessageHeading
         text={translateMessageText(t, entry.text)}
-        detail={joinDetails(entry.senderTag ?? t('common.senderTag.none'), age)}
+        detail={joinDetails(
+          `#${getEntryReference(entry.id)}`,
+          entry.senderTag ?? t('common.senderTag.none'),
+          age,
+        )}
       />
-      <SenderState entry={entry} />
+      {isDistress && details !== '' && (
+        <Text weight="bold" tone="accent">
+          {details}
+        </Text>
+      )}
+      <SafeNotice entry={entry} />
+      {isDistress && <SenderLocation entry={entry} />}
       <ReplyList messageId={entry.id} />
-      <MessageFacts entry={entry} />
-      {entry.sequence === 0 && entry.kind === 'distress' && (
+      <MessageMetadata entry={entry} />
+      {isDistress && entry.sequence > 0 && <ReportButton entry={entry} />}
+      {isDistress && <ProgressControl entry={entry} />}
+      {isDistress && entry.sequence === 0 && (
         <Text variant="detail" tone="secondary">
-          {t('message.noUpdates')}
+          {t('inbox.unsignedNote')}
         </Text>
       )}
     </>

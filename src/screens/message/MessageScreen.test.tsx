@@ -7,12 +7,18 @@ import {
   applyChange,
   createPhone,
   createPhones,
+  getControl,
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
 
-const SENDER_LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 12, locatedAtSteadyMs: null };
-const LOCATED = { location: SENDER_LOCATION };
+const createLocation = (fields = {}) => ({
+  lat: 46.56037,
+  lon: 7.83851,
+  accuracyMeters: 12,
+  locatedAtSteadyMs: Date.now(),
+  ...fields,
+});
 
 /** The phone is on the free tier, and cannot reach the store. */
 function renderMessage(fields = {}, { isLocationAllowed = true, ...options } = {}) {
@@ -69,15 +75,24 @@ describe('opening', () => {
 
 describe('the compass', () => {
   it('shows distance and bearing', async () => {
-    await renderMessage(LOCATED);
+    await renderMessage({ location: createLocation() });
 
     expect(screen.getByText('340 m')).toBeOnTheScreen();
     expect(screen.getByText('north-east · 048°')).toBeOnTheScreen();
     expect(getRotation('compass-arrow')).toBeCloseTo(48, 0);
   });
 
+  it('qualifies the distance to an old and coarse location', async () => {
+    const location = createLocation({ accuracyMeters: 200, locatedAtSteadyMs: Date.now() - 3 * 3_600_000 });
+
+    await renderMessage({ location });
+
+    expect(screen.getByText('~340 m')).toBeOnTheScreen();
+    expect(screen.getByText('Their position: ±200 m · 3 h ago')).toBeOnTheScreen();
+  });
+
   it('turns across north by the shorter way', async () => {
-    const { device } = await renderMessage(LOCATED, { headingDegrees: 10 });
+    const { device } = await renderMessage({ location: createLocation() }, { headingDegrees: 10 });
 
     await applyChange(() => device.setState({ headingDegrees: 350 }));
     await advanceTime(500);
@@ -86,21 +101,21 @@ describe('the compass', () => {
   });
 
   it('is north-up without a heading', async () => {
-    await renderMessage(LOCATED, { headingDegrees: null });
+    await renderMessage({ location: createLocation() }, { headingDegrees: null });
 
     expect(screen.getByText('No compass reading. North is at the top.')).toBeOnTheScreen();
     expect(getRotation('compass-dial')).toBe(0);
   });
 
   it('gives no direction within the error of the positions', async () => {
-    await renderMessage({ location: { ...SENDER_LOCATION, lat: 46.55835, lon: 7.83521 } });
+    await renderMessage({ location: createLocation({ lat: 46.55835, lon: 7.83521 }) });
 
     expect(screen.getByText('Very close')).toBeOnTheScreen();
     expect(screen.queryByTestId('compass-arrow')).toBeNull();
   });
 
   it('appears once location is allowed', async () => {
-    await renderMessage(LOCATED, { isLocationAllowed: false });
+    await renderMessage({ location: createLocation() }, { isLocationAllowed: false });
 
     await pressControl('Allow location');
 
@@ -108,7 +123,7 @@ describe('the compass', () => {
   });
 
   it('stops the GPS receiver under another screen', async () => {
-    const { device } = await renderMessage(LOCATED);
+    const { device } = await renderMessage({ location: createLocation() });
     expect(device.getState().isGpsRunning).toBe(true);
 
     await pressControl('Pass on');
@@ -117,22 +132,22 @@ describe('the compass', () => {
     expect(device.getState().isGpsRunning).toBe(false);
   });
 
-  it('gives way to an explanation without the position of the sender', async () => {
+  it('is replaced by a notice if the entry has no location', async () => {
     await renderMessage();
 
     expect(screen.getByText('No position in this message')).toBeOnTheScreen();
   });
 });
 
-describe('the facts', () => {
+describe('the metadata', () => {
   it('include the accuracy and age of the position', async () => {
-    await renderMessage({ location: { ...SENDER_LOCATION, locatedAtSteadyMs: Date.now() - 60_000 } });
+    await renderMessage({ location: createLocation({ locatedAtSteadyMs: Date.now() - 60_000 }) });
 
     expect(screen.getByText('±12 m · 1 min ago')).toBeOnTheScreen();
   });
 
   it('copy the position', async () => {
-    const { device } = await renderMessage(LOCATED);
+    const { device } = await renderMessage({ location: createLocation() });
 
     await pressControl('Position');
 
@@ -153,7 +168,46 @@ describe('the facts', () => {
   });
 });
 
+describe('an entry without a location', () => {
+  it('shows a sender in direct range', async () => {
+    await renderBroadcast();
+
+    expect(screen.getByText('In direct range now')).toBeOnTheScreen();
+  });
+
+  it('shows the last contact and the own location at that time after the sender has stopped', async () => {
+    const { origin, receiver } = await renderBroadcast();
+    await applyChange(() => setFakePermission(receiver.device, 'location', 'granted'));
+    await applyChange(() => receiver.services.location.requestPermission());
+    await advanceTime(11_000);
+
+    origin.services.broadcast.stopBroadcast();
+    await advanceTime(70_000);
+
+    expect(screen.getByText('Last heard 1 min ago')).toBeOnTheScreen();
+    expect(getControl('Your position then')).toHaveAccessibleName(/46.55832/);
+  });
+});
+
+it('marks the entry as done', async () => {
+  const { services } = await renderMessage();
+
+  await pressControl('Done');
+
+  expect(services.inbox.getEntry('message-1').progress).toBe('done');
+});
+
 describe('replying', () => {
+  it('with "I told emergency services" reaches the sender and marks the entry as reported', async () => {
+    const { origin, receiver, id } = await renderBroadcast();
+
+    await pressControl('I told emergency services');
+    await advanceTime(2000);
+
+    expect(origin.services.replies.loadReplies(id)).toMatchObject([{ kind: 'reported' }]);
+    expect(receiver.services.inbox.getEntry(id).progress).toBe('reported');
+  });
+
   it('reaches the sender with the tag of the user', async () => {
     const { origin, receiver, id } = await renderBroadcast();
     await applyChange(() => receiver.services.settings.updateSettings({ senderTag: 'Ridge' }));
@@ -177,7 +231,7 @@ describe('replying', () => {
     await renderMessage({ channel: 'qr' });
 
     expect(screen.queryByText('I’m coming')).toBeNull();
-    expect(screen.getByText(/will get no updates/)).toBeOnTheScreen();
+    expect(screen.getByText(/cannot reply to it/)).toBeOnTheScreen();
   });
 });
 
@@ -194,7 +248,6 @@ describe('passing on', () => {
   it.each([
     [{ text: '滑落' }, /Sound cannot carry the character 滑/],
     [{ text: 'x'.repeat(33) }, /Too long for sound, which carries 32 characters/],
-    [{ text: 'HELP AT THE NORTH GATE', ...LOCATED }, /The position does not fit/],
   ])('explains the limit of sound for %j', async (fields, expectedText) => {
     await renderMessage(fields);
 
@@ -203,14 +256,14 @@ describe('passing on', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('ends when the sender is safe', async () => {
+  it('is offered for a closed entry', async () => {
     const { origin } = await renderBroadcast();
 
     origin.services.sender.sendMessage('mesh', 'Safe');
     await advanceTime(2000);
 
     expect(screen.getByText('Safe now')).toBeOnTheScreen();
-    expect(screen.queryByText('Pass on')).toBeNull();
+    expect(getControl('Pass on')).toBeOnTheScreen();
   });
 });
 

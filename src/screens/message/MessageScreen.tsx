@@ -45,7 +45,8 @@ function Message({ entry }: { entry: InboxEntry }): ReactNode {
   );
 
   function deleteMessage(): void {
-    if (deleteEntry(id)) goBack();
+    deleteEntry(id);
+    goBack();
   }
 
   return (
@@ -62,8 +63,6 @@ function Message({ entry }: { entry: InboxEntry }): ReactNode {
 export function MessageScreen(): ReactNode {
   const { id } = useLocalSearchParams();
   const { inbox } = useServices();
-  // Each write to the inbox updates its store, and may have changed this entry.
-  useStore(inbox.store);
-  const entry = typeof id === 'string' ? inbox.getEntry(id) : undefined;
+  const entry = useStore(inbox.store, () => (typeof id === 'string' ? inbox.getEntry(id) : undefined));
   return entry ? <Message key={entry.id} entry={entry} /> : <MissingMessage />;
 }

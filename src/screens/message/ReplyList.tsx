@@ -1,21 +1,35 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Reply } from '../../core/incident/reply';
+import { getReplyStatus, type Reply } from '../../core/incident/reply';
 import { describeReply } from '../../i18n/describeAlert';
+import { joinDetails } from '../../i18n/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useAgeText } from '../shared/useAgeText';
+import { useClockValue } from '../shared/useClockValue';
 import { useReplies } from '../shared/useReplies';
+import { useServices } from '../shared/useServices';
+import { OWN_REPLY_KEYS } from './useOwnReply';
+
+const REPLY_ICONS = { coming: Footprints, reported: PhoneCall };
+const STATUS_KEYS = {
+  waiting: 'message.replyWaiting',
+  delivered: 'message.replySent',
+  expired: 'message.replyExpired',
+} as const;
 
 function ReplyRow({ reply }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
+  const { steadyClock } = useServices();
   const age = useAgeText(reply.createdAtSteadyMs);
+  const status = useClockValue(() => getReplyStatus(reply, steadyClock.getSteadyMs()));
   return (
     <ListRow
-      icon={Footprints}
-      title={reply.isOwn ? t('inbox.ownReply') : describeReply(t, reply)}
-      detail={age}
+      icon={REPLY_ICONS[reply.kind]}
+      title={reply.isOwn ? t(OWN_REPLY_KEYS[reply.kind]) : describeReply(t, reply)}
+      detail={joinDetails(age, reply.isOwn && t(STATUS_KEYS[status]))}
     />
   );
 }

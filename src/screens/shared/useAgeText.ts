@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatAge } from '../../i18n/formatTime';
+import { describeAge } from '../../i18n/describeEntryTime';
 import { useClockValue } from './useClockValue';
 import { useServices } from './useServices';
 
@@ -9,7 +9,5 @@ export function useAgeText(timeSteadyMs: number | null): string | undefined;
 export function useAgeText(timeSteadyMs: number | null): string | undefined {
   const { t } = useTranslation();
   const { steadyClock } = useServices();
-  return useClockValue(() =>
-    timeSteadyMs === null ? undefined : formatAge(t, steadyClock.getSteadyMs() - timeSteadyMs),
-  );
+  return useClockValue(() => (timeSteadyMs === null ? undefined : describeAge(t, steadyClock, timeSteadyMs)));
 }

@@ -1,17 +1,18 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Emitter } from '../../core/createEmitter';
+import type { LocationFix } from '../../core/geo/location';
+import type { SortOrder } from '../../core/inbox/sortEntries';
 import type { Packet } from '../../core/mesh/packet';
 import type { InboxDecision } from '../../core/message/inboxRule';
-import type { EntryProgress, InboxEntry, IncomingMessage, MessageLocation } from '../../core/message/message';
+import type { EntryProgress, InboxEntry, IncomingMessage } from '../../core/message/message';
 
 export interface InboxState {
-  /** Newest first. */
+  /** Newest first. After a launch, those beyond the newest 100 follow within moments. */
   entries: readonly InboxEntry[];
-  /** True for the moments after launch in which older entries are still being read. */
-  isLoading: boolean;
   unreadCount: number;
   /** The distress entries whose `progress` is `open`. */
   unreportedCount: number;
+  sortOrder: SortOrder;
 }
 
 /** A decision that has not taken effect yet. Call both functions in the same turn of the event loop. */
@@ -39,8 +40,9 @@ export interface InboxService {
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
   /** Marks `id` as the user's own, also if its `SentMessage` row could not be written. */
   addOwnId: (id: string) => void;
-  /** `getLocation` returns this phone's fresh location, which is stored with a direct contact. */
-  setLocationProvider: (getLocation: () => MessageLocation | null) => void;
+  /** `getFix` returns this phone's newest fix. If it is fresh, it is stored with a direct contact. */
+  setFixProvider: (getFix: () => LocationFix | null) => void;
+  setSortOrder: (sortOrder: SortOrder) => void;
   markRead: (id: string) => void;
   setProgress: (ids: readonly string[], progress: EntryProgress) => void;
   /** Returns the number of deletions that `undoDeletions` would now undo. */

@@ -13,7 +13,6 @@ export interface EntryCache {
   getEntries: () => readonly InboxEntry[];
   /** Also matches an id with its prefix, in both directions. */
   findEntry: (id: string) => InboxEntry | undefined;
-  isLoading: () => boolean;
   finishLoading: () => void;
   /** Inserts `nextEntry` if `previousEntry` is undefined, and removes `previousEntry` if `nextEntry` is. */
   replaceEntry: (previousEntry: InboxEntry | undefined, nextEntry: InboxEntry | undefined) => void;
@@ -74,7 +73,6 @@ export function createEntryCache({ clock, database, onPageLoaded }: Dependencies
   return {
     getEntries: () => entries,
     findEntry,
-    isLoading: () => nextIndex !== null,
     finishLoading: () => {
       while (nextIndex !== null) loadPage(nextIndex);
     },

@@ -165,17 +165,24 @@ describe('a full disk', () => {
 });
 
 describe('recordPacketCopy', () => {
-  function recordCopy(hops) {
+  function recordCopy(hops, fixAgeMs = 0) {
     const { inbox } = launchInbox();
     const packet = createSignedPacket({ hops });
-    inbox.setLocationProvider(() => LOCATION);
+    inbox.setFixProvider(() => ({ ...LOCATION, measuredAtSteadyMs: Date.now() - fixAgeMs }));
     inbox.receiveMessage(convertToMessage(packet, Date.now()));
     inbox.recordPacketCopy(packet);
     return inbox.getEntry(packet.id).directContact;
   }
 
   it('stores the time and the own location for a signed copy with hops 0', () => {
-    expect(recordCopy(0)).toEqual({ heardAtSteadyMs: Date.now(), receiverLocation: LOCATION });
+    expect(recordCopy(0)).toEqual({
+      heardAtSteadyMs: Date.now(),
+      receiverLocation: { ...LOCATION, locatedAtSteadyMs: Date.now() },
+    });
+  });
+
+  it('stores no own location from a stale fix', () => {
+    expect(recordCopy(0, 10 * MINUTE_MS).receiverLocation).toBeNull();
   });
 
   it('stores no contact for a relayed copy', () => {

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import type { LocationFix } from '../../core/geo/location';
+import { createDirectContact } from '../../core/inbox/entryStatus';
 import { getSequence, type Packet } from '../../core/mesh/packet';
 import { isSameIncident } from '../../core/message/idPrefix';
 import { decideInboxChange, type InboxDecision } from '../../core/message/inboxRule';
 import { adoptProvisionalEntry } from '../../core/message/mergeMessage';
-import type { InboxEntry, IncomingMessage, MessageLocation } from '../../core/message/message';
+import type { InboxEntry, IncomingMessage } from '../../core/message/message';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { deleteInboxEntry, isMessageSent, writeInboxEntry } from '../../storage/inboxRepository';
@@ -24,32 +26,34 @@ interface Dependencies {
   steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'writeCheckpoint'>;
 }
 
+function summarizeEntries(entries: readonly InboxEntry[]): Omit<InboxState, 'sortOrder'> {
+  let unreadCount = 0;
+  let unreportedCount = 0;
+  for (const { isRead, kind, progress } of entries) {
+    if (!isRead) unreadCount += 1;
+    if (kind === 'distress' && progress === 'open') unreportedCount += 1;
+  }
+  return { entries, unreadCount, unreportedCount };
+}
+
 export function createInboxService(dependencies: Dependencies): InboxService {
   const { clock, database, errorReporter, steadyClock } = dependencies;
   const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
   const cache = createEntryCache({ clock, database, onPageLoaded: publishState });
   const writer = createEntryWriter({ ...dependencies, cache });
   const seenIds = createSeenIds(dependencies);
-  const store = createStore(getState);
+  const store = createStore<InboxState>(() => ({
+    ...summarizeEntries(cache.getEntries()),
+    sortOrder: 'urgency',
+  }));
   const ownIds = new Set<string>();
   /** They keep receiving revisions until their deletion can no longer be undone. */
   let deletedEntries: InboxEntry[] = [];
   let cancelUndo: CancelTimer | undefined;
-  let getOwnLocation = (): MessageLocation | null => null;
-
-  function getState(): InboxState {
-    const entries = cache.getEntries();
-    let unreadCount = 0;
-    let unreportedCount = 0;
-    for (const { isRead, kind, progress } of entries) {
-      if (!isRead) unreadCount += 1;
-      if (kind === 'distress' && progress === 'open') unreportedCount += 1;
-    }
-    return { entries, isLoading: cache.isLoading(), unreadCount, unreportedCount };
-  }
+  let getOwnFix = (): LocationFix | null => null;
 
   function publishState(): void {
-    store.setState(getState());
+    store.setState(summarizeEntries(cache.getEntries()));
   }
 
   function replaceEntry(previousEntry: InboxEntry | undefined, nextEntry: InboxEntry | undefined): void {
@@ -140,9 +144,8 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const entry = cache.findEntry(packet.id);
     if (!entry || packet.hops > 0 || getSequence(packet) === 0) return;
 
-    const heardAtSteadyMs = steadyClock.getSteadyMs();
-    const receiverLocation = getOwnLocation() ?? entry.directContact?.receiverLocation ?? null;
-    replaceEntry(entry, { ...entry, directContact: { heardAtSteadyMs, receiverLocation } });
+    const directContact = createDirectContact(entry, getOwnFix(), steadyClock.getSteadyMs());
+    replaceEntry(entry, { ...entry, directContact });
     publishState();
     writer.scheduleFlush();
   }
@@ -186,9 +189,10 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     recordPacketCopy,
     subscribeToDecisions: decisions.subscribe,
     addOwnId: (id) => ownIds.add(id),
-    setLocationProvider: (getLocation) => {
-      getOwnLocation = getLocation;
+    setFixProvider: (getFix) => {
+      getOwnFix = getFix;
     },
+    setSortOrder: (sortOrder) => store.setState({ sortOrder }),
     markRead: (id) => updateEntries([id], { isRead: true }),
     setProgress: (ids, progress) => updateEntries(ids, { progress, isRead: true }),
     deleteEntry,

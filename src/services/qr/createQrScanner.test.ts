@@ -1,7 +1,8 @@
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { writeSentMessage } from '../../storage/sentMessageRepository';
-import { createBaseServices } from '../createBaseServices';
-import { createQrServices } from './createQrServices';
+import { createSignedPacket } from '../../../test/support/meshPackets';
+import { createNumberedCodes } from '../../core/qr/maker';
+import { createPacketCodes, encodePacketCode } from '../../core/qr/packetCode';
+import { createServices } from '../createServices';
 
 const PAYLOAD = 'SOS1|a|Trail2|1718000000|Injured @46.56037,7.83851';
 const FIRST_PART = 'SOS1P|b|1/2|SOS1|b|Tent7|17180';
@@ -9,8 +10,8 @@ const SECOND_PART = 'SOS1P|b|2/2|00000|Lost';
 
 function createScanner() {
   const hardware = createTestHardware();
-  const base = createBaseServices(hardware.createPorts());
-  const { qrScanner } = createQrServices(base);
+  const base = createServices(hardware.createPorts());
+  const { qrScanner } = base;
   const outcomes = [];
   base.inbox.subscribeToDecisions(({ outcome }) => outcomes.push(outcome));
 
@@ -76,8 +77,8 @@ describe('a single code', () => {
   });
 
   it('is recognised as a message of this phone', () => {
-    const { database, showCodes, getState } = createScanner();
-    writeSentMessage(database, { id: 'a', text: 'Injured', channel: 'qr', sentAt: 0, status: 'sent' });
+    const { inbox, showCodes, getState } = createScanner();
+    inbox.addOwnId('a');
 
     showCodes([PAYLOAD]);
 
@@ -113,25 +114,112 @@ describe('foreign content', () => {
   });
 });
 
-describe('a full disk', () => {
-  it('still yields the message', () => {
-    const { hardware, showCodes, getState } = createScanner();
-    hardware.device.setState({ isDiskFull: true });
+it('lists a scanned message when the disk is full', () => {
+  const { hardware, inbox, showCodes } = createScanner();
+  hardware.device.setState({ isDiskFull: true });
 
-    showCodes([PAYLOAD]);
+  showCodes([PAYLOAD]);
 
-    expect(getState().result).toMatchObject({ outcome: 'save-failed', message: { text: 'Injured' } });
+  expect(inbox.getEntry('a')).toMatchObject({ text: 'Injured' });
+});
+
+describe('a packet code', () => {
+  const FIRST = createSignedPacket({ lat: 1, lon: 2, fixAgeSeconds: 0 });
+  const SECOND = createSignedPacket({ sequence: 2, lat: 3, lon: 4, fixAgeSeconds: 0 });
+  const SAFE = createSignedPacket({ sequence: 3, text: 'Safe' });
+  const UNSIGNED_CODE = `SOS1|${FIRST.id}|Trail2|1718000000|Injured`;
+
+  function scanPackets(...packets) {
+    const scanner = createScanner();
+    scanner.showCodes(packets.map(encodePacketCode));
+    return { ...scanner, getEntry: () => scanner.inbox.getEntry(FIRST.id) };
+  }
+
+  it('makes a signed entry with the real age', () => {
+    const scannedAtSteadyMs = Date.now();
+
+    expect(scanPackets({ ...FIRST, ageSeconds: 3 * 3600 }).getEntry()).toMatchObject({
+      channel: 'qr',
+      sequence: 1,
+      startedAtSteadyMs: scannedAtSteadyMs - 3 * 3_600_000,
+    });
   });
 
-  it('is retried while the code stays in view', () => {
-    const { hardware, showCodes, getState } = createScanner();
-    hardware.device.setState({ isDiskFull: true });
-    showCodes([PAYLOAD]);
-    hardware.device.setState({ isDiskFull: false });
+  it('is stored but not offered to peers', () => {
+    expect(scanPackets(FIRST).relay.getPacket(FIRST.id).isOffered).toBe(false);
+  });
 
-    showCodes([PAYLOAD], 5000);
+  it('does not replace a newer revision', () => {
+    expect(scanPackets(SECOND, FIRST).getEntry().location.lat).toBe(3);
+  });
 
-    expect(getState().result).toEqual({ outcome: 'saved', entryId: 'a' });
+  it('closes the entry with "Safe"', () => {
+    expect(scanPackets(FIRST, SAFE).getEntry()).toMatchObject({ kind: 'safe', sequence: 3 });
+  });
+
+  it('is not saved if its signature is invalid', () => {
+    expect(scanPackets({ ...FIRST, text: 'Safe' }).getEntry()).toBeUndefined();
+  });
+
+  it('is assembled from its parts', () => {
+    const { inbox, showCodes } = createScanner();
+    const packet = createSignedPacket({ text: '遭'.repeat(140) });
+
+    showCodes(createPacketCodes(packet).map(({ content }) => content));
+
+    expect(inbox.getEntry(packet.id).text).toBe(packet.text);
+  });
+
+  it('makes one result together with the payload in its carousel', () => {
+    const { qrScanner, showCodes } = createScanner();
+    const results = [];
+    qrScanner.store.subscribe(({ result }) => results.push(result));
+
+    for (const ageSeconds of [0, 4, 8]) {
+      showCodes([UNSIGNED_CODE], 2000);
+      showCodes([encodePacketCode({ ...FIRST, ageSeconds })], 2000);
+    }
+
+    expect(results).toEqual([{ outcome: 'saved', entryId: FIRST.id }]);
+  });
+
+  it('takes precedence when a payload restores its deleted entry', () => {
+    const { getEntry, inbox, showCodes } = scanPackets(SAFE);
+    inbox.deleteEntry(FIRST.id);
+    jest.advanceTimersByTime(10_000);
+
+    showCodes([UNSIGNED_CODE]);
+
+    expect(getEntry()).toMatchObject({ kind: 'safe', sequence: 3 });
+  });
+});
+
+describe('a maker text in parts', () => {
+  const TEXT = '登山道 から\n'.repeat(60).trim();
+  const CONTENTS = createNumberedCodes(TEXT).map(({ content }) => content);
+
+  it('shows progress after the first part', () => {
+    const { showCodes, getState } = createScanner();
+
+    showCodes([CONTENTS[1]]);
+
+    expect(getState()).toMatchObject({ result: null, progress: { partCount: 4, scannedPartNumbers: [2] } });
+  });
+
+  it('shows the whole text after the last part', () => {
+    const { showCodes, getState } = createScanner();
+
+    showCodes([...CONTENTS].reverse());
+
+    expect(getState()).toEqual({ progress: null, result: { outcome: 'plain-text', text: TEXT } });
+  });
+
+  it('is not confused with a short text that starts with a fraction', () => {
+    const { showCodes, getState } = createScanner();
+
+    showCodes(['1/2 price']);
+
+    expect(getState().result).toEqual({ outcome: 'plain-text', text: '1/2 price' });
   });
 });
 

@@ -1,11 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { convertToMessage } from '../../core/mesh/packetMessage';
 import type { InboxDecision } from '../../core/message/inboxRule';
+import type { IncomingMessage } from '../../core/message/message';
 import { sanitizeMultilineText } from '../../core/message/text';
 import { createPartAssembler, PART_TIMEOUT_MS, type PartProgress } from '../../core/qr/createPartAssembler';
+import { decodeNumberedPart } from '../../core/qr/maker';
+import { decodePacketCode, decodePacketPart } from '../../core/qr/packetCode';
 import { decodePart, decodePayload, type QrPart } from '../../core/qr/payload';
 import { SECOND_MS } from '../../core/time';
-import type { CancelTimer } from '../../ports/Clock';
-import type { BaseServices } from '../createBaseServices';
+import type { AppLifecycle } from '../../ports/AppLifecycle';
+import type { CancelTimer, Clock } from '../../ports/Clock';
+import type { Logger } from '../../ports/Logger';
+import type { InboxService } from '../inbox/InboxService';
+import type { MeshRelay } from '../relay/MeshRelay';
 
 /** Content counts as a new scan after this long out of view. */
 const REPEAT_WINDOW_MS = 5 * SECOND_MS;
@@ -17,21 +24,30 @@ export type ScanResult =
   | { outcome: 'plain-text'; text: string };
 
 export interface QrScannerState {
-  /** The incomplete message whose part was scanned last. */
+  /** The incomplete series whose part was scanned last. */
   progress: PartProgress | null;
   result: ScanResult | null;
 }
 
 export interface QrScanner {
   store: StoreApi<QrScannerState>;
-  cameraStore: StoreApi<{ hasFailed: boolean }>;
+  /** The camera must not be mounted while `isInBackground`. */
+  cameraStore: StoreApi<{ hasFailed: boolean; isInBackground: boolean }>;
   handleCameraError: (error: unknown) => void;
   /** Takes every camera event. A repeat causes no write and no store update. */
   handleScan: (content: string) => void;
   /** Clears `result`. A code that stays in view does not raise it again. */
   dismissResult: () => void;
-  /** Discards the result, every held part and a camera failure. */
+  /** Discards the result, every stored part and a camera failure. */
   resetScanner: () => void;
+}
+
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  inbox: InboxService;
+  logger: Logger;
+  relay: Pick<MeshRelay, 'getPacket' | 'receiveScannedPacket'>;
 }
 
 function convertToResult({ outcome, entry }: InboxDecision): ScanResult {
@@ -39,43 +55,70 @@ function convertToResult({ outcome, entry }: InboxDecision): ScanResult {
   return { outcome: outcome === 'duplicate' ? 'already-in-inbox' : 'saved', entryId: entry.id };
 }
 
-function isSameProgress(progress: PartProgress, previousProgress: PartProgress | null): boolean {
-  return JSON.stringify(progress) === JSON.stringify(previousProgress);
+function isEqualJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }
 
-export function createQrScanner({ errorReporter, inbox, ports: { clock } }: BaseServices): QrScanner {
+export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: Dependencies): QrScanner {
   const store = createStore<QrScannerState>(() => ({ progress: null, result: null }));
-  const cameraStore = createStore(() => ({ hasFailed: false }));
+  const cameraStore = createStore(() => ({
+    hasFailed: false,
+    isInBackground: appLifecycle.getStatus() === 'background',
+  }));
   const assembler = createPartAssembler();
   /** By content. Several codes can be in view at once. */
-  const recentScans = new Map<string, { expiresAtMs: number }>();
+  const scannedAtMonotonicMs = new Map<string, number>();
   let cancelPartTimeout: CancelTimer | undefined;
 
-  /** `partMessageId` is the id in the headers of the parts that `content` was assembled from. */
-  function processContent(content: string, partMessageId?: string): ScanResult {
-    const message = decodePayload(content);
-    if (message && (partMessageId === undefined || partMessageId === message.id)) {
-      return convertToResult(inbox.receiveMessage(message));
-    }
-    return { outcome: 'plain-text', text: sanitizeMultilineText(content) };
+  function receivePayload(message: IncomingMessage): InboxDecision {
+    // The relay outlasts a deleted entry, and its signed revision takes precedence over the code.
+    const stored = inbox.getEntry(message.id) ? undefined : relay.getPacket(message.id);
+    const restoration =
+      stored && inbox.receiveMessage(convertToMessage(stored.packet, stored.createdAtSteadyMs, 'qr'));
+    const decision = inbox.receiveMessage(message);
+    return restoration ?? decision;
   }
 
-  function handleContent(content: string, partMessageId?: string): void {
-    const nowMs = clock.getMonotonicMs();
-    for (const [recentContent, { expiresAtMs }] of recentScans) {
-      if (expiresAtMs <= nowMs) recentScans.delete(recentContent);
+  /** Returns null unless `content` is a message. `seriesId` is from the parts that it was assembled from. */
+  function receiveContent(content: string, seriesId?: string): InboxDecision | null {
+    const packet = decodePacketCode(content);
+    if (packet) {
+      const decision = relay.receiveScannedPacket(packet);
+      if (decision) inbox.recordPacketCopy(packet);
+      return decision;
     }
+    const message = decodePayload(content);
+    return message && (seriesId === undefined || seriesId === message.id) ? receivePayload(message) : null;
+  }
 
-    const expiresAtMs = nowMs + REPEAT_WINDOW_MS;
-    const recentScan = recentScans.get(content);
-    if (recentScan) {
-      recentScan.expiresAtMs = expiresAtMs;
-      return;
+  /** One carousel shows a message in two formats, and refreshes their ages. That makes one result. */
+  function showResult(result: ScanResult): void {
+    const shownResult = store.getState().result;
+    const isSameEntry =
+      shownResult &&
+      'entryId' in shownResult &&
+      'entryId' in result &&
+      shownResult.entryId === result.entryId;
+    const isNews = result.outcome === 'saved' && shownResult?.outcome !== 'saved';
+    if (isSameEntry ? isNews : !isEqualJson(result, shownResult)) store.setState({ result });
+  }
+
+  function handleContent(content: string, seriesId?: string): void {
+    const nowMonotonicMs = clock.getMonotonicMs();
+    for (const [recentContent, timeMonotonicMs] of scannedAtMonotonicMs) {
+      if (nowMonotonicMs - timeMonotonicMs >= REPEAT_WINDOW_MS) scannedAtMonotonicMs.delete(recentContent);
     }
+    const isRepeat = scannedAtMonotonicMs.has(content);
+    const wasViewEmpty = scannedAtMonotonicMs.size === 0;
+    scannedAtMonotonicMs.set(content, nowMonotonicMs);
+    if (isRepeat) return;
 
-    const result = processContent(content, partMessageId);
-    recentScans.set(content, { expiresAtMs });
-    store.setState({ result });
+    const decision = receiveContent(content, seriesId);
+    const result: ScanResult = decision
+      ? convertToResult(decision)
+      : { outcome: 'plain-text', text: sanitizeMultilineText(content) };
+    if (wasViewEmpty) store.setState({ result });
+    else showResult(result);
   }
 
   function discardParts(): void {
@@ -93,27 +136,29 @@ export function createQrScanner({ errorReporter, inbox, ports: { clock } }: Base
     if (assembly.isComplete) {
       if (progress?.seriesId === part.seriesId) store.setState({ progress: null });
       handleContent(assembly.payload, part.seriesId);
-    } else if (!isSameProgress(assembly.progress, progress)) {
+    } else if (!isEqualJson(assembly.progress, progress)) {
       store.setState({ progress: assembly.progress, result: null });
     }
   }
+
+  appLifecycle.subscribe((status) => cameraStore.setState({ isInBackground: status === 'background' }));
 
   return {
     store,
     cameraStore,
     handleCameraError: (error) => {
-      errorReporter.logError('openCamera', error);
+      logger.logError('openCamera', error);
       cameraStore.setState({ hasFailed: true });
     },
     handleScan: (content) => {
-      const part = decodePart(content);
+      const part = decodePart(content) ?? decodePacketPart(content) ?? decodeNumberedPart(content);
       if (part) handlePart(part);
       else handleContent(content);
     },
     dismissResult: () => store.setState({ result: null }),
     resetScanner: () => {
       discardParts();
-      recentScans.clear();
+      scannedAtMonotonicMs.clear();
       cameraStore.setState({ hasFailed: false });
       store.setState({ result: null });
     },

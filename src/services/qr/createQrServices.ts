@@ -1,4 +1,5 @@
 import type { BaseServices } from '../createBaseServices';
+import type { MeshRelay } from '../relay/MeshRelay';
 import { createQrScanner, type QrScanner } from './createQrScanner';
 import { createSavedQrCodeService, type SavedQrCodeService } from './createSavedQrCodeService';
 
@@ -7,6 +8,9 @@ export interface QrServices {
   savedQrCodes: SavedQrCodeService;
 }
 
-export function createQrServices(base: BaseServices): QrServices {
-  return { qrScanner: createQrScanner(base), savedQrCodes: createSavedQrCodeService(base) };
+export function createQrServices(base: BaseServices, relay: MeshRelay): QrServices {
+  return {
+    qrScanner: createQrScanner({ ...base.ports, inbox: base.inbox, relay }),
+    savedQrCodes: createSavedQrCodeService(base),
+  };
 }

@@ -1,10 +1,10 @@
 import { createTestHardware } from '../../../test/support/createTestHardware';
 import { createBaseServices } from '../createBaseServices';
-import { createQrServices } from './createQrServices';
+import { createSavedQrCodeService } from './createSavedQrCodeService';
 
 function createService(texts = [], hardware = createTestHardware()) {
   const base = createBaseServices(hardware.createPorts());
-  const { savedQrCodes } = createQrServices(base);
+  const savedQrCodes = createSavedQrCodeService(base);
   const codes = texts.map((text) => {
     const { code } = savedQrCodes.saveCode(text);
     jest.advanceTimersByTime(1000);

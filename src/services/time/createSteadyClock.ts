@@ -1,4 +1,4 @@
-import { getElapsedTime } from '../../core/steadyTime';
+import { type AgeClock, getElapsedTime } from '../../core/steadyTime';
 import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type { BootClock } from '../../ports/BootClock';
 import type { Clock } from '../../ports/Clock';
@@ -14,12 +14,9 @@ import {
  * Measures ages. It starts at Unix time, then follows the time since boot, so setting the wall clock does
  * not move it. It never decreases, and continues through sleep, launches and reboots.
  */
-export interface SteadyClock {
-  getSteadyMs: () => number;
+export interface SteadyClock extends AgeClock {
   convertToUnixMs: (steadyMs: number) => number;
   convertFromUnixMs: (unixMs: number) => number;
-  /** True if the device was off for an unknown time after `steadyMs`, so that its age is a lower bound. */
-  hasGapSince: (steadyMs: number) => boolean;
   /** Call it in each transaction that stores a steady time. Throws if the write fails. */
   writeCheckpoint: () => void;
 }

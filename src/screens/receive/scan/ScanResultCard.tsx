@@ -9,6 +9,7 @@ import { translateMessageText } from '../../../i18n/translateMessageText';
 import type { ScanResult } from '../../../services/qr/createQrScanner';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
+import { ScrollIntoView } from '../../../ui/ScrollIntoView';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useServices } from '../../shared/useServices';
@@ -31,7 +32,7 @@ function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): Rea
   );
 }
 
-export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
+function ResultContent({ result }: { result: ScanResult }): ReactNode {
   const { t } = useTranslation();
   switch (result.outcome) {
     case 'saved':
@@ -55,4 +56,12 @@ export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
         </Card>
       );
   }
+}
+
+export function ScanResultCard({ result }: { result: ScanResult }): ReactNode {
+  return (
+    <ScrollIntoView>
+      <ResultContent result={result} />
+    </ScrollIntoView>
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
 import { StatusBadge } from '../../../ui/StatusBadge';
 import { useTheme } from '../../../ui/theme';
 import { colors, radii, spacing } from '../../../ui/tokens';
@@ -13,16 +14,19 @@ const MIN_HEIGHT = 168;
 const CORNERS_PATH =
   'M2 20V8a6 6 0 0 1 6-6H20M80 2H92a6 6 0 0 1 6 6V20M98 80V92a6 6 0 0 1-6 6H80M20 98H8a6 6 0 0 1-6-6V80';
 
-/** The camera is open only while the screen is focused. */
+/** The camera is open only while the screen is focused and the app is not in the background. */
 export function Viewfinder(): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge } = useTheme();
   const { ports, qrScanner } = useServices();
   const isFocused = useIsFocused();
+  const isInBackground = useStore(qrScanner.cameraStore, (state) => state.isInBackground);
 
   return (
     <View accessible role="img" aria-label={t('qr.scan.viewfinder')} style={styles.viewfinder}>
-      {isFocused && <ports.QrCamera onScan={qrScanner.handleScan} onError={qrScanner.handleCameraError} />}
+      {isFocused && !isInBackground && (
+        <ports.QrCamera onScan={qrScanner.handleScan} onError={qrScanner.handleCameraError} />
+      )}
       <View style={styles.corners}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path d={CORNERS_PATH} fill="none" stroke={accentColor} strokeWidth={1.5} strokeLinecap="round" />

@@ -1,0 +1,58 @@
+import { getFixQuality } from '../geo/fixQuality';
+import type { LocationFix } from '../geo/location';
+import { getIdPrefix } from '../message/idPrefix';
+import type { DirectContact, InboxEntry } from '../message/message';
+import type { AgeClock } from '../steadyTime';
+import { SECOND_MS } from '../time';
+
+/** A sender repeats every 10 s, so this allows for two lost repeats. */
+const DIRECT_RANGE_TIMEOUT_MS = 35 * SECOND_MS;
+const REFERENCE_DIGIT_COUNT = 6;
+
+/** An open entry needs help, and the user has not marked it as done. */
+export function isEntryOpen({ kind, progress }: InboxEntry): boolean {
+  return kind === 'distress' && progress !== 'done';
+}
+
+/** Returns a number such as `482-913`. Every phone derives the same one, also from an id prefix. */
+export function getEntryReference(id: string): string {
+  const number = parseInt(getIdPrefix(id), 16) % 10 ** REFERENCE_DIGIT_COUNT;
+  const digits = String(number).padStart(REFERENCE_DIGIT_COUNT, '0');
+  return `${digits.slice(0, REFERENCE_DIGIT_COUNT / 2)}-${digits.slice(REFERENCE_DIGIT_COUNT / 2)}`;
+}
+
+/** Returns the start of the incident, or else the earliest time at which it is known to have existed. */
+export function getWaitingSinceSteadyMs(entry: InboxEntry): number {
+  return entry.startedAtSteadyMs ?? Math.min(entry.sentAtSteadyMs ?? Infinity, entry.receivedAtSteadyMs);
+}
+
+/** Returns the sender's last known transmission. An unsigned message may be a forwarded copy, so it gives null. */
+export function getLastHeardAtSteadyMs({
+  sequence,
+  sentAtSteadyMs,
+  directContact,
+}: InboxEntry): number | null {
+  if (sequence === 0 || sentAtSteadyMs === null) return directContact?.heardAtSteadyMs ?? null;
+  return Math.max(sentAtSteadyMs, directContact?.heardAtSteadyMs ?? -Infinity);
+}
+
+/** Keeps the location of the previous contact unless `fix` is fresh. */
+export function createDirectContact(
+  entry: InboxEntry,
+  fix: LocationFix | null,
+  nowSteadyMs: number,
+): DirectContact {
+  if (!fix || getFixQuality(fix, nowSteadyMs).isStale) {
+    return { heardAtSteadyMs: nowSteadyMs, receiverLocation: entry.directContact?.receiverLocation ?? null };
+  }
+  const { lat, lon, accuracyMeters, measuredAtSteadyMs } = fix;
+  return {
+    heardAtSteadyMs: nowSteadyMs,
+    receiverLocation: { lat, lon, accuracyMeters, locatedAtSteadyMs: measuredAtSteadyMs },
+  };
+}
+
+export function isInDirectRange({ directContact }: InboxEntry, clock: AgeClock): boolean {
+  if (!directContact || clock.hasGapSince(directContact.heardAtSteadyMs)) return false;
+  return clock.getSteadyMs() - directContact.heardAtSteadyMs <= DIRECT_RANGE_TIMEOUT_MS;
+}

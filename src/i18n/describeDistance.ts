@@ -1,0 +1,84 @@
+import { getFixQuality } from '../core/geo/fixQuality';
+import type { LocationFix } from '../core/geo/location';
+import { getRelativePosition, type RelativePosition } from '../core/geo/relativePosition';
+import type { MessageLocation } from '../core/message/message';
+import type { AgeClock } from '../core/steadyTime';
+import type { Formatter } from './createFormatter';
+import { describeAge } from './describeEntryTime';
+import { joinDetails } from './joinDetails';
+import type { Translate } from './Translate';
+
+/** With a larger error, nearly equal coordinates do not mean that the sender is near. */
+const MAX_CLOSE_ERROR_METERS = 50;
+
+export interface DistanceContext {
+  t: Translate;
+  formatter: Formatter;
+  clock: AgeClock;
+}
+
+export interface DistanceDescription {
+  position: RelativePosition;
+  /** False if the errors of the two locations exceed their distance, so that the bearing is noise. */
+  hasDirection: boolean;
+  /** "340 m north-east", "About 564 m south-west", "Within 2.6 km" or "Very close". */
+  text: string;
+  /** One line for each location that is old or coarse. Show them wherever `text` or the distance appears. */
+  caveats: string[];
+}
+
+/** Returns what makes a location unreliable, such as "±2 km · 3 h ago", or '' if it is fresh and precise. */
+function describeDefects({ t, formatter, clock }: DistanceContext, location: MessageLocation): string {
+  const { accuracyMeters, locatedAtSteadyMs } = location;
+  if (accuracyMeters === null && locatedAtSteadyMs === null) return t('inbox.distance.qualityUnknown');
+  const measuredAtSteadyMs = locatedAtSteadyMs ?? -Infinity;
+  const { isStale, isApproximate } = getFixQuality(
+    { accuracyMeters, measuredAtSteadyMs },
+    clock.getSteadyMs(),
+  );
+  const isOld = isStale || clock.hasGapSince(measuredAtSteadyMs);
+  return joinDetails(
+    isApproximate &&
+      (accuracyMeters === null
+        ? t('inbox.distance.accuracyUnknown')
+        : `±${formatter.formatDistance(accuracyMeters)}`),
+    isOld && (locatedAtSteadyMs === null ? t('inbox.age.unknown') : describeAge(t, clock, locatedAtSteadyMs)),
+  );
+}
+
+function getCaveats(context: DistanceContext, fix: LocationFix, senderLocation: MessageLocation): string[] {
+  const { t } = context;
+  const senderDefects = describeDefects(context, senderLocation);
+  const ownDefects = describeDefects(context, { ...fix, locatedAtSteadyMs: fix.measuredAtSteadyMs });
+  const caveats: string[] = [];
+  if (senderDefects !== '') caveats.push(t('inbox.distance.senderCaveat', { quality: senderDefects }));
+  if (ownDefects !== '') caveats.push(t('inbox.distance.ownCaveat', { quality: ownDefects }));
+  return caveats;
+}
+
+/** Describes the way from this phone's `fix` to `senderLocation`, no more precisely than both allow. */
+export function describeDistance(
+  context: DistanceContext,
+  fix: LocationFix,
+  senderLocation: MessageLocation,
+): DistanceDescription {
+  const { t, formatter } = context;
+  const position = getRelativePosition(fix, senderLocation);
+  const { distanceMeters, compassPoint, isVeryClose } = position;
+  const caveats = getCaveats(context, fix, senderLocation);
+  const errorMeters = Math.hypot(fix.accuracyMeters ?? 0, senderLocation.accuracyMeters ?? 0);
+  const hasDirection = !isVeryClose && distanceMeters > errorMeters;
+
+  function getText(): string {
+    if (isVeryClose && errorMeters <= MAX_CLOSE_ERROR_METERS) return t('location.veryClose');
+    if (!hasDirection) {
+      return t('inbox.distance.within', { distance: formatter.formatDistance(distanceMeters + errorMeters) });
+    }
+    return t(caveats.length === 0 ? 'inbox.distance.exact' : 'inbox.distance.approximate', {
+      distance: formatter.formatDistance(distanceMeters),
+      direction: t(`location.compassPoints.${compassPoint}`),
+    });
+  }
+
+  return { position, hasDirection, text: getText(), caveats };
+}

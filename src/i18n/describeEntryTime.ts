@@ -1,0 +1,44 @@
+import { getLastHeardAtSteadyMs, getWaitingSinceSteadyMs, isInDirectRange } from '../core/inbox/entryStatus';
+import type { InboxEntry } from '../core/message/message';
+import type { AgeClock } from '../core/steadyTime';
+import { MINUTE_MS } from '../core/time';
+import { formatAge } from './formatTime';
+import type { Translate } from './Translate';
+
+function describeMinimumAge(t: Translate, ageMs: number): string {
+  return ageMs < MINUTE_MS ? t('inbox.age.unknown') : t('inbox.age.atLeast', { age: formatAge(t, ageMs) });
+}
+
+/** Returns "4 min ago", or "at least 4 min ago" if the phone has since been off for an unknown time. */
+export function describeAge(t: Translate, clock: AgeClock, timeSteadyMs: number): string {
+  const ageMs = clock.getSteadyMs() - timeSteadyMs;
+  return clock.hasGapSince(timeSteadyMs) ? describeMinimumAge(t, ageMs) : formatAge(t, ageMs);
+}
+
+function describeReceptionAge(t: Translate, clock: AgeClock, timeSteadyMs: number): string {
+  return t('inbox.age.received', { age: describeAge(t, clock, timeSteadyMs) });
+}
+
+/** Returns the age of the incident, or of the "Safe" that closed it. A time of reception is labelled as such. */
+export function describeEntryAge(t: Translate, clock: AgeClock, entry: InboxEntry): string {
+  const { kind, sequence, startedAtSteadyMs, sentAtSteadyMs, receivedAtSteadyMs } = entry;
+  if (kind === 'safe') {
+    if (sequence > 0 && sentAtSteadyMs !== null) return describeAge(t, clock, sentAtSteadyMs);
+    return describeReceptionAge(t, clock, entry.unconfirmedSafeAtSteadyMs ?? receivedAtSteadyMs);
+  }
+  if (startedAtSteadyMs !== null) return describeAge(t, clock, startedAtSteadyMs);
+
+  const waitingSinceSteadyMs = getWaitingSinceSteadyMs(entry);
+  const wasCarried = receivedAtSteadyMs - waitingSinceSteadyMs >= MINUTE_MS;
+  return wasCarried
+    ? describeMinimumAge(t, clock.getSteadyMs() - waitingSinceSteadyMs)
+    : describeReceptionAge(t, clock, receivedAtSteadyMs);
+}
+
+/** Returns "In direct range now" or "Last heard 4 min ago", or null if the format does not tell. */
+export function describeContact(t: Translate, clock: AgeClock, entry: InboxEntry): string | null {
+  const heardAtSteadyMs = getLastHeardAtSteadyMs(entry);
+  if (heardAtSteadyMs === null) return null;
+  if (isInDirectRange(entry, clock)) return t('inbox.inDirectRange');
+  return t('inbox.lastHeard', { age: describeAge(t, clock, heardAtSteadyMs) });
+}

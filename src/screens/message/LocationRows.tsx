@@ -1,0 +1,37 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
+import type { MessageLocation } from '../../core/message/message';
+import { joinDetails } from '../../i18n/joinDetails';
+import { DetailRow } from '../../ui/DetailRow';
+import { useAgeText } from '../shared/useAgeText';
+import { useCoordinatesText } from '../shared/useCoordinatesText';
+import { useCopyText } from '../shared/useCopyText';
+import { useFormatter } from '../shared/useFormatter';
+
+export function LocationRows({ label, location }: { label: string; location: MessageLocation }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAccuracy } = useFormatter();
+  const copyText = useCopyText();
+  const { accuracyMeters, locatedAtSteadyMs } = location;
+  const age = useAgeText(locatedAtSteadyMs);
+  const accuracy = accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters);
+  const isQualityUnknown = accuracyMeters === null && locatedAtSteadyMs === null;
+  const { text } = formatDecimalDegrees(location);
+  const displayText = useCoordinatesText(location);
+
+  return (
+    <>
+      <DetailRow
+        label={label}
+        value={displayText}
+        action={{ label: t('location.copy'), icon: Copy, onPress: () => copyText(text) }}
+      />
+      <DetailRow
+        label={t(isQualityUnknown ? 'message.accuracyAndAge' : 'location.accuracy')}
+        value={joinDetails(accuracy, age)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InboxEntry } from '../../core/message/message';
+import { CardRow } from '../../ui/CardRow';
+import { useServices } from '../shared/useServices';
+import { useOwnReply } from './useOwnReply';
+
+/** Sends the reply "I told emergency services", and marks an open entry as reported. */
+export function ReportButton({ entry: { id, progress } }: { entry: InboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { inbox } = useServices();
+  const { status, sendReply } = useOwnReply(id, 'reported');
+  if (status === 'waiting' || status === 'delivered') return null;
+
+  function reportEntry(): void {
+    sendReply();
+    if (progress === 'open') inbox.setProgress([id], 'reported');
+  }
+
+  return (
+    <CardRow
+      icon={PhoneCall}
+      title={t('inbox.sendReport')}
+      detail={t('inbox.sendReportDetail')}
+      onPress={reportEntry}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { getEntryReference } from '../../core/inbox/entryStatus';
+import { type PlotMark, selectLabelledMarks } from '../../core/inbox/plotLayout';
+import { useTheme } from '../../ui/theme';
+import { colors, fontFamilies } from '../../ui/tokens';
+import { useFormatter } from '../shared/useFormatter';
+
+/** Between the outer ring and the edge of the drawing. */
+export const PLOT_MARGIN = 22;
+const MARK_RADIUS = 6;
+/** Smaller marks keep a crowded plot legible. */
+const CROWDED_MARK_RADIUS = 3;
+const CROWDED_MARK_COUNT = 100;
+const EDGE_MARK_LENGTH = 10;
+const FONT_SIZE = 11;
+const LABEL_BOX = { width: 56, height: 14, maxCount: 40 };
+
+function getCirclePath(x: number, y: number, radius: number): string {
+  return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+}
+
+/** One path for each style, because thousands of elements would take too long to mount. */
+function createPaths(
+  marks: readonly PlotMark[],
+  radius: number,
+): Record<'accuracy' | 'fresh' | 'stale' | 'edge', string> {
+  const markRadius = marks.length > CROWDED_MARK_COUNT ? CROWDED_MARK_RADIUS : MARK_RADIUS;
+  const edgeScale = EDGE_MARK_LENGTH / radius;
+  const paths = { accuracy: '', fresh: '', stale: '', edge: '' };
+  for (const { x, y, accuracyRadius, isClamped, isStale } of marks) {
+    if (isClamped) {
+      paths.edge += `M${x} ${y}l${Math.round(x * edgeScale)} ${Math.round(y * edgeScale)}`;
+      continue;
+    }
+    if (accuracyRadius > markRadius) paths.accuracy += getCirclePath(x, y, accuracyRadius);
+    paths[isStale ? 'stale' : 'fresh'] += getCirclePath(x, y, markRadius);
+  }
+  return paths;
+}
+
+interface LabelProps {
+  x: number;
+  y: number;
+  text: string;
+  color: string;
+}
+
+function PlotLabel({ x, y, text, color }: LabelProps): ReactNode {
+  return (
+    <SvgText
+      transform={`translate(${x} ${y})`}
+      textAnchor="middle"
+      fontSize={FONT_SIZE}
+      fontFamily={fontFamilies.bold}
+      fill={color}
+    >
+      {text}
+    </SvgText>
+  );
+}
+
+interface Props {
+  size: number;
+  rangeMeters: number;
+  marks: readonly PlotMark[];
+  /** The accuracy of this phone's fix, or null if the centre is not this phone. */
+  ownAccuracyMeters: number | null;
+}
+
+export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { accentColor } = useTheme();
+  const { formatDistance } = useFormatter();
+  const radius = size / 2 - PLOT_MARGIN;
+  const paths = createPaths(marks, radius);
+
+  return (
+    <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+      <Circle r={radius} fill={colors.surface} stroke={colors.outline} />
+      <Circle r={radius / 2} fill="none" stroke={colors.border} />
+      <Path d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} stroke={colors.divider} />
+      <PlotLabel x={0} y={-radius - EDGE_MARK_LENGTH} text={t('message.northLetter')} color={colors.text} />
+      {[1, 0.5].map((ratio) => (
+        <PlotLabel
+          key={ratio}
+          x={0}
+          y={radius * ratio + FONT_SIZE + 4}
+          text={formatDistance(rangeMeters * ratio)}
+          color={colors.secondaryText}
+        />
+      ))}
+      <Path
+        d={paths.accuracy}
+        fill={accentColor}
+        fillOpacity={0.12}
+        stroke={accentColor}
+        strokeOpacity={0.4}
+      />
+      <Path d={paths.stale} fill={colors.background} stroke={accentColor} strokeWidth={2} />
+      <Path d={paths.fresh} fill={accentColor} stroke={colors.background} />
+      <Path d={paths.edge} stroke={accentColor} strokeWidth={3} strokeLinecap="round" />
+      {selectLabelledMarks(marks, LABEL_BOX).map(({ entry, x, y }) => (
+        <PlotLabel
+          key={entry.id}
+          x={x}
+          y={y + MARK_RADIUS + LABEL_BOX.height}
+          text={getEntryReference(entry.id)}
+          color={colors.text}
+        />
+      ))}
+      {ownAccuracyMeters !== null && (
+        <>
+          <Circle r={(ownAccuracyMeters / rangeMeters) * radius} fill={colors.text} fillOpacity={0.1} />
+          <Path d="M-8 0H8M0-8V8" stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" />
+        </>
+      )}
+    </Svg>
+  );
+}
