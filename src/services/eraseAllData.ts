@@ -32,6 +32,7 @@ function resetMemory(services: Services): void {
   services.qrScanner.resetScanner();
   services.sender.resetState();
   services.location.resetState();
+  services.country.resetState();
   services.alerts.dismissAlert();
   // The action of an undo toast holds a deleted item.
   services.toasts.dismissToast();

@@ -70,7 +70,7 @@ describe('a launch on the dump', () => {
       noticeVersion: 1,
       accentHex: '#00E5FF',
       emergencyNumber: '1414',
-      emergencyNumberCountryCode: null,
+      emergencyNumberCountryCode: 'CH',
       contactNumber: null,
       senderTag: 'Trail2',
       meshEnabled: true,

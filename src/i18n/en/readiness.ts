@@ -57,8 +57,9 @@ export const readiness = {
   },
   numberStates: {
     chosen: '{{phoneNumber}}, chosen by you',
-    regional: '{{phoneNumber}}, for your phone’s region',
-    fallback: '{{phoneNumber}}. The app does not know your region’s number, so check it.',
+    listed: '{{phoneNumber}} in {{countryName}}. {{source}}.',
+    unconfirmed: '{{phoneNumber}} in {{countryName}}, a guess from the phone’s region. Confirm the country.',
+    fallback: '{{phoneNumber}}. The app does not know the local number, so check it.',
   },
   tests: {
     title: 'Try it out',

@@ -59,8 +59,9 @@ export const readiness: SpanishTexts['readiness'] = {
   },
   numberStates: {
     chosen: '{{phoneNumber}}, elegido por ti',
-    regional: '{{phoneNumber}}, según la región del teléfono',
-    fallback: '{{phoneNumber}}. La app no conoce el número de tu región. Revísalo.',
+    listed: '{{phoneNumber}} en {{countryName}}. {{source}}.',
+    unconfirmed: '{{phoneNumber}} en {{countryName}}, solo según la región del teléfono. Confirma el país.',
+    fallback: '{{phoneNumber}}. La app no conoce el número local. Revísalo.',
   },
   tests: {
     title: 'Haz una prueba',

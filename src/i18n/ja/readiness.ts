@@ -59,7 +59,8 @@ export const readiness: JapaneseTexts['readiness'] = {
   },
   numberStates: {
     chosen: '{{phoneNumber}}（自分で選択）',
-    regional: '{{phoneNumber}}（スマホの地域設定）',
+    listed: '{{phoneNumber}}（{{countryName}}、{{source}}）',
+    unconfirmed: '{{phoneNumber}}（{{countryName}}）。スマホの地域設定からの推定です。国を確認してください。',
     fallback: '{{phoneNumber}}。この地域の番号は登録がないため、確認してください。',
   },
   tests: {

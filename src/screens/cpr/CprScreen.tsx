@@ -72,12 +72,12 @@ export function CprScreen(): ReactNode {
       actions={
         isCompactHeight ? (
           <Pair isAlwaysSideBySide>
-            <CallButton />
+            <CallButton isMedical />
             {mainAction}
           </Pair>
         ) : (
           <Column gap="sm">
-            <CallButton />
+            <CallButton isMedical />
             {mainAction}
           </Column>
         )

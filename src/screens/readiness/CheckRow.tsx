@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PermissionCheck, ReadinessCheck } from '../../services/readiness/getReadinessChecks';
 import { useAllowPermission } from '../shared/useAllowPermission';
-import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
+import { useCountryName, useEmergencyNumbers } from '../shared/useEmergencyNumbers';
 import { useMeshStatus } from '../shared/useMeshStatus';
 import { useOpenSettings } from '../shared/useOpenSettings';
 import { useServices } from '../shared/useServices';
@@ -32,7 +32,8 @@ function useCheckDescription(check: ReadinessCheck): { detail: string; action?: 
   const { t } = useTranslation();
   const allowPermission = useAllowPermission();
   const meshStatus = useMeshStatus();
-  const { primaryNumber } = useEmergencyNumbers();
+  const { primaryNumber, source } = useEmergencyNumbers();
+  const countryName = useCountryName();
   const getPermissionAction = usePermissionAction();
 
   if (check.id === 'mesh') {
@@ -44,7 +45,11 @@ function useCheckDescription(check: ReadinessCheck): { detail: string; action?: 
   }
   if (check.id === 'emergencyNumber') {
     return {
-      detail: t(`readiness.numberStates.${check.state}`, { phoneNumber: primaryNumber }),
+      detail: t(`readiness.numberStates.${check.state}`, {
+        phoneNumber: primaryNumber.phoneNumber,
+        countryName,
+        source: t(`call.country.sources.${source}`),
+      }),
       action: { label: t('readiness.change'), onPress: () => router.navigate('/settings/emergency-number') },
     };
   }

@@ -10,6 +10,8 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { AppScreen } from '../shared/AppScreen';
+import { CountryRow } from '../shared/call/CountryRow';
+import { CountrySheet } from '../shared/call/CountrySheet';
 import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
 import { useServices } from '../shared/useServices';
 import { PhoneNumberSheet } from './PhoneNumberSheet';
@@ -40,23 +42,24 @@ export function EmergencyNumberScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings } = useServices();
   const { playHaptic } = useTheme();
-  const { primaryNumber, regionalNumbers } = useEmergencyNumbers();
-  const [isTyping, setIsTyping] = useState(false);
-  const isCustom = regionalNumbers.every(({ phoneNumber }) => phoneNumber !== primaryNumber);
+  const { countryCode, countryNumbers, primaryNumber } = useEmergencyNumbers();
+  const [openSheet, setOpenSheet] = useState<'number' | 'country' | null>(null);
+  const isCustom = primaryNumber.service === 'private';
 
   function selectNumber(emergencyNumber: string | null): void {
-    setIsTyping(false);
+    setOpenSheet(null);
     playHaptic('selection');
-    settings.updateSettings({ emergencyNumber });
+    settings.updateSettings({ emergencyNumber, emergencyNumberCountryCode: countryCode });
   }
 
   return (
     <AppScreen title={t('settings.emergencyNumber.title')}>
+      <CountryRow onPress={() => setOpenSheet('country')} />
       <Text variant="detail" tone="secondary">
         {t('settings.emergencyNumber.body')}
       </Text>
       <View role="radiogroup" aria-label={t('settings.emergencyNumber.title')}>
-        {regionalNumbers.map(({ phoneNumber, service }, index) => {
+        {countryNumbers.map(({ phoneNumber, service }, index) => {
           const isDefault = index === 0;
           const serviceName = t(`call.services.${service}`);
           return (
@@ -68,26 +71,27 @@ export function EmergencyNumberScreen(): ReactNode {
                   ? t('settings.emergencyNumber.regionDefault', { service: serviceName })
                   : serviceName
               }
-              isSelected={phoneNumber === primaryNumber}
-              // The default is stored as null, so that it follows a change of region.
+              isSelected={phoneNumber === primaryNumber.phoneNumber}
+              // The default is stored as null, so that it follows an update of the table.
               onPress={() => selectNumber(isDefault ? null : phoneNumber)}
             />
           );
         })}
         <NumberOption
-          title={isCustom ? primaryNumber : t('settings.emergencyNumber.custom')}
+          title={isCustom ? primaryNumber.phoneNumber : t('settings.emergencyNumber.custom')}
           detail={t(
             isCustom ? 'settings.emergencyNumber.customChosen' : 'settings.emergencyNumber.customDetail',
           )}
           isSelected={isCustom}
-          onPress={() => setIsTyping(true)}
+          onPress={() => setOpenSheet('number')}
         />
       </View>
-      {isTyping && (
+      {openSheet === 'country' && <CountrySheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'number' && (
         <PhoneNumberSheet
-          initialInput={isCustom ? primaryNumber : ''}
+          initialInput={isCustom ? primaryNumber.phoneNumber : ''}
           onSave={selectNumber}
-          onClose={() => setIsTyping(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </AppScreen>

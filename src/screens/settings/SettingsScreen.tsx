@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
         <Section title={t('settings.sections.rescue')} gap="none">
           <ListRow
             title={t('settings.emergencyNumber.title')}
-            value={primaryNumber}
+            value={primaryNumber.phoneNumber}
             onPress={() => router.navigate('/settings/emergency-number')}
           />
           <ContactRow />

@@ -9,6 +9,7 @@ import {
   getReadinessChecks,
   type ReadinessCheck,
 } from '../../services/readiness/getReadinessChecks';
+import { useEmergencyNumbers } from './useEmergencyNumbers';
 import { useServices } from './useServices';
 
 /** Polls while the screen is focused, because the port has no change event. */
@@ -34,7 +35,7 @@ function useVolumeReading(): VolumeReading | null {
 
 /** Returns the live checks. It shows no prompt and starts no device. */
 export function useReadinessChecks(): ReadinessCheck[] {
-  const { localization, location, mesh, permissions, ports, settings } = useServices();
+  const { country, location, mesh, permissions, ports } = useServices();
 
   useFocusEffect(
     useCallback(() => {
@@ -49,7 +50,7 @@ export function useReadinessChecks(): ReadinessCheck[] {
     isLocationSwitchedOff: useStore(location.store, (state) => state.status === 'switched-off'),
     meshStatus: useStore(mesh.store, (state) => state.status),
     volumeReading: useVolumeReading(),
-    regionCode: useStore(localization.store, (state) => state.regionCode),
-    hasChosenNumber: useStore(settings.store, (state) => state.emergencyNumber !== null),
+    country: useStore(country.store),
+    hasChosenNumber: useEmergencyNumbers().chosenNumber !== null,
   });
 }

@@ -13,7 +13,7 @@ const READY_INPUTS = {
   isLocationSwitchedOff: false,
   meshStatus: 'searching',
   volumeReading: { route: 'loudspeaker', volume: 0.8 },
-  regionCode: 'JP',
+  country: { countryCode: 'JP', source: 'location' },
   hasChosenNumber: false,
 };
 
@@ -30,8 +30,21 @@ it.each([
   ['a low volume', { volumeReading: { route: 'loudspeaker', volume: 0.2 } }, ['volume: quiet']],
   ['headphones', { volumeReading: { route: 'external', volume: 1 } }, ['volume: external']],
   ['an unreadable volume', { volumeReading: null }, ['volume: unknown']],
-  ['an unlisted region', { regionCode: 'AQ' }, ['emergencyNumber: fallback']],
-  ['a chosen number without a region', { regionCode: null, hasChosenNumber: true }, []],
+  [
+    'a country from the region setting',
+    { country: { countryCode: 'US', source: 'region' } },
+    ['emergencyNumber: unconfirmed'],
+  ],
+  [
+    'an unlisted country',
+    { country: { countryCode: 'AQ', source: 'location' } },
+    ['emergencyNumber: fallback'],
+  ],
+  [
+    'a chosen number without a country',
+    { country: { countryCode: null, source: 'none' }, hasChosenNumber: true },
+    [],
+  ],
 ])('returns the open checks for %s', (_name, changes, expectedChecks) => {
   expect(getOpenChecks(changes)).toEqual(expectedChecks);
 });

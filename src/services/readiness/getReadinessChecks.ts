@@ -1,7 +1,8 @@
-import { REGION_TABLE } from '../../core/emergency/regionTable';
+import { hasListedNumbers } from '../../core/emergency/emergencyNumbers';
 import type { PermissionName, PermissionStatus } from '../../ports/Permissions';
 import type { PhonePlatform } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
+import type { CountryState } from '../country/createCountryService';
 import type { MeshStatus } from '../mesh/createMeshService';
 
 /** A signal raises the volume only where the platform allows it, so a lower one counts as not ready. */
@@ -14,7 +15,8 @@ export interface ReadinessInputs {
   meshStatus: MeshStatus;
   /** Null if it could not be read. */
   volumeReading: VolumeReading | null;
-  regionCode: string | null;
+  country: CountryState;
+  /** The user's number applies in this country. */
   hasChosenNumber: boolean;
 }
 
@@ -28,7 +30,7 @@ export type ReadinessCheck =
   | PermissionCheck
   | { id: 'mesh'; isReady: boolean }
   | { id: 'volume'; state: 'loud' | 'quiet' | 'external' | 'unknown'; percent: number; isReady: boolean }
-  | { id: 'emergencyNumber'; state: 'chosen' | 'regional' | 'fallback'; isReady: boolean };
+  | { id: 'emergencyNumber'; state: 'chosen' | 'listed' | 'unconfirmed' | 'fallback'; isReady: boolean };
 
 export function getCheckedPermissions(platform: PhonePlatform): PermissionName[] {
   const names: PermissionName[] = ['nearby', 'notifications', 'location', 'camera', 'microphone'];
@@ -54,11 +56,13 @@ function getVolumeCheck(reading: VolumeReading | null): ReadinessCheck {
   return { id: 'volume', state: isReady ? 'loud' : 'quiet', percent, isReady };
 }
 
-function getEmergencyNumberCheck({ hasChosenNumber, regionCode }: ReadinessInputs): ReadinessCheck {
+function getEmergencyNumberCheck({ country, hasChosenNumber }: ReadinessInputs): ReadinessCheck {
   if (hasChosenNumber) return { id: 'emergencyNumber', state: 'chosen', isReady: true };
-  const listedRegionCodes = Object.keys(REGION_TABLE).flatMap((key) => key.split(' '));
-  const isReady = listedRegionCodes.includes(regionCode?.toUpperCase() ?? '');
-  return { id: 'emergencyNumber', state: isReady ? 'regional' : 'fallback', isReady };
+  if (!hasListedNumbers(country.countryCode))
+    return { id: 'emergencyNumber', state: 'fallback', isReady: false };
+  // The region setting does not change when the user travels.
+  const isReady = country.source !== 'region';
+  return { id: 'emergencyNumber', state: isReady ? 'listed' : 'unconfirmed', isReady };
 }
 
 /** Returns the checks in display order. */

@@ -1,0 +1,89 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canUseOtherCarriers, type EmergencyNumber } from '../../../core/emergency/emergencyNumbers';
+import type { MessageLocation } from '../../../core/message/message';
+import { Button } from '../../../ui/Button';
+import { Callout } from '../../../ui/Callout';
+import { Icon } from '../../../ui/Icon';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { Section } from '../../../ui/Section';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { useEmergencyNumbers } from '../useEmergencyNumbers';
+import { useServices } from '../useServices';
+import { CountryRow } from './CountryRow';
+import { CasualtyCoordinates, OwnCoordinates } from './DispatcherCoordinates';
+
+interface Props {
+  mainNumber: EmergencyNumber;
+  casualtyLocation: MessageLocation | null;
+  onChangeCountry: () => void;
+  onClose: () => void;
+}
+
+/** Stays open during the call, so that the user can return to it and read out the coordinates. */
+export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { errorReporter, ports } = useServices();
+  const { chosenNumber, countryNumbers } = useEmergencyNumbers();
+  const [failedNumber, setFailedNumber] = useState<string | null>(null);
+  const allNumbers = chosenNumber?.service === 'private' ? [...countryNumbers, chosenNumber] : countryNumbers;
+  const otherNumbers = allNumbers.filter(({ phoneNumber }) => phoneNumber !== mainNumber.phoneNumber);
+
+  function openDialer(phoneNumber: string): void {
+    setFailedNumber(null);
+    ports.systemApps.openDialer(phoneNumber).catch((error: unknown) => {
+      errorReporter.logError('openDialer', error);
+      setFailedNumber(phoneNumber);
+    });
+  }
+
+  return (
+    <Sheet
+      title={t(`call.confirm.${mainNumber.service}`)}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={t('common.close')} onPress={onClose} />
+          {failedNumber === null ? (
+            <Button
+              variant="primary"
+              icon={Phone}
+              label={t('call.callNow', { phoneNumber: mainNumber.phoneNumber })}
+              onPress={() => openDialer(mainNumber.phoneNumber)}
+            />
+          ) : (
+            <Callout
+              isWarning
+              title={t('call.failed')}
+              text={t('call.failedDetail', { phoneNumber: failedNumber })}
+            />
+          )}
+        </>
+      }
+    >
+      <Column gap="sm">
+        <CountryRow onPress={onChangeCountry} />
+        {casualtyLocation ? <CasualtyCoordinates location={casualtyLocation} /> : <OwnCoordinates />}
+      </Column>
+      <Text variant="detail" tone="secondary">
+        {t(canUseOtherCarriers(mainNumber) ? 'call.advice' : 'call.ownCarrierAdvice')}
+      </Text>
+      {otherNumbers.length > 0 && (
+        <Section title={t('call.otherNumbers')} gap="none">
+          {otherNumbers.map(({ phoneNumber, service }) => (
+            <ListRow
+              key={phoneNumber}
+              title={t(`call.services.${service}`)}
+              value={phoneNumber}
+              trailing={<Icon icon={Phone} tone="accent" />}
+              onPress={() => openDialer(phoneNumber)}
+            />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}
