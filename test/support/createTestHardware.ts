@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { setMaxListeners } from 'node:events';
 import {
   createFakeBluetoothMedium,
   type FakeBluetoothMedium,
@@ -19,7 +18,7 @@ import { createFakeSystemPorts, type FakeSystemEvent } from '../../dev/fakes/cre
 import { createFakeTorch } from '../../dev/fakes/createFakeTorch';
 import { createFakeDeviceClock, rebootFakeDevice } from '../../dev/fakes/fakeClocks';
 import { createFakeDevice, type FakeDeviceInputs, IDLE_DEVICE_OUTPUTS } from '../../dev/fakes/fakeDevice';
-import { createProcessClock, createProcessStore } from '../../dev/fakes/processScope';
+import { createProcessClock, createProcessLifetime, createProcessStore } from '../../dev/fakes/processScope';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createEmitter } from '../../src/core/createEmitter';
 import type { PlaybackRequest } from '../../src/ports/AudioOutput';
@@ -52,7 +51,7 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
   const trueClock = createSystemClock();
   const microphoneInput = createEmitter<[Float32Array, number]>();
   const cameraInput = createEmitter<string>();
-  let appProcess = new AbortController();
+  let appProcess = createProcessLifetime();
 
   const hardware = {
     phoneId,
@@ -78,9 +77,8 @@ export function createTestHardware(options: TestHardwareOptions = {}) {
   /** Returns the ports of a new app process, after killing the previous one. */
   function createPorts(): Ports {
     appProcess.abort();
-    appProcess = new AbortController();
+    appProcess = createProcessLifetime();
     const { signal } = appProcess;
-    setMaxListeners(Infinity, signal);
     device.setState(IDLE_DEVICE_OUTPUTS);
     const clock = createProcessClock(signal, createFakeDeviceClock(device, trueClock));
     const processDevice = createProcessStore(signal, device);

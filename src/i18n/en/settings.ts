@@ -66,6 +66,9 @@ export const settings = {
     broadcastTitle: 'Anyone nearby can read what you send',
     broadcastBody:
       'Mesh, QR and sound are not encrypted, so that anyone who can help receives them. That includes your name tag and, if you share it, your position. Other phones keep a message and pass it on.',
+    bluetoothTitle: 'Bluetooth shows that you have the app',
+    bluetoothBody:
+      'While the mesh is on, nearby devices can see the app and a random number, but no name or position. The number changes when the phone is alone and carries no message.',
     sensorsTitle: 'Nothing is recorded',
     sensorsBody: 'The camera and the microphone only look for messages. No picture or sound is kept.',
     storeTitle: 'Buying Pro goes through the store',
@@ -75,7 +78,7 @@ export const settings = {
     },
     nearbyTitle: 'Google’s Nearby service',
     nearbyBody:
-      'It links the phones of the mesh, and reports its own usage statistics to Google unless you turn off Usage & diagnostics in your Google settings.',
+      'It runs only while you send, pass on a message or watch the Mesh tab. Nearby devices can then see your phone’s permanent Bluetooth address. It reports its own usage statistics to Google unless you turn off Usage & diagnostics in your Google settings.',
     translationsTitle: 'Translations',
     translationsBody: 'The Japanese and Spanish texts are machine-translated and may contain mistakes.',
   },

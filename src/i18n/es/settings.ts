@@ -68,6 +68,9 @@ export const settings: SpanishTexts['settings'] = {
     broadcastTitle: 'Quien esté cerca puede leer lo que envías',
     broadcastBody:
       'La malla, el QR y el sonido no van cifrados, para que cualquiera pueda recibirlos y ayudar. Eso incluye tu nombre y, si la compartes, tu ubicación. Otros teléfonos guardan el mensaje y lo reenvían.',
+    bluetoothTitle: 'Bluetooth revela que tienes la app',
+    bluetoothBody:
+      'Con la malla activa, los dispositivos cercanos ven la app y un número aleatorio, pero no tu nombre ni tu ubicación. El número cambia cuando el teléfono está solo y no lleva mensajes.',
     sensorsTitle: 'No se graba nada',
     sensorsBody: 'La cámara y el micrófono solo buscan mensajes. No se guardan imágenes ni audio.',
     storeTitle: 'Pro se compra en la tienda',
@@ -77,7 +80,7 @@ export const settings: SpanishTexts['settings'] = {
     },
     nearbyTitle: 'Servicio Nearby de Google',
     nearbyBody:
-      'Conecta los teléfonos de la malla y envía sus propias estadísticas de uso a Google, salvo que desactives Uso y diagnóstico en tus ajustes de Google.',
+      'Solo funciona mientras envías, reenvías o miras la pestaña Malla. Entonces los dispositivos cercanos pueden ver tu dirección Bluetooth permanente. Envía sus propias estadísticas de uso a Google, salvo que desactives Uso y diagnóstico en tus ajustes de Google.',
     translationsTitle: 'Traducciones',
     translationsBody:
       'Los textos en japonés y español son traducciones automáticas y pueden contener errores.',

@@ -67,6 +67,9 @@ export const settings: JapaneseTexts['settings'] = {
     broadcastTitle: '送った内容は近くの誰でも読めます',
     broadcastBody:
       '誰でも受け取って助けに来られるよう、メッシュ、QR、音波は暗号化しません。表示名や、含めた場合は現在地も読まれます。ほかのスマホはメッセージを保存し、中継します。',
+    bluetoothTitle: 'Bluetoothでアプリの存在が分かります',
+    bluetoothBody:
+      'メッシュがオンの間、近くの機器にはこのアプリとランダムな番号が見えます。名前や現在地は見えません。番号は、ほかのスマホとつながっておらず、中継中のメッセージもないときに変わります。',
     sensorsTitle: '撮影も録音もしません',
     sensorsBody: 'カメラとマイクは、メッセージを探すためだけに使います。映像や音声は残しません。',
     storeTitle: 'Proの購入はストア経由です',
@@ -76,7 +79,7 @@ export const settings: JapaneseTexts['settings'] = {
     },
     nearbyTitle: 'GoogleのNearbyサービス',
     nearbyBody:
-      'メッシュのスマホ同士をつなぐサービスです。Googleの設定で「使用状況と診断情報」をオフにしない限り、独自に利用統計をGoogleへ送信します。',
+      '送信中、転送中、メッシュタブの表示中にだけ動作します。その間、近くの機器にこのスマホの固定のBluetoothアドレスが見えることがあります。Googleの設定で「使用状況と診断情報」をオフにしない限り、独自に利用統計をGoogleへ送信します。',
     translationsTitle: '翻訳について',
     translationsBody: '日本語とスペイン語は機械翻訳のため、誤りがあるかもしれません。',
   },

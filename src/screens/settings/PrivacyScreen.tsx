@@ -1,3 +1,4 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Languages from 'lucide-react-native/icons/languages';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -19,6 +20,7 @@ export function PrivacyScreen(): ReactNode {
       <Column gap="xl">
         <Statement icon={Smartphone} title={t('storageTitle')} body={t('storageBody')} />
         <Statement icon={Radio} title={t('broadcastTitle')} body={t('broadcastBody')} />
+        <Statement icon={Bluetooth} title={t('bluetoothTitle')} body={t('bluetoothBody')} />
         <Statement icon={MicOff} title={t('sensorsTitle')} body={t('sensorsBody')} />
         <Statement icon={Store} title={t('storeTitle')} body={t(`storeBody.${platform}`)} />
         {platform === 'android' && (

@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { MeshService, MeshState } from '../mesh/createMeshService';
+import type { MeshService } from '../mesh/createMeshService';
+import type { MeshState } from '../mesh/meshState';
 import type { BeaconState } from './beaconState';
 
 /** Lets the outputs start or fail, so that one announcement covers them all. */
