@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Heap } from '@datastructures-js/heap';
 import type { CancelTimer, Clock } from '../../src/ports/Clock';
 
@@ -12,6 +11,11 @@ interface Timer {
 export interface SimulatedClock extends Clock {
   /** Runs every timer that is due up to and including `endMonotonicMs`. Promises settle before the time advances. */
   runUntil: (endMonotonicMs: number) => Promise<void>;
+}
+
+/** Called from a promise callback, a tick runs once the microtask queue is empty. */
+function settlePromises(): Promise<void> {
+  return Promise.resolve().then(() => new Promise((resolve) => process.nextTick(resolve)));
 }
 
 /** A clock that starts at monotonic time 0 and ticks in whole milliseconds. Equal timers run in order of creation. */
@@ -42,13 +46,13 @@ export function createSimulatedClock(): SimulatedClock {
   }
 
   async function runUntil(endMonotonicMs: number): Promise<void> {
-    await setImmediate();
+    await settlePromises();
     while ((dueTimesMs.root() ?? Infinity) <= endMonotonicMs) {
       nowMs = dueTimesMs.pop() ?? nowMs;
       const timers = timersByDueMs.get(nowMs) ?? [];
       timersByDueMs.delete(nowMs);
       for (const timer of timers) if (!timer.isCancelled) timer.callback();
-      await setImmediate();
+      await settlePromises();
     }
     nowMs = Math.max(nowMs, endMonotonicMs);
   }

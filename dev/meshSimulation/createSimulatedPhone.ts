@@ -26,11 +26,10 @@ export interface SimulatedPhone extends BaseServices, RelayServices {
 export function createSimulatedPhone(
   sqlJs: SqlJsStatic,
   ports: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
-  verifyPacket = verifySignedPacket,
+  { verifyPacket = verifySignedPacket, file = new sqlJs.Database() } = {},
 ): SimulatedPhone {
   const { clock, meshTransport } = ports;
   const device = createFakeDevice();
-  const file = new sqlJs.Database();
   const bluetoothRadio = createFakeBluetoothRadio({
     appProcess: createFakeProcess(device, clock),
     clock,

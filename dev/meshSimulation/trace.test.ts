@@ -13,3 +13,7 @@ it('refuses a trace that names a missing phone', () => {
 it('refuses a link that ends before it starts', () => {
   expect(() => parseTrace(createTraceJson([[0, 1, 10, 5]]))).toThrow('received [0,1,10,5]');
 });
+
+it("refuses a text that is not a template's", () => {
+  expect(() => parseTrace(createTraceJson([]).replace('[0,0]', '[0,0,"Hello"]'))).toThrow('"Hello"');
+});

@@ -10,7 +10,12 @@ interface Row {
 }
 
 /** A row whose JSON is damaged is skipped, so a peer sends the packet again. */
-const INTACT_ROW = `iif(json_valid(json), json ->> 'id' = id AND json_type(json, '$.text') = 'text', 0)`;
+const INTACT_ROW = `iif(
+  json_valid(json),
+  json ->> 'id' = id AND json_type(json, '$.text') = 'text' AND json ->> 'ttl' BETWEEN 1 AND 5
+    AND json ->> 'hops' BETWEEN 0 AND 5 AND json ->> 'ts' IS NOT NULL,
+  0
+)`;
 
 /** The packet was validated before it was written. */
 function convertRow({ json, createdAtSteadyMs, own, offered, sourcePeerId }: Row): StoredPacket {

@@ -1,3 +1,4 @@
+import { decodeFrame } from '../../src/core/mesh/frame';
 import type { Packet } from '../../src/core/mesh/packet';
 import type { TestPhone } from './createTestPhone';
 import { encodeJson } from './meshPackets';
@@ -6,8 +7,8 @@ import { encodeJson } from './meshPackets';
 export function recordPacketsSentBy({ hardware }: TestPhone) {
   const packets: Packet[] = [];
   hardware.bus.subscribeToSentFrames(({ senderId, bytes }) => {
-    const frame = JSON.parse(new TextDecoder().decode(bytes));
-    if (senderId === hardware.phoneId && !frame.summary) packets.push(frame);
+    const frame = decodeFrame(bytes);
+    if (senderId === hardware.phoneId && frame.kind === 'packet') packets.push(frame.packet);
   });
   return packets;
 }

@@ -1,6 +1,7 @@
-import { createFakeMeshBus, type FakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
+import { createFakeMeshBus, type FakeFrame, type FakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
-import type { Packet, SummaryEntry } from '../../src/core/mesh/packet';
+import { decodeFrame } from '../../src/core/mesh/frame';
+import type { Packet } from '../../src/core/mesh/packet';
 import { createBaseServices } from '../../src/services/createBaseServices';
 import { createLocationService } from '../../src/services/location/createLocationService';
 import { createMeshServices } from '../../src/services/mesh/createMeshServices';
@@ -52,27 +53,20 @@ function createScriptedPeer(bus: FakeMeshBus, peerId: string, phoneId: string) {
   return {
     sendBytes: (bytes: Uint8Array) => radio.sendFrame(phoneId, bytes),
     sendPacket: (packet: Packet) => radio.sendFrame(phoneId, encodeJson(packet)),
-    sendSummary: (summary: SummaryEntry[]) => radio.sendFrame(phoneId, encodeJson({ v: 1, summary })),
+    sendSummary: (summary: [id: string, sequence: number, ttl: number][]) => radio.sendFrame(phoneId, encodeJson({ v: 1, summary })),
   };
 }
 
 /** Phones that run the production services on one fake radio medium. */
 export function createMeshNetwork() {
   const bus = createFakeMeshBus(createSystemClock());
-  const sentFrames: { senderId: string; receiverId: string; value: Packet | { summary: SummaryEntry[] } }[] =
-    [];
-  bus.subscribeToSentFrames(({ senderId, receiverId, bytes }) => {
-    try {
-      sentFrames.push({ senderId, receiverId, value: JSON.parse(new TextDecoder().decode(bytes)) });
-    } catch {
-      // A scripted peer sent bytes that are not JSON.
-    }
-  });
+  const sentFrames: FakeFrame[] = [];
+  bus.subscribeToSentFrames((frame) => sentFrames.push(frame));
 
-  const getFrames = (senderId: string, receiverId: string) =>
+  const getFrameBytes = (senderId: string, receiverId: string) =>
     sentFrames
       .filter((frame) => frame.senderId === senderId && frame.receiverId === receiverId)
-      .map(({ value }) => value);
+      .map(({ bytes }) => bytes);
 
   async function addPhone(phoneId: string, options: TestHardwareOptions = {}) {
     const phone = launchPhone(createTestHardware({ phoneId, bus, location: null, ...options }));
@@ -95,8 +89,13 @@ export function createMeshNetwork() {
     },
     addScriptedPeer: (peerId: string, phoneId: string) => createScriptedPeer(bus, peerId, phoneId),
     getPackets: (senderId: string, receiverId: string) =>
-      getFrames(senderId, receiverId).flatMap((value) => ('summary' in value ? [] : [value])),
+      getFrameBytes(senderId, receiverId)
+        .map(decodeFrame)
+        .flatMap((frame) => (frame.kind === 'packet' ? [frame.packet] : [])),
+    /** Returns the entries of each JSON summary, which a scripted peer gets. */
     getSummaries: (senderId: string, receiverId: string) =>
-      getFrames(senderId, receiverId).flatMap((value) => ('summary' in value ? [value.summary] : [])),
+      getFrameBytes(senderId, receiverId)
+        .filter((bytes) => decodeFrame(bytes).kind === 'summary')
+        .map((bytes) => JSON.parse(new TextDecoder().decode(bytes)).summary),
   };
 }

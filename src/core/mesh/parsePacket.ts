@@ -3,7 +3,7 @@ import { MESSAGE_ID_PATTERN } from '../message/message';
 import { countCodePoints, MAX_SENDER_TAG_LENGTH, MAX_TEXT_LENGTH } from '../message/text';
 import { getSequence, MAX_SEQUENCE, MAX_TTL, type Packet } from './packet';
 
-/** The limit applies to the JSON form, whichever form carries the packet. */
+/** Of the JSON form without `ageSeconds`, which grows while a packet is stored. */
 const MAX_PACKET_BYTES = 2048;
 /** About 30 years. A larger value would overflow a date. */
 const MAX_AGE_SECONDS = 10 ** 9;
@@ -38,7 +38,7 @@ function hasValidLengths(packet: Packet): boolean {
   return (
     countCodePoints(packet.text) <= MAX_TEXT_LENGTH &&
     countCodePoints(packet.tag ?? '') <= MAX_SENDER_TAG_LENGTH &&
-    encodeJson(packet).length <= MAX_PACKET_BYTES
+    encodeJson({ ...packet, ageSeconds: undefined }).length <= MAX_PACKET_BYTES
   );
 }
 

@@ -1,76 +1,82 @@
 import { createPacket } from '../../../test/support/meshPackets';
-import { decideOffer, decideRelay, mergePacket, selectEviction } from './relayRules';
+import { decideTransmission, getRepeatRoute, getRetryDelayMs, inferSenderVersion, mergePackets } from './relayRules';
 
-const HOUR_MS = 3_600_000;
-
-function createStored(fields = {}, { createdAtMs = 0, isOwn = false } = {}) {
-  return { packet: createPacket(fields), createdAtMs, isOwn };
+function createStored(packetFields = {}, fields = {}) {
+  return { packet: createPacket(packetFields), createdAtSteadyMs: 0, isOwn: false, isOffered: true, ...fields };
 }
 
-describe('decideRelay', () => {
+describe('decideTransmission', () => {
   it.each([
-    ['relays to a peer that lacks the packet', 3, undefined, { ttl: 2, hops: 3 }],
-    ['keeps ttl 1 from a peer that lacks the packet', 1, undefined, null],
-    ['relays to a peer that would gain ttl', 3, { sequence: 2, ttl: 1 }, { ttl: 2, hops: 3 }],
-    ['skips a peer that would gain nothing', 3, { sequence: 2, ttl: 2 }, null],
-    ['sends a newer revision even at ttl 1', 1, { sequence: 1, ttl: 5 }, { ttl: 1, hops: 3 }],
-    ['skips a peer with a newer revision', 3, { sequence: 3, ttl: 1 }, null],
-  ])('%s', (_description, ttl, peerVersion, expectedRoute) => {
-    expect(decideRelay(createPacket({ sequence: 2, ttl, hops: 2 }), peerVersion)).toEqual(expectedRoute);
+    ['sends the packet to a peer that lacks it', 3, undefined, { type: 'packet', ttl: 2, hops: 3 }],
+    ['sends nothing at ttl 1 to a peer that lacks the packet', 1, undefined, null],
+    ['sends an update to a peer that would gain ttl', 3, { revision: 2, ttl: 1 }, { type: 'ttl-update', ttl: 2, hops: 3 }],
+    ['sends nothing to a peer that would gain nothing', 3, { revision: 2, ttl: 2 }, null],
+    ['sends a newer revision even at ttl 1', 1, { revision: 1, ttl: 5 }, { type: 'packet', ttl: 1, hops: 3 }],
+    ['sends nothing to a peer with a newer revision', 3, { revision: 3, ttl: 1 }, null],
+  ])('%s', (_description, ttl, peerVersion, expected) => {
+    expect(decideTransmission(createStored({ sequence: 2, ttl, hops: 2 }), peerVersion)).toEqual(expected);
+  });
+
+  it('sends nothing of a packet that is not offered', () => {
+    expect(decideTransmission(createStored({ sequence: 2 }, { isOffered: false }), { revision: 1, ttl: 1 })).toBeNull();
+  });
+
+  it('sends an own packet with ttl 5 and hops 0', () => {
+    expect(decideTransmission(createStored({}, { isOwn: true }), undefined)).toEqual({ type: 'packet', ttl: 5, hops: 0 });
   });
 });
 
-describe('decideOffer', () => {
-  it('offers nothing that is 6 h old', () => {
-    expect(decideOffer(createStored(), undefined, 6 * HOUR_MS)).toBeNull();
-  });
-
-  it("leaves the user's call for help to its broadcast", () => {
-    expect(decideOffer(createStored({}, { isOwn: true }), undefined, 0)).toBeNull();
-  });
-
-  it('offers the user\'s "Safe" as its origin', () => {
-    expect(decideOffer(createStored({ text: 'Safe' }, { isOwn: true }), undefined, 0)).toEqual({
-      ttl: 5,
-      hops: 0,
-    });
+describe('getRepeatRoute', () => {
+  it.each([
+    ['an own packet', { sequence: 1, hops: 0 }, true, 0],
+    ["another person's signed packet", { sequence: 1, hops: 0 }, false, 1],
+    ['an unsigned copy', { hops: 2 }, false, 2],
+  ])('gives %s ttl 5 and the right hops', (_description, fields, isOwn, hops) => {
+    expect(getRepeatRoute(createStored({ ttl: 2, ...fields }, { isOwn }))).toEqual({ ttl: 5, hops });
   });
 });
 
-describe('mergePacket', () => {
+describe('mergePackets', () => {
   it('keeps the higher ttl and its hops when a newer revision has a lower ttl', () => {
-    const held = createStored({ sequence: 1, ttl: 4, hops: 1 });
-
-    const { packet } = mergePacket(createPacket({ sequence: 2, ttl: 1, hops: 4 }), held, 0);
+    const { packet } = mergePackets(createStored({ sequence: 2, ttl: 1, hops: 4 }), createStored({ sequence: 1, ttl: 4, hops: 1 }));
 
     expect(packet).toMatchObject({ sequence: 2, ttl: 4, hops: 1 });
   });
 
   it('keeps the newer content when an older revision has a higher ttl', () => {
-    const held = createStored({ sequence: 2, text: 'Safe', ttl: 1, hops: 4 });
+    const stored = createStored({ sequence: 2, text: 'Safe', ttl: 1, hops: 4 });
 
-    const { packet } = mergePacket(createPacket({ sequence: 1, ttl: 4, hops: 1 }), held, 0);
+    const { packet } = mergePackets(createStored({ sequence: 1, ttl: 4, hops: 1 }), stored);
 
     expect(packet).toMatchObject({ sequence: 2, text: 'Safe', ttl: 4, hops: 1 });
   });
 
-  it('dates a packet back by its age', () => {
-    expect(mergePacket(createPacket({ ageSeconds: 60 }), undefined, 100_000).createdAtMs).toBe(40_000);
+  it('does not renew the age for another copy of the same revision', () => {
+    const received = createStored({ ttl: 5 }, { createdAtSteadyMs: 1000 });
+
+    expect(mergePackets(received, createStored({ ttl: 1 })).createdAtSteadyMs).toBe(0);
   });
 
-  it('does not renew the age for another copy of the same revision', () => {
-    expect(mergePacket(createPacket({ ttl: 5 }), createStored({ ttl: 1 }), HOUR_MS).createdAtMs).toBe(0);
+  it('keeps a signed revision over an unsigned copy with any ts', () => {
+    expect(mergePackets(createStored({ ts: 2 ** 50 }), createStored({ sequence: 1 })).packet.sequence).toBe(1);
+  });
+
+  it('does not offer an own distress message that a peer returns', () => {
+    const stored = createStored({ sequence: 1 }, { isOwn: true, isOffered: false });
+
+    expect(mergePackets(createStored({ sequence: 2 }), stored)).toMatchObject({ isOwn: true, isOffered: false });
   });
 });
 
-describe('selectEviction', () => {
-  it('selects the oldest packet of another person', () => {
-    const packets = [
-      createStored({ id: 'own' }, { createdAtMs: 1, isOwn: true }),
-      createStored({ id: 'newer' }, { createdAtMs: 3 }),
-      createStored({ id: 'older' }, { createdAtMs: 2 }),
-    ];
+it.each([
+  ['the original sender', { hops: 0, ttl: 5 }, 6],
+  ['a phone that forwards', { hops: 1, ttl: 5 }, 5],
+  ['a relay', { hops: 2, ttl: 3 }, 4],
+  ['a relay at the last link', { hops: 4, ttl: 1 }, 1],
+])('infers the ttl that %s stores', (_description, fields, expectedTtl) => {
+  expect(inferSenderVersion(createPacket({ sequence: 1, ...fields })).ttl).toBe(expectedTtl);
+});
 
-    expect(selectEviction(packets)?.packet.id).toBe('older');
-  });
+it('limits the retry delay to a minute', () => {
+  expect([1, 2, 3, 4, 2000].map(getRetryDelayMs)).toEqual([10_000, 20_000, 40_000, 60_000, 60_000]);
 });

@@ -1,4 +1,5 @@
-import type { CancelTimer, Clock } from '../../ports/Clock';
+import type { Clock } from '../../ports/Clock';
+import { createDeadlineTimer } from './createDeadlineTimer';
 
 export interface OutgoingFrame {
   bytes: Uint8Array;
@@ -36,12 +37,7 @@ export function createFrameSender({
   let rotation = sharedQueues;
   let isSending = false;
   let isStopped = false;
-  let timer: { dueAtMonotonicMs: number; cancel: CancelTimer } | undefined;
-
-  function cancelTimer(): void {
-    timer?.cancel();
-    timer = undefined;
-  }
+  const timer = createDeadlineTimer(clock, clock.getMonotonicMs, sendNow);
 
   function takeNextFrame(): OutgoingFrame | undefined {
     for (const takeFrame of [...urgentQueues, ...rotation]) {
@@ -56,7 +52,7 @@ export function createFrameSender({
 
   function sendNow(): void {
     if (isSending || isStopped) return;
-    cancelTimer();
+    timer.cancelDeadline();
     const frame = takeNextFrame();
     if (!frame) return;
     isSending = true;
@@ -70,14 +66,7 @@ export function createFrameSender({
   }
 
   function scheduleSend(delayMs = 0): void {
-    const dueAtMonotonicMs = clock.getMonotonicMs() + delayMs;
-    if (isSending || isStopped || (timer && timer.dueAtMonotonicMs <= dueAtMonotonicMs)) return;
-    cancelTimer();
-    const cancel = clock.startTimeout(() => {
-      timer = undefined;
-      sendNow();
-    }, delayMs);
-    timer = { dueAtMonotonicMs, cancel };
+    if (!isSending && !isStopped) timer.requestDeadline(clock.getMonotonicMs() + delayMs);
   }
 
   return {
@@ -86,7 +75,7 @@ export function createFrameSender({
     isSending: () => isSending,
     stopSending: () => {
       isStopped = true;
-      cancelTimer();
+      timer.cancelDeadline();
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   selectEviction,
 } from '../../core/mesh/storageRules';
 import { MINUTE_MS } from '../../core/time';
-import type { CancelTimer, Clock } from '../../ports/Clock';
+import type { Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { runTransaction } from '../../storage/runTransaction';
 import {
@@ -20,6 +20,7 @@ import {
 import type { ErrorReporter } from '../createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { PendingChange } from './createChangeCommitter';
+import { createDeadlineTimer } from './createDeadlineTimer';
 import { createPacketCache } from './createPacketCache';
 import type { PacketStore, PacketStoreEvent } from './PacketStore';
 
@@ -46,8 +47,8 @@ export function createPacketStore({
   const pinnedIds = new Set<string>();
   /** The ids whose row differs from the cache because a write failed. */
   const dirtyIds = new Set<string>();
+  const expiryTimer = createDeadlineTimer(clock, steadyClock.getSteadyMs, deleteExpiredPackets);
   let isLoaded = false;
-  let expiryTimer: { dueAtSteadyMs: number; cancel: CancelTimer } | undefined;
 
   function isObsolete(stored: StoredPacket, nowSteadyMs = steadyClock.getSteadyMs()): boolean {
     return isExpired(stored, nowSteadyMs) && !pinnedIds.has(stored.packet.id);
@@ -87,18 +88,6 @@ export function createPacketStore({
     events.emit({ type: 'deleted', id, shortId });
   }
 
-  function scheduleExpiry(dueAtSteadyMs: number): void {
-    if (dueAtSteadyMs >= (expiryTimer?.dueAtSteadyMs ?? Infinity)) return;
-    expiryTimer?.cancel();
-    const delayMs = Math.max(0, dueAtSteadyMs - steadyClock.getSteadyMs());
-    expiryTimer = { dueAtSteadyMs, cancel: clock.startTimeout(deleteExpiredPackets, delayMs) };
-  }
-
-  function cancelExpiry(): void {
-    expiryTimer?.cancel();
-    expiryTimer = undefined;
-  }
-
   function deleteRows(ids: readonly string[]): void {
     try {
       runTransaction(database, () => ids.forEach((id) => deleteStoredPacket(database, id)));
@@ -119,8 +108,8 @@ export function createPacketStore({
       if (expirySteadyMs <= nowSteadyMs && expiredIds.length < ROWS_PER_TURN) expiredIds.push(id);
       else nextExpirySteadyMs = Math.min(nextExpirySteadyMs, expirySteadyMs);
     });
-    cancelExpiry();
-    scheduleExpiry(nextExpirySteadyMs <= nowSteadyMs ? nowSteadyMs : nextExpirySteadyMs + EXPIRY_DELAY_MS);
+    expiryTimer.cancelDeadline();
+    expiryTimer.requestDeadline(nextExpirySteadyMs <= nowSteadyMs ? nowSteadyMs : nextExpirySteadyMs + EXPIRY_DELAY_MS);
     if (expiredIds.length > 0) deleteRows(expiredIds);
     expiredIds.forEach(deleteFromCache);
   }
@@ -142,7 +131,7 @@ export function createPacketStore({
         if (!previous && hasPacket(id)) deleteFromCache(id);
         if (evictedId !== undefined) deleteFromCache(evictedId);
         cache.setPacket(stored);
-        if (!pinnedIds.has(id)) scheduleExpiry(getExpirySteadyMs(stored) + EXPIRY_DELAY_MS);
+        if (!pinnedIds.has(id)) expiryTimer.requestDeadline(getExpirySteadyMs(stored) + EXPIRY_DELAY_MS);
         events.emit({ type: 'stored', stored, previous });
       },
     };
@@ -164,11 +153,11 @@ export function createPacketStore({
     const stored = cache.packets.get(id);
     if (isPinned) pinnedIds.add(id);
     else pinnedIds.delete(id);
-    if (stored && !isPinned) scheduleExpiry(getExpirySteadyMs(stored) + EXPIRY_DELAY_MS);
+    if (stored && !isPinned) expiryTimer.requestDeadline(getExpirySteadyMs(stored) + EXPIRY_DELAY_MS);
   }
 
   function resetState(): void {
-    cancelExpiry();
+    expiryTimer.cancelDeadline();
     dirtyIds.clear();
     [...cache.packets.keys()].forEach(deleteFromCache);
   }

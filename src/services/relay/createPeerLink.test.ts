@@ -2,7 +2,7 @@ import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 import { createPacket } from '../../../test/support/meshPackets';
 
-/** Phone B holds one packet with ttl 5 from a peer that has left. */
+/** Phone B stores one packet with ttl 5 from a peer that has left. */
 async function createRelay(packet = createPacket()) {
   const network = createMeshNetwork();
   const phoneB = await network.addPhone('B');
@@ -95,7 +95,7 @@ describe('store and forward', () => {
     expect(phoneC.getEntries()).toMatchObject([{ id: 'message-1' }]);
   });
 
-  it('assumes after 10 s that a peer whose summary was lost holds nothing', async () => {
+  it('assumes after 10 s that a peer whose summary was lost stores nothing', async () => {
     const { network } = await createRelay();
     const phoneC = await network.addPhone('C');
     network.bus.setFrameLoss(({ senderId }) => senderId === 'C');

@@ -1,0 +1,72 @@
+import { eraseAllData } from '../../src/services/eraseAllData';
+import { advanceSeconds } from '../support/advanceSeconds';
+import { createPhoneChain, createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { getSqlJs } from '../support/sqlJs';
+
+function exportBytes({ hardware }: TestPhone) {
+  return Buffer.from(hardware.databaseFile.export());
+}
+
+describe('after "Delete all data" near a peer', () => {
+  async function eraseAndRelink(sendPackets: (phone: TestPhone) => void) {
+    const [phone] = createPhoneChain(2);
+    phone.services.settings.updateSettings({ senderTag: 'Marmot7' });
+    await advanceSeconds(1);
+    sendPackets(phone);
+    await advanceSeconds(5);
+    eraseAllData(phone.services);
+    await advanceSeconds(5);
+    phone.services.settings.acknowledgeNotice();
+    phone.services.mesh.acquirePlatformLease();
+    await advanceSeconds(30);
+    return phone;
+  }
+
+  it.each([
+    ['a distress message', ({ services }) => services.sender.sendMessage('mesh', 'Lost')],
+    ['"Safe"', ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
+    ['a reply', ({ services }) => services.replies.sendReply('message-1', 'coming')],
+  ])("the name tag of %s does not return to the database", async (_description, sendPackets) => {
+    const phone = await eraseAndRelink(sendPackets);
+
+    expect([phone.services.mesh.store.getState().peerCount, exportBytes(phone).includes('Marmot7')]).toEqual([1, false]);
+  });
+});
+
+describe('a flipped bit in a column name', () => {
+  function launchWithFlippedBit(columnName: string) {
+    const phone = createTestPhone();
+    phone.services.sender.sendMessage('mesh', 'Lost');
+    phone.services.database.execute('VACUUM');
+    const bytes = exportBytes(phone);
+    bytes[bytes.indexOf(columnName) + 2] ^= 1;
+    phone.hardware.databaseFile = new (getSqlJs().Database)(new Uint8Array(bytes));
+    phone.restartApp();
+    return { phone, bytes };
+  }
+
+  it.each(['emergencyNumber', 'packetJson', 'firstSeenAt', 'sourcePeerId'])(
+    'such as %s makes the app run in memory',
+    (columnName) => {
+      expect(launchWithFlippedBit(columnName).phone.services.isStoragePersistent).toBe(false);
+    },
+  );
+
+  it('leaves the file untouched', async () => {
+    const { phone, bytes } = launchWithFlippedBit('packetJson');
+
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    await advanceSeconds(1);
+
+    expect(exportBytes(phone).equals(bytes)).toBe(true);
+  });
+});
+
+it('opens a file whose cached schema checksum is damaged', () => {
+  const phone = createTestPhone();
+  phone.services.database.execute('PRAGMA application_id = 1');
+
+  phone.restartApp();
+
+  expect(phone.services.isStoragePersistent).toBe(true);
+});
