@@ -32,7 +32,7 @@ describeScreen(
       services.settings.updateSettings({ senderTag: 'Hut3' });
       services.replies.sendReply(messageId, 'coming');
     }, id);
-    await phone.getByText('Hut3 says').waitFor();
+    await phone.getByText('Hut3 says').last().waitFor();
     await captureState('sending-reply');
 
     await phone.getByRole('button', { name: 'Edit details' }).last().click();

@@ -3,7 +3,6 @@ export const qr = {
   showing: 'Showing',
   codeLabel: 'QR code: {{text}}',
   part: 'Part {{partNumber}} of {{partCount}}',
-  instruction: 'Hold this up to the other phone’s camera.',
   instructionForParts: 'Hold this up to the other phone’s camera until it has every part.',
   forwarded: 'Passing on',
   idleTitle: 'No code is showing',

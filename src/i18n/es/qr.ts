@@ -5,7 +5,6 @@ export const qr: SpanishTexts['qr'] = {
   showing: 'Visible',
   codeLabel: 'Código QR: {{text}}',
   part: 'Parte {{partNumber}} de {{partCount}}',
-  instruction: 'Muéstralo a la otra cámara.',
   instructionForParts: 'Muéstralo a la otra cámara hasta que lea todas las partes.',
   forwarded: 'Reenviando',
   idleTitle: 'No se muestra ningún código',

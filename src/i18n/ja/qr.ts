@@ -5,7 +5,6 @@ export const qr: JapaneseTexts['qr'] = {
   showing: '表示中',
   codeLabel: 'QRコード：{{text}}',
   part: '{{partNumber}}/{{partCount}}枚目',
-  instruction: '相手のスマホのカメラに向けてください。',
   instructionForParts: 'すべて読み取られるまで、相手のスマホのカメラに向けてください。',
   forwarded: '転送中',
   idleTitle: 'コードは表示していません',

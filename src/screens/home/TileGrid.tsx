@@ -77,7 +77,7 @@ function TileRowView({
           {t(`home.groups.${group}`)}
         </Text>
       )}
-      <View style={[styles.row, shape === 'segment' && styles.segmentedRow]}>
+      <View style={[styles.row, !hasHeading && styles.denseRow, shape === 'segment' && styles.segmentedRow]}>
         {cellIds.map((id, index) => {
           const TileComponent = id === 'inbox' ? InboxTile : Tile;
           return (
@@ -107,11 +107,19 @@ export function TileGrid({ header }: { header: ReactNode }): ReactNode {
     content: <TileRowView row={row} isCompact={isCompact} hasHeading={hasHeading} />,
     isFlexible: row.group !== 'other',
   }));
-  return <WholeRowScrollView header={header} rows={rows} onRowSpaceChange={updateDensity} />;
+  return (
+    <WholeRowScrollView
+      header={header}
+      rows={rows}
+      rowGap={hasHeading ? spacing.sm : spacing.xs}
+      onRowSpaceChange={updateDensity}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  denseRow: { gap: spacing.xs },
   segmentedRow: {
     gap: spacing.none,
     overflow: 'hidden',

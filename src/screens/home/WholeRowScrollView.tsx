@@ -11,12 +11,13 @@ const SCROLL_EVENT_INTERVAL_MS = 100;
 interface Props {
   header: ReactNode;
   rows: readonly { content: ReactNode; isFlexible: boolean }[];
+  rowGap: number;
   /** Reports the height that the header leaves for the rows. */
   onRowSpaceChange: (height: number) => void;
 }
 
 /** Fills its height with the rows. If they do not fit, it ends after a whole row and scrolls. */
-export function WholeRowScrollView({ header, rows, onRowSpaceChange }: Props): ReactNode {
+export function WholeRowScrollView({ header, rows, rowGap, onRowSpaceChange }: Props): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [heightsByIndex, setHeightsByIndex] = useState<Record<number, number>>({});
@@ -48,7 +49,7 @@ export function WholeRowScrollView({ header, rows, onRowSpaceChange }: Props): R
         {rows.map(({ content, isFlexible }, index) => (
           <View
             key={index}
-            style={[styles.row, isFlexible && styles.flexibleRow]}
+            style={[styles.row, { paddingTop: rowGap }, isFlexible && styles.flexibleRow]}
             onLayout={({ nativeEvent: { layout } }) =>
               setHeightsByIndex((previous) => ({ ...previous, [index]: layout.height }))
             }
@@ -66,6 +67,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: sizes.screenMargin },
   header: { gap: spacing.sm },
-  row: { gap: spacing.xs, paddingTop: spacing.sm },
+  row: { gap: spacing.xs },
   flexibleRow: { flexGrow: 1 },
 });

@@ -31,9 +31,12 @@ export async function expectIdleAfterStopping(phone: WalkPhone) {
   // Longer than the retry interval of an unwritten entitlement.
   await jest.advanceTimersByTimeAsync(6000);
 
+  const { notificationTitle, notificationTitlesByKind, notificationSoundCount } = phone.device.getState();
   expect(phone.device.getState()).toMatchObject({
     ...IDLE_DEVICE_OUTPUTS,
-    notificationTitle: phone.device.getState().notificationTitle,
+    notificationTitle,
+    notificationTitlesByKind,
+    notificationSoundCount,
     volume: DEFAULT_DEVICE_INPUTS.volume,
   });
   expect(phone.intervals.size).toBe(phone.idleIntervalCount);
