@@ -43,10 +43,19 @@ export async function createSimulatedNetwork(options: Options): Promise<Simulate
     if (!meshTransport) {
       throw new RangeError(`phoneIndex must be below ${options.phoneCount}; received ${phoneIndex}`);
     }
-    const phone = createSimulatedPhone(sqlJs, { clock, meshTransport, randomSource }, { verifyPacket: verifySharedPacket });
+    const phone = createSimulatedPhone(
+      sqlJs,
+      { clock, meshTransport, randomSource },
+      { verifyPacket: verifySharedPacket },
+    );
     phones.push(phone);
     return phone;
   }
 
-  return { clock, medium, launchPhone, closeDatabases: () => phones.forEach((phone) => phone.closeDatabase()) };
+  return {
+    clock,
+    medium,
+    launchPhone,
+    closeDatabases: () => phones.forEach((phone) => phone.closeDatabase()),
+  };
 }

@@ -26,10 +26,13 @@ describe('after "Delete all data" near a peer', () => {
     ['a distress message', ({ services }) => services.sender.sendMessage('mesh', 'Lost')],
     ['"Safe"', ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
     ['a reply', ({ services }) => services.replies.sendReply('message-1', 'coming')],
-  ])("the name tag of %s does not return to the database", async (_description, sendPackets) => {
+  ])('the name tag of %s does not return to the database', async (_description, sendPackets) => {
     const phone = await eraseAndRelink(sendPackets);
 
-    expect([phone.services.mesh.store.getState().peerCount, exportBytes(phone).includes('Marmot7')]).toEqual([1, false]);
+    expect([phone.services.mesh.store.getState().peerCount, exportBytes(phone).includes('Marmot7')]).toEqual([
+      1,
+      false,
+    ]);
   });
 });
 

@@ -53,7 +53,8 @@ function createScriptedPeer(bus: FakeMeshBus, peerId: string, phoneId: string) {
   return {
     sendBytes: (bytes: Uint8Array) => radio.sendFrame(phoneId, bytes),
     sendPacket: (packet: Packet) => radio.sendFrame(phoneId, encodeJson(packet)),
-    sendSummary: (summary: [id: string, sequence: number, ttl: number][]) => radio.sendFrame(phoneId, encodeJson({ v: 1, summary })),
+    sendSummary: (summary: [id: string, sequence: number, ttl: number][]) =>
+      radio.sendFrame(phoneId, encodeJson({ v: 1, summary })),
   };
 }
 

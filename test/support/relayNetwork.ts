@@ -12,7 +12,10 @@ const STATION_COUNT = 6;
 export async function createRelayNetwork({ bytesPerSecond = 3000 } = {}) {
   jest.useRealTimers();
   const options = { phoneCount: STATION_COUNT, frameLossRate: 0, bytesPerSecond, links: [] };
-  const { clock, medium, launchPhone } = await createSimulatedNetwork({ ...options, verifyPacket: () => true });
+  const { clock, medium, launchPhone } = await createSimulatedNetwork({
+    ...options,
+    verifyPacket: () => true,
+  });
   const sentFrames = [];
   medium.subscribeToSentFrames((frame) => {
     sentFrames.push({ ...frame, ...decodeFrame(frame.bytes), sentAtSeconds: clock.getMonotonicMs() / 1000 });
@@ -20,12 +23,14 @@ export async function createRelayNetwork({ bytesPerSecond = 3000 } = {}) {
 
   const getFrames = (senderIndex: number, receiverIndex: number, kind: string) =>
     sentFrames.filter(
-      (frame) => frame.senderIndex === senderIndex && frame.receiverIndex === receiverIndex && frame.kind === kind,
+      (frame) =>
+        frame.senderIndex === senderIndex && frame.receiverIndex === receiverIndex && frame.kind === kind,
     );
 
   /** Links the station `peerIndex` to a phone, and sends an empty summary. */
   function addScriptedPeer(peerIndex: number, phoneIndex: number, frameFormat = 'compact') {
-    const sendBytes = (bytes: Uint8Array) => void medium.transports[peerIndex].sendFrame(String(phoneIndex), bytes);
+    const sendBytes = (bytes: Uint8Array) =>
+      void medium.transports[peerIndex].sendFrame(String(phoneIndex), bytes);
     medium.openLink(peerIndex, phoneIndex, frameFormat);
     sendBytes(COMPACT_ENCODER.encodeSummary([]));
     return {

@@ -90,7 +90,9 @@ describe('decodeFrame', () => {
   it('restores any text that encodePacket wrote', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary', minLength: 1, maxLength: 140 }), (text) => {
-        expect(decodeFrame(JSON_ENCODER.encodePacket(createPacket({ text })))).toMatchObject({ packet: { text } });
+        expect(decodeFrame(JSON_ENCODER.encodePacket(createPacket({ text })))).toMatchObject({
+          packet: { text },
+        });
       }),
       PROPERTY_OPTIONS,
     );
@@ -103,7 +105,8 @@ describe.each([
 ])('a %s summary', (_format, encoder) => {
   const id = 'a'.repeat(64);
   const entry = { shortId: computeShortId(id), revision: 2147483647, ttl: 6 };
-  const encodeEntries = (entryCount: number) => encoder.encodeSummary(Array(entryCount).fill({ id, ...entry }));
+  const encodeEntries = (entryCount: number) =>
+    encoder.encodeSummary(Array(entryCount).fill({ id, ...entry }));
 
   it('is the last frame when it is not full', () => {
     expect(decodeFrame(encodeEntries(1))).toEqual({ kind: 'summary', entries: [entry], isLast: true });
@@ -117,17 +120,25 @@ describe.each([
     expect(decodeFrame(encodeEntries(encoder.entriesPerFrame))).toMatchObject({ isLast: false });
   });
 
-  it.each([{ revision: 2 ** 31 }, { revision: 1.5 }, { ttl: 7 }, { ttl: -1 }])('is malformed with %j', (fields) => {
-    expect(decodeFrame(encoder.encodeSummary([{ id, ...entry, ...fields }]))).toEqual({ kind: 'malformed' });
-  });
+  it.each([{ revision: 2 ** 31 }, { revision: 1.5 }, { ttl: 7 }, { ttl: -1 }])(
+    'is malformed with %j',
+    (fields) => {
+      expect(decodeFrame(encoder.encodeSummary([{ id, ...entry, ...fields }]))).toEqual({
+        kind: 'malformed',
+      });
+    },
+  );
 });
 
 describe('a compact frame', () => {
-  it.each([{ ttl: 6 }, { ttl: 0 }, { hops: 6 }, { shortId: 'ab' }])('is malformed with a ttl update of %j', (fields) => {
-    const update = { shortId: 'ab'.repeat(8), revision: 1, ttl: 2, hops: 3, ...fields };
+  it.each([{ ttl: 6 }, { ttl: 0 }, { hops: 6 }, { shortId: 'ab' }])(
+    'is malformed with a ttl update of %j',
+    (fields) => {
+      const update = { shortId: 'ab'.repeat(8), revision: 1, ttl: 2, hops: 3, ...fields };
 
-    expect(decodeFrame(encodeTtlUpdates([update]))).toEqual({ kind: 'malformed' });
-  });
+      expect(decodeFrame(encodeTtlUpdates([update]))).toEqual({ kind: 'malformed' });
+    },
+  );
 
   it('is ignored if its type is unknown', () => {
     expect(decodeFrame(Uint8Array.of(0x0f, 0x80))).toEqual({ kind: 'malformed' });

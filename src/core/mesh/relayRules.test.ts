@@ -1,15 +1,32 @@
 import { createPacket } from '../../../test/support/meshPackets';
-import { decideTransmission, getRepeatRoute, getRetryDelayMs, inferSenderVersion, mergePackets } from './relayRules';
+import {
+  decideTransmission,
+  getRepeatRoute,
+  getRetryDelayMs,
+  inferSenderVersion,
+  mergePackets,
+} from './relayRules';
 
 function createStored(packetFields = {}, fields = {}) {
-  return { packet: createPacket(packetFields), createdAtSteadyMs: 0, isOwn: false, isOffered: true, ...fields };
+  return {
+    packet: createPacket(packetFields),
+    createdAtSteadyMs: 0,
+    isOwn: false,
+    isOffered: true,
+    ...fields,
+  };
 }
 
 describe('decideTransmission', () => {
   it.each([
     ['sends the packet to a peer that lacks it', 3, undefined, { type: 'packet', ttl: 2, hops: 3 }],
     ['sends nothing at ttl 1 to a peer that lacks the packet', 1, undefined, null],
-    ['sends an update to a peer that would gain ttl', 3, { revision: 2, ttl: 1 }, { type: 'ttl-update', ttl: 2, hops: 3 }],
+    [
+      'sends an update to a peer that would gain ttl',
+      3,
+      { revision: 2, ttl: 1 },
+      { type: 'ttl-update', ttl: 2, hops: 3 },
+    ],
     ['sends nothing to a peer that would gain nothing', 3, { revision: 2, ttl: 2 }, null],
     ['sends a newer revision even at ttl 1', 1, { revision: 1, ttl: 5 }, { type: 'packet', ttl: 1, hops: 3 }],
     ['sends nothing to a peer with a newer revision', 3, { revision: 3, ttl: 1 }, null],
@@ -18,11 +35,17 @@ describe('decideTransmission', () => {
   });
 
   it('sends nothing of a packet that is not offered', () => {
-    expect(decideTransmission(createStored({ sequence: 2 }, { isOffered: false }), { revision: 1, ttl: 1 })).toBeNull();
+    expect(
+      decideTransmission(createStored({ sequence: 2 }, { isOffered: false }), { revision: 1, ttl: 1 }),
+    ).toBeNull();
   });
 
   it('sends an own packet with ttl 5 and hops 0', () => {
-    expect(decideTransmission(createStored({}, { isOwn: true }), undefined)).toEqual({ type: 'packet', ttl: 5, hops: 0 });
+    expect(decideTransmission(createStored({}, { isOwn: true }), undefined)).toEqual({
+      type: 'packet',
+      ttl: 5,
+      hops: 0,
+    });
   });
 });
 
@@ -38,7 +61,10 @@ describe('getRepeatRoute', () => {
 
 describe('mergePackets', () => {
   it('keeps the higher ttl and its hops when a newer revision has a lower ttl', () => {
-    const { packet } = mergePackets(createStored({ sequence: 2, ttl: 1, hops: 4 }), createStored({ sequence: 1, ttl: 4, hops: 1 }));
+    const { packet } = mergePackets(
+      createStored({ sequence: 2, ttl: 1, hops: 4 }),
+      createStored({ sequence: 1, ttl: 4, hops: 1 }),
+    );
 
     expect(packet).toMatchObject({ sequence: 2, ttl: 4, hops: 1 });
   });
@@ -58,13 +84,18 @@ describe('mergePackets', () => {
   });
 
   it('keeps a signed revision over an unsigned copy with any ts', () => {
-    expect(mergePackets(createStored({ ts: 2 ** 50 }), createStored({ sequence: 1 })).packet.sequence).toBe(1);
+    expect(mergePackets(createStored({ ts: 2 ** 50 }), createStored({ sequence: 1 })).packet.sequence).toBe(
+      1,
+    );
   });
 
   it('does not offer an own distress message that a peer returns', () => {
     const stored = createStored({ sequence: 1 }, { isOwn: true, isOffered: false });
 
-    expect(mergePackets(createStored({ sequence: 2 }), stored)).toMatchObject({ isOwn: true, isOffered: false });
+    expect(mergePackets(createStored({ sequence: 2 }), stored)).toMatchObject({
+      isOwn: true,
+      isOffered: false,
+    });
   });
 });
 

@@ -15,7 +15,9 @@ function createStored(fields, sourcePeerId = 'A', createdAtSteadyMs = 0) {
 
 /** Fills the store to 6,000 with signed distress messages from 100 other links. */
 function selectInFullStore(received, packets = []) {
-  const otherPackets = Array.from({ length: 6000 - packets.length }, (_, index) => createStored(DISTRESS, `peer-${index % 100}`));
+  const otherPackets = Array.from({ length: 6000 - packets.length }, (_, index) =>
+    createStored(DISTRESS, `peer-${index % 100}`),
+  );
   return selectEviction(received, [...otherPackets, ...packets], (id) => id === 'stored');
 }
 
@@ -32,7 +34,9 @@ it.each([
 
 describe('selectEviction', () => {
   it('selects nothing while there is room', () => {
-    expect(selectEviction(createStored(DISTRESS), Array(4999).fill(createStored(DISTRESS)), () => false)).toBeUndefined();
+    expect(
+      selectEviction(createStored(DISTRESS), Array(4999).fill(createStored(DISTRESS)), () => false),
+    ).toBeUndefined();
   });
 
   it.each([
@@ -43,7 +47,9 @@ describe('selectEviction', () => {
   ])('selects %s before %s, although it is newer', (_first, _second, expectedFields, otherFields) => {
     const expected = createStored(expectedFields, 'A', 2);
 
-    expect(selectInFullStore(createStored(DISTRESS, 'A', 3), [createStored(otherFields, 'A', 1), expected])).toBe(expected);
+    expect(
+      selectInFullStore(createStored(DISTRESS, 'A', 3), [createStored(otherFields, 'A', 1), expected]),
+    ).toBe(expected);
   });
 
   it('selects the oldest packet of a priority', () => {
@@ -56,9 +62,12 @@ describe('selectEviction', () => {
     ['"Safe"', STANDALONE_SAFE],
     ['reply', ORPHANED_REPLY],
     ['signed distress message', DISTRESS],
-  ])('refuses a new %s rather than evict a signed distress message from another link', (_description, fields) => {
-    const received = createStored(fields, 'A', 1);
+  ])(
+    'refuses a new %s rather than evict a signed distress message from another link',
+    (_description, fields) => {
+      const received = createStored(fields, 'A', 1);
 
-    expect(selectInFullStore(received)).toBe(received);
-  });
+      expect(selectInFullStore(received)).toBe(received);
+    },
+  );
 });

@@ -1,4 +1,9 @@
-import { createLoadPacket, createLoadPackets, sendMessage, storePackets } from '../../../dev/meshSimulation/simulatedMessages';
+import {
+  createLoadPacket,
+  createLoadPackets,
+  sendMessage,
+  storePackets,
+} from '../../../dev/meshSimulation/simulatedMessages';
 import { createPacket } from '../../../test/support/meshPackets';
 import { createRelayNetwork } from '../../../test/support/relayNetwork';
 
@@ -84,7 +89,9 @@ describe('flow control', () => {
   });
 
   it('does not queue the repeats that a stalled link could not send', async () => {
-    const { phone, addScriptedPeer, advanceSeconds, getPackets } = await createRelay([], { bytesPerSecond: 2 });
+    const { phone, addScriptedPeer, advanceSeconds, getPackets } = await createRelay([], {
+      bytesPerSecond: 2,
+    });
     addScriptedPeer(1, 0);
 
     sendMessage(phone, 'Lost', 'Trail2');
@@ -102,11 +109,16 @@ describe('retries', () => {
     await advanceSeconds(3600);
 
     const [previous, last] = getFrames(0, 1, 'packet').slice(-2);
-    expect([Math.round(last.sentAtSeconds - previous.sentAtSeconds), last.sentAtSeconds > 3540]).toEqual([60, true]);
+    expect([Math.round(last.sentAtSeconds - previous.sentAtSeconds), last.sentAtSeconds > 3540]).toEqual([
+      60,
+      true,
+    ]);
   });
 
   it('end after eight attempts for a reply to an unknown id', async () => {
-    const { addScriptedPeer, advanceSeconds, getPackets } = await createRelay([createPacket({ replyTo: 'unknown' })]);
+    const { addScriptedPeer, advanceSeconds, getPackets } = await createRelay([
+      createPacket({ replyTo: 'unknown' }),
+    ]);
 
     addScriptedPeer(1, 0);
     await advanceSeconds(3600);
@@ -134,7 +146,12 @@ describe('a higher ttl', () => {
   it('is sent once, without the packet', async () => {
     const { sentFrames } = await linkPhonesWithDifferentTtl();
 
-    expect(sentFrames.map(({ kind }) => kind)).toEqual(['summary', 'summary', 'ttl-updates', 'acknowledgements']);
+    expect(sentFrames.map(({ kind }) => kind)).toEqual([
+      'summary',
+      'summary',
+      'ttl-updates',
+      'acknowledgements',
+    ]);
   });
 });
 

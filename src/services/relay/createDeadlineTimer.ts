@@ -8,7 +8,11 @@ export interface DeadlineTimer {
 }
 
 /** Deadlines are on the clock of `getNowMs`. */
-export function createDeadlineTimer(clock: Clock, getNowMs: () => number, onDeadline: () => void): DeadlineTimer {
+export function createDeadlineTimer(
+  clock: Clock,
+  getNowMs: () => number,
+  onDeadline: () => void,
+): DeadlineTimer {
   let earliestDeadlineMs = Infinity;
   let cancelTimeout: CancelTimer | undefined;
 

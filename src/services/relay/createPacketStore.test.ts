@@ -44,15 +44,18 @@ describe('the age of a stored packet', () => {
     expect(await getSentAges()).toEqual([0]);
   });
 
-  it.each([YEAR_MS, -YEAR_MS])('ignores a clock change of %d ms between launches', async (wallClockOffsetMs) => {
-    const { phone, getSentAges } = await createRelay();
-    await advanceSeconds(600);
+  it.each([YEAR_MS, -YEAR_MS])(
+    'ignores a clock change of %d ms between launches',
+    async (wallClockOffsetMs) => {
+      const { phone, getSentAges } = await createRelay();
+      await advanceSeconds(600);
 
-    phone.hardware.device.setState({ wallClockOffsetMs });
-    await restartPhone(phone);
+      phone.hardware.device.setState({ wallClockOffsetMs });
+      await restartPhone(phone);
 
-    expect(await getSentAges()).toEqual([10]);
-  });
+      expect(await getSentAges()).toEqual([10]);
+    },
+  );
 
   it('includes the time for which the phone slept', async () => {
     const { phone, getSentAges } = await createRelay();

@@ -109,7 +109,9 @@ export function createPacketStore({
       else nextExpirySteadyMs = Math.min(nextExpirySteadyMs, expirySteadyMs);
     });
     expiryTimer.cancelDeadline();
-    expiryTimer.requestDeadline(nextExpirySteadyMs <= nowSteadyMs ? nowSteadyMs : nextExpirySteadyMs + EXPIRY_DELAY_MS);
+    expiryTimer.requestDeadline(
+      nextExpirySteadyMs <= nowSteadyMs ? nowSteadyMs : nextExpirySteadyMs + EXPIRY_DELAY_MS,
+    );
     if (expiredIds.length > 0) deleteRows(expiredIds);
     expiredIds.forEach(deleteFromCache);
   }

@@ -1,4 +1,9 @@
-import { createLoadPacket, createLoadPackets, sendMessage, storePackets } from '../../../dev/meshSimulation/simulatedMessages';
+import {
+  createLoadPacket,
+  createLoadPackets,
+  sendMessage,
+  storePackets,
+} from '../../../dev/meshSimulation/simulatedMessages';
 import { createPacket } from '../../../test/support/meshPackets';
 import { createRelayNetwork } from '../../../test/support/relayNetwork';
 import { computeShortId } from '../../core/mesh/shortId';
@@ -104,7 +109,9 @@ describe('a scanned packet', () => {
     addScriptedPeer(1, 0);
     await advanceSeconds(60);
 
-    expect(sentFrames.filter(({ senderIndex }) => senderIndex === 0)).toMatchObject([{ kind: 'summary', entries: [] }]);
+    expect(sentFrames.filter(({ senderIndex }) => senderIndex === 0)).toMatchObject([
+      { kind: 'summary', entries: [] },
+    ]);
   });
 
   it('is sent with ttl 5 and one more hop once it is repeated', async () => {

@@ -14,7 +14,9 @@ function migrateDump(sql = '') {
 }
 
 it("keeps every stored packet, and offers all but the user's distress message", () => {
-  expect(migrateDump().packets.map(({ packet, isOwn, isOffered }) => [packet.text, isOwn, isOffered])).toEqual([
+  expect(
+    migrateDump().packets.map(({ packet, isOwn, isOffered }) => [packet.text, isOwn, isOffered]),
+  ).toEqual([
     ['SOS – need help', true, false],
     ['Injured', false, true],
     ["I'm coming", false, true],
