@@ -13,8 +13,6 @@ import type { MeshTransports } from './createMeshTransports';
 import { createTransportSupervisor } from './createTransportSupervisor';
 import { getEnabledStatus, type MeshState } from './meshState';
 
-export type { MeshStatus } from './meshState';
-
 /** As long as a phone keeps a Bluetooth address. */
 const PEER_ID_LIFETIME_MS = 15 * MINUTE_MS;
 

@@ -3,7 +3,7 @@ import type { PermissionName, PermissionStatus } from '../../ports/Permissions';
 import type { PhonePlatform } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
 import type { CountryState } from '../country/createCountryService';
-import type { MeshStatus } from '../mesh/createMeshService';
+import type { MeshStatus } from '../mesh/meshState';
 
 /** A signal raises the volume only where the platform allows it, so a lower one counts as not ready. */
 const MIN_READY_VOLUME = 0.5;
