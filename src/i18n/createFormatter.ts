@@ -13,13 +13,16 @@ export interface Formatter {
   formatDateTime: (timeMs: number) => string;
 }
 
+/** Coordinates, phone numbers and counts have these digits in every language. */
+const LATIN_DIGITS = { numberingSystem: 'latn' };
+
 export function createFormatter(t: Translate, locale: string, isMetric: boolean): Formatter {
   // Each Intl object is created on first use, because construction is slow on Android.
   let numberFormat: Intl.NumberFormat | undefined;
   let dateTimeFormat: Intl.DateTimeFormat | undefined;
 
   function formatNumber(value: number): string {
-    numberFormat ??= new Intl.NumberFormat(locale);
+    numberFormat ??= new Intl.NumberFormat(locale, LATIN_DIGITS);
     return numberFormat.format(value);
   }
 
@@ -34,6 +37,7 @@ export function createFormatter(t: Translate, locale: string, isMetric: boolean)
     formatAccuracy: (meters) => `±${formatLength(convertToSmallUnit(meters, isMetric))}`,
     formatDateTime: (timeMs) => {
       dateTimeFormat ??= new Intl.DateTimeFormat(locale, {
+        ...LATIN_DIGITS,
         day: 'numeric',
         month: 'short',
         hour: 'numeric',

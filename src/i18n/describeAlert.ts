@@ -1,6 +1,5 @@
 import type { Reply } from '../core/incident/reply';
 import type { MessageAlert } from '../core/message/MessageAlert';
-import { isolateText } from './isolateText';
 import { joinDetails } from './joinDetails';
 import type { Translate } from './Translate';
 import { translateMessageText } from './translateMessageText';
@@ -12,7 +11,7 @@ const REPLY_KEYS = {
 
 export function describeReply(t: Translate, { kind, senderTag }: Pick<Reply, 'kind' | 'senderTag'>): string {
   const keys = REPLY_KEYS[kind];
-  return senderTag === null ? t(keys.anonymous) : t(keys.named, { name: isolateText(senderTag) });
+  return senderTag === null ? t(keys.anonymous) : t(keys.named, { name: senderTag });
 }
 
 /** The words of the banner, the notification and the screen-reader announcement. */
@@ -30,8 +29,7 @@ export function describeAlert(t: Translate, alert: MessageAlert): { title: strin
     }
     case 'safe':
       return {
-        title:
-          senderTag === null ? t('alerts.anonymousSafe') : t('alerts.safe', { name: isolateText(senderTag) }),
+        title: senderTag === null ? t('alerts.anonymousSafe') : t('alerts.safe', { name: senderTag }),
         detail: t('alerts.saved'),
       };
     case 'reply':

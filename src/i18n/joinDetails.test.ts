@@ -4,6 +4,6 @@ it('skips absent parts', () => {
   expect(joinDetails('Trail2', null, false, '', 'Mesh')).toBe('Trail2 · Mesh');
 });
 
-it('isolates a right-to-left part', () => {
-  expect(joinDetails('مريم 12', 'Mesh')).toBe('\u2068مريم 12\u2069 · Mesh');
+it('isolates every part when one is right-to-left', () => {
+  expect(joinDetails('مريم 12', 'Mesh')).toBe('\u2068مريم 12\u2069 · \u2068Mesh\u2069');
 });

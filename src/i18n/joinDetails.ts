@@ -1,6 +1,8 @@
+import { hasRightToLeftText } from '../core/script';
 import { isolateText } from './isolateText';
 
-/** Joins the parts of a detail line, skipping the absent ones. */
+/** Joins the parts of a detail line, skipping the absent ones. No part can reorder another. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.flatMap((part) => (part ? [isolateText(part)] : [])).join(' · ');
+  const texts = parts.flatMap((part) => (part ? [part] : []));
+  return (texts.some(hasRightToLeftText) ? texts.map(isolateText) : texts).join(' · ');
 }

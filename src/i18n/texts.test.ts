@@ -1,8 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TEMPLATE_TEXTS } from '../core/message/templates';
-// Installs the plural rules that the app uses.
-import './createI18n';
 import { en } from './en';
 import { es } from './es';
 import { ja } from './ja';

@@ -1,12 +1,15 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createFormatter, type Formatter } from '../i18n/createFormatter';
-import { createI18n, selectLocale } from '../i18n/createI18n';
+import { createI18n } from '../i18n/createI18n';
+import type { Language } from '../i18n/locales';
+import { selectLanguage } from '../i18n/selectLanguage';
 import type { Translate } from '../i18n/Translate';
 import type { Ports } from '../ports/Ports';
 import type { Preferences } from '../ports/SystemPreferences';
 
 export interface LocalizationState extends Preferences {
+  language: Language;
   formatter: Formatter;
 }
 
@@ -22,16 +25,20 @@ export function createLocalizationService({
   logger,
 }: Pick<Ports, 'systemPreferences' | 'logger'>): LocalizationService {
   const initialPreferences = systemPreferences.getPreferences();
-  const i18n = createI18n(selectLocale(initialPreferences.languageTags).language);
+  const i18n = createI18n(selectLanguage(initialPreferences.languageTags).language);
   const store = createStore(() => createState(initialPreferences));
 
   function createState(preferences: Preferences): LocalizationState {
-    const { languageTag } = selectLocale(preferences.languageTags);
-    return { ...preferences, formatter: createFormatter(i18n.t, languageTag, preferences.isMetric) };
+    const { language, languageTag } = selectLanguage(preferences.languageTags);
+    return {
+      ...preferences,
+      language,
+      formatter: createFormatter(i18n.t, languageTag, preferences.isMetric),
+    };
   }
 
   systemPreferences.subscribe((preferences) => {
-    const { language } = selectLocale(preferences.languageTags);
+    const { language } = selectLanguage(preferences.languageTags);
     if (language !== i18n.language) {
       i18n.changeLanguage(language).catch((error: unknown) => logger.logError('changeLanguage', error));
     }

@@ -78,6 +78,7 @@ export function Field({
         style={[
           textVariantStyles.body,
           styles.input,
+          inputProps.inputMode === 'tel' && styles.leftToRight,
           inputProps.multiline && !isCompact && styles.multiline,
           (isFocused || error !== undefined) && { borderColor: accentColor },
         ]}
@@ -107,9 +108,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: fontFamilies.regular,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
+  leftToRight: { writingDirection: 'ltr' },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   error: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

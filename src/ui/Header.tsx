@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   // Aligns the chevron, rather than its touch target, with the screen margin.
-  backButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
+  backButton: { marginStart: -spacing.md, marginEnd: -spacing.xs },
 });

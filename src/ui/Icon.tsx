@@ -1,10 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsRightToLeft } from './Direction';
 import { type Tone, useToneColor } from './theme';
 import { sizes } from './tokens';
 
 const ICON_SIZES = { small: 16, medium: 22, large: 26, huge: 44 } as const;
+/** These point along the reading direction. */
+const DIRECTIONAL_ICONS = [ArrowLeft, ArrowRight, ChevronLeft, ChevronRight];
 
 interface Props {
   icon: LucideIcon;
@@ -15,9 +22,14 @@ interface Props {
 /** Decorative: the text or the control beside it carries the meaning. */
 export function Icon({ icon: Glyph, size = 'medium', tone = 'primary' }: Props): ReactNode {
   const color = useToneColor(tone);
+  const isMirrored = useIsRightToLeft() && DIRECTIONAL_ICONS.includes(Glyph);
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isMirrored && styles.mirrored}>
       <Glyph size={ICON_SIZES[size]} color={color} strokeWidth={sizes.iconStrokeWidth} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -43,7 +43,7 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
   }
 
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {hasOwnScroll ? (
@@ -56,7 +56,6 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
               onScroll={handleScroll}
               indicatorStyle="white"
               keyboardShouldPersistTaps="handled"
-              tabIndex={0}
               persistentScrollbar
               onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
               style={styles.fill}

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useRef } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Column } from './layout';
@@ -51,10 +51,10 @@ export function Sheet({
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}
       >
-        <Pressable
+        <View
           aria-hidden
-          tabIndex={-1}
-          onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={hasUnsavedInput ? Keyboard.dismiss : onClose}
           style={StyleSheet.absoluteFill}
         />
         <SlideIn>
@@ -66,7 +66,6 @@ export function Sheet({
               {...scrollProps}
               ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
-              tabIndex={0}
               contentContainerStyle={styles.content}
             >
               <Column gap="sm">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { getPeriodMs, getPulses, type Pattern, type Pulse } from '../core/signal/pattern';
+import { Direction } from './Direction';
 import { ProgressFill } from './ProgressFill';
 import { useTheme } from './theme';
 import { colors } from './tokens';
@@ -54,7 +55,7 @@ export function SignalPattern({
   ];
 
   return (
-    <View aria-hidden style={styles.pattern}>
+    <Direction direction="ltr" style={styles.pattern}>
       {pulses.flatMap((pulse, index) => [
         index > 0 && <View key={`gap-${index}`} style={{ flexGrow: cycle[2 * index - 1] }} />,
         <View key={`bar-${index}`} style={[styles.slot, { flexGrow: pulse.durationMs }]}>
@@ -63,7 +64,7 @@ export function SignalPattern({
           </View>
         </View>,
       ])}
-    </View>
+    </Direction>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { getAdjacentSteps } from '../core/numberRange';
+import { Direction } from './Direction';
 import { useTheme } from './theme';
 import { colors, sizes } from './tokens';
 
@@ -53,18 +54,20 @@ export function Slider({ label, steps, value, valueText, onChange }: Props): Rea
       onAccessibilityAction={handleScreenReaderAction}
     >
       <View aria-hidden>
-        <NativeSlider
-          tapToSeek
-          minimumValue={1}
-          maximumValue={steps.length}
-          step={1}
-          value={position}
-          onValueChange={handlePositionChange}
-          minimumTrackTintColor={accentColor}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.text}
-          style={styles.slider}
-        />
+        <Direction direction="ltr">
+          <NativeSlider
+            tapToSeek
+            minimumValue={1}
+            maximumValue={steps.length}
+            step={1}
+            value={position}
+            onValueChange={handlePositionChange}
+            minimumTrackTintColor={accentColor}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.text}
+            style={styles.slider}
+          />
+        </Direction>
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useIsRightToLeft } from './Direction';
 import { useTheme } from './theme';
 import { colors, motionDurationsMs } from './tokens';
 
@@ -12,10 +13,11 @@ const THUMB_SIZE = 24;
 /** Draws the state only. `SwitchRow` makes the whole row the control. */
 export function Switch({ isOn }: { isOn: boolean }): ReactNode {
   const { accentColor } = useTheme();
+  const thumbTravel = (useIsRightToLeft() ? -1 : 1) * (TRACK_WIDTH - TRACK_HEIGHT);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(isOn ? TRACK_WIDTH - TRACK_HEIGHT : 0, { duration: motionDurationsMs.press }),
+        translateX: withTiming(isOn ? thumbTravel : 0, { duration: motionDurationsMs.press }),
       },
     ],
   }));

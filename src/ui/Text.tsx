@@ -1,19 +1,30 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextStyle } from 'react-native';
-import { type Tone, useToneColor } from './theme';
-import { fontFamilies, type FontWeight, type TextVariant, textVariants } from './tokens';
+import { getScriptClass } from '../core/script';
+import { createRightToLeftParagraph } from '../i18n/isolateText';
+import { useIsRightToLeft } from './Direction';
+import { type Tone, useTheme, useToneColor } from './theme';
+import {
+  fontFamilies,
+  type FontWeight,
+  getComplexScriptLineHeight,
+  systemFontWeights,
+  type TextVariant,
+  textVariants,
+} from './tokens';
 
 interface Props {
   children: ReactNode;
   variant?: TextVariant;
   tone?: Tone;
   weight?: FontWeight;
-  align?: 'left' | 'center';
+  align?: 'center';
   isUppercase?: boolean;
   isHeading?: boolean;
   maxLineCount?: number;
 }
 
+/** Adapts the font, spacing and case to the script of its text, which need not be that of the app's language. */
 export function Text({
   children,
   variant = 'body',
@@ -25,6 +36,14 @@ export function Text({
   maxLineCount,
 }: Props): ReactNode {
   const color = useToneColor(tone);
+  const { isUppercaseSupported } = useTheme();
+  const isRightToLeft = useIsRightToLeft();
+  const scriptClass = getScriptClass(typeof children === 'string' ? children : joinStrings(children));
+  const fontStyle =
+    scriptClass === 'complex'
+      ? [complexScriptStyles[variant], { fontWeight: systemFontWeights[weight] }]
+      : { fontFamily: fontFamilies[weight] };
+
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
@@ -34,25 +53,42 @@ export function Text({
       style={[
         styles.text,
         textVariantStyles[variant],
-        isUppercase && styles.uppercase,
-        { color, fontFamily: fontFamilies[weight], textAlign: align },
+        fontStyle,
+        scriptClass !== 'alphabetic' && styles.unspaced,
+        scriptClass === 'alphabetic' && isUppercase && isUppercaseSupported && styles.uppercase,
+        isRightToLeft && styles.rightToLeft,
+        { color, textAlign: align },
       ]}
     >
-      {children}
+      {isRightToLeft && typeof children === 'string' ? createRightToLeftParagraph(children) : children}
     </NativeText>
   );
 }
 
-export const textVariantStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(textVariants).map(([variant, { fontSize, lineHeight, letterSpacing }]) => [
-      variant,
-      { fontSize, lineHeight, letterSpacing },
-    ]),
-  ) as Record<TextVariant, TextStyle>,
-);
+function joinStrings(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
+function createVariantStyles(getStyle: (variant: TextVariant) => TextStyle): Record<TextVariant, TextStyle> {
+  const variants = Object.keys(textVariants) as TextVariant[];
+  const entries = variants.map((variant) => [variant, getStyle(variant)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<TextVariant, TextStyle>);
+}
+
+export const textVariantStyles = createVariantStyles((variant) => {
+  const { fontSize, lineHeight, letterSpacing } = textVariants[variant];
+  return { fontSize, lineHeight, letterSpacing };
+});
+
+const complexScriptStyles = createVariantStyles((variant) => ({
+  lineHeight: getComplexScriptLineHeight(variant),
+}));
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
+  unspaced: { letterSpacing: 0 },
   uppercase: { textTransform: 'uppercase' },
+  rightToLeft: { writingDirection: 'rtl' },
 });

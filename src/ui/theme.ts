@@ -6,6 +6,8 @@ export interface Theme {
   /** The system text size is large enough that side-by-side content must stack. */
   isTextLarge: boolean;
   isMotionReduced: boolean;
+  /** False for a language that the platforms capitalise wrongly. */
+  isUppercaseSupported: boolean;
   announceText: (text: string) => void;
   playHaptic: (effect: 'selection' | 'success') => void;
 }

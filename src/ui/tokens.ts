@@ -40,6 +40,9 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** A complex script uses the system font, which the bundled one's wide spaces would break apart. */
+export const systemFontWeights = { regular: '400', bold: '700', extraBold: '800' } as const;
+
 /** The advance width of every Latin glyph, as a fraction of the font size. */
 export const GLYPH_WIDTH_RATIO = 0.6;
 
@@ -60,3 +63,10 @@ export const textVariants = {
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
+
+const COMPLEX_SCRIPT_LINE_HEIGHT_RATIO = 1.55;
+
+/** Leaves room for the marks that a complex script stacks above and below its letters. */
+export function getComplexScriptLineHeight(variant: TextVariant): number {
+  return textVariants[variant].fontSize * COMPLEX_SCRIPT_LINE_HEIGHT_RATIO;
+}

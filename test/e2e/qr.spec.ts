@@ -28,7 +28,7 @@ test('an iPhone scans the SOS that an Android phone shows', async ({ openPhone }
 
   await expect(iphone.getByRole('heading', { name: 'SOS – need help' })).toBeVisible();
   await expect(iphone.getByText(/Trail2 · (received )?just now/)).toBeVisible();
-  await expect(iphone.getByRole('main').getByText('QR', { exact: true })).toBeVisible();
+  await expect(iphone.getByText('QR', { exact: true }).last()).toBeVisible();
   await expect(iphone.getByRole('button', { name: 'Position, 46.55832 N 7.83521 E' })).toBeVisible();
 });
 

@@ -1,20 +1,23 @@
 // Registers the text variants' CSS rules, which the router would otherwise load after the rewrite.
 import '../../../src/ui/Text';
-import { textVariants } from '../../../src/ui/tokens';
+import { getComplexScriptLineHeight, type TextVariant, textVariants } from '../../../src/ui/tokens';
 import { type FakeDevice, subscribeToDeviceValue } from '../../fakes/fakeDevice';
 
-const SCALED_PROPERTIES = [
-  { name: 'fontSize', cssName: 'font-size' },
-  { name: 'lineHeight', cssName: 'line-height' },
-] as const;
+const SCALED_VALUES = (Object.keys(textVariants) as TextVariant[]).flatMap((variant) => {
+  const { fontSize, lineHeight, maxFontScale } = textVariants[variant];
+  return [
+    { cssName: 'font-size', pixels: fontSize, maxFontScale },
+    { cssName: 'line-height', pixels: lineHeight, maxFontScale },
+    { cssName: 'line-height', pixels: getComplexScriptLineHeight(variant), maxFontScale },
+  ];
+});
+const ROUNDING_PIXELS = 0.01;
 
 /** Makes each rule that holds a text variant's size depend on --font-scale, up to that variant's cap. */
 function rewriteRule({ style }: CSSStyleRule): void {
-  for (const { name, cssName } of SCALED_PROPERTIES) {
-    const value = style.getPropertyValue(cssName);
-    const variant = Object.values(textVariants).find((candidate) => `${candidate[name]}px` === value);
-    if (variant)
-      style.setProperty(cssName, `calc(${value} * min(var(--font-scale), ${variant.maxFontScale}))`);
+  for (const { cssName, pixels, maxFontScale } of SCALED_VALUES) {
+    const isMatch = Math.abs(parseFloat(style.getPropertyValue(cssName)) - pixels) < ROUNDING_PIXELS;
+    if (isMatch) style.setProperty(cssName, `calc(${pixels}px * min(var(--font-scale), ${maxFontScale}))`);
   }
 }
 

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import { useStore } from 'zustand';
 import { createSystemClock } from '../../../src/adapters/createSystemClock';
 import { AppRoot } from '../../../src/AppRoot';
+import { isRightToLeft } from '../../../src/i18n/locales';
 import type { Ports } from '../../../src/ports/Ports';
 import { createServices } from '../../../src/services/createServices';
 import {
@@ -21,6 +24,7 @@ import { openEnvironmentStore, openPhoneStores } from '../sharedStores';
 import { createCommandHandler } from './createCommandHandler';
 import { createSimulatedPorts } from './createSimulatedPorts';
 import { emulateFontScale } from './emulateFontScale';
+import { emulateLanguage } from './emulateLanguage';
 import { openDatabaseFile } from './openDatabaseFile';
 import { patchHistory } from './patchHistory';
 import type { SimulatedPhone } from './SimulatedPhone';
@@ -93,6 +97,7 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
   reportEntitlement();
   patchHistory(phoneId);
   emulateFontScale(device);
+  emulateLanguage(services.localization);
   document.title = `Phone ${phoneId}`;
   window.simulatedPhone = {
     ...stores,
@@ -103,9 +108,14 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
   } satisfies SimulatedPhone;
 
   return function Phone() {
+    const language = useStore(services.localization.store, (state) => state.language);
+    // react-native-web resolves start and end styles from the `dir` prop, which phones lack.
+    const browserProps = { dir: isRightToLeft(language) ? 'rtl' : 'ltr' };
     return (
       <>
-        <AppRoot services={services} />
+        <View {...browserProps} style={StyleSheet.absoluteFill}>
+          <AppRoot services={services} />
+        </View>
         <SystemBars device={device} />
       </>
     );

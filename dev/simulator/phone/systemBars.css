@@ -28,6 +28,7 @@ body > [style*='safe-area-inset-top'] {
   position: fixed;
   inset: 0;
   z-index: 100000;
+  direction: ltr;
   display: flex;
   flex-direction: column;
   justify-content: space-between;
@@ -56,4 +57,10 @@ body > [style*='safe-area-inset-top'] {
   margin: 0 auto 8px;
   border-radius: 3px;
   background: currentcolor;
+}
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
 }

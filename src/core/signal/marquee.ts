@@ -1,4 +1,5 @@
 import { type ParsedText, parseText } from '../message/text';
+import { getScriptClass } from '../script';
 import { SECOND_MS } from '../time';
 
 export const MARQUEE_SPEEDS = [1, 2, 3, 4, 5] as const;
@@ -14,6 +15,7 @@ const EMS_PER_SECOND: Record<MarqueeSpeed, number> = { 1: 0.5, 2: 0.8, 3: 1.2, 4
 const CAPITALS_ONLY = /^[A-PR-Z0-9 !?.:+-]+$/;
 const CAPITALS_FONT_SIZE_PER_HEIGHT = 1.2;
 const MIXED_FONT_SIZE_PER_HEIGHT = 0.82;
+const COMPLEX_SCRIPT_FONT_SIZE_PER_HEIGHT = 0.66;
 const ASCII_WIDTH_EMS = 0.62;
 /** Covers full-width glyphs and emoji. */
 const NON_ASCII_WIDTH_EMS = 1.4;
@@ -22,16 +24,20 @@ export const MAX_RASTER_WIDTH_PIXELS = 4096;
 /** Up to Android 8 the glyph cache drops larger glyphs. */
 const MAX_RASTER_FONT_SIZE_PIXELS = 480;
 
+function getFontSizePerHeight(text: string): number {
+  if (CAPITALS_ONLY.test(text)) return CAPITALS_FONT_SIZE_PER_HEIGHT;
+  return getScriptClass(text) === 'complex'
+    ? COMPLEX_SCRIPT_FONT_SIZE_PER_HEIGHT
+    : MIXED_FONT_SIZE_PER_HEIGHT;
+}
+
 /** The text is laid out at `fontSizePoints`, within the platforms' limits, and then enlarged by `scale`. */
 export function getMarqueeRaster(
   text: string,
   heightPoints: number,
   pixelRatio: number,
 ): { fontSizePoints: number; scale: number } {
-  const fontSizePerHeight = CAPITALS_ONLY.test(text)
-    ? CAPITALS_FONT_SIZE_PER_HEIGHT
-    : MIXED_FONT_SIZE_PER_HEIGHT;
-  const displayedSizePoints = heightPoints * fontSizePerHeight;
+  const displayedSizePoints = heightPoints * getFontSizePerHeight(text);
   const widthEms = Array.from(text).reduce(
     (sumEms, character) => sumEms + (character <= '~' ? ASCII_WIDTH_EMS : NON_ASCII_WIDTH_EMS),
     0,

@@ -42,7 +42,6 @@ export function CodeScreen({ codes, text, reservedHeight = 0, actions, children 
     >
       <ScrollView
         indicatorStyle="white"
-        tabIndex={0}
         persistentScrollbar
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.content}

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radii.control,
   },
-  actionBelow: { alignSelf: 'flex-start', marginLeft: TEXT_INSET },
+  actionBelow: { alignSelf: 'flex-start', marginStart: TEXT_INSET },
 });

@@ -3,7 +3,9 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { getLocale, isRightToLeft } from '../../i18n/locales';
 import type { Services } from '../../services/createServices';
+import { Direction } from '../../ui/Direction';
 import { type Theme, ThemeContext } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
 import { ServicesContext } from '../shared/useServices';
@@ -16,26 +18,38 @@ function useAppTheme({ billing, errorReporter, localization, ports, settings }: 
   const accentColor = isPro && accentHex !== null ? accentHex : colors.defaultAccent;
   const isTextLarge = useStore(localization.store, (state) => state.fontScale >= LARGE_FONT_SCALE);
   const isMotionReduced = useStore(localization.store, (state) => state.isMotionReduced);
+  const isUppercaseSupported = useStore(
+    localization.store,
+    (state) => !getLocale(state.language).hasDottedCapitalI,
+  );
 
   return useMemo(
     () => ({
       accentColor,
       isTextLarge,
       isMotionReduced,
+      isUppercaseSupported,
       announceText: ports.screenReader.announceText,
       playHaptic: (effect) => errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect)),
     }),
-    [accentColor, errorReporter, isMotionReduced, isTextLarge, ports],
+    [accentColor, errorReporter, isMotionReduced, isTextLarge, isUppercaseSupported, ports],
   );
 }
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const theme = useAppTheme(services);
+  const direction = useStore(services.localization.store, ({ language }) =>
+    isRightToLeft(language) ? 'rtl' : 'ltr',
+  );
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.localization.i18n}>
         <ThemeContext value={theme}>
-          <GestureHandlerRootView style={styles.root}>{children}</GestureHandlerRootView>
+          <GestureHandlerRootView style={styles.root}>
+            <Direction direction={direction} style={styles.root}>
+              {children}
+            </Direction>
+          </GestureHandlerRootView>
         </ThemeContext>
       </I18nextProvider>
     </ServicesContext>

@@ -19,7 +19,7 @@ export function FullScreen({ children }: { children: ReactNode }): ReactNode {
   );
 
   return (
-    <View role="main" style={styles.screen}>
+    <View style={styles.screen}>
       <Stack.Screen
         options={{ gestureEnabled: false, navigationBarHidden: true, autoHideHomeIndicator: true }}
       />

@@ -16,7 +16,7 @@ function getTextVariant(text: string): TextVariant {
 interface Props {
   text: string;
   detail: string;
-  align?: 'left' | 'center';
+  align?: 'center';
   maxLineCount?: number;
 }
 

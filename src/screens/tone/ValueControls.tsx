@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAdjacentSteps } from '../../core/numberRange';
+import { Direction } from '../../ui/Direction';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Slider } from '../../ui/Slider';
@@ -22,29 +23,31 @@ export function ValueControls({ kind, value, onChange }: Props): ReactNode {
   const { lower, higher } = getAdjacentSteps(steps, value);
 
   return (
-    <Row gap="xs">
-      <IconButton
-        icon={Minus}
-        label={t(`sounds.practice.${kind}.decrease`)}
-        isDisabled={lower === undefined}
-        onPress={() => onChange(lower ?? value)}
-      />
-      <Column isFlexible>
-        <Slider
-          key={kind}
-          label={t(`sounds.practice.${kind}.label`)}
-          steps={steps}
-          value={value}
-          valueText={`${formatNumber(value)} ${t(`sounds.practice.${kind}.unit`)}`}
-          onChange={onChange}
+    <Direction direction="ltr">
+      <Row gap="xs">
+        <IconButton
+          icon={Minus}
+          label={t(`sounds.practice.${kind}.decrease`)}
+          isDisabled={lower === undefined}
+          onPress={() => onChange(lower ?? value)}
         />
-      </Column>
-      <IconButton
-        icon={Plus}
-        label={t(`sounds.practice.${kind}.increase`)}
-        isDisabled={higher === undefined}
-        onPress={() => onChange(higher ?? value)}
-      />
-    </Row>
+        <Column isFlexible>
+          <Slider
+            key={kind}
+            label={t(`sounds.practice.${kind}.label`)}
+            steps={steps}
+            value={value}
+            valueText={`${formatNumber(value)} ${t(`sounds.practice.${kind}.unit`)}`}
+            onChange={onChange}
+          />
+        </Column>
+        <IconButton
+          icon={Plus}
+          label={t(`sounds.practice.${kind}.increase`)}
+          isDisabled={higher === undefined}
+          onPress={() => onChange(higher ?? value)}
+        />
+      </Row>
+    </Direction>
   );
 }

@@ -7,6 +7,8 @@ import { DEFAULT_VARIANT, getSelectedVariants, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** A phone's screen reader scrolls a view that has no keyboard focus. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 /** Covers the safe-area measurement, layout callbacks and the app's longest transition. */
 const SETTLE_DURATION_MS = 350;
 
@@ -25,7 +27,11 @@ async function applyVariant(phone: Phone, { width, height, ...preferences }: Var
 }
 
 async function getAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    .setLegacyMode()
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`),
   );

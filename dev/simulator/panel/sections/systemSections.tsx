@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { getLocale, LANGUAGES } from '../../../../src/i18n/locales';
+import { selectLanguage } from '../../../../src/i18n/selectLanguage';
 import type { PermissionName } from '../../../../src/ports/Permissions';
 import type { Preferences } from '../../../../src/ports/SystemPreferences';
 import { setFakePermission } from '../../../fakes/fakeDevice';
@@ -15,7 +17,9 @@ const PERMISSIONS: { name: PermissionName; label: string }[] = [
   { name: 'notifications', label: 'Notifications' },
 ];
 
-const LANGUAGES: Record<string, string> = { 'en-GB': 'English', 'ja-JP': 'Japanese', 'es-ES': 'Spanish' };
+const LANGUAGE_NAMES: Record<string, string> = Object.fromEntries(
+  LANGUAGES.map((language) => [language, getLocale(language).name]),
+);
 
 const TIME_ZONES: Record<string, string> = {
   'America/Denver': 'Denver',
@@ -80,8 +84,8 @@ export function PreferenceSection({ phone: { device } }: PhoneProps): ReactNode 
     <Section title="Language and accessibility">
       <Select
         label="Language"
-        value={preferences.languageTags[0] ?? ''}
-        options={LANGUAGES}
+        value={selectLanguage(preferences.languageTags).language}
+        options={LANGUAGE_NAMES}
         onChange={(tag) => updatePreferences({ languageTags: [tag] })}
       />
       <Select
