@@ -11,6 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/support/renderApp';
+import { createI18n } from '../../i18n/createI18n';
 
 const TWO_PART_TEXT = '救'.repeat(140);
 
@@ -126,4 +127,25 @@ it('shows "Safe" in a forwarded code once its sender is safe', async () => {
   );
 
   expect(getVisibleCodeContent()).toMatch(/^SOS1\|message-1\|.*\|Safe$/);
+});
+
+describe('abroad', () => {
+  async function renderInJapan(text) {
+    const phone = createPhone({ isPro: true });
+    phone.services.country.chooseCountry('JP');
+    phone.services.sender.sendMessage('qr', text);
+    await renderApp('/qr', phone);
+  }
+
+  it('also shows the message in the language of the country', async () => {
+    await renderInJapan('Injured');
+
+    expect(screen.getByText(createI18n('ja').t('common.templates.injured'))).toBeOnTheScreen();
+  });
+
+  it('shows the SOS template in that language for free text', async () => {
+    await renderInJapan('Stuck on the ridge');
+
+    expect(screen.getByText(createI18n('ja').t('common.templates.sos'))).toBeOnTheScreen();
+  });
 });

@@ -16,10 +16,12 @@ import { MessageHeading } from '../shared/MessageHeading';
 import { useProGate } from '../shared/useProGate';
 import { useServices } from '../shared/useServices';
 import { CodeScreen } from './CodeScreen';
+import { LocalMessage, useLocalLanguage } from './LocalMessage';
 import { LocationStatus } from './LocationStatus';
 
 /** The part indicator and two lines of coordinates. */
 const COORDINATES_HEIGHT = 112;
+const LOCAL_MESSAGE_HEIGHT = 64;
 
 function MakerButton(): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +80,7 @@ export function QrScreen(): ReactNode {
   const hasEntry = useStore(inbox.store, () => id !== undefined && inbox.getEntry(id) !== undefined);
   const hasMessage = id === undefined ? hasIncident : hasEntry;
   const { message, codes } = useStore(qrCarousel.store);
+  const localLanguage = useLocalLanguage();
 
   useFocusEffect(
     useCallback(() => {
@@ -90,8 +93,13 @@ export function QrScreen(): ReactNode {
   if (!message) return <AppScreen title={t('qr.title')}>{null}</AppScreen>;
 
   const text = translateMessageText(t, message.text);
+  const reservedHeight =
+    (message.location ? COORDINATES_HEIGHT : 0) + (localLanguage ? LOCAL_MESSAGE_HEIGHT : 0);
   return (
-    <CodeScreen codes={codes} text={text} reservedHeight={message.location ? COORDINATES_HEIGHT : 0}>
+    <CodeScreen codes={codes} text={text} reservedHeight={reservedHeight}>
+      {localLanguage && (
+        <LocalMessage language={localLanguage} text={message.text} details={message.details} />
+      )}
       <LocationStatus message={message} />
       <MessageHeading
         align="center"
