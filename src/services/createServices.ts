@@ -31,7 +31,13 @@ export function createServices(ports: Ports): Services {
   const meshServices = createMeshServices(base, location);
   const { audio } = signalServices;
   const { replies } = meshServices;
-  const sendingServices = createSendingServices(base, { ...meshServices, audio, location });
+  const sendingServices = createSendingServices({
+    ...base,
+    ...meshServices,
+    audio,
+    clock: ports.clock,
+    location,
+  });
 
   return {
     ...base,

@@ -9,7 +9,7 @@ export const SCROLL_CUE_HEIGHT = 20;
 /** Marks the bottom edge of its parent, whose content continues below it. */
 export function ScrollCue(): ReactNode {
   return (
-    <View testID="scroll-cue" style={styles.cue}>
+    <View style={styles.cue}>
       <Icon icon={ChevronDown} size="small" tone="onFill" />
     </View>
   );
@@ -18,7 +18,7 @@ export function ScrollCue(): ReactNode {
 const styles = StyleSheet.create({
   cue: {
     position: 'absolute',
-    bottom: 0,
+    bottom: -spacing.xs,
     alignSelf: 'center',
     height: SCROLL_CUE_HEIGHT,
     justifyContent: 'center',

@@ -46,6 +46,7 @@ it('plays a sound', async () => {
 
 it('exchanges a QR message', async () => {
   const showingPhone = await renderApp('/qr', createPhone(AIRPLANE_MODE));
+  await pressControl('Show SOS code');
   const [{ content }] = showingPhone.services.qrCarousel.store.getState().codes;
   const scanningPhone = createPhone(AIRPLANE_MODE);
   await scanningPhone.services.permissions.requestPermission('camera');

@@ -4,7 +4,6 @@ import { wrapSqlJsDatabase } from '../../dev/fakes/createFakeDatabaseProvider';
 import type { Database } from '../../src/ports/Database';
 import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import { SCHEMA_VERSION_1 } from '../../src/storage/schema/version1';
-import { readSentMessage } from '../../src/storage/sentMessageRepository';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createIncomingMessage } from '../support/createIncomingMessage';
 import { createPhoneChain } from '../support/createTestPhone';
@@ -118,7 +117,9 @@ describe('a launch on the dump', () => {
   it('reads the sent message', async () => {
     const { services } = await launchOnDump();
 
-    expect(readSentMessage(services.database, OWN_MESSAGE_ID)).toMatchObject({
+    expect(
+      services.database.getRows('SELECT * FROM SentMessage WHERE id = ?', [OWN_MESSAGE_ID])[0],
+    ).toMatchObject({
       channel: 'mesh',
       status: 'sent',
     });

@@ -25,7 +25,3 @@ export function getMessageKind(text: string): MessageKind {
 export function getWireText({ kind, text }: Pick<InboxEntry, 'kind' | 'text'>): string {
   return kind === 'safe' ? TEMPLATE_TEXTS.safe : text;
 }
-
-export function isSafeText(text: string): boolean {
-  return text === TEMPLATE_TEXTS.safe;
-}

@@ -52,7 +52,7 @@ export interface AcousticSender {
   resetState: () => void;
 }
 
-interface Dependencies {
+export interface AcousticSenderDependencies {
   audio: Pick<AudioService, 'acquirePlayback'>;
   errorReporter: ErrorReporter;
   inbox: Pick<InboxService, 'store' | 'getEntry'>;
@@ -70,7 +70,7 @@ const IDLE_STATE: AcousticSenderState = {
   completedCount: 0,
 };
 
-export function createAcousticSender(dependencies: Dependencies): AcousticSender {
+export function createAcousticSender(dependencies: AcousticSenderDependencies): AcousticSender {
   const { audio, errorReporter, inbox, incident, ports, steadyClock, t } = dependencies;
   const store = createStore(() => IDLE_STATE);
   let playback: TransmissionPlayback | null = null;

@@ -48,7 +48,7 @@ export interface QrCarousel {
   resetState: () => void;
 }
 
-interface Dependencies {
+export interface QrCarouselDependencies {
   clock: Clock;
   display: DisplayService;
   inbox: InboxService;
@@ -65,7 +65,7 @@ export function canShowIncident({ revision, isDismissed }: IncidentState, kind: 
   return revision?.kind === kind && (kind === 'safe' || !isDismissed);
 }
 
-export function createQrCarousel(dependencies: Dependencies): QrCarousel {
+export function createQrCarousel(dependencies: QrCarouselDependencies): QrCarousel {
   const { clock, display, inbox, incident, location, relay, steadyClock } = dependencies;
   const store = createStore(() => IDLE_STATE);
   let stopFunctions: Unsubscribe[] = [];

@@ -27,7 +27,7 @@ export interface Sender {
   resetState: () => void;
 }
 
-interface Dependencies {
+export interface SenderDependencies {
   acousticSender: AcousticSender;
   broadcast: BroadcastService;
   forwarding: ForwardingService;
@@ -37,7 +37,12 @@ interface Dependencies {
 const STARTED: SendResult = { isStarted: true };
 const EMPTY_DRAFT: Draft = { freeText: null, details: EMPTY_DETAILS };
 
-export function createSender({ acousticSender, broadcast, forwarding, incident }: Dependencies): Sender {
+export function createSender({
+  acousticSender,
+  broadcast,
+  forwarding,
+  incident,
+}: SenderDependencies): Sender {
   const draftStore = createStore(() => EMPTY_DRAFT);
 
   function applyMessage(text: string): void {

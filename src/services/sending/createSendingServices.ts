@@ -1,11 +1,10 @@
-import { type AcousticSender, createAcousticSender } from '../acoustic/createAcousticSender';
-import type { BaseServices } from '../createBaseServices';
-import type { IncidentServices } from '../incident/createIncidentServices';
-import type { LocationService } from '../location/createLocationService';
-import type { MeshRelay } from '../relay/MeshRelay';
-import type { AudioService } from '../signals/createAudioService';
-import { createQrCarousel, type QrCarousel } from './createQrCarousel';
-import { createSender, type Sender } from './createSender';
+import {
+  type AcousticSender,
+  type AcousticSenderDependencies,
+  createAcousticSender,
+} from '../acoustic/createAcousticSender';
+import { createQrCarousel, type QrCarousel, type QrCarouselDependencies } from './createQrCarousel';
+import { createSender, type Sender, type SenderDependencies } from './createSender';
 
 export interface SendingServices {
   sender: Sender;
@@ -13,17 +12,15 @@ export interface SendingServices {
   qrCarousel: QrCarousel;
 }
 
-interface Dependencies extends IncidentServices {
-  audio: AudioService;
-  location: LocationService;
-  relay: MeshRelay;
-}
+type Dependencies = AcousticSenderDependencies &
+  QrCarouselDependencies &
+  Omit<SenderDependencies, 'acousticSender'>;
 
-export function createSendingServices(base: BaseServices, dependencies: Dependencies): SendingServices {
-  const acousticSender = createAcousticSender({ ...base, ...dependencies });
+export function createSendingServices(dependencies: Dependencies): SendingServices {
+  const acousticSender = createAcousticSender(dependencies);
   return {
     sender: createSender({ ...dependencies, acousticSender }),
     acousticSender,
-    qrCarousel: createQrCarousel({ ...base, ...dependencies, clock: base.ports.clock }),
+    qrCarousel: createQrCarousel(dependencies),
   };
 }

@@ -59,6 +59,8 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     recentIds: new Set<string>(),
     /** Every id that ever made an entry, or that this phone sent. */
     knownIds: new Set<string>(),
+    /** Entries that were created in this launch while the disk was full. */
+    unsavedIds: new Set<string>(),
     duplicatedIds: [] as string[],
     /** Messages that this phone acknowledged without having made an entry. */
     droppedIds: new Set<string>(),
@@ -75,6 +77,7 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
       inboxRecord.recentIds.add(id);
       inboxRecord.knownIds.add(id);
       inboxRecord.expectedIds.add(id);
+      if (hardware.device.getState().isDiskFull) inboxRecord.unsavedIds.add(id);
     });
   }
 
@@ -118,7 +121,16 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     hardware,
     device: hardware.device,
     inboxRecord,
-    restartApp: () => void Object.assign(phone, launchApp()),
+    restartApp: () => {
+      Object.assign(phone, launchApp());
+      // An entry that existed only in memory ends with the process, and a peer may deliver it again.
+      for (const id of inboxRecord.unsavedIds) {
+        if (phone.services.inbox.getEntry(id)) continue;
+        inboxRecord.expectedIds.delete(id);
+        inboxRecord.recentIds.delete(id);
+      }
+      inboxRecord.unsavedIds.clear();
+    },
   };
   phone.services.settings.acknowledgeNotice();
   return phone;

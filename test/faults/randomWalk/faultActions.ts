@@ -35,12 +35,12 @@ function changePermission({ phone: { device }, pickItem }: WalkStep) {
   device.setState({ appStatus: 'active' });
 }
 
-/** Every phone is off for longer than a packet lives. */
+/** Every phone is off for 7 h. */
 function skipHours({ phones }: WalkStep) {
   for (const { hardware } of phones) hardware.createPorts();
   jest.setSystemTime(Date.now() + 7 * HOUR_MS);
   phones.forEach(restartApp);
-  // A few such gaps add up to the day after which a phone forgets an id.
+  // A few such gaps add up to the 72 h after which a phone forgets an id.
   for (const { inboxRecord } of phones) inboxRecord.recentIds = new Set(inboxRecord.expectedIds);
 }
 
