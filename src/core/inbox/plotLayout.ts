@@ -4,7 +4,9 @@ import type { InboxEntry } from '../message/message';
 import { getOffset, type Offset } from './getOffset';
 
 /** The radii that the plot can show. */
-export const PLOT_RANGES_METERS = [50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000];
+export const PLOT_RANGES_METERS = [
+  50, 100, 200, 300, 500, 1000, 1500, 2000, 3000, 5000, 7000, 10_000, 20_000, 50_000, 100_000,
+];
 /** The initial range leaves out the farthest tenth, so that one distant entry does not hide all others. */
 const INITIAL_COVERAGE_RATIO = 0.9;
 
@@ -92,7 +94,12 @@ interface LabelBox {
   maxCount: number;
 }
 
-/** Returns those of the first `maxCount` marks whose label, centred below the mark, covers no mark or other label. */
+/** A label is on the side of its mark that faces away from the centre. */
+export function getLabelY({ y }: PlotMark, labelHeight: number): number {
+  return y < 0 ? y - labelHeight : y + labelHeight;
+}
+
+/** Returns those of the first `maxCount` marks whose label, centred on `getLabelY`, covers no mark or other label. */
 export function selectLabelledMarks(
   marks: readonly PlotMark[],
   { width, height, maxCount }: LabelBox,
@@ -100,9 +107,10 @@ export function selectLabelledMarks(
   const labelledMarks: PlotMark[] = [];
   for (const mark of marks.slice(0, maxCount)) {
     const coversMark = (other: PlotMark): boolean =>
-      Math.abs(other.x - mark.x) < width / 2 && other.y > mark.y && other.y - mark.y < 2 * height;
+      Math.abs(other.x - mark.x) < width / 2 && Math.abs(other.y - getLabelY(mark, height)) < height;
     const coversLabel = (other: PlotMark): boolean =>
-      Math.abs(other.x - mark.x) < width && Math.abs(other.y - mark.y) < height;
+      Math.abs(other.x - mark.x) < width &&
+      Math.abs(getLabelY(other, height) - getLabelY(mark, height)) < height;
     if (!mark.isClamped && !marks.some(coversMark) && !labelledMarks.some(coversLabel))
       labelledMarks.push(mark);
   }

@@ -47,6 +47,7 @@ export const inbox = {
     inRangeBody: 'Their phone is close to yours. Call out, look and listen.',
     contactTitle: 'Where you heard them',
     contactBody: 'This is where your phone was, not where they are.',
+    contactDistance: 'That spot: {{distance}}',
     contactPosition: 'Your position then',
   },
   plot: {
@@ -57,7 +58,7 @@ export const inbox = {
     zoomOut: 'Zoom out',
     you: 'You',
     fresh: 'Current position',
-    stale: 'Older position',
+    stale: 'Old or undated position',
     clamped: 'Farther away',
     unlocated: 'No position, in the list',
     hint: 'Tap a mark to open it. Shaded circles show accuracy.',

@@ -52,6 +52,7 @@ export const inbox: SpanishTexts['inbox'] = {
     inRangeBody: 'Su teléfono está cerca del tuyo. Grita, mira y escucha.',
     contactTitle: 'Dónde recibiste su señal',
     contactBody: 'Es donde estaba tu teléfono, no donde está esta persona.',
+    contactDistance: 'Ese punto: {{distance}}',
     contactPosition: 'Tu ubicación entonces',
   },
   plot: {
@@ -62,7 +63,7 @@ export const inbox: SpanishTexts['inbox'] = {
     zoomOut: 'Alejar',
     you: 'Tú',
     fresh: 'Ubicación actual',
-    stale: 'Ubicación anterior',
+    stale: 'Ubicación antigua o sin hora',
     clamped: 'Más lejos',
     unlocated: 'Sin ubicación, en la lista',
     hint: 'Toca una marca para abrirla. Los círculos sombreados indican la precisión.',

@@ -46,6 +46,7 @@ export const inbox: JapaneseTexts['inbox'] = {
     inRangeBody: '相手のスマホは近くにあります。声をかけ、周りを見て、耳をすませてください。',
     contactTitle: '受信した場所',
     contactBody: 'あなたのスマホがあった場所です。相手の位置ではありません。',
+    contactDistance: 'その場所：{{distance}}',
     contactPosition: 'その時の自分の位置',
   },
   plot: {
@@ -56,7 +57,7 @@ export const inbox: JapaneseTexts['inbox'] = {
     zoomOut: '縮小',
     you: '自分',
     fresh: '現在の位置',
-    stale: '以前の位置',
+    stale: '古い位置・時刻不明',
     clamped: '範囲の外',
     unlocated: '位置なし（一覧に表示）',
     hint: '印をタップすると開きます。薄い円は精度を示します。',

@@ -25,9 +25,6 @@ interface SectionItem {
 
 type ListItem = SectionItem | InboxEntry;
 
-/** Keeps a scrolled list still when a message arrives, but shows the message if the list is at its top. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: sizes.rescueTarget };
-
 /** About one screenful. FlashList's default of 2 fills the screen in several render and layout passes. */
 const FIRST_RENDER = { initialDrawBatchSize: 7 };
 
@@ -69,6 +66,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
   const origin = sortOrder === 'distance' ? ownOrigin : null;
   const context = useRowContext();
   const deleteEntry = useDeleteEntry();
+  const [isScrolled, setIsScrolled] = useState(false);
   const [deletionCount, setDeletionCount] = useState(0);
 
   const items = useMemo(() => {
@@ -100,7 +98,9 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         getItemType={getItemType}
         CellRendererComponent={ListCell}
         ListHeaderComponent={<ListControls openEntries={openEntries} />}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // A scrolled list stays still when a message arrives. At its top, it shows the most urgent row.
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > sizes.rescueTarget)}
         overrideProps={FIRST_RENDER}
         indicatorStyle="white"
       />

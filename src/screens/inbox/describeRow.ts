@@ -55,12 +55,13 @@ function describeStatus({ t, clock }: RowContext, entry: InboxEntry, replies: re
   const contactDelayMs = (getLastHeardAtSteadyMs(entry) ?? -Infinity) - getWaitingSinceSteadyMs(entry);
   const isContactNotable =
     !entry.location || contactDelayMs >= MIN_CONTACT_DELAY_MS || isInDirectRange(entry, clock);
-  return joinDetails(
+  const lines = [
     entry.progress !== 'open' && t(`inbox.progress.${entry.progress}`),
     entry.unconfirmedSafeAtSteadyMs !== null && t('inbox.unconfirmedSafe'),
     describeReplies(t, replies),
     isEntryOpen(entry) && isContactNotable && describeContact(t, clock, entry),
-  );
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 export function describeRow(context: RowContext, entry: InboxEntry, replies: readonly Reply[]): RowTexts {

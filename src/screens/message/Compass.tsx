@@ -40,6 +40,11 @@ export function Compass({ position, hasDirection, text, caveats }: DistanceDescr
 
   return (
     <Column gap="sm" align="center">
+      {caveats.map((caveat) => (
+        <Text key={caveat} variant="detail" weight="bold" align="center">
+          {caveat}
+        </Text>
+      ))}
       <View accessible role="img" aria-label={text}>
         <CompassDial
           size={isCompact ? COMPACT_DIAL_SIZE : DIAL_SIZE}
@@ -54,11 +59,6 @@ export function Compass({ position, hasDirection, text, caveats }: DistanceDescr
         </CompassDial>
       </View>
       {!isDirectionInside && direction}
-      {caveats.map((caveat) => (
-        <Text key={caveat} variant="detail" weight="bold" align="center">
-          {caveat}
-        </Text>
-      ))}
       {(!hasDirection || !hasHeading) && (
         <Text variant="detail" tone="secondary" align="center">
           {t(hasDirection ? 'message.noCompass' : 'message.veryCloseBody')}

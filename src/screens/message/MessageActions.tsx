@@ -49,7 +49,7 @@ export function MessageActions({ entry }: { entry: InboxEntry }): ReactNode {
           label={t('message.forward.title')}
           onPress={() => setIsForwardSheetOpen(true)}
         />
-        <CallButton />
+        <CallButton casualtyLocation={entry.location} />
       </Pair>
       {canReply && <ReplyButton messageId={entry.id} />}
       {isForwardSheetOpen && <ForwardSheet entry={entry} onClose={() => setIsForwardSheetOpen(false)} />}

@@ -22,7 +22,9 @@ function ContactLocation({ location }: { location: MessageLocation }): ReactNode
       <Text variant="detail" tone="secondary">
         {t('inbox.search.contactBody')}
       </Text>
-      {distance && <Text weight="bold">{distance.text}</Text>}
+      {distance?.hasDirection && (
+        <Text weight="bold">{t('inbox.search.contactDistance', { distance: distance.text })}</Text>
+      )}
       <Column>
         <LocationRows label={t('inbox.search.contactPosition')} location={location} />
       </Column>

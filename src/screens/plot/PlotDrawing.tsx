@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { getEntryReference } from '../../core/inbox/entryStatus';
-import { type PlotMark, selectLabelledMarks } from '../../core/inbox/plotLayout';
+import { getLabelY, type PlotMark, selectLabelledMarks } from '../../core/inbox/plotLayout';
 import { useTheme } from '../../ui/theme';
 import { colors, fontFamilies } from '../../ui/tokens';
 import { useFormatter } from '../shared/useFormatter';
@@ -15,6 +15,7 @@ const CROWDED_MARK_RADIUS = 3;
 const CROWDED_MARK_COUNT = 100;
 const EDGE_MARK_LENGTH = 10;
 const FONT_SIZE = 11;
+const BASELINE_OFFSET = 4;
 const LABEL_BOX = { width: 56, height: 14, maxCount: 40 };
 
 function getCirclePath(x: number, y: number, radius: number): string {
@@ -50,7 +51,7 @@ interface LabelProps {
 function PlotLabel({ x, y, text, color }: LabelProps): ReactNode {
   return (
     <SvgText
-      transform={`translate(${x} ${y})`}
+      transform={`translate(${x} ${y + BASELINE_OFFSET})`}
       textAnchor="middle"
       fontSize={FONT_SIZE}
       fontFamily={fontFamilies.bold}
@@ -81,7 +82,7 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
       <Circle r={radius} fill={colors.surface} stroke={colors.outline} />
       <Circle r={radius / 2} fill="none" stroke={colors.border} />
       <Path d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} stroke={colors.divider} />
-      <PlotLabel x={0} y={-radius - EDGE_MARK_LENGTH} text={t('message.northLetter')} color={colors.text} />
+      <PlotLabel x={0} y={-radius - LABEL_BOX.height} text={t('message.northLetter')} color={colors.text} />
       {[1, 0.5].map((ratio) => (
         <PlotLabel
           key={ratio}
@@ -101,12 +102,12 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
       <Path d={paths.stale} fill={colors.background} stroke={accentColor} strokeWidth={2} />
       <Path d={paths.fresh} fill={accentColor} stroke={colors.background} />
       <Path d={paths.edge} stroke={accentColor} strokeWidth={3} strokeLinecap="round" />
-      {selectLabelledMarks(marks, LABEL_BOX).map(({ entry, x, y }) => (
+      {selectLabelledMarks(marks, LABEL_BOX).map((mark) => (
         <PlotLabel
-          key={entry.id}
-          x={x}
-          y={y + MARK_RADIUS + LABEL_BOX.height}
-          text={getEntryReference(entry.id)}
+          key={mark.entry.id}
+          x={mark.x}
+          y={getLabelY(mark, LABEL_BOX.height)}
+          text={getEntryReference(mark.entry.id)}
           color={colors.text}
         />
       ))}

@@ -26,7 +26,7 @@ it('reports a mark beyond the range after zooming in', async () => {
 
   await pressControl('Zoom in');
 
-  expect(screen.getByText('Radius 200 m')).toBeOnTheScreen();
+  expect(screen.getByText('Radius 300 m')).toBeOnTheScreen();
   expect(screen.getByText('Farther away · 1')).toBeOnTheScreen();
 });
 
