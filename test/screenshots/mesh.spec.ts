@@ -18,5 +18,5 @@ describeScreen('receive-mesh-refused', { route: '/receive' }, async (phone, { ca
   await captureState('receive-bluetooth-off');
 
   await phone.setDevice({ permissions: { nearby: 'refused' } });
-  await phone.getByText('Mesh unavailable').waitFor();
+  await phone.getByRole('heading', { name: 'Mesh unavailable' }).waitFor();
 });

@@ -69,6 +69,6 @@ export function MeshDiagram({ peerCount }: { peerCount: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  regular: { height: HEIGHT },
+  regular: { height: 0.8 * HEIGHT },
   compact: { height: 0.65 * HEIGHT },
 });
