@@ -224,7 +224,7 @@ describe('a phone with six peers', () => {
     const { network, hub, leaves } = await createFullHub();
     await network.setInRange(hub, leaves[6]);
 
-    leaves[0].transport.clearCooldowns();
+    leaves[0].transport.handleNewPacket();
     await advanceSeconds(1);
 
     expect(leaves[0].getPeerIds()).toEqual([hub.phoneId]);
@@ -241,12 +241,14 @@ describe('a phone with six peers', () => {
 });
 
 it.each([
-  [false, 4],
-  [true, 7],
-])('with isSending %s, connects to %i of 10 phones in 35 s', async (isSending, expectedCount) => {
+  ['while idle', 4, () => undefined],
+  ['while sending', 7, (transport) => transport.setSending(true)],
+  ['after a new packet', 7, (transport) => transport.handleNewPacket()],
+])('%s, connects to %i of 10 phones in 35 s', async (_, expectedCount, prepareTransport) => {
   const network = createBluetoothNetwork();
   const hub = network.addPhone(IPHONE);
-  hub.transport.setSending(isSending);
+  await advanceSeconds(0);
+  prepareTransport(hub.transport);
   for (let index = 0; index < 10; index += 1) {
     const leaf = network.addPhone(ANDROID);
     leaf.faults.add('silent-scan-stop');

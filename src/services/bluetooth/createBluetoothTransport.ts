@@ -17,8 +17,8 @@ import { type Discovery, startDiscovery } from './startDiscovery';
 export interface BluetoothTransport extends MeshTransport {
   /** While sending, the phone scans at low latency and rotates its links faster. */
   setSending: (isSending: boolean) => void;
-  /** Call when a packet is stored, so that peers whose links were rotated out can be connected again. */
-  clearCooldowns: () => void;
+  /** Call when a packet is stored, so that the phone looks for peers that lack it. */
+  handleNewPacket: () => void;
   /** Call after `identity.peerId` has changed. */
   restartAdvertising: () => void;
 }
@@ -129,6 +129,6 @@ export function createBluetoothTransport(dependencies: Dependencies): BluetoothT
       session?.discovery.updateMode();
     },
     restartAdvertising: () => session?.discovery.startAdvertising(),
-    clearCooldowns: () => session?.connector.clearCooldowns(),
+    handleNewPacket: () => session?.connector.handleNewPacket(),
   };
 }

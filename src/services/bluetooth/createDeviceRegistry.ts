@@ -108,7 +108,7 @@ export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Depend
       const key = getKey(deviceId);
       const { failureCount = 0, untilSteadyMs = 0 } = backoffs.get(key) ?? {};
       const readyAtSteadyMs = Math.max(untilSteadyMs, cooldownEndsSteadyMs.get(key) ?? 0);
-      return [{ deviceId, seenAtSteadyMs, failureCount, readyAtSteadyMs }];
+      return [{ deviceId, seenAtSteadyMs, failureCount, isUnidentified: peerId === null, readyAtSteadyMs }];
     });
   }
 

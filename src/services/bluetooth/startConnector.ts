@@ -1,7 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import {
+  BURST_DURATION_MS,
   getAttemptTimeoutMs,
   getRotationIntervalMs,
+  MIN_BURST_INTERVAL_MS,
   selectCandidate,
 } from '../../core/bluetooth/connectionRules';
 import { PEER_ID_BYTE_COUNT } from '../../core/bluetooth/linkFrame';
@@ -25,8 +27,8 @@ const ADMISSION_RETRY_MS = 10 * SECOND_MS;
 /** Connects to discovered devices, one attempt at a time. */
 export interface Connector {
   handleRadioEvent: (event: RadioEvent) => void;
-  /** Ends the cooldown of rotated peers, for which this phone now has something new. */
-  clearCooldowns: () => void;
+  /** Ends the cooldown of rotated peers, and starts a burst. */
+  handleNewPacket: () => void;
   stopConnector: () => void;
 }
 
@@ -55,6 +57,7 @@ export function startConnector(dependencies: Dependencies): Connector {
   /** Cancels the attempt's timeout, the jitter, or the wait for a candidate. */
   let cancelTimer: CancelTimer | undefined;
   let lastConnectedAtSteadyMs = -Infinity;
+  let burstStartedAtSteadyMs = -Infinity;
 
   /**
    * An idle Android with links holds no wake lock for an attempt, which is often to a linked iPhone's new
@@ -69,8 +72,9 @@ export function startConnector(dependencies: Dependencies): Connector {
   /** Returns the time until an attempt may start, or Infinity without candidates. */
   function getWaitMs(): number {
     const nowSteadyMs = timers.getSteadyMs();
+    const isUrgent = isSending() || nowSteadyMs - burstStartedAtSteadyMs < BURST_DURATION_MS;
     const rotationAtSteadyMs =
-      lastConnectedAtSteadyMs + getRotationIntervalMs(links.getLinkCount(), isSending());
+      lastConnectedAtSteadyMs + getRotationIntervalMs(links.getLinkCount(), isUrgent);
     if (rotationAtSteadyMs > nowSteadyMs) return rotationAtSteadyMs - nowSteadyMs;
     const readyAtSteadyMs = Math.min(
       ...devices.getCandidates().map((candidate) => candidate.readyAtSteadyMs),
@@ -149,7 +153,9 @@ export function startConnector(dependencies: Dependencies): Connector {
 
   return {
     handleRadioEvent,
-    clearCooldowns: () => {
+    handleNewPacket: () => {
+      const nowSteadyMs = timers.getSteadyMs();
+      if (nowSteadyMs - burstStartedAtSteadyMs >= MIN_BURST_INTERVAL_MS) burstStartedAtSteadyMs = nowSteadyMs;
       devices.clearCooldowns();
       scheduleAttempt();
     },

@@ -111,7 +111,7 @@ export function createMeshService(dependencies: Dependencies): MeshService {
   }
 
   function handleRelayChange(): void {
-    transports.bluetooth.clearCooldowns();
+    transports.bluetooth.handleNewPacket();
     publishState();
     if (node.isRepeating() === isSending) return;
     isSending = node.isRepeating();
