@@ -136,9 +136,10 @@ export function startConnector(dependencies: Dependencies): Connector {
 
   function handleEndedLink(link: EndedLink): void {
     const { deviceId, peer, reason } = link;
-    const isPeerLost = !links.isLinked(deviceId, peer?.peerId ?? null);
-    if (isPeerLost) devices.recordEndedLink(link);
-    if (isPeerLost && reason === 'lost' && platform === 'ios' && peer?.platform === 'ios') {
+    // The end of a duplicate changes nothing for its peer.
+    if (links.isLinked(deviceId, peer?.peerId ?? null)) return scheduleAttempt();
+    devices.recordEndedLink(link);
+    if (reason === 'lost' && platform === 'ios' && peer?.platform === 'ios') {
       devices.forgetSighting(deviceId);
       reconnections.startReconnection(deviceId);
     }

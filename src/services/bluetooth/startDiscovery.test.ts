@@ -68,6 +68,23 @@ it('reports failed from a scan error until a retry succeeds', async () => {
   ]);
 });
 
+it('retries a failed scan while the phone is locked', async () => {
+  const phone = addPhone('android');
+  await advanceSeconds(10);
+  phone.faults.add('scan-error');
+  phone.lockScreen();
+  await advanceSeconds(0);
+
+  phone.faults.clear();
+  await advanceSeconds(10);
+
+  expect(phone.getEvents('statusChanged').map(({ status }) => status)).toEqual([
+    'running',
+    'failed',
+    'running',
+  ]);
+});
+
 it('keeps running and backs off while advertising fails', async () => {
   const phone = addPhone('android');
   phone.faults.add('advertising-error');

@@ -17,6 +17,8 @@ const IDLE_SCAN_INTERVALS_MS: Record<RadioMode, number> = {
 const SENDING_SCAN_INTERVAL_MS = 15 * SECOND_MS;
 /** The radio reports no success: a scan that has not failed within this time is running. */
 const SCAN_FAILURE_TIMEOUT_MS = 2 * SECOND_MS;
+/** A phone without a scan gets no event that would resume it, so the first retries hold a wake lock. */
+const MAX_AWAKE_BACKOFF_MS = 8 * SECOND_MS;
 
 /** Keeps the scan and the advertisement running, in the mode that the app's state requires. */
 export interface Discovery {
@@ -90,14 +92,16 @@ export function startDiscovery(dependencies: Dependencies): Discovery {
   function handleFailure(operation: 'scan' | 'advertise'): void {
     failureCounts[operation] += 1;
     const backoffMs = getBackoffMs(failureCounts[operation], MAX_RADIO_BACKOFF_MS);
+    const startTimeout =
+      backoffMs <= MAX_AWAKE_BACKOFF_MS ? timers.startTimeout : timers.startDeferrableTimeout;
     if (operation === 'advertise') {
       cancelAdvertisingTimer?.();
-      cancelAdvertisingTimer = timers.startDeferrableTimeout(startAdvertising, backoffMs);
+      cancelAdvertisingTimer = startTimeout(startAdvertising, backoffMs);
       return;
     }
     cancelRecoveryTimer?.();
     cancelScanTimer?.();
-    cancelScanTimer = timers.startDeferrableTimeout(restartScan, backoffMs);
+    cancelScanTimer = startTimeout(restartScan, backoffMs);
   }
 
   startAdvertising();
