@@ -4,6 +4,7 @@ export type Decimator = (samples: Float32Array) => Float32Array;
 /** Filters with a triangular window of 2 `factor` − 1 taps, which needs two additions per input sample. */
 export function createDecimator(factor: number): Decimator {
   if (factor === 1) return (samples) => samples;
+  const gain = 1 / factor ** 2;
   const group = { count: 0, sum: 0, fallingSum: 0, previousRisingSum: 0 };
 
   return (samples) => {
@@ -15,7 +16,7 @@ export function createDecimator(factor: number): Decimator {
       sum += samples[index] ?? 0;
       fallingSum += sum;
       if (++count < factor) continue;
-      output[outputIndex++] = previousRisingSum + fallingSum;
+      output[outputIndex++] = gain * (previousRisingSum + fallingSum);
       previousRisingSum = factor * sum - fallingSum;
       count = 0;
       sum = 0;

@@ -26,7 +26,7 @@ export interface TextMatcher {
 }
 
 /** Returns whether a sender could have transmitted `receivedText` together with `status`. */
-export function isTextConsistent(receivedText: string, { templateId, location }: Status): boolean {
+function isTextConsistent(receivedText: string, { templateId, location }: Status): boolean {
   const { text, coordinates } = parseAcousticText(receivedText);
   if ((findTemplateId(text) ?? null) !== templateId) return false;
   return !coordinates || !location || (coordinates.lat === location.lat && coordinates.lon === location.lon);

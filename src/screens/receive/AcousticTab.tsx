@@ -85,6 +85,11 @@ export function AcousticTab(): ReactNode {
 
   return (
     <>
+      {outcome && (
+        <ScrollIntoView key={outcome.type}>
+          <OutcomeNote outcome={outcome} />
+        </ScrollIntoView>
+      )}
       <Card isFlexible>
         <StatusLabel
           text={t(status === 'listening' ? 'acoustic.microphoneOn' : 'acoustic.microphoneStarting')}
@@ -93,11 +98,6 @@ export function AcousticTab(): ReactNode {
         <LevelMeter />
         <IncomingProgress />
       </Card>
-      {outcome && (
-        <ScrollIntoView key={outcome.type}>
-          <OutcomeNote outcome={outcome} />
-        </ScrollIntoView>
-      )}
       <Text variant="compact" weight="regular" tone="secondary">
         {t('acoustic.listenAdvice')}
       </Text>

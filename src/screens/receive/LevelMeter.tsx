@@ -38,10 +38,8 @@ export function LevelMeter(): ReactNode {
   useEffect(() => {
     let samples = SILENCE;
     return acousticListener.levelStore.subscribe(({ level }) => {
-      samples = [
-        ...samples.slice(1),
-        { level, isInFrame: acousticListener.store.getState().progress !== null },
-      ];
+      const { progress, incomingText } = acousticListener.store.getState();
+      samples = [...samples.slice(1), { level, isInFrame: progress !== null || incomingText !== null }];
       history.set(samples);
     });
   }, [acousticListener, history]);

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { getScheduleDurationMs, scheduleFrames } from '../../core/acoustic/encodeTransmission';
 import type { ToneSequence } from '../../core/acoustic/synthesizeTones';
 import { BANDWIDTH_HZ, LOWEST_TONE_HZ } from '../../core/acoustic/treeCode/treeCode';
+import { Direction } from '../../ui/Direction';
 import { useTheme } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
 
@@ -50,17 +51,23 @@ export function ToneChart({
   const path = useMemo(() => createTonePath(frames, size), [frames, size]);
 
   return (
-    <View aria-hidden style={styles.chart} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <Tones path={path} color={colors.inactiveSignal} size={size} />
-      <View style={[styles.played, { width: progress * size.width }]}>
-        <Tones path={path} color={accentColor} size={size} />
+    <Direction direction="ltr" style={styles.chart}>
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <Tones path={path} color={colors.inactiveSignal} size={size} />
+        <View style={[styles.played, { width: progress * size.width }]}>
+          <Tones path={path} color={accentColor} size={size} />
+        </View>
       </View>
-    </View>
+    </Direction>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, minHeight: 64, maxHeight: 200, marginVertical: 'auto', direction: 'ltr' },
+  chart: { flexGrow: 1, minHeight: 64, maxHeight: 200, marginVertical: 'auto' },
   layer: { position: 'absolute' },
   played: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
 });

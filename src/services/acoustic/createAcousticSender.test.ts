@@ -162,12 +162,12 @@ describe('a forwarded entry', () => {
   }
 
   it("keeps the sender's id, and counts the time since the reception", async () => {
-    const phone = await startForwarding(3 * 3600);
+    const phone = await startForwarding(15 * 60);
 
     expect(getMessage(phone).status).toMatchObject({
       idPrefix: '1f3a9c07',
-      location: { ageMs: 4 * 3_600_000 },
-      incidentAgeMs: 4 * 3_600_000,
+      location: { ageMs: 20 * 60_000 },
+      incidentAgeMs: 40 * 60_000,
     });
   });
 
