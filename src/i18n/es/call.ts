@@ -11,7 +11,7 @@ export const call: SpanishTexts['call'] = {
     'ambulance-fire': '¿Llamar a ambulancia y bomberos?',
     mountain: '¿Llamar a rescate de montaña?',
     sea: '¿Llamar a rescate marítimo?',
-    private: '¿Llamar a tu propio número?',
+    private: '¿Llamar al número guardado?',
   },
   advice:
     'Inténtalo aunque no tengas cobertura. Una llamada de emergencia puede usar la red de otro operador.',
@@ -44,7 +44,7 @@ export const call: SpanishTexts['call'] = {
     'ambulance-fire': 'Ambulancia y bomberos',
     mountain: 'Rescate de montaña',
     sea: 'Rescate marítimo',
-    private: 'Tu propio número',
+    private: 'Número guardado',
   },
   failed: 'Este dispositivo no puede llamar',
   failedDetail: 'Marca el {{phoneNumber}} en otro teléfono.',

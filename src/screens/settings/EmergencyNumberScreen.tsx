@@ -55,9 +55,6 @@ export function EmergencyNumberScreen(): ReactNode {
   return (
     <AppScreen title={t('settings.emergencyNumber.title')}>
       <CountryRow onPress={() => setOpenSheet('country')} />
-      <Text variant="detail" tone="secondary">
-        {t('settings.emergencyNumber.body')}
-      </Text>
       <View role="radiogroup" aria-label={t('settings.emergencyNumber.title')}>
         {countryNumbers.map(({ phoneNumber, service }, index) => {
           const isDefault = index === 0;
@@ -86,6 +83,9 @@ export function EmergencyNumberScreen(): ReactNode {
           onPress={() => setOpenSheet('number')}
         />
       </View>
+      <Text variant="detail" tone="secondary">
+        {t('settings.emergencyNumber.body')}
+      </Text>
       {openSheet === 'country' && <CountrySheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'number' && (
         <PhoneNumberSheet

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DEFAULT_DEVICE_INPUTS, setFakePermission } from '../../../dev/fakes/fakeDevice';
+import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import {
   advanceTime,
   applyChange,
@@ -105,4 +107,17 @@ it('offers the general number for CPR, also if the user chose the police', async
   await renderWithChosenNumber('/cpr', '117');
 
   expect(getControl('Call 112')).toBeOnTheScreen();
+});
+
+it('shows the coordinates of the sender when opened from a message', async () => {
+  const { services } = await renderApp('/inbox');
+  const location = { lat: 46.56037, lon: 7.83851, accuracyMeters: null, locatedAtSteadyMs: null };
+  await applyChange(() => services.inbox.receiveMessage(createIncomingMessage({ id: 'sender', location })));
+  await applyChange(() => router.navigate('/message?id=sender'));
+
+  await pressControl('Call 112');
+
+  expect(screen.getByText('Read out their position')).toBeOnTheScreen();
+  expect(screen.getAllByText('46.56037 N')).not.toEqual([]);
+  expect(screen.getByText(/Age unknown/)).toBeOnTheScreen();
 });

@@ -31,6 +31,7 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
   const [failedNumber, setFailedNumber] = useState<string | null>(null);
   const allNumbers = chosenNumber?.service === 'private' ? [...countryNumbers, chosenNumber] : countryNumbers;
   const otherNumbers = allNumbers.filter(({ phoneNumber }) => phoneNumber !== mainNumber.phoneNumber);
+  const hasEmergencyRouting = canUseOtherCarriers(mainNumber);
 
   function openDialer(phoneNumber: string): void {
     setFailedNumber(null);
@@ -43,6 +44,7 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
   return (
     <Sheet
       title={t(`call.confirm.${mainNumber.service}`)}
+      body={hasEmergencyRouting ? undefined : t('call.ownCarrierAdvice')}
       onClose={onClose}
       actions={
         <>
@@ -68,9 +70,6 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
         <CountryRow onPress={onChangeCountry} />
         {casualtyLocation ? <CasualtyCoordinates location={casualtyLocation} /> : <OwnCoordinates />}
       </Column>
-      <Text variant="detail" tone="secondary">
-        {t(canUseOtherCarriers(mainNumber) ? 'call.advice' : 'call.ownCarrierAdvice')}
-      </Text>
       {otherNumbers.length > 0 && (
         <Section title={t('call.otherNumbers')} gap="none">
           {otherNumbers.map(({ phoneNumber, service }) => (
@@ -83,6 +82,11 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
             />
           ))}
         </Section>
+      )}
+      {hasEmergencyRouting && (
+        <Text variant="detail" tone="secondary">
+          {t('call.advice')}
+        </Text>
       )}
     </Sheet>
   );
