@@ -44,6 +44,7 @@ export default defineConfig({
       testMatch: '*.spec.ts',
       use: { viewport: { width: 390, height: 844 } },
     },
+    { name: 'layout', testDir: 'test/layout', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

@@ -7,6 +7,7 @@ export type PhoneCommand =
   | { type: 'restart'; launchOptions?: LaunchOptions }
   | { type: 'reinstall' }
   | { type: 'goBack' }
+  | { type: 'openRoute'; route: string }
   /** Sent by a launching window, because two windows of one phone would overwrite each other's database. */
   | { type: 'close' }
   | { type: 'injectFrame'; bytes: Uint8Array };

@@ -50,6 +50,9 @@ export function createCommandHandler({
       case 'goBack':
         if (router.canGoBack()) router.back();
         break;
+      case 'openRoute':
+        router.navigate(command.route);
+        break;
       case 'injectFrame':
         injectFrame(command.bytes);
         break;

@@ -78,6 +78,8 @@ export function createPhone(page: Page, frame: Frame) {
         ({ services }, message) => void services.inbox.receiveMessage(message),
         createIncomingMessage(fields),
       ),
+    openRoute: (route: string) =>
+      evaluate((phone, value) => phone.runCommand({ type: 'openRoute', route: value }), route),
     goBack: () => evaluate((phone) => phone.runCommand({ type: 'goBack' })),
     restartApp: () => relaunchApp({ type: 'restart' }),
     reinstallApp: () => relaunchApp({ type: 'reinstall' }),
