@@ -49,7 +49,7 @@ test('the reply of C appears on A', async ({ openThreePhones }) => {
 
   await C.getByRole('button', { name: 'I’m coming' }).click();
 
-  await expect(A.getByText('Someone says: I’m coming')).toBeVisible();
+  await expect(A.getByText('Someone says: I’m coming', { exact: true })).toBeVisible();
 });
 
 test('"Safe" from A marks the entry on C', async ({ openThreePhones }) => {

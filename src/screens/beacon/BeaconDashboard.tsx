@@ -18,6 +18,7 @@ import { MeshLimitNote } from '../shared/MeshLimitNote';
 import { MessageCard } from '../shared/MessageCard';
 import { TextForHelpButton } from '../shared/TextForHelpButton';
 import { useOpenRevision } from '../shared/useOpenRevision';
+import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
 import { LatestReply, ReachSummary } from './BeaconStatus';
 import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
@@ -52,13 +53,18 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { ports } = useServices();
   const isCompact = useIsCompactLayout();
   const revision = useOpenRevision();
+  const replies = useRepliesToOwnMessage(revision?.id);
   const problems = useBeaconProblems(plan);
 
   return (
     <>
       <ReachSummary plan={plan} />
-      <LatestReply hasCallAdvice={!isCompact || problems.length === 0} />
-      <ProblemCard key={problems.map(({ id }) => id).join()} problems={problems} />
+      <LatestReply replies={replies} hasCallAdvice={!isCompact || problems.length === 0} />
+      <ProblemCard
+        key={problems.map(({ id }) => id).join()}
+        problems={problems}
+        isBrief={isCompact && replies.length > 0}
+      />
       <SignalActions plan={plan} isFlashOffered={problems[0]?.id === 'screen-light'} />
       {revision && <MessageCard {...revision} />}
       <Pair>

@@ -3,6 +3,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { Reply } from '../../core/incident/reply';
 import { BEACON_LIGHT_PATTERNS } from '../../core/signal/beaconRhythm';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Icon } from '../../ui/Icon';
@@ -13,8 +14,6 @@ import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { ReplyCards } from '../shared/ReplyCards';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
-import { useOpenRevision } from '../shared/useOpenRevision';
-import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
 import { useReach } from './useReach';
 
@@ -38,7 +37,7 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
             </Text>
           </Column>
         ) : (
-          <Icon icon={Waypoints} tone="secondary" />
+          <Icon icon={Waypoints} size={isCompactHeight ? 'medium' : 'huge'} tone="secondary" />
         )}
         <Column isFlexible>
           <Text variant={isCompactHeight ? 'title' : 'headline'}>{label}</Text>
@@ -57,9 +56,14 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
 }
 
 /** Answers "is anyone coming?" with the newest reply. */
-export function LatestReply({ hasCallAdvice }: { hasCallAdvice: boolean }): ReactNode {
+export function LatestReply({
+  replies,
+  hasCallAdvice,
+}: {
+  replies: readonly Reply[];
+  hasCallAdvice: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const replies = useRepliesToOwnMessage(useOpenRevision()?.id);
   if (replies.length > 0) return <ReplyCards replies={replies} maxCount={1} />;
   const detail = hasCallAdvice ? t('beacon.callAdvice') : undefined;
   return <RowContent icon={Hourglass} iconTone="secondary" title={t('beacon.noReply')} detail={detail} />;

@@ -10,8 +10,14 @@ import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import type { BeaconProblem } from './useBeaconProblems';
 
+interface Props {
+  problems: readonly BeaconProblem[];
+  /** Omits the explanation of a problem that has a button. */
+  isBrief: boolean;
+}
+
 /** One problem with its button. It starts with the first, so give it a `key` that changes with the list. */
-export function ProblemCard({ problems }: { problems: readonly BeaconProblem[] }): ReactNode {
+export function ProblemCard({ problems, isBrief }: Props): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge } = useTheme();
   const [index, setIndex] = useState(0);
@@ -35,11 +41,21 @@ export function ProblemCard({ problems }: { problems: readonly BeaconProblem[] }
 
   return (
     <Card>
-      <RowContent icon={icon} title={title} titleTone="accent" detail={text} trailing={!hasButtonRow && pager} />
+      <RowContent
+        icon={icon}
+        title={title}
+        titleTone="accent"
+        detail={isBrief && action ? undefined : text}
+        trailing={!hasButtonRow && pager}
+      />
       {hasButtonRow && (
         <View style={styles.buttons}>
           {action && (
-            <Touchable label={action.label} onPress={action.onPress} style={[styles.button, styles.fix, { backgroundColor: accentColor }]}>
+            <Touchable
+              label={action.label}
+              onPress={action.onPress}
+              style={[styles.button, styles.fix, { backgroundColor: accentColor }]}
+            >
               <Text variant="compact" tone="onFill" align="center" isUppercase>
                 {action.label}
               </Text>

@@ -1,5 +1,5 @@
 import { advanceSeconds, flushPromises } from '../../../test/support/advanceSeconds';
-import { createTestPhone } from '../../../test/support/createTestPhone';
+import { createBluetoothChain, createTestPhone } from '../../../test/support/createTestPhone';
 import { getInboxEntries } from '../../../test/support/phoneQueries';
 import { startBeacon } from '../../../test/support/startBeacon';
 
@@ -108,6 +108,18 @@ describe('the sparse rhythm', () => {
     await advanceSeconds(600.1);
 
     expect(getGapsMs(beacon)).toEqual([0, 0]);
+  });
+
+  it.each(['ios', 'android'])('signals again after 10 minutes on a locked %s phone', async (platform) => {
+    const [{ services, device }] = createBluetoothChain({ ...LOW_BATTERY, platform });
+    services.beacon.startBeacon();
+    await advanceSeconds(3);
+    services.beacon.updateConfiguration({ isPowerSavingEnabled: true });
+
+    device.setState({ appStatus: 'background' });
+    await advanceSeconds(600.1);
+
+    expect(services.beacon.getWhistleGapMs()).toBe(0);
   });
 
   it('signals at once on restartRhythm', async () => {

@@ -17,7 +17,7 @@ interface Dependencies {
 }
 
 /** Returns the outputs that are transmitting, whatever their switches show. */
-export function getRunningOutputs(
+function getRunningOutputs(
   { plan, lightStatus, whistleStatus }: BeaconState,
   { status: meshStatus }: Pick<MeshState, 'status'>,
 ): ('torch' | 'screen' | 'whistle' | 'mesh')[] {
