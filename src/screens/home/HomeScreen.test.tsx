@@ -48,6 +48,8 @@ describe('the mesh badge', () => {
   it('counts the phones in range', async () => {
     await renderApp('/', createPhones(3)[1]);
 
+    await advanceTime(1000);
+
     expect(screen.getByText('2 nearby')).toBeOnTheScreen();
   });
 

@@ -160,7 +160,9 @@ describe('free text', () => {
 
     await pressControl('Show QR code');
 
-    expect(phone.services.qrCarousel.store.getState().codes[0].content).toMatch(/^SOS1\|.*\|北の門にいます$/);
+    expect(phone.services.qrCarousel.store.getState().codes[0].content).toMatch(
+      /^SOS1\|.*\|北の門にいます @/,
+    );
   });
 
   it.each([
