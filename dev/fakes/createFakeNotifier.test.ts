@@ -1,6 +1,6 @@
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createFakeNotifier } from './createFakeNotifier';
-import { createFakeDevice } from './fakeDevice';
+import { createFakeDevice, setFakePermission } from './fakeDevice';
 
 const distress = {
   kind: 'distress',
@@ -10,8 +10,9 @@ const distress = {
   repeatDelaysMs: [10_000, 20_000],
 };
 
-function createNotifier(appStatus) {
+function createNotifier(appStatus, permissionStatus = 'granted') {
   const device = createFakeDevice({ appStatus });
+  setFakePermission(device, 'notifications', permissionStatus);
   return { device, notifier: createFakeNotifier(device, createSystemClock()) };
 }
 
@@ -22,6 +23,14 @@ it('keeps a distress notification when an update follows', async () => {
   await notifier.postNotification({ ...distress, kind: 'update', title: 'Safe' });
 
   expect(device.getState().notificationTitlesByKind).toEqual({ distress: 'SOS', update: 'Safe' });
+});
+
+it('shows nothing while the permission is undetermined', async () => {
+  const { device, notifier } = createNotifier('background', 'undetermined');
+
+  await notifier.postNotification(distress);
+
+  expect(device.getState()).toMatchObject({ notificationTitle: null, notificationSoundCount: 0 });
 });
 
 it('only sounds while the app is on screen', async () => {

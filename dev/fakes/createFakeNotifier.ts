@@ -19,7 +19,7 @@ export function createFakeNotifier(device: FakeDevice, systemClock: Clock): Noti
   function deliverNotification({ kind, title }: NotificationRequest): void {
     const { appStatus, notificationSoundCount, permissions, platform } = device.getState();
     const isOnScreen = appStatus !== 'background';
-    const isPermitted = permissions.notifications !== 'refused';
+    const isPermitted = permissions.notifications === 'granted';
     if (isPermitted && !isOnScreen) setTitle(kind, title);
     if (isPermitted || (isOnScreen && platform === 'android'))
       device.setState({ notificationSoundCount: notificationSoundCount + 1 });

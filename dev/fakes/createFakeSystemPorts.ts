@@ -2,7 +2,7 @@ import type { Clock } from '../../src/ports/Clock';
 import type { HapticEffect } from '../../src/ports/Haptics';
 import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
 import type { Ports } from '../../src/ports/Ports';
-import type { SettingsPage, SmsDraft } from '../../src/ports/SystemApps';
+import type { MapMarker, SettingsPage, SmsDraft } from '../../src/ports/SystemApps';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakeBootClock } from './fakeClocks';
 import {
@@ -17,6 +17,9 @@ export type FakeSystemEvent =
   | { type: 'announcement'; text: string }
   | { type: 'dialer'; phoneNumber: string }
   | { type: 'haptic'; effect: HapticEffect }
+  | ({ type: 'map' } & MapMarker)
+  | { type: 'share'; text: string }
+  | { type: 'shareFile'; name: string }
   | { type: 'settings'; page: SettingsPage }
   | ({ type: 'sms' } & SmsDraft);
 
@@ -32,6 +35,7 @@ type SystemPorts = Pick<
   | 'notifier'
   | 'permissions'
   | 'screenReader'
+  | 'shareSheet'
   | 'systemApps'
   | 'systemPreferences'
   | 'systemVolume'
@@ -93,7 +97,17 @@ export function createFakeSystemPorts(
     notifier: createFakeNotifier(device, trueClock),
     permissions: createFakePermissions(device),
     screenReader: { announceText: (text) => onEvent({ type: 'announcement', text }) },
+    shareSheet: {
+      shareText: (text) => reportEvent({ type: 'share', text }),
+      shareFile: (sharedFile) => {
+        if (device.getState().isDiskFull) return Promise.reject(new Error('the disk is full'));
+        device.setState({ sharedFile });
+        return reportEvent({ type: 'shareFile', name: sharedFile.name });
+      },
+      deleteSharedFile: () => device.setState({ sharedFile: null }),
+    },
     systemApps: {
+      openMap: (marker) => reportEvent({ type: 'map', ...marker }),
       openDialer: (phoneNumber) => reportEvent({ type: 'dialer', phoneNumber }),
       openSmsComposer: (draft) => reportEvent({ type: 'sms', ...draft }),
       openSettings: (page) => reportEvent({ type: 'settings', page }),

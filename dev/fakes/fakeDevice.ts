@@ -4,6 +4,7 @@ import type { AppStatus } from '../../src/ports/AppLifecycle';
 import type { NotificationKind } from '../../src/ports/Notifier';
 import type { PermissionName, PermissionStatus } from '../../src/ports/Permissions';
 import type { PhonePlatform } from '../../src/ports/Ports';
+import type { SharedFile } from '../../src/ports/ShareSheet';
 import type { Preferences } from '../../src/ports/SystemPreferences';
 import type { VolumeReading } from '../../src/ports/SystemVolume';
 
@@ -59,6 +60,8 @@ export interface FakeDeviceOutputs {
   notificationTitle: string | null;
   notificationTitlesByKind: Partial<Record<NotificationKind, string>>;
   notificationSoundCount: number;
+  /** The share sheet's temporary file. */
+  sharedFile: SharedFile | null;
 }
 
 export type FakeDeviceState = FakeDeviceInputs & FakeDeviceOutputs;
@@ -120,6 +123,7 @@ export const IDLE_DEVICE_OUTPUTS: FakeDeviceOutputs = {
   notificationTitle: null,
   notificationTitlesByKind: {},
   notificationSoundCount: 0,
+  sharedFile: null,
 };
 
 export function createFakeDevice(inputs: Partial<FakeDeviceInputs> = {}): FakeDevice {

@@ -19,6 +19,7 @@ import { createNotifier } from './createNotifier';
 import { createPermissions } from './createPermissions';
 import { createRandomSource } from './createRandomSource';
 import { createScreenReader } from './createScreenReader';
+import { createShareSheet } from './createShareSheet';
 import { createSystemApps } from './createSystemApps';
 import { createSystemClock } from './createSystemClock';
 import { createSystemPreferences } from './createSystemPreferences';
@@ -53,6 +54,7 @@ export function createDevicePorts(): Ports {
     QrCamera: DeviceQrCamera,
     randomSource: createRandomSource(),
     screenReader: createScreenReader(),
+    shareSheet: createShareSheet(),
     systemApps: createSystemApps(),
     systemPreferences: createSystemPreferences(logger),
     systemVolume: createSystemVolume(),

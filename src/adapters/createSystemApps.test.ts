@@ -59,6 +59,19 @@ describe('openSmsComposer', () => {
   });
 });
 
+describe('openMap', () => {
+  it("opens the platform's map URL with a labelled marker", async () => {
+    await systemApps.openMap({ lat: 1e-7, lon: -7.83851, label: 'SOS 482-913' });
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      {
+        ios: 'https://maps.apple.com/?ll=0.00000,-7.83851&q=SOS%20482-913',
+        android: 'geo:0.00000,-7.83851?q=0.00000,-7.83851(SOS%20482-913)',
+      }[Platform.OS],
+    );
+  });
+});
+
 describe('openSettings', () => {
   it("opens the app's page", async () => {
     await systemApps.openSettings('app');

@@ -1,6 +1,6 @@
 import { sendSMSAsync } from 'expo-sms';
 import { Linking, Platform } from 'react-native';
-import type { SmsDraft, SystemApps } from '../ports/SystemApps';
+import type { MapMarker, SmsDraft, SystemApps } from '../ports/SystemApps';
 
 const DIALABLE_NUMBER = /^\+?\d+$/;
 
@@ -8,6 +8,18 @@ const ANDROID_SETTINGS_ACTIONS = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
+
+const COORDINATE_DECIMAL_COUNT = 5;
+
+async function openMap({ lat, lon, label }: MapMarker): Promise<void> {
+  const coordinates = `${lat.toFixed(COORDINATE_DECIMAL_COUNT)},${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
+  const encodedLabel = encodeURIComponent(label);
+  await Linking.openURL(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?ll=${coordinates}&q=${encodedLabel}`
+      : `geo:${coordinates}?q=${coordinates}(${encodedLabel})`,
+  );
+}
 
 export function createSystemApps(): SystemApps {
   let isComposerOpen = false;
@@ -24,6 +36,7 @@ export function createSystemApps(): SystemApps {
   }
 
   return {
+    openMap,
     openSmsComposer,
     openDialer: async (phoneNumber) => {
       if (!DIALABLE_NUMBER.test(phoneNumber)) {

@@ -19,6 +19,7 @@ import type { Permissions } from './Permissions';
 import type { QrCamera } from './QrCamera';
 import type { RandomSource } from './RandomSource';
 import type { ScreenReader } from './ScreenReader';
+import type { ShareSheet } from './ShareSheet';
 import type { SystemApps } from './SystemApps';
 import type { SystemPreferences } from './SystemPreferences';
 import type { SystemVolume } from './SystemVolume';
@@ -51,6 +52,7 @@ export interface Ports {
   QrCamera: QrCamera;
   randomSource: RandomSource;
   screenReader: ScreenReader;
+  shareSheet: ShareSheet;
   systemApps: SystemApps;
   systemPreferences: SystemPreferences;
   systemVolume: SystemVolume;

@@ -7,10 +7,19 @@ export interface SmsDraft {
   body: string;
 }
 
+export interface MapMarker {
+  lat: number;
+  lon: number;
+  /** Must not contain parentheses, which delimit it on Android. */
+  label: string;
+}
+
 export interface SystemApps {
   /** iOS places an emergency call immediately. Rejects on a device that cannot make calls. */
   openDialer: (phoneNumber: string) => Promise<void>;
   /** Settles when the composer closes. Rejects if it cannot open or send; resolving does not mean sent. */
   openSmsComposer: (draft: SmsDraft) => Promise<void>;
+  /** Rejects if no app can show a map. */
+  openMap: (marker: MapMarker) => Promise<void>;
   openSettings: (page: SettingsPage) => Promise<void>;
 }

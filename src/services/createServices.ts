@@ -46,7 +46,7 @@ export function createServices(ports: Ports): Services {
     ...sendingServices,
     ...createQrServices(base, meshServices.relay),
     acousticListener: createAcousticListener({ ...base, ...meshServices, audio }),
-    alerts: createAlertService(base, replies),
+    alerts: createAlertService({ ...ports, ...base, location, replies }),
     beacon: createBeaconService({
       ...base,
       ...signalServices,

@@ -1,4 +1,5 @@
 import { IDLE_DEVICE_OUTPUTS } from '../../dev/fakes/fakeDevice';
+import { setFakePermission } from '../../dev/fakes/fakeDevice';
 import { createIncomingMessage } from '../../test/support/createIncomingMessage';
 import { createPhoneChain, createTestPhone } from '../../test/support/createTestPhone';
 import { eraseAllData } from './eraseAllData';
@@ -89,7 +90,8 @@ it('returns every output of the phone to idle', async () => {
   eraseAllData(services);
   await jest.advanceTimersByTimeAsync(1000);
 
-  expect(device.getState()).toMatchObject({ ...IDLE_DEVICE_OUTPUTS, volume: 0.5 });
+  // The one sound is that of the message that was received before the deletion.
+  expect(device.getState()).toMatchObject({ ...IDLE_DEVICE_OUTPUTS, notificationSoundCount: 1, volume: 0.5 });
 });
 
 it('sends no further frame', async () => {
@@ -136,6 +138,7 @@ it('forgets the location fix', async () => {
 
 it('removes the notification of a received message', async () => {
   const { device, services } = createTestPhone({ platform: 'android', appStatus: 'background' });
+  setFakePermission(device, 'notifications', 'granted');
   services.inbox.receiveMessage(createIncomingMessage());
   expect(device.getState().notificationTitle).not.toBeNull();
 

@@ -1,7 +1,7 @@
 import { compactDatabase, deleteUserRows } from '../storage/eraseDatabase';
 import type { Services } from './createServices';
 
-/** `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but the file may hold their bytes. */
+/** `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but a file may hold their bytes. */
 export type EraseOutcome = 'erased' | 'unchanged' | 'incomplete';
 
 function stopActivities(services: Services): void {
@@ -33,10 +33,9 @@ function resetMemory(services: Services): void {
   services.sender.resetState();
   services.location.resetState();
   services.country.resetState();
-  services.alerts.dismissAlert();
+  services.alerts.resetState();
   // The action of an undo toast holds a deleted item.
   services.toasts.dismissToast();
-  services.errorReporter.logRejection('dismissNotification', services.ports.notifier.dismissNotification());
 }
 
 /** Synchronous, so that no packet can arrive between two steps. */
@@ -53,9 +52,10 @@ export function eraseAllData(services: Services): EraseOutcome {
   stopActivities(services);
   resetMemory(services);
   try {
+    services.ports.shareSheet.deleteSharedFile();
     compactDatabase(database);
   } catch (error) {
-    errorReporter.logError('compactDatabase', error);
+    errorReporter.logError('eraseFiles', error);
     return 'incomplete';
   }
   // The file failed during the deletion, so the later steps ran on the in-memory database.

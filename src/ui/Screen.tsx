@@ -18,6 +18,8 @@ const MAX_NOTICES_HEIGHT_RATIO = 0.3;
 interface Props {
   header?: ReactNode;
   children: ReactNode;
+  /** Outside the scroll area of `notices`, so that neither can push the other out of view. */
+  alert?: ReactNode;
   /** Toasts above the footer. They scroll rather than crowd out the content. */
   notices?: ReactNode;
   /** Actions, pinned below the content and above the keyboard. */
@@ -26,7 +28,7 @@ interface Props {
   hasOwnScroll?: boolean;
 }
 
-export function Screen({ header, children, notices, footer, hasOwnScroll = false }: Props): ReactNode {
+export function Screen({ header, children, alert, notices, footer, hasOwnScroll = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -67,6 +69,7 @@ export function Screen({ header, children, notices, footer, hasOwnScroll = false
           </View>
         )}
         <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>
+          {alert}
           <ScrollView
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
@@ -86,7 +89,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
-  bottom: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  bottom: { flexShrink: 1, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   notices: { flexGrow: 0 },
   footer: { gap: spacing.sm },
   dividedBottom: { boxShadow: `0 -1px 0 ${colors.border}` },

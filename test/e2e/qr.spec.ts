@@ -48,7 +48,7 @@ for (const [script, sample] of [
     await android.getByRole('button', { name: /^QR/ }).click();
 
     const iphone = await openPhone(SCANNER);
-    await iphone.getByText('Saved to your inbox').waitFor({ timeout: SCAN_TIMEOUT_MS });
+    await iphone.getByTestId('emergency-banner').waitFor({ timeout: SCAN_TIMEOUT_MS });
 
     const entries = await iphone.evaluate(({ services: { inbox } }) => {
       return inbox.store.getState().entries;
@@ -66,6 +66,6 @@ test('the whole code stays in view at 320 × 568 above an alert and an activity 
   await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
   await phone.receiveMessage();
 
-  await phone.getByText('Saved to your inbox').waitFor();
+  await phone.getByTestId('emergency-banner').waitFor();
   await expect(phone.getByTestId('qr-code')).toBeInViewport({ ratio: 1 });
 });

@@ -14,6 +14,12 @@ function describeSystemEvent(event: FakeSystemEvent): string {
       return `Dialer: ${event.phoneNumber}`;
     case 'haptic':
       return `Haptic: ${event.effect}`;
+    case 'map':
+      return `Map: ${event.label} at ${event.lat}, ${event.lon}`;
+    case 'share':
+      return `Share: ${event.text}`;
+    case 'shareFile':
+      return `Share file: ${event.name}`;
     case 'sms':
       return `SMS to ${event.recipient ?? 'nobody yet'}: ${event.body}`;
     case 'settings':

@@ -1,9 +1,26 @@
 import type { ReplyKind } from '../incident/reply';
+import type { InboxEntry } from './message';
 
-/** What the user is told when something arrives. */
-export type MessageAlert =
-  /** The latest of `messageCount` calls for help. */
-  | { type: 'help'; entryId: string; text: string; senderTag: string | null; messageCount: number }
-  | { type: 'safe'; entryId: string; senderTag: string | null }
-  /** A reply to the user's own message. */
-  | { type: 'reply'; kind: ReplyKind; senderTag: string | null; isToOpenIncident: boolean };
+/** `entry` is the most urgent of `entryCount` distress entries that the user has not seen. */
+export interface DistressAlert {
+  type: 'distress';
+  entry: InboxEntry;
+  entryCount: number;
+}
+
+export interface SafeAlert {
+  type: 'safe';
+  entry: InboxEntry;
+}
+
+/** A reply to the user's own message. */
+export interface ReplyAlert {
+  type: 'reply';
+  kind: ReplyKind;
+  senderTag: string | null;
+  isToOpenIncident: boolean;
+}
+
+export type UpdateAlert = SafeAlert | ReplyAlert;
+
+export type MessageAlert = DistressAlert | UpdateAlert;

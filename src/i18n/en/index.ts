@@ -18,6 +18,7 @@ import { notice } from './notice';
 import { qr } from './qr';
 import { readiness } from './readiness';
 import { receive } from './receive';
+import { report } from './report';
 import { send } from './send';
 import { settings } from './settings';
 import { sms } from './sms';
@@ -44,6 +45,7 @@ export const en = {
   qr,
   readiness,
   receive,
+  report,
   send,
   settings,
   sms,

@@ -2,6 +2,16 @@ import type { SpanishTexts } from '../Texts';
 
 export const alerts: SpanishTexts['alerts'] = {
   channelName: 'Peticiones de ayuda',
+  updateChannelName: 'Respuestas y “A salvo”',
+  distress: 'Petición de ayuda',
+  noPosition: 'Sin posición',
+  mute: 'Silenciar avisos 1 hora',
+  unmute: 'Reactivar avisos',
+  mutedForHour: 'Avisos silenciados 1 hora',
+  mutedDetail: 'Las nuevas peticiones aparecen sin sonido.',
+  muted: 'Avisos silenciados {{minuteCount}} min',
+  unmuteHint: 'Toca para reactivarlos',
+  unmuted: 'Los avisos vuelven a sonar',
   saved: 'En tu buzón',
   severalMessages_one: '{{count}} nueva petición de ayuda',
   severalMessages_many: '{{count}} de nuevas peticiones de ayuda',

@@ -19,6 +19,7 @@ import { notice } from './notice';
 import { qr } from './qr';
 import { readiness } from './readiness';
 import { receive } from './receive';
+import { report } from './report';
 import { send } from './send';
 import { settings } from './settings';
 import { sms } from './sms';
@@ -53,6 +54,7 @@ export const es: SpanishTexts = {
   qr,
   readiness,
   receive,
+  report,
   send,
   settings,
   sms,

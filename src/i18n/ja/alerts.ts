@@ -2,6 +2,16 @@ import type { JapaneseTexts } from '../Texts';
 
 export const alerts: JapaneseTexts['alerts'] = {
   channelName: '救助要請',
+  updateChannelName: '返信と「無事です」',
+  distress: '救助要請',
+  noPosition: '位置なし',
+  mute: '通知音を1時間止める',
+  unmute: '通知音を再開',
+  mutedForHour: '通知音を1時間止めました',
+  mutedDetail: '新しい要請は音なしで表示されます。',
+  muted: '通知音はあと{{minuteCount}}分停止中',
+  unmuteHint: 'タップして再開',
+  unmuted: '通知音を再開しました',
   saved: '受信箱に保存しました',
   severalMessages_other: '新しい救助要請が{{count}}件',
   safe: '{{name}}さんは無事です',

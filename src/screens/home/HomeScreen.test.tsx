@@ -65,7 +65,7 @@ describe('an incoming message', () => {
     const { services } = await renderApp();
     await applyChange(() => services.inbox.receiveMessage(createIncomingMessage({ text: 'Lost' })));
 
-    await pressControl('Lost');
+    await pressControl('Open');
 
     expect(screen.getByRole('heading', { name: 'Message' })).toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe('an incoming message', () => {
 
     await advanceTime(120_000);
 
-    expect(screen.getByText('Trail2 · Saved to your inbox')).toBeOnTheScreen();
+    expect(screen.getByText('Trail2 · received 2 min ago')).toBeOnTheScreen();
   });
 });
 

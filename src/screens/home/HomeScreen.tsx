@@ -6,11 +6,13 @@ import { Callout } from '../../ui/Callout';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
 import { LocationCard } from '../shared/LocationCard';
+import { MuteNotice } from '../shared/MuteNotice';
 import { useServices } from '../shared/useServices';
 import { IncidentCard } from './IncidentCard';
 import { MeshBadge } from './MeshBadge';
 import { SosButton } from './SosButton';
 import { TileGrid } from './TileGrid';
+import { UnreportedCard } from './UnreportedCard';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +39,8 @@ export function HomeScreen(): ReactNode {
         header={
           <>
             <IncidentCard />
+            <UnreportedCard />
+            <MuteNotice />
             {!isStoragePersistent && (
               <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
             )}

@@ -8,10 +8,13 @@ import { isEntryOpen } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { Pair, Row } from '../../ui/layout';
+import { ShareButton } from '../report/ShareButton';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxList } from './InboxList';
+import { MuteButton } from './MuteButton';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -28,8 +31,15 @@ function UnreadBadge(): ReactNode {
 
 function InboxActions({ openEntries }: { openEntries: readonly InboxEntry[] }): ReactNode {
   const { t } = useTranslation();
-  if (!openEntries.some(({ location }) => location !== null)) return null;
-  return <Button icon={LocateFixed} label={t('inbox.plot.title')} onPress={() => router.navigate('/plot')} />;
+  if (openEntries.length === 0) return null;
+  const shareButton = <ShareButton variant="primary" entries={openEntries} />;
+  if (!openEntries.some(({ location }) => location !== null)) return shareButton;
+  return (
+    <Pair isAlwaysSideBySide>
+      <Button icon={LocateFixed} label={t('inbox.plot.title')} onPress={() => router.navigate('/plot')} />
+      {shareButton}
+    </Pair>
+  );
 }
 
 export function InboxScreen(): ReactNode {
@@ -49,7 +59,12 @@ export function InboxScreen(): ReactNode {
   return (
     <AppScreen
       title={t('inbox.title')}
-      headerAccessory={<UnreadBadge />}
+      headerAccessory={
+        <Row gap="xs">
+          <UnreadBadge />
+          <MuteButton />
+        </Row>
+      }
       hasOwnScroll={!isEmpty}
       actions={
         isEmpty ? (

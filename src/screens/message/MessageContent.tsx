@@ -10,6 +10,7 @@ import { translateMessageText } from '../../i18n/translateMessageText';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Text } from '../../ui/Text';
+import { EntryExportButtons } from '../report/EntryExportButtons';
 import { MessageHeading } from '../shared/MessageHeading';
 import { useClockValue } from '../shared/useClockValue';
 import { useServices } from '../shared/useServices';
@@ -66,6 +67,7 @@ export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
       )}
       <SafeNotice entry={entry} />
       {isDistress && <SenderLocation entry={entry} />}
+      {isDistress && <EntryExportButtons entry={entry} />}
       <ReplyList messageId={entry.id} />
       <MessageMetadata entry={entry} />
       {isDistress && entry.sequence > 0 && <ReportButton entry={entry} />}

@@ -57,13 +57,16 @@ describe('opening', () => {
     expect(services.alerts.store.getState().alert).toBeNull();
   });
 
-  it('keeps an alert that also reports another message', async () => {
+  it('keeps the alert of another message', async () => {
     const phone = createPhone();
     for (const id of ['other', 'latest']) phone.services.inbox.receiveMessage(createIncomingMessage({ id }));
 
     await renderApp('/message?id=latest', phone);
 
-    expect(screen.getByText('2 new calls for help')).toBeOnTheScreen();
+    expect(phone.services.alerts.store.getState().alert).toMatchObject({
+      entry: { id: 'other' },
+      entryCount: 1,
+    });
   });
 
   it.each(['/message', '/message?id=unknown'])('explains %s', async (route) => {

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isAlertOnlyFor } from '../../core/message/isAlertOnlyFor';
 import type { InboxEntry } from '../../core/message/message';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -40,9 +39,10 @@ function Message({ entry }: { entry: InboxEntry }): ReactNode {
   useFocusEffect(
     useCallback(() => {
       if (!isRead) inbox.markRead(id);
-      if (isAlertOnlyFor(alerts.store.getState().alert, id)) alerts.dismissAlert();
-    }, [alerts, id, inbox, isRead]),
+    }, [id, inbox, isRead]),
   );
+  // On focus only: a more urgent revision must still alert while this screen is open on a locked phone.
+  useFocusEffect(useCallback(() => alerts.markEntrySeen(id), [alerts, id]));
 
   function deleteMessage(): void {
     deleteEntry(id);

@@ -1,47 +1,40 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { MessageAlert } from '../../core/message/MessageAlert';
-import { describeAlert } from '../../i18n/describeAlert';
+import type { DistressAlert, SafeAlert } from '../../core/message/MessageAlert';
+import { describeUpdateAlert } from '../../i18n/describeAlert';
 import { IconButton } from '../../ui/IconButton';
 import { Toast } from '../../ui/Toast';
+import { DistressBanner } from './DistressBanner';
 import { useServices } from './useServices';
 
-const ALERT_ICONS = { help: Siren, safe: CircleCheck, reply: Footprints };
+const UPDATE_ICONS = { safe: CircleCheck, reply: Footprints };
 
-function openAlert(alert: Exclude<MessageAlert, { type: 'reply' }>): void {
-  if (alert.type === 'help' && alert.messageCount > 1) router.navigate('/inbox');
-  else router.push({ pathname: '/message', params: { id: alert.entryId } });
-}
-
-/** `canOpen` is false over a full-screen signal, which a stray tap must not leave. */
+/** `canOpen` is false over a full-screen signal, which an accidental tap must not close. */
 export function AlertOutlet({ canOpen = true }: { canOpen?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { alerts } = useServices();
   const alert = useStore(alerts.store, (state) => state.alert);
   if (!alert) return null;
 
-  const action =
-    canOpen && alert.type !== 'reply'
-      ? {
-          label: t('common.open'),
-          onPress: () => {
-            alerts.dismissAlert();
-            openAlert(alert);
-          },
-        }
-      : undefined;
+  function openAlert(openedAlert: DistressAlert | SafeAlert): void {
+    alerts.dismissAlert();
+    if (openedAlert.type === 'distress' && openedAlert.entryCount > 1) router.navigate('/inbox');
+    else router.navigate({ pathname: '/message', params: { id: openedAlert.entry.id } });
+  }
+
+  const onOpen = canOpen && alert.type !== 'reply' ? () => openAlert(alert) : undefined;
+  if (alert.type === 'distress') return <DistressBanner alert={alert} onOpen={onOpen} />;
   return (
     <Toast
-      {...describeAlert(t, alert)}
-      icon={ALERT_ICONS[alert.type]}
+      {...describeUpdateAlert(t, alert)}
+      icon={UPDATE_ICONS[alert.type]}
       isHighlighted
-      action={action}
+      action={onOpen && { label: t('common.open'), onPress: onOpen }}
       accessory={<IconButton icon={X} label={t('common.dismiss')} onPress={alerts.dismissAlert} />}
     />
   );

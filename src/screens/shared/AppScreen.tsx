@@ -45,11 +45,11 @@ export function AppScreen({
           <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
         }
         hasOwnScroll={hasOwnScroll}
+        alert={isFocused && <AlertOutlet />}
         notices={
           isFocused && (
             <>
               <ToastOutlet />
-              <AlertOutlet />
               <ActivityBar ownActivity={ownActivity} />
             </>
           )

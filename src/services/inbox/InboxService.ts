@@ -24,6 +24,11 @@ export interface PreparedMessage {
   publish: (isSaved?: boolean) => void;
 }
 
+export interface IdChange {
+  previousId: string;
+  id: string;
+}
+
 export interface InboxService {
   store: StoreApi<InboxState>;
   /** Reads memory only. Also accepts an id prefix. Returns undefined for a deleted entry. */
@@ -38,6 +43,8 @@ export interface InboxService {
   /** Call it for every verified copy of a message, new or repeated, after the message has been published. */
   recordPacketCopy: (packet: Packet) => void;
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
+  /** Reports that `replacedId` was resolved, before `store` omits it. */
+  subscribeToIdChanges: Emitter<IdChange>['subscribe'];
   /** Marks `id` as the user's own, also if its `SentMessage` row could not be written. */
   addOwnId: (id: string) => void;
   /** `getFix` returns this phone's newest fix. If it is fresh, it is stored with a direct contact. */

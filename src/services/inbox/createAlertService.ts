@@ -1,89 +1,166 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createDistressAlert } from '../../core/message/createDistressAlert';
+import { isSameIncident } from '../../core/message/idPrefix';
 import type { InboxDecision } from '../../core/message/inboxRule';
 import type { InboxEntry } from '../../core/message/message';
-import type { MessageAlert } from '../../core/message/MessageAlert';
+import type { MessageAlert, ReplyAlert } from '../../core/message/MessageAlert';
+import { HOUR_MS } from '../../core/time';
 import { describeAlert } from '../../i18n/describeAlert';
-import type { HapticEffect } from '../../ports/Haptics';
-import type { BaseServices } from '../createBaseServices';
+import type { AppLifecycle } from '../../ports/AppLifecycle';
+import type { CancelTimer } from '../../ports/Clock';
+import type { LocalizationService } from '../createLocalizationService';
+import type { LocationService } from '../location/createLocationService';
 import type { ReplyEvent, ReplyService } from '../replies/createReplyService';
+import { type AlertSignalDependencies, createAlertSignals } from './createAlertSignals';
+import type { InboxService } from './InboxService';
 
-/** Alerts within this time of the previous vibration and announcement cause no further one. */
-const COALESCING_WINDOW_MS = 3000;
+const MUTE_DURATION_MS = HOUR_MS;
 
-export interface AlertService {
-  /** An alert stays until the user opens or dismisses it, because they may not be looking at the phone. */
-  store: StoreApi<{ alert: MessageAlert | null }>;
-  dismissAlert: () => void;
+export interface AlertState {
+  /** The most urgent unseen alert: distress, then a reply, then "Safe". */
+  alert: MessageAlert | null;
+  /** May be in the past if the app was suspended. It is not stored, so a launch unmutes. */
+  mutedUntilSteadyMs: number | null;
 }
 
-export function createAlertService(base: BaseServices, replies: ReplyService): AlertService {
-  const { errorReporter, inbox, t } = base;
-  const { appLifecycle, clock, haptics, notifier, screenReader } = base.ports;
-  const store = createStore<{ alert: MessageAlert | null }>(() => ({ alert: null }));
-  /** The calls for help that the current alert counts, oldest first. */
-  let helpEntries: InboxEntry[] = [];
-  let lastSignalAtMs = -Infinity;
+export interface AlertService {
+  store: StoreApi<AlertState>;
+  /** Dismisses `alert`. A reply that a distress alert hid is shown next. */
+  dismissAlert: () => void;
+  /** Removes one entry from the alert. */
+  markEntrySeen: (id: string) => void;
+  /** Suppresses the signals of inbox entries. `alert` is still set, and a reply still signals. */
+  muteAlerts: () => void;
+  unmuteAlerts: () => void;
+  resetState: () => void;
+}
 
-  /** Notifies a user who is not looking at the screen. Returns false if the vibration was coalesced. */
-  function notifyUser(title: string, body: string, effect: HapticEffect): boolean {
-    if (appLifecycle.getStatus() === 'background') {
-      const text = { title, body, channelName: t('alerts.channelName') };
-      const request = {
-        ...text,
-        kind: effect === 'alert' ? 'distress' : 'update',
-        repeatDelaysMs: [],
-      } as const;
-      errorReporter.logRejection('postNotification', notifier.postNotification(request));
-    }
+interface Dependencies extends AlertSignalDependencies {
+  appLifecycle: AppLifecycle;
+  inbox: InboxService;
+  localization: LocalizationService;
+  location: LocationService;
+  replies: ReplyService;
+}
 
-    const nowMs = clock.getMonotonicMs();
-    if (nowMs - lastSignalAtMs < COALESCING_WINDOW_MS) return false;
-    lastSignalAtMs = nowMs;
-    errorReporter.logRejection('playHaptic', haptics.playEffect(effect));
-    return true;
+export function createAlertService(dependencies: Dependencies): AlertService {
+  const { appLifecycle, clock, inbox, localization, location, replies, steadyClock, t } = dependencies;
+  const store = createStore<AlertState>(() => ({ alert: null, mutedUntilSteadyMs: null }));
+  const signals = createAlertSignals(dependencies, (alert) => {
+    const { formatter } = localization.store.getState();
+    return describeAlert({ t, formatter, clock: steadyClock, fix: location.store.getState().fix }, alert);
+  });
+  /** The unseen distress entries, oldest first. */
+  let distressIds: string[] = [];
+  let safeId: string | null = null;
+  let replyAlert: ReplyAlert | null = null;
+  let cancelMuteTimeout: CancelTimer | undefined;
+
+  function getDistressEntries(): InboxEntry[] {
+    const entries = new Set(distressIds.map(inbox.getEntry));
+    return [...entries].filter((entry): entry is InboxEntry => entry?.kind === 'distress');
   }
 
-  function raiseAlert(alert: MessageAlert): void {
+  /** Reads the entries again, so the alert follows their revisions and omits deleted and closed ones. */
+  function publishAlert(): void {
+    const distressEntries = getDistressEntries();
+    distressIds = distressEntries.map(({ id }) => id);
+    const urgentAlert = createDistressAlert(distressEntries) ?? replyAlert;
+    // "Safe" is not queued behind another alert: the inbox shows it.
+    if (urgentAlert) safeId = null;
+    const safeEntry = safeId === null ? undefined : inbox.getEntry(safeId);
+    const alert = urgentAlert ?? (safeEntry?.kind === 'safe' ? { type: 'safe', entry: safeEntry } : null);
+
+    const previousAlert = store.getState().alert;
+    if (shallow(alert, previousAlert)) return;
+    if (previousAlert?.type === 'distress' && alert?.type !== 'distress') signals.stopSignals('distress');
+    if (previousAlert?.type === 'safe' && alert?.type !== 'safe') signals.stopSignals('update');
     store.setState({ alert });
-    const { title, detail } = describeAlert(t, alert);
-    const hasVibrated = notifyUser(title, detail, alert.type === 'safe' ? 'success' : 'alert');
-    if (hasVibrated) screenReader.announceText(`${title}. ${detail}`);
   }
 
-  function handleDecision(decision: InboxDecision): void {
-    const { entry, outcome } = decision;
-    if (!entry || outcome === 'updated' || outcome === 'duplicate') return;
-    const otherEntries =
-      store.getState().alert?.type === 'help' ? helpEntries.filter(({ id }) => id !== entry.id) : [];
-    helpEntries = entry.kind === 'safe' ? otherEntries : [...otherEntries, entry];
+  function isMuted(): boolean {
+    const { mutedUntilSteadyMs } = store.getState();
+    return mutedUntilSteadyMs !== null && steadyClock.getSteadyMs() < mutedUntilSteadyMs;
+  }
 
-    const latestEntry = helpEntries.at(-1);
-    if (!latestEntry) {
-      raiseAlert({ type: 'safe', entryId: entry.id, senderTag: entry.senderTag });
+  function signalDistress(): void {
+    const { alert } = store.getState();
+    if (alert?.type === 'distress' && !isMuted()) signals.signalDistress(alert);
+  }
+
+  function handleDecision({ entry, outcome }: InboxDecision): void {
+    if (!entry || outcome === 'updated' || outcome === 'duplicate') return;
+    if (entry.kind === 'distress') {
+      distressIds.push(entry.id);
+      publishAlert();
+      signalDistress();
       return;
     }
-    const { id: entryId, text, senderTag } = latestEntry;
-    const alert: MessageAlert = { type: 'help', entryId, text, senderTag, messageCount: helpEntries.length };
-    // "Safe" only lowers the count of a pending alert: it must not replace somebody else's call for help.
-    if (entry.kind === 'safe') store.setState({ alert });
-    else raiseAlert(alert);
-  }
-
-  function dismissAlert(): void {
-    helpEntries = [];
-    store.setState({ alert: null });
+    safeId = entry.id;
+    publishAlert();
+    const { alert } = store.getState();
+    if (alert?.type === 'safe' && !isMuted()) signals.signalUpdate(alert);
   }
 
   function handleReply({ reply: { kind, senderTag }, isToOwnMessage, isToOpenIncident }: ReplyEvent): void {
-    if (isToOwnMessage) raiseAlert({ type: 'reply', kind, senderTag, isToOpenIncident });
+    if (!isToOwnMessage) return;
+    replyAlert = { type: 'reply', kind, senderTag, isToOpenIncident };
+    publishAlert();
+    signals.signalUpdate(replyAlert);
   }
 
+  function dismissAlert(): void {
+    if (distressIds.length === 0) replyAlert = null;
+    distressIds = [];
+    safeId = null;
+    publishAlert();
+  }
+
+  function markEntrySeen(seenId: string): void {
+    distressIds = distressIds.filter((id) => !isSameIncident(id, seenId));
+    if (safeId !== null && isSameIncident(safeId, seenId)) safeId = null;
+    publishAlert();
+  }
+
+  function unmuteAlerts(): void {
+    cancelMuteTimeout?.();
+    store.setState({ mutedUntilSteadyMs: null });
+  }
+
+  function muteAlerts(): void {
+    cancelMuteTimeout?.();
+    cancelMuteTimeout = clock.startTimeout(() => {
+      unmuteAlerts();
+      signalDistress();
+    }, MUTE_DURATION_MS);
+    signals.stopSignals('distress');
+    store.setState({ mutedUntilSteadyMs: steadyClock.getSteadyMs() + MUTE_DURATION_MS });
+  }
+
+  function stopAllSignals(): void {
+    signals.stopSignals('distress');
+    signals.stopSignals('update');
+  }
+
+  function resetState(): void {
+    replyAlert = null;
+    dismissAlert();
+    unmuteAlerts();
+    stopAllSignals();
+  }
+
+  inbox.store.subscribe(publishAlert);
   inbox.subscribeToDecisions(handleDecision);
+  inbox.subscribeToIdChanges(({ previousId, id: nextId }) => {
+    distressIds = distressIds.map((id) => (id === previousId ? nextId : id));
+    if (safeId === previousId) safeId = nextId;
+  });
   replies.subscribeToReplies(handleReply);
+  // The user who opens the app sees the alert on screen.
   appLifecycle.subscribe((appStatus) => {
-    if (appStatus === 'active')
-      errorReporter.logRejection('dismissNotification', notifier.dismissNotification());
+    if (appStatus === 'active') stopAllSignals();
   });
 
-  return { store, dismissAlert };
+  return { store, dismissAlert, markEntrySeen, muteAlerts, unmuteAlerts, resetState };
 }

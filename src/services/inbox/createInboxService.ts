@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createEmitter } from '../../core/createEmitter';
 import type { LocationFix } from '../../core/geo/location';
 import { createDirectContact } from '../../core/inbox/entryStatus';
 import { getSequence, type Packet } from '../../core/mesh/packet';
@@ -17,7 +18,7 @@ import type { SteadyClock } from '../time/createSteadyClock';
 import { createEntryCache } from './createEntryCache';
 import { createEntryWriter } from './createEntryWriter';
 import { createSeenIds } from './createSeenIds';
-import type { InboxService, InboxState, PreparedMessage } from './InboxService';
+import type { IdChange, InboxService, InboxState, PreparedMessage } from './InboxService';
 
 interface Dependencies {
   clock: Clock;
@@ -39,6 +40,7 @@ function summarizeEntries(entries: readonly InboxEntry[]): Omit<InboxState, 'sor
 export function createInboxService(dependencies: Dependencies): InboxService {
   const { clock, database, errorReporter, steadyClock } = dependencies;
   const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
+  const idChanges = createEmitter<IdChange>();
   const cache = createEntryCache({ clock, database, onPageLoaded: publishState });
   const writer = createEntryWriter({ ...dependencies, cache });
   const seenIds = createSeenIds(dependencies);
@@ -128,6 +130,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const isListed = decideChange(message, entry).entry !== undefined;
     replaceEntry(provisionalEntry, undefined);
     if (isListed) replaceEntry(entry, adoptProvisionalEntry(provisionalEntry, entry, message.id));
+    idChanges.emit({ previousId: provisionalEntry.id, id: message.id });
     writer.flushRows();
   }
 
@@ -188,6 +191,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     receiveMessage,
     recordPacketCopy,
     subscribeToDecisions: decisions.subscribe,
+    subscribeToIdChanges: idChanges.subscribe,
     addOwnId: (id) => ownIds.add(id),
     setFixProvider: (getFix) => {
       getOwnFix = getFix;

@@ -1,0 +1,43 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Coordinates } from '../../core/geo/location';
+import { getEntryReference } from '../../core/inbox/entryStatus';
+import type { InboxEntry } from '../../core/message/message';
+import { Button } from '../../ui/Button';
+import { Column, Pair } from '../../ui/layout';
+import { useServices } from '../shared/useServices';
+import { ShareButton } from './ShareButton';
+
+function MapButton({
+  entryId,
+  location: { lat, lon },
+}: {
+  entryId: string;
+  location: Coordinates;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { errorReporter, ports, toasts } = useServices();
+
+  async function openMap(): Promise<void> {
+    try {
+      await ports.systemApps.openMap({ lat, lon, label: `SOS ${getEntryReference(entryId)}` });
+    } catch (error) {
+      errorReporter.logError('openMap', error);
+      toasts.showToast({ tone: 'error', title: t('report.noMaps'), detail: t('report.noMapsDetail') });
+    }
+  }
+
+  return <Button icon={MapIcon} label={t('report.openMap')} onPress={() => void openMap()} />;
+}
+
+export function EntryExportButtons({ entry }: { entry: InboxEntry }): ReactNode {
+  const shareButton = <ShareButton entries={[entry]} />;
+  if (!entry.location) return <Column>{shareButton}</Column>;
+  return (
+    <Pair>
+      <MapButton entryId={entry.id} location={entry.location} />
+      {shareButton}
+    </Pair>
+  );
+}
