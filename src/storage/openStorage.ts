@@ -13,9 +13,17 @@ export interface Storage {
   subscribeToFailover: Emitter<void>['subscribe'];
 }
 
+/** Omits the tables that grow with the mesh, so that launch does not slow down. Their damage causes a failover. */
+const INTEGRITY_CHECK_SQL = `
+  SELECT quick_check FROM sqlite_master AS tables, pragma_quick_check(tables.name)
+  WHERE tables.type = 'table' AND tables.name NOT IN ('InboxMessage', 'Reply', 'SeenPacket', 'StoredPacket')
+`;
+
 function checkIntegrity(database: Database): void {
-  const [row] = database.getRows<{ quick_check: string }>('PRAGMA quick_check(1)');
-  if (row?.quick_check !== 'ok') throw new Error(`PRAGMA quick_check returned "${row?.quick_check ?? ''}"`);
+  const damage = database
+    .getRows<{ quick_check: string }>(INTEGRITY_CHECK_SQL)
+    .find((row) => row.quick_check !== 'ok');
+  if (damage) throw new Error(`PRAGMA quick_check returned "${damage.quick_check}"`);
 }
 
 function prepareDatabase(database: Database): Database {

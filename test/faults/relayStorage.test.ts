@@ -73,3 +73,18 @@ it('opens a file whose cached schema checksum is damaged', () => {
 
   expect(phone.services.isStoragePersistent).toBe(true);
 });
+
+it('runs in memory once it reads a damaged page of the stored packets', async () => {
+  const phone = createTestPhone();
+  const [{ rootpage }] = phone.services.database.getRows(
+    `SELECT rootpage FROM sqlite_master WHERE name = 'StoredPacket'`,
+  );
+  phone.services.sender.sendMessage('mesh', 'Lost');
+  const bytes = phone.hardware.databaseFile.export().fill(0xff, (rootpage - 1) * 4096, rootpage * 4096);
+  phone.hardware.databaseFile = new (getSqlJs().Database)(bytes);
+
+  phone.restartApp();
+  await advanceSeconds(1);
+
+  expect(phone.services.isStoragePersistent).toBe(false);
+});

@@ -150,7 +150,9 @@ describe('an unreadable file', () => {
         );
       });
 
-      expect(spies.flatMap(({ mock }) => mock.calls.map(([sql]) => sql))).toEqual(['PRAGMA quick_check(1)']);
+      expect(spies.flatMap(({ mock }) => mock.calls.map(([sql]) => sql))).toEqual([
+        expect.stringMatching(/^\s*SELECT quick_check /),
+      ]);
     },
   );
 });

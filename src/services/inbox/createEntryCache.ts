@@ -4,7 +4,9 @@ import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { readInboxPage } from '../../storage/inboxRepository';
 
-/** Launch reads one page. Each further page takes its own turn of the event loop. */
+/** Launch reads only this page, which fills a screen. */
+const FIRST_PAGE_SIZE = 20;
+/** Each further page takes its own turn of the event loop. */
 const PAGE_SIZE = 100;
 
 /** Every entry, in memory. Screens read only this, so an entry that could not be written is still shown. */
@@ -34,7 +36,11 @@ export function createEntryCache({ clock, database, onPageLoaded }: Dependencies
 
   function loadPage(beforeIndex?: number): void {
     cancelNextPage?.();
-    const page = readInboxPage(database, PAGE_SIZE, beforeIndex);
+    const page = readInboxPage(
+      database,
+      beforeIndex === undefined ? FIRST_PAGE_SIZE : PAGE_SIZE,
+      beforeIndex,
+    );
     for (const entry of page.entries) entriesById.set(entry.id, entry);
     entries = entries.concat(page.entries);
     nextIndex = page.nextIndex;

@@ -254,13 +254,13 @@ describe('a launch with 150 entries', () => {
     return relaunch();
   }
 
-  it('reads the newest 100 at once and the rest in a later turn', () => {
+  it('reads the newest 20 at once and the rest in a later turn', () => {
     const { getIds } = relaunchWithEntries();
     const countAtLaunch = getIds().length;
 
     jest.advanceTimersByTime(1);
 
-    expect([countAtLaunch, getIds().length]).toEqual([100, 150]);
+    expect([countAtLaunch, getIds().length]).toEqual([20, 150]);
   });
 
   it('finds an entry that has not been read yet for its revision', () => {
