@@ -43,6 +43,7 @@ function restartWithoutCheck(phone: TestPhone) {
     sql.includes('quick_check') ? [{ quick_check: 'ok' }] : file.getRows(sql, parameters);
   const databaseProvider = { ...ports.databaseProvider, openFileDatabase: () => ({ ...file, getRows }) };
   phone.services = createServices({ ...ports, databaseProvider });
+  phone.services.mesh.acquirePlatformLease();
 }
 
 /** Returns a phone that was launched after `applyFault`, and a healthy neighbour. */

@@ -96,3 +96,8 @@ export function getEd25519(): EdDSA {
   ed25519 = eddsa(Point, sha512, { adjustScalarBytes: pruneScalar, zip215: false });
   return ed25519;
 }
+
+/** Builds the table that the first verification would otherwise build. */
+export function prepareVerification(): void {
+  getEd25519().Point.BASE.multiplyUnsafe(2n);
+}

@@ -1,6 +1,7 @@
 import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createMeshNetwork, restartPhone } from '../../../test/support/meshNetwork';
 import { createPacket } from '../../../test/support/meshPackets';
+import { decodeFrame } from '../../core/mesh/frame';
 
 /** Phone B stores one packet with ttl 5 from a peer that has left. */
 async function createRelay(packet = createPacket()) {
@@ -98,7 +99,9 @@ describe('store and forward', () => {
   it('assumes after 10 s that a peer whose summary was lost stores nothing', async () => {
     const { network } = await createRelay();
     const phoneC = await network.addPhone('C');
-    network.bus.setFrameLoss(({ senderId }) => senderId === 'C');
+    network.bus.setFrameLoss(
+      ({ senderId, bytes }) => senderId === 'C' && decodeFrame(bytes).kind === 'summary',
+    );
 
     network.bus.setInRange('B', 'C', true);
     await advanceSeconds(9);

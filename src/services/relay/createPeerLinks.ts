@@ -1,3 +1,4 @@
+import { prepareVerification } from '../../core/mesh/ed25519';
 import { decodeFrame } from '../../core/mesh/frame';
 import type { SummaryEntry, TtlUpdate } from '../../core/mesh/frameTypes';
 import { AUTHOR_TTL, getVersion, type Packet } from '../../core/mesh/packet';
@@ -33,6 +34,17 @@ export function createPeerLinks(dependencies: Dependencies): PeerLinks {
   const { clock, getRepeatedIds, meshTransport, onAcknowledgement, packetStore, receiver, steadyClock } =
     dependencies;
   const links = new Map<string, PeerLink>();
+  let isPrepared = false;
+
+  /** Gives each one-time cost its own turn of the event loop, so that the first packet does not pay for both. */
+  function prepareForPackets(): void {
+    if (isPrepared) return;
+    isPrepared = true;
+    clock.startTimeout(() => {
+      getPacketValidator();
+      clock.startTimeout(prepareVerification, 0);
+    }, 0);
+  }
 
   function openLink(peerId: string, frameFormat: FrameFormat): void {
     closeLink(peerId);
@@ -46,8 +58,7 @@ export function createPeerLinks(dependencies: Dependencies): PeerLinks {
     });
     links.set(peerId, link);
     link.openLink(getRepeatedIds());
-    // Otherwise the first packet would pay for the compilation and for the first verification in one turn.
-    getPacketValidator();
+    prepareForPackets();
   }
 
   function closeLink(peerId: string): void {
