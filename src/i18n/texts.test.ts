@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TEMPLATE_TEXTS } from '../core/message/templates';
+import { createI18n } from './createI18n';
 import { en } from './en';
 import { es } from './es';
 import { ja } from './ja';
@@ -70,6 +71,7 @@ describe.each(TRANSLATIONS)('the $language texts', ({ texts }) => {
 it.each([{ language: 'en', texts: englishTexts }, ...TRANSLATIONS])(
   'has exactly the CLDR plural forms of $language',
   ({ language, texts }) => {
+    createI18n(language);
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = Object.keys(englishTexts)
       .filter((key) => PLURAL_SUFFIX.test(key))

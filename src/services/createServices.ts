@@ -8,6 +8,7 @@ import { type AlertService, createAlertService } from './inbox/createAlertServic
 import { createLocationService, type LocationService } from './location/createLocationService';
 import { createMeshServices, type MeshServices } from './mesh/createMeshServices';
 import { createQrServices, type QrServices } from './qr/createQrServices';
+import { createSetupService, type SetupService } from './readiness/createSetupService';
 import { createSendingServices, type SendingServices } from './sending/createSendingServices';
 import { createSignalServices, type SignalServices } from './signals/createSignalServices';
 
@@ -20,6 +21,7 @@ export interface Services extends BaseServices, MeshServices, QrServices, Sendin
   /** The current value of `storage.isPersistent`. */
   readonly isStoragePersistent: boolean;
   location: LocationService;
+  setup: SetupService;
 }
 
 /** Creates the app's long-lived state and behaviour. It lives outside React, so it outlives the screens. */
@@ -60,5 +62,6 @@ export function createServices(ports: Ports): Services {
       return base.storage.isPersistent();
     },
     location,
+    setup: createSetupService({ ...base, platform: ports.platform }),
   };
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../ports/Database';
+import type { PermissionName } from '../ports/Permissions';
 
 export interface Settings {
   safetyAckAt: number | null;
@@ -18,16 +19,19 @@ export interface Settings {
   /** Tile ids in the user's order. Empty selects the default order. */
   homeLayout: readonly string[];
   hiddenTileIds: readonly string[];
+  /** The missing permissions for which the user dismissed the set-up card. */
+  dismissedPermissions: readonly PermissionName[];
 }
 
 interface SettingsRow extends Omit<
   Settings,
-  'meshEnabled' | 'locationIncluded' | 'homeLayout' | 'hiddenTileIds'
+  'meshEnabled' | 'locationIncluded' | 'homeLayout' | 'hiddenTileIds' | 'dismissedPermissions'
 > {
   meshEnabled: number;
   locationIncluded: number;
   homeLayout: string;
   hiddenTileIds: string;
+  dismissedPermissions: string;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -42,18 +46,20 @@ const DEFAULT_SETTINGS: Settings = {
   locationIncluded: true,
   homeLayout: [],
   hiddenTileIds: [],
+  dismissedPermissions: [],
 };
 
 const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
-  contactNumber, senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds`;
+  contactNumber, senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds, dismissedPermissions`;
 
-/** A damaged tile list reads as the default layout, so that it costs no other setting. */
+/** A damaged list reads as empty, so that it costs no other setting. */
 export function readSettings(database: Database): Settings {
   const [row] = database.getRows<SettingsRow>(
     `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
        contactNumber, senderTag, meshEnabled, locationIncluded,
        iif(json_valid(homeLayout), homeLayout, '[]') AS homeLayout,
-       iif(json_valid(hiddenTileIds), hiddenTileIds, '[]') AS hiddenTileIds
+       iif(json_valid(hiddenTileIds), hiddenTileIds, '[]') AS hiddenTileIds,
+       iif(json_valid(dismissedPermissions), dismissedPermissions, '[]') AS dismissedPermissions
      FROM Settings`,
   );
   if (!row) return DEFAULT_SETTINGS;
@@ -63,11 +69,12 @@ export function readSettings(database: Database): Settings {
     locationIncluded: row.locationIncluded === 1,
     homeLayout: JSON.parse(row.homeLayout) as string[],
     hiddenTileIds: JSON.parse(row.hiddenTileIds) as string[],
+    dismissedPermissions: JSON.parse(row.dismissedPermissions) as PermissionName[],
   };
 }
 
 export function writeSettings(database: Database, settings: Settings): void {
-  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
+  database.run(`REPLACE INTO Settings (id, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`, [
     settings.safetyAckAt,
     settings.noticeVersion,
     settings.accentHex,
@@ -79,5 +86,6 @@ export function writeSettings(database: Database, settings: Settings): void {
     Number(settings.locationIncluded),
     JSON.stringify(settings.homeLayout),
     JSON.stringify(settings.hiddenTileIds),
+    JSON.stringify(settings.dismissedPermissions),
   ]);
 }

@@ -8,7 +8,56 @@ export const readiness = {
   notReady: 'Not ready',
   allow: 'Allow',
   change: 'Change',
+  turnOn: 'Turn on',
+  setup: {
+    title: 'Set up',
+    cardTitle: 'Set up your SOS',
+    dismiss: 'Hide set-up',
+    skip: 'Skip',
+    add: 'Add',
+    refused: 'It was refused. You can allow it in the phone’s settings.',
+    finished: 'Set-up finished',
+    finishedBody: 'Ready to go checks the rest, and lets you test with another phone.',
+    continue: 'Continue',
+    steps: {
+      location: {
+        title: 'Say where you are',
+        body: 'With location allowed, your SOS carries your position. GPS needs no network.',
+      },
+      nearby: {
+        title: 'Reach nearby phones',
+        body: 'Bluetooth carries your SOS from phone to phone, with no network.',
+      },
+      notifications: {
+        title: 'Notice replies and calls',
+        body: 'Your phone alerts you when someone answers, or needs help nearby.',
+      },
+      camera: {
+        title: 'Use the torch',
+        body: 'The camera was refused, which disables the torch and code scanning.',
+      },
+      resetExemption: {
+        title: 'Stay ready for months',
+        body: 'Android removes the permissions of unused apps. In Settings, turn off the switch for unused apps.',
+      },
+      senderTag: {
+        title: 'Tell helpers who you are',
+        body: 'A name or group goes out with your messages. Anyone nearby can read it.',
+      },
+      contact: {
+        title: 'Choose who to text',
+        body: 'With one bar of signal, “Text for help” writes your position to this person.',
+      },
+    },
+  },
+  locationIncludedStates: {
+    ready: 'On. Your SOS says where you are.',
+    notReady: 'Off. Helpers will not see where you are.',
+  },
+  batteryStates: { ready: '{{percent}}%', notReady: 'Only {{percent}}%. Charge it before you go.' },
   titles: {
+    locationIncluded: 'Include my position',
+    battery: 'Battery',
     nearby: 'Nearby phones',
     notifications: 'Notifications',
     location: 'Location',
@@ -20,6 +69,8 @@ export const readiness = {
     emergencyNumber: 'Emergency number',
   },
   nextSteps: {
+    locationIncluded: 'Your SOS leaves out your position',
+    battery: 'Charge the phone before you go',
     nearby: 'Allow nearby phones before you go',
     notifications: 'Allow notifications before you go',
     location: 'Set up location before you go',
@@ -34,7 +85,7 @@ export const readiness = {
     nearby: 'Needed for the mesh.',
     notifications: 'Needed to alert you to a call for help.',
     location: 'Needed to say where you are.',
-    camera: 'Needed to scan codes.',
+    camera: 'Needed to scan codes. Refusing it also disables the torch.',
     microphone: 'Needed to receive messages by sound.',
   },
   permissionStates: {

@@ -10,7 +10,56 @@ export const readiness: SpanishTexts['readiness'] = {
   notReady: 'Pendiente',
   allow: 'Permitir',
   change: 'Cambiar',
+  turnOn: 'Activar',
+  setup: {
+    title: 'Preparar',
+    cardTitle: 'Prepara tu SOS',
+    dismiss: 'Ocultar preparación',
+    skip: 'Omitir',
+    add: 'Añadir',
+    refused: 'Se rechazó. Puedes permitirlo en los ajustes del teléfono.',
+    finished: 'Preparación terminada',
+    finishedBody: '«Antes de salir» revisa el resto y permite probar con otro teléfono.',
+    continue: 'Continuar',
+    steps: {
+      location: {
+        title: 'Di dónde estás',
+        body: 'Con la ubicación permitida, tu SOS lleva tu posición. El GPS no necesita red.',
+      },
+      nearby: {
+        title: 'Llega a teléfonos cercanos',
+        body: 'Bluetooth lleva tu SOS de teléfono en teléfono, sin red.',
+      },
+      notifications: {
+        title: 'Entérate de respuestas y avisos',
+        body: 'El teléfono te avisa si alguien responde o necesita ayuda cerca.',
+      },
+      camera: {
+        title: 'Usa la linterna',
+        body: 'Se rechazó la cámara, y eso desactiva la linterna y la lectura de códigos.',
+      },
+      resetExemption: {
+        title: 'Listo durante meses',
+        body: 'Android quita los permisos a las apps sin uso. En Ajustes, desactiva la opción de apps sin uso.',
+      },
+      senderTag: {
+        title: 'Di quién eres',
+        body: 'Un nombre o grupo acompaña tus mensajes. Cualquiera cerca puede leerlo.',
+      },
+      contact: {
+        title: 'Elige a quién escribir',
+        body: 'Con una barra de cobertura, el SMS de ayuda envía tu posición a esta persona.',
+      },
+    },
+  },
+  locationIncludedStates: {
+    ready: 'Activado. Tu SOS dice dónde estás.',
+    notReady: 'Desactivado. Nadie verá dónde estás.',
+  },
+  batteryStates: { ready: '{{percent}} %', notReady: 'Solo {{percent}} %. Cárgala antes de salir.' },
   titles: {
+    locationIncluded: 'Incluir mi posición',
+    battery: 'Batería',
     nearby: 'Teléfonos cerca',
     notifications: 'Notificaciones',
     location: 'Ubicación',
@@ -22,6 +71,8 @@ export const readiness: SpanishTexts['readiness'] = {
     emergencyNumber: 'Número de emergencia',
   },
   nextSteps: {
+    locationIncluded: 'Tu SOS no incluye tu posición',
+    battery: 'Carga el teléfono antes de salir',
     nearby: 'Permite conectar con teléfonos cercanos',
     notifications: 'Permite las notificaciones',
     location: 'Configura la ubicación',
@@ -36,7 +87,7 @@ export const readiness: SpanishTexts['readiness'] = {
     nearby: 'Hace falta para la malla.',
     notifications: 'Hace falta para avisarte si alguien pide ayuda.',
     location: 'Hace falta para decir dónde estás.',
-    camera: 'Hace falta para leer códigos.',
+    camera: 'Hace falta para leer códigos. Si la rechazas, tampoco funciona la linterna.',
     microphone: 'Hace falta para recibir mensajes por sonido.',
   },
   permissionStates: {

@@ -10,7 +10,53 @@ export const readiness: JapaneseTexts['readiness'] = {
   notReady: '未完了',
   allow: '許可',
   change: '変更',
+  turnOn: 'オンにする',
+  setup: {
+    title: '準備',
+    cardTitle: 'SOSの準備をする',
+    dismiss: '準備の案内を隠す',
+    skip: 'スキップ',
+    add: '追加',
+    refused: '拒否されています。スマホの設定で許可できます。',
+    finished: '準備が終わりました',
+    finishedBody: '出発前の確認で残りの項目を調べ、別のスマホとテストできます。',
+    continue: '続ける',
+    steps: {
+      location: {
+        title: '現在地を伝える',
+        body: '位置情報を許可すると、SOSに現在地が付きます。GPSは圏外でも使えます。',
+      },
+      nearby: {
+        title: '近くのスマホに届ける',
+        body: 'Bluetoothで、圏外でもSOSをスマホからスマホへ届けます。',
+      },
+      notifications: { title: '返信と救助要請に気づく', body: '返信や近くの救助要請が届くと通知します。' },
+      camera: {
+        title: 'ライトを使う',
+        body: 'カメラが拒否されているため、ライトとコードの読み取りが使えません。',
+      },
+      resetExemption: {
+        title: '何か月後でも使えるように',
+        body: 'Androidは使っていないアプリの権限を削除します。設定で、未使用アプリのスイッチをオフにしてください。',
+      },
+      senderTag: {
+        title: '名前を伝える',
+        body: 'メッセージに名前やグループ名が付きます。近くの人は誰でも読めます。',
+      },
+      contact: {
+        title: 'SMSの送り先を決める',
+        body: '電波が少しでもあれば、この人に現在地をSMSで送れます。',
+      },
+    },
+  },
+  locationIncludedStates: {
+    ready: 'オン。SOSで現在地を伝えます。',
+    notReady: 'オフ。相手に現在地が伝わりません。',
+  },
+  batteryStates: { ready: '{{percent}}%', notReady: '残り{{percent}}%です。出発前に充電してください。' },
   titles: {
+    locationIncluded: '現在地を含める',
+    battery: 'バッテリー',
     nearby: '近くのスマホ',
     notifications: '通知',
     location: '位置情報',
@@ -22,6 +68,8 @@ export const readiness: JapaneseTexts['readiness'] = {
     emergencyNumber: '緊急通報番号',
   },
   nextSteps: {
+    locationIncluded: 'SOSに現在地が含まれません',
+    battery: '出発前に充電してください',
     nearby: '近くのスマホとの通信を許可してください',
     notifications: '通知を許可してください',
     location: '位置情報を設定してください',
@@ -36,7 +84,7 @@ export const readiness: JapaneseTexts['readiness'] = {
     nearby: 'メッシュに必要です。',
     notifications: '救助要請のお知らせに必要です。',
     location: '現在地を伝えるのに必要です。',
-    camera: 'コードの読み取りに必要です。',
+    camera: 'コードの読み取りに必要です。拒否するとライトも使えません。',
     microphone: '音波での受信に必要です。',
   },
   permissionStates: {

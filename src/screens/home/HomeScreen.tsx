@@ -10,6 +10,7 @@ import { MuteNotice } from '../shared/MuteNotice';
 import { useServices } from '../shared/useServices';
 import { IncidentCard } from './IncidentCard';
 import { MeshBadge } from './MeshBadge';
+import { SetupCard } from './SetupCard';
 import { SosButton } from './SosButton';
 import { TileGrid } from './TileGrid';
 import { UnreportedCard } from './UnreportedCard';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
             {!isStoragePersistent && (
               <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
             )}
+            <SetupCard />
             <LocationCard />
           </>
         }

@@ -31,14 +31,33 @@ function usePermissionAction(): (check: PermissionCheck) => RowAction | undefine
 function useCheckDescription(check: ReadinessCheck): { detail: string; action?: RowAction } {
   const { t } = useTranslation();
   const allowPermission = useAllowPermission();
+  const { settings } = useServices();
   const meshStatus = useMeshStatus();
   const { primaryNumber, source } = useEmergencyNumbers();
   const countryName = useCountryName();
   const getPermissionAction = usePermissionAction();
 
   if (check.id === 'mesh') {
-    if (check.isReady) return { detail: t('readiness.meshRunning') };
-    return { detail: `${meshStatus.title}\n${meshStatus.body}`, action: meshStatus.action };
+    const { warning } = meshStatus;
+    if (!warning) return { detail: t('readiness.meshRunning') };
+    return { detail: `${warning.title}\n${warning.body}`, action: warning.action };
+  }
+  if (check.id === 'locationIncluded') {
+    if (check.isReady) return { detail: t('readiness.locationIncludedStates.ready') };
+    return {
+      detail: t('readiness.locationIncludedStates.notReady'),
+      action: {
+        label: t('readiness.turnOn'),
+        onPress: () => settings.updateSettings({ locationIncluded: true }),
+      },
+    };
+  }
+  if (check.id === 'battery') {
+    return {
+      detail: t(`readiness.batteryStates.${check.isReady ? 'ready' : 'notReady'}`, {
+        percent: check.percent,
+      }),
+    };
   }
   if (check.id === 'volume') {
     return { detail: t(`readiness.volumeStates.${check.state}`, { percent: check.percent }) };

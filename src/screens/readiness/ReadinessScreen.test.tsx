@@ -28,7 +28,7 @@ it('is fully ready once each permission is allowed', async () => {
   await pressControl('Camera, Not ready');
   await pressControl('Microphone, Not ready');
 
-  expect(screen.getByText('8 of 8 ready')).toBeOnTheScreen();
+  expect(screen.getByText('10 of 10 ready')).toBeOnTheScreen();
 });
 
 it('requests the exemption from the permission reset on Android', async () => {

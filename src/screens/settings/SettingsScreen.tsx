@@ -13,7 +13,7 @@ import { AppScreen } from '../shared/AppScreen';
 import { SenderTagRow } from '../shared/SenderTagRow';
 import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
 import { useReadinessChecks } from '../shared/useReadinessChecks';
-import { ContactRow } from './ContactRow';
+import { ContactRow } from '../shared/ContactRow';
 import { MeshSwitch } from './MeshSwitch';
 import { ProSection } from './ProSection';
 

@@ -14,7 +14,7 @@ import { FormSheet } from '../../ui/FormSheet';
 import { ListRow } from '../../ui/ListRow';
 import { useServices } from './useServices';
 
-function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { settings } = useServices();
   const [input, setInput] = useState(settings.store.getState().senderTag);

@@ -35,20 +35,23 @@ function useVolumeReading(): VolumeReading | null {
 
 /** Returns the live checks. It shows no prompt and starts no device. */
 export function useReadinessChecks(): ReadinessCheck[] {
-  const { country, location, mesh, permissions, ports } = useServices();
+  const { battery, country, location, mesh, permissions, ports, settings } = useServices();
 
   useFocusEffect(
     useCallback(() => {
       for (const name of getCheckedPermissions(ports.platform)) void permissions.refreshPermission(name);
       void location.loadLastKnownFix();
-    }, [location, permissions, ports]),
+      return battery.startMonitoring();
+    }, [battery, location, permissions, ports]),
   );
 
   return getReadinessChecks({
     platform: ports.platform,
     permissions: useStore(permissions.store),
     isLocationSwitchedOff: useStore(location.store, (state) => state.status === 'switched-off'),
-    meshStatus: useStore(mesh.store, (state) => state.status),
+    isLocationIncluded: useStore(settings.store, (state) => state.locationIncluded),
+    mesh: useStore(mesh.store),
+    battery: useStore(battery.store),
     volumeReading: useVolumeReading(),
     country: useStore(country.store),
     hasChosenNumber: useEmergencyNumbers().chosenNumber !== null,

@@ -1,18 +1,22 @@
 import { hasListedNumbers } from '../../core/emergency/emergencyNumbers';
+import type { BatteryReading } from '../../ports/Battery';
 import type { PermissionName, PermissionStatus } from '../../ports/Permissions';
 import type { PhonePlatform } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
 import type { CountryState } from '../country/createCountryService';
-import type { MeshStatus } from '../mesh/meshState';
+import { isMeshProblem, type MeshState } from '../mesh/meshState';
 
 /** A signal raises the volume only where the platform allows it, so a lower one counts as not ready. */
 const MIN_READY_VOLUME = 0.5;
+const MIN_READY_BATTERY_PERCENT = 30;
 
 export interface ReadinessInputs {
   platform: PhonePlatform;
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   isLocationSwitchedOff: boolean;
-  meshStatus: MeshStatus;
+  isLocationIncluded: boolean;
+  mesh: Pick<MeshState, 'status' | 'bluetoothStatus'>;
+  battery: BatteryReading;
   /** Null if it could not be read. */
   volumeReading: VolumeReading | null;
   country: CountryState;
@@ -29,6 +33,8 @@ export interface PermissionCheck {
 export type ReadinessCheck =
   | PermissionCheck
   | { id: 'mesh'; isReady: boolean }
+  | { id: 'locationIncluded'; isReady: boolean }
+  | { id: 'battery'; percent: number; isReady: boolean }
   | { id: 'volume'; state: 'loud' | 'quiet' | 'external' | 'unknown'; percent: number; isReady: boolean }
   | { id: 'emergencyNumber'; state: 'chosen' | 'listed' | 'unconfirmed' | 'fallback'; isReady: boolean };
 
@@ -37,8 +43,16 @@ export function getCheckedPermissions(platform: PhonePlatform): PermissionName[]
   return platform === 'android' ? [...names, 'resetExemption'] : names;
 }
 
-function isMeshRunning(meshStatus: MeshStatus): boolean {
-  return meshStatus === 'searching' || meshStatus === 'connected';
+/** A peer on the platform transport does not make up for Bluetooth being off. */
+function isMeshReady({ status, bluetoothStatus }: ReadinessInputs['mesh']): boolean {
+  const isBluetoothBlocked = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
+  return (status === 'searching' || status === 'connected') && !isBluetoothBlocked;
+}
+
+/** An unknown level gives no check. */
+function getBatteryChecks({ levelPercent }: BatteryReading): ReadinessCheck[] {
+  if (levelPercent === null) return [];
+  return [{ id: 'battery', percent: levelPercent, isReady: levelPercent >= MIN_READY_BATTERY_PERCENT }];
 }
 
 function getPermissionState(name: PermissionName, inputs: ReadinessInputs): PermissionCheck['state'] {
@@ -72,8 +86,10 @@ export function getReadinessChecks(inputs: ReadinessInputs): ReadinessCheck[] {
     return { id, state, isReady: state === 'granted' };
   });
   return [
-    { id: 'mesh', isReady: isMeshRunning(inputs.meshStatus) },
+    { id: 'mesh', isReady: isMeshReady(inputs.mesh) },
     ...permissionChecks,
+    { id: 'locationIncluded', isReady: inputs.isLocationIncluded },
+    ...getBatteryChecks(inputs.battery),
     getVolumeCheck(inputs.volumeReading),
     getEmergencyNumberCheck(inputs),
   ];

@@ -2,6 +2,7 @@
 export const SETTINGS_MIGRATION = `
   ALTER TABLE Settings ADD COLUMN emergencyNumberCountryCode TEXT;
   ALTER TABLE Settings ADD COLUMN contactNumber TEXT;
+  ALTER TABLE Settings ADD COLUMN dismissedPermissions TEXT NOT NULL DEFAULT '[]';
   CREATE TABLE CountryChoice (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     countryCode TEXT NOT NULL,

@@ -10,14 +10,20 @@ import type { Translate } from '../../i18n/Translate';
 import { Field } from '../../ui/Field';
 import { FormSheet } from '../../ui/FormSheet';
 import { ListRow } from '../../ui/ListRow';
-import { useServices } from '../shared/useServices';
+import { useServices } from './useServices';
 
 function describeError(t: Translate, error: ContactNumberError): string {
   if (error.reason === 'forbidden-character') return t('common.textError.forbiddenCharacter', error);
   return t(error.reason === 'unknown-country' ? 'sms.contact.unknownCountry' : 'sms.contact.invalidNumber');
 }
 
-function ContactSheet({ initialInput, onClose }: { initialInput: string; onClose: () => void }): ReactNode {
+export function ContactSheet({
+  initialInput,
+  onClose,
+}: {
+  initialInput: string;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { localization, settings } = useServices();
   const regionCode = useStore(localization.store, (state) => state.regionCode);
