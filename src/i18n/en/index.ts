@@ -15,6 +15,7 @@ import { marquee } from './marquee';
 import { mesh } from './mesh';
 import { message } from './message';
 import { notice } from './notice';
+import { phoneTest } from './phoneTest';
 import { qr } from './qr';
 import { readiness } from './readiness';
 import { receive } from './receive';
@@ -42,6 +43,7 @@ export const en = {
   mesh,
   message,
   notice,
+  phoneTest,
   qr,
   readiness,
   receive,

@@ -16,6 +16,7 @@ import { marquee } from './marquee';
 import { mesh } from './mesh';
 import { message } from './message';
 import { notice } from './notice';
+import { phoneTest } from './phoneTest';
 import { qr } from './qr';
 import { readiness } from './readiness';
 import { receive } from './receive';
@@ -51,6 +52,7 @@ export const es: SpanishTexts = {
   mesh,
   message,
   notice,
+  phoneTest,
   qr,
   readiness,
   receive,
