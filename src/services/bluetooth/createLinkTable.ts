@@ -79,6 +79,15 @@ export function createLinkTable(dependencies: Dependencies): LinkTable {
     return true;
   }
 
+  /** Returns the links in the order of their `hello`. */
+  function getPeerLinks(peerId: string): Link[] {
+    return [...peersByLink].filter(([, peer]) => peer.peerId === peerId).map(([link]) => link);
+  }
+
+  function closeOlderLinks(peerId: string): void {
+    for (const link of getPeerLinks(peerId).slice(0, -1)) link.closeLink('other');
+  }
+
   function resolveDuplicate(peerId: string, olderLink: Link, newerLink: Link): void {
     const duplicate = selectDuplicateLink(olderLink, newerLink, identity.peerId < peerId);
     if (duplicate === olderLink && !activateLink(peerId, newerLink)) return;
@@ -88,9 +97,7 @@ export function createLinkTable(dependencies: Dependencies): LinkTable {
       return;
     }
     // A peer that keeps both links open has only the newer: the older ended without a callback.
-    const cancelTimeout = timers.startTimeout(() => {
-      if (peersByLink.has(newerLink)) olderLink.closeLink('other');
-    }, DUPLICATE_TIMEOUT_MS);
+    const cancelTimeout = timers.startTimeout(() => closeOlderLinks(peerId), DUPLICATE_TIMEOUT_MS);
     duplicateTimeouts.get(duplicate)?.();
     duplicateTimeouts.set(duplicate, cancelTimeout);
   }
@@ -112,7 +119,7 @@ export function createLinkTable(dependencies: Dependencies): LinkTable {
     duplicateTimeouts.delete(link);
     if (peerId === undefined || activeLinksByPeerId.get(peerId) !== link) return;
 
-    const [duplicate] = [...peersByLink].find(([, peer]) => peer.peerId === peerId) ?? [];
+    const duplicate = getPeerLinks(peerId).at(-1);
     if (duplicate && activateLink(peerId, duplicate)) return;
     activeLinksByPeerId.delete(peerId);
     emitEvent({ type: 'peerLost', peerId });
