@@ -38,6 +38,7 @@ describeScreen(
     await captureState('beacon-saving');
 
     await phone.getByRole('button', { name: 'Hold for controls' }).click(LONG_PRESS);
+    await phone.getByRole('button', { name: 'Hold to stop' }).waitFor();
   },
 );
 
@@ -54,6 +55,7 @@ describeScreen(
     await captureState('beacon-refused');
 
     await phone.getByRole('button', { name: 'Hold for controls' }).click(LONG_PRESS);
+    await phone.getByRole('button', { name: 'Hold to stop' }).waitFor();
   },
 );
 

@@ -50,7 +50,7 @@ export const beacon = {
   signalling: 'Signalling',
   nextSignal: 'Next signal in {{time}}',
   flashScreen: 'Flash the whole screen',
-  dimScreen: 'Darken the screen',
+  dimScreen: 'Dark screen',
   holdForControls: 'Hold for controls',
   showQr: 'Show QR',
   running: 'Running: {{outputs}}',

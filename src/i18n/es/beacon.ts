@@ -53,7 +53,7 @@ export const beacon: SpanishTexts['beacon'] = {
   signalling: 'Emitiendo',
   nextSignal: 'Próxima señal en {{time}}',
   flashScreen: 'Usar toda la pantalla',
-  dimScreen: 'Oscurecer la pantalla',
+  dimScreen: 'Pantalla oscura',
   holdForControls: 'Mantén para ver los controles',
   showQr: 'Ver QR',
   running: 'En marcha: {{outputs}}',

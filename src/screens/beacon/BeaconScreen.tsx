@@ -1,8 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Radio from 'lucide-react-native/icons/radio';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
@@ -16,21 +16,10 @@ import { SafeOfferSheet } from '../shared/SafeOfferSheet';
 import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 import { BeaconDashboard } from './BeaconDashboard';
+import { useSignalScreenWhen } from './useSignalScreenWhen';
 
 function returnHome(): void {
   router.dismissTo('/');
-}
-
-/** Navigates to `/beacon-signal` when `isNeeded` becomes true while this screen is focused. */
-function useSignalScreenWhen(isNeeded: boolean): void {
-  const isFocused = useIsFocused();
-  const openSignalScreen = useEffectEvent(() => {
-    if (isFocused) router.navigate('/beacon-signal');
-  });
-
-  useEffect(() => {
-    if (isNeeded) openSignalScreen();
-  }, [isNeeded]);
 }
 
 export function BeaconScreen(): ReactNode {

@@ -7,6 +7,7 @@ import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { describeRunningOutputs } from '../../services/beacon/runningOutputs';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { useAgeText } from '../shared/useAgeText';
 import { useOpenRevision } from '../shared/useOpenRevision';
 import { useReplies } from '../shared/useReplies';
@@ -37,6 +38,9 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const replyAge = useAgeText(reply?.createdAtSteadyMs ?? null);
   const problem = useBeaconProblems(plan).find(({ id }) => id !== 'screen-light');
   const batterySummary = useBatterySummary();
+  const { isTextLarge } = useTheme();
+  // At a large text size the countdown and the battery level take its height.
+  const hasRunningText = !(isTextLarge && plan.isPowerSavingEnabled);
 
   return (
     <Column gap="xs">
@@ -55,7 +59,9 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
         </Text>
       )}
       <Text variant="detail" tone="secondary" align="center">
-        {[runningText, plan.isPowerSavingEnabled && batterySummary].filter(Boolean).join('\n')}
+        {[hasRunningText && runningText, plan.isPowerSavingEnabled && batterySummary]
+          .filter(Boolean)
+          .join('\n')}
       </Text>
     </Column>
   );
