@@ -189,6 +189,20 @@ describe('a reset of the Bluetooth stack', () => {
     expect(first.getPeerIds()).toEqual([]);
   });
 
+  it('cancels the pending attempt', async () => {
+    const network = createBluetoothNetwork();
+    const [first, second] = await network.addPair(ANDROID);
+    [first, second].forEach(({ faults }) => faults.add('missing-connection-callback'));
+    await network.setInRange(first, second);
+    const attemptIds = first.radio.getLinkIds();
+    const closeLink = jest.spyOn(first.radio, 'closeLink');
+
+    first.device.setState({ isBluetoothOn: false });
+    await advanceSeconds(0);
+
+    expect(closeLink.mock.calls).toEqual([attemptIds]);
+  });
+
   it('is followed by a new link', async () => {
     const { first, second } = await createLinkedPair(ANDROID);
 

@@ -14,7 +14,7 @@ export interface Reconnections {
   takeReconnection: (deviceId: string) => string | undefined;
   /** Forgets the attempt, if any, that opened or failed as `linkId`. */
   settleReconnection: (linkId: string) => void;
-  clearReconnections: () => void;
+  cancelReconnections: () => void;
 }
 
 interface Dependencies {
@@ -59,6 +59,6 @@ export function createReconnections({ radio, timers }: Dependencies): Reconnecti
         if (attempt.linkId === linkId) takeReconnection(deviceId);
       }
     },
-    clearReconnections: () => [...attemptsByDeviceId.keys()].forEach(takeReconnection),
+    cancelReconnections: () => [...attemptsByDeviceId.keys()].forEach(cancelReconnection),
   };
 }

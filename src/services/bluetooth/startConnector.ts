@@ -163,7 +163,9 @@ export function startConnector(dependencies: Dependencies): Connector {
     stopConnector: () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       cancelTimer?.();
-      reconnections.clearReconnections();
+      // Events are asynchronous, so the radio may have restarted before these attempts began.
+      if (attempt) radio.closeLink(attempt.linkId);
+      reconnections.cancelReconnections();
     },
   };
 }
