@@ -12,7 +12,7 @@ import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 /** Leaves the CPR instruction and count in view at 200% text on a 568 pt screen. Longer text scrolls. */
-const MAX_HEIGHT_RATIO = 0.24;
+const MAX_HEIGHT_RATIOS = { normal: 0.24, largeText: 0.2 };
 const STRIPE_HEIGHT = 10;
 const STRIPE_WIDTH = 14;
 
@@ -47,6 +47,7 @@ export function EmergencyBanner({ children, onOpen, onDismiss }: Props): ReactNo
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const { height } = useWindowDimensions();
+  const maxHeight = height * (isTextLarge ? MAX_HEIGHT_RATIOS.largeText : MAX_HEIGHT_RATIOS.normal);
   return (
     <View testID="emergency-banner">
       <SlideIn>
@@ -56,8 +57,8 @@ export function EmergencyBanner({ children, onOpen, onDismiss }: Props): ReactNo
             <ScrollView
               persistentScrollbar
               indicatorStyle="black"
-              style={[styles.scrollView, { maxHeight: height * MAX_HEIGHT_RATIO }]}
-              contentContainerStyle={styles.content}
+              style={[styles.scrollView, { maxHeight }]}
+              contentContainerStyle={[styles.content, isTextLarge && styles.largeTextContent]}
             >
               {children}
             </ScrollView>
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: spacing.xs },
   scrollView: { flex: 1 },
   content: { paddingVertical: spacing.sm, paddingStart: spacing.md - 2 },
+  largeTextContent: { paddingTop: spacing.none },
   controls: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',

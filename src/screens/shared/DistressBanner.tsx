@@ -47,7 +47,7 @@ export function DistressBanner({ alert, onOpen }: { alert: DistressAlert; onOpen
       <Text variant={isCompact ? 'title' : 'headline'} tone="onFill" maxLineCount={isCompact ? 1 : 2}>
         {text}
       </Text>
-      <Text variant={isCompact ? 'detail' : 'body'} weight="bold" tone="onFill">
+      <Text variant={isCompact ? 'caption' : 'body'} weight="bold" tone="onFill">
         {distance}
       </Text>
       {detailLines.map((line) => (
