@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useIsRightToLeft } from './Direction';
 import { Icon } from './Icon';
 import { listRowStyles } from './ListRow';
 import { Text } from './Text';
@@ -20,14 +21,15 @@ interface Props extends Pick<ComponentProps<typeof Touchable>, 'label' | 'onPres
   onDelete: () => void;
 }
 
-/** A full-width list row. A swipe to the left reveals Delete, which is also a screen-reader action. */
+/** A full-width list row. A swipe towards the start of the line reveals Delete, which is also a screen-reader action. */
 export function SwipeableRow({ itemId, label, onPress, onDelete, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge, playHaptic } = useTheme();
   const actionWidth = isTextLarge ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH;
-  const { gesture, progress, isRevealed } = useSwipeToReveal(itemId, actionWidth);
+  const revealOffsetX = useIsRightToLeft() ? actionWidth : -actionWidth;
+  const { gesture, progress, isRevealed } = useSwipeToReveal(itemId, revealOffsetX);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -progress.get() * actionWidth }],
+    transform: [{ translateX: progress.get() * revealOffsetX }],
   }));
 
   function deleteItem(): void {
@@ -49,7 +51,7 @@ export function SwipeableRow({ itemId, label, onPress, onDelete, children }: Pro
           </Text>
         </Touchable>
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <Animated.View style={[styles.content, animatedStyle]}>
           <Touchable
             label={label}
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
   action: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    end: 0,
     bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,17 +11,17 @@ const PROJECTION_SECONDS = 0.1;
 
 interface SwipeToReveal {
   gesture: ComposedGesture;
-  /** The revealed fraction of `revealWidth`, from 0 to 1. */
+  /** The revealed fraction of `revealOffsetX`, from 0 to 1. */
   progress: SharedValue<number>;
   /** True from the start of a swipe until the row has closed again. */
   isRevealed: boolean;
 }
 
 /**
- * Drags a row to the left on the UI thread, and closes it on a tap. A list recycles rows, so the row
+ * Drags a row by up to `revealOffsetX` on the UI thread, and closes it on a tap. A list recycles rows, so the row
  * resets when `itemId` changes.
  */
-export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToReveal {
+export function useSwipeToReveal(itemId: string, revealOffsetX: number): SwipeToReveal {
   const duration = useTheme().isMotionReduced ? 0 : motionDurationsMs.transition;
   const progress = useSharedValue(0);
   const startProgress = useSharedValue(0);
@@ -42,19 +42,23 @@ export function useSwipeToReveal(itemId: string, revealWidth: number): SwipeToRe
 
   const swipe = Gesture.Pan()
     .withTestId(`swipe-${itemId}`)
-    // A closed row leaves a swipe to the right to the back gesture.
-    .activeOffsetX(isRevealed ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE)
+    // A closed row leaves a swipe in the other direction to the back gesture.
+    .activeOffsetX(
+      isRevealed
+        ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]
+        : Math.sign(revealOffsetX) * ACTIVATION_DISTANCE,
+    )
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
       startProgress.set(progress.get());
       scheduleOnRN(setRevealedItemId, itemId);
     })
     .onUpdate(({ translationX }) => {
-      progress.set(clamp(startProgress.get() - translationX / revealWidth, 0, 1));
+      progress.set(clamp(startProgress.get() + translationX / revealOffsetX, 0, 1));
     })
     .onEnd(({ translationX, velocityX }) => {
       const projectedTranslationX = translationX + velocityX * PROJECTION_SECONDS;
-      if (startProgress.get() - projectedTranslationX / revealWidth < 0.5) closeRow();
+      if (startProgress.get() + projectedTranslationX / revealOffsetX < 0.5) closeRow();
       else progress.set(withTiming(1, { duration }));
     });
 

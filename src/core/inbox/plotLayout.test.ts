@@ -10,6 +10,7 @@ import {
   PLOT_RANGES_METERS,
   projectEntries,
   selectLabelledMarks,
+  thinMarks,
 } from './plotLayout';
 
 const DEGREES_PER_METER = 1 / 111_319.5;
@@ -85,4 +86,10 @@ it('omits a label that would overlap an earlier one', () => {
   const labelledMarks = selectLabelledMarks(marks, { width: 56, height: 14, maxCount: 40 });
 
   expect(labelledMarks.map(({ entry }) => entry.id)).toEqual(['id-0', 'id-2']);
+});
+
+it('keeps the first of two marks in one cell', () => {
+  const marks = getMarks({ east: 100 }, { east: 120 }, { north: 100 });
+
+  expect(thinMarks(marks, 10).map(({ entry }) => entry.id)).toEqual(['id-0', 'id-2']);
 });

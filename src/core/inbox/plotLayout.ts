@@ -10,6 +10,9 @@ export const PLOT_RANGES_METERS = [
 /** The initial range leaves out the farthest tenth, so that one distant entry does not hide all others. */
 const INITIAL_COVERAGE_RATIO = 0.9;
 
+/** Greater than the number of cells across a plot. */
+const CELL_KEY_STRIDE = 1000;
+
 export interface PlotPoint extends Offset {
   entry: InboxEntry;
 }
@@ -86,6 +89,17 @@ export function findNearestMark(
     nearestDistance = distance;
   }
   return nearestMark;
+}
+
+/** Keeps the first mark in each square of `cellSize`, which bounds the cost of drawing any number of entries. */
+export function thinMarks(marks: readonly PlotMark[], cellSize: number): PlotMark[] {
+  const cellKeys = new Set<number>();
+  return marks.filter(({ x, y }) => {
+    const cellKey = Math.round(x / cellSize) * CELL_KEY_STRIDE + Math.round(y / cellSize);
+    if (cellKeys.has(cellKey)) return false;
+    cellKeys.add(cellKey);
+    return true;
+  });
 }
 
 interface LabelBox {

@@ -26,7 +26,7 @@ interface SectionItem {
 type ListItem = SectionItem | InboxEntry;
 
 /** About one screenful. FlashList's default of 2 fills the screen in several render and layout passes. */
-const FIRST_RENDER = { initialDrawBatchSize: 7 };
+const FIRST_RENDER = { initialDrawBatchSize: 6 };
 
 function createSection(
   sectionId: SectionItem['sectionId'],
@@ -92,6 +92,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
   return (
     <>
       <FlashList
+        testID="inbox-list"
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}

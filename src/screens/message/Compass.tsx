@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatBearing } from '../../core/geo/direction';
 import type { DistanceDescription } from '../../i18n/describeDistance';
 import { joinDetails } from '../../i18n/joinDetails';
+import { Direction } from '../../ui/Direction';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -46,17 +47,19 @@ export function Compass({ position, hasDirection, text, caveats }: DistanceDescr
         </Text>
       ))}
       <View accessible role="img" aria-label={text}>
-        <CompassDial
-          size={isCompact ? COMPACT_DIAL_SIZE : DIAL_SIZE}
-          dialDegrees={dialDegrees}
-          arrowDegrees={arrowDegrees}
-          hasArrow={hasDirection}
-        >
-          <Text variant={distance.length <= MAX_LARGE_DISTANCE_LENGTH ? largeVariant : smallVariant}>
-            {distance}
-          </Text>
-          {isDirectionInside && direction}
-        </CompassDial>
+        <Direction direction="ltr">
+          <CompassDial
+            size={isCompact ? COMPACT_DIAL_SIZE : DIAL_SIZE}
+            dialDegrees={dialDegrees}
+            arrowDegrees={arrowDegrees}
+            hasArrow={hasDirection}
+          >
+            <Text variant={distance.length <= MAX_LARGE_DISTANCE_LENGTH ? largeVariant : smallVariant}>
+              {distance}
+            </Text>
+            {isDirectionInside && direction}
+          </CompassDial>
+        </Direction>
       </View>
       {!isDirectionInside && direction}
       {(!hasDirection || !hasHeading) && (

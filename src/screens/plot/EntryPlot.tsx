@@ -16,6 +16,7 @@ import {
 } from '../../core/inbox/plotLayout';
 import type { InboxEntry } from '../../core/message/message';
 import { SECOND_MS } from '../../core/time';
+import { Direction } from '../../ui/Direction';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -67,16 +68,18 @@ export function EntryPlot({ entries, origin }: Props): ReactNode {
   return (
     <Column gap="sm">
       <Column align="center">
-        <GestureDetector gesture={tap} touchAction="pan-y">
-          <View accessible role="img" aria-label={t('inbox.plot.label')} collapsable={false}>
-            <PlotDrawing
-              size={size}
-              rangeMeters={rangeMeters}
-              marks={marks}
-              ownAccuracyMeters={ownAccuracyMeters}
-            />
-          </View>
-        </GestureDetector>
+        <Direction direction="ltr">
+          <GestureDetector gesture={tap}>
+            <View accessible role="img" aria-label={t('inbox.plot.label')} collapsable={false}>
+              <PlotDrawing
+                size={size}
+                rangeMeters={rangeMeters}
+                marks={marks}
+                ownAccuracyMeters={ownAccuracyMeters}
+              />
+            </View>
+          </GestureDetector>
+        </Direction>
       </Column>
       <Row gap="sm" justify="between">
         <IconButton

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { getEntryReference } from '../../core/inbox/entryStatus';
-import { getLabelY, type PlotMark, selectLabelledMarks } from '../../core/inbox/plotLayout';
+import { getLabelY, type PlotMark, selectLabelledMarks, thinMarks } from '../../core/inbox/plotLayout';
 import { useTheme } from '../../ui/theme';
 import { colors, fontFamilies } from '../../ui/tokens';
 import { useFormatter } from '../shared/useFormatter';
@@ -10,13 +10,12 @@ import { useFormatter } from '../shared/useFormatter';
 /** Between the outer ring and the edge of the drawing. */
 export const PLOT_MARGIN = 22;
 const MARK_RADIUS = 6;
-/** Smaller marks keep a crowded plot legible. */
-const CROWDED_MARK_RADIUS = 3;
-const CROWDED_MARK_COUNT = 100;
+/** Above this count, overlapping marks are drawn as one, and only this many get an accuracy circle. */
+const CROWDED_MARK_COUNT = 60;
 const EDGE_MARK_LENGTH = 10;
 const FONT_SIZE = 11;
 const BASELINE_OFFSET = 4;
-const LABEL_BOX = { width: 56, height: 14, maxCount: 40 };
+const LABEL_BOX = { width: 56, height: 14, maxCount: 20 };
 
 function getCirclePath(x: number, y: number, radius: number): string {
   return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
@@ -27,16 +26,16 @@ function createPaths(
   marks: readonly PlotMark[],
   radius: number,
 ): Record<'accuracy' | 'fresh' | 'stale' | 'edge', string> {
-  const markRadius = marks.length > CROWDED_MARK_COUNT ? CROWDED_MARK_RADIUS : MARK_RADIUS;
   const edgeScale = EDGE_MARK_LENGTH / radius;
   const paths = { accuracy: '', fresh: '', stale: '', edge: '' };
-  for (const { x, y, accuracyRadius, isClamped, isStale } of marks) {
+  for (const [index, { x, y, accuracyRadius, isClamped, isStale }] of marks.entries()) {
     if (isClamped) {
       paths.edge += `M${x} ${y}l${Math.round(x * edgeScale)} ${Math.round(y * edgeScale)}`;
       continue;
     }
-    if (accuracyRadius > markRadius) paths.accuracy += getCirclePath(x, y, accuracyRadius);
-    paths[isStale ? 'stale' : 'fresh'] += getCirclePath(x, y, markRadius);
+    if (accuracyRadius > MARK_RADIUS && index < CROWDED_MARK_COUNT)
+      paths.accuracy += getCirclePath(x, y, accuracyRadius);
+    paths[isStale ? 'stale' : 'fresh'] += getCirclePath(x, y, MARK_RADIUS);
   }
   return paths;
 }
@@ -75,7 +74,8 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
   const { accentColor } = useTheme();
   const { formatDistance } = useFormatter();
   const radius = size / 2 - PLOT_MARGIN;
-  const paths = createPaths(marks, radius);
+  const drawnMarks = marks.length > CROWDED_MARK_COUNT ? thinMarks(marks, 3 * MARK_RADIUS) : marks;
+  const paths = createPaths(drawnMarks, radius);
 
   return (
     <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
@@ -83,15 +83,12 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
       <Circle r={radius / 2} fill="none" stroke={colors.border} />
       <Path d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} stroke={colors.divider} />
       <PlotLabel x={0} y={-radius - LABEL_BOX.height} text={t('message.northLetter')} color={colors.text} />
-      {[1, 0.5].map((ratio) => (
-        <PlotLabel
-          key={ratio}
-          x={0}
-          y={radius * ratio + FONT_SIZE + 4}
-          text={formatDistance(rangeMeters * ratio)}
-          color={colors.secondaryText}
-        />
-      ))}
+      <PlotLabel
+        x={0}
+        y={radius + LABEL_BOX.height}
+        text={formatDistance(rangeMeters)}
+        color={colors.secondaryText}
+      />
       <Path
         d={paths.accuracy}
         fill={accentColor}
@@ -102,7 +99,7 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
       <Path d={paths.stale} fill={colors.background} stroke={accentColor} strokeWidth={2} />
       <Path d={paths.fresh} fill={accentColor} stroke={colors.background} />
       <Path d={paths.edge} stroke={accentColor} strokeWidth={3} strokeLinecap="round" />
-      {selectLabelledMarks(marks, LABEL_BOX).map((mark) => (
+      {selectLabelledMarks(drawnMarks, LABEL_BOX).map((mark) => (
         <PlotLabel
           key={mark.entry.id}
           x={mark.x}
