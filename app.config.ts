@@ -1,11 +1,18 @@
+// Expo compiles only this file, so the TypeScript modules that it imports need a loader.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import englishLocale from './assets/locales/en.json';
 import packageJson from './package.json';
+import { getLocale, type Language, LANGUAGES } from './src/i18n/locales';
+import type englishTexts from './src/i18n/texts/en.json';
 
 const APPLICATION_ID = 'app.sosbeacon';
 const BLACK = '#000000';
-const LANGUAGES = ['en', 'ja', 'es'];
-const purposeStrings = englishLocale.ios;
+
+function getPurposeStrings(language: Language): typeof englishTexts.permissionPrompts {
+  return (getLocale(language).loadTexts() as typeof englishTexts).permissionPrompts;
+}
+
+const purposeStrings = getPurposeStrings('en');
 
 const config: ExpoConfig = {
   name: 'SOS Beacon',
@@ -18,8 +25,7 @@ const config: ExpoConfig = {
   backgroundColor: BLACK,
   primaryColor: '#FF6A1A',
   icon: './assets/images/icon.png',
-  // The Japanese and Spanish purpose strings are machine-translated.
-  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`])),
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: getPurposeStrings(language) }])),
 
   ios: {
     bundleIdentifier: APPLICATION_ID,

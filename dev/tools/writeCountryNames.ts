@@ -1,6 +1,7 @@
 // Writes the Unicode CLDR country names of each app language from Node's ICU, because Hermes has no `Intl.DisplayNames`.
-import { readdirSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { getAllCountries } from 'countries-and-timezones';
+import { LANGUAGES } from '../../src/i18n/locales';
 
 const I18N_DIRECTORY = 'src/i18n';
 /** Ascension, Tristan da Cunha and Kosovo have telephone networks but no assigned ISO 3166-1 code. */
@@ -21,8 +22,5 @@ function serializeNames(language: string): string {
     .join('|');
 }
 
-const languages = readdirSync(I18N_DIRECTORY, { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map((entry) => entry.name);
-const namesByLanguage = Object.fromEntries(languages.map((language) => [language, serializeNames(language)]));
+const namesByLanguage = Object.fromEntries(LANGUAGES.map((language) => [language, serializeNames(language)]));
 writeFileSync(`${I18N_DIRECTORY}/countryNames.json`, `${JSON.stringify(namesByLanguage, null, 2)}\n`);

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { en } from './en';
+import type englishTexts from './texts/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     nsSeparator: false;
-    resources: { translation: typeof en };
+    resources: { translation: typeof englishTexts };
   }
 }
 

@@ -1,12 +1,10 @@
 import { REGION_TABLE } from '../core/emergency/regionTable';
 import { getCountryName, searchCountries } from './countries';
 import countryNames from './countryNames.json';
-import { createI18n } from './createI18n';
+import { LANGUAGES } from './locales';
 
 it('has names for each language of the app', () => {
-  const languages = Object.keys(createI18n('en').options.resources);
-
-  expect(Object.keys(countryNames).sort()).toEqual(languages.sort());
+  expect(Object.keys(countryNames).sort()).toEqual([...LANGUAGES].sort());
 });
 
 it.each(Object.keys(countryNames))('names each country of the number table in %s', (language) => {

@@ -2,16 +2,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TEMPLATE_TEXTS } from '../core/message/templates';
 import { createI18n } from './createI18n';
-import { en } from './en';
-import { es } from './es';
-import { ja } from './ja';
+import { getLocale, LANGUAGES } from './locales';
+import en from './texts/en.json';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
-const LOCALES_DIRECTORY = path.join(__dirname, '../../assets/locales');
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /\{\{.*?\}\}/g;
 /** Names, abbreviations and unit symbols, which a translation may keep. */
-const INVARIANT_WORDS = /\b(SOS Beacon|SOS|QR|Pro|Morse|Tempo|BPM|Hz|km|ft|mi|m|s|N)\b/g;
+const INVARIANT_WORDS =
+  /\b(SOS Beacon|SOS|QR|Pro|Morse|Tempo|Bluetooth|Wi-Fi|GPS|GPX|SMS|MGRS|CPR|BPM|Hz|km|ft|mi|m|s|N)\b/g;
+/** A language in Latin script may share a short text, such as "Text" or "Name", with English. */
+const MAX_LOANWORD_COUNT = 2;
 
 /** Returns the texts by their dotted key. */
 function flattenTexts(texts: object, prefix = ''): Record<string, string> {
@@ -23,23 +24,20 @@ function flattenTexts(texts: object, prefix = ''): Record<string, string> {
   return Object.fromEntries(entries);
 }
 
-/** Includes the iOS permission texts, which are outside the bundle. */
-function loadAllTexts(language: string, texts: object) {
-  const permissionTexts = JSON.parse(readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8'));
-  return flattenTexts({ ...texts, permissionTexts });
-}
-
 const removePluralSuffix = (key: string) => key.replace(PLURAL_SUFFIX, '');
 const getKeyStems = (texts: object) => [...new Set(Object.keys(texts).map(removePluralSuffix))].sort();
 const getPlaceholders = (text: string) => (text.match(PLACEHOLDER) ?? []).sort();
-const hasWords = (text: string) => /\p{L}/u.test(text.replace(PLACEHOLDER, '').replace(INVARIANT_WORDS, ''));
+const countWords = (text: string) =>
+  text
+    .replace(PLACEHOLDER, '')
+    .replace(INVARIANT_WORDS, '')
+    .match(/[\p{L}\p{M}]+/gu)?.length ?? 0;
 
-const englishTexts = loadAllTexts('en', en);
-const japaneseTexts = loadAllTexts('ja', ja);
-const TRANSLATIONS = [
-  { language: 'ja', texts: japaneseTexts },
-  { language: 'es', texts: loadAllTexts('es', es) },
-];
+const englishTexts = flattenTexts(en);
+const TRANSLATIONS = LANGUAGES.filter((language) => language !== 'en').map((language) => ({
+  language,
+  texts: flattenTexts(getLocale(language).loadTexts()),
+}));
 
 /** A plural form that English lacks corresponds to its `other`. */
 function getEnglishText(key: string) {
@@ -59,10 +57,14 @@ describe.each(TRANSLATIONS)('the $language texts', ({ texts }) => {
     expect(actual).toEqual(keys.map((key) => [key, getPlaceholders(getEnglishText(key))]));
   });
 
-  it('are neither blank nor left in English', () => {
-    const untranslatedKeys = Object.entries(texts)
-      .filter(([key, text]) => text.trim() === '' || (text === getEnglishText(key) && hasWords(text)))
-      .map(([key]) => key);
+  it('are not blank', () => {
+    expect(Object.keys(texts).filter((key) => texts[key].trim() === '')).toEqual([]);
+  });
+
+  it('contain no English sentence', () => {
+    const untranslatedKeys = Object.keys(texts).filter(
+      (key) => texts[key] === getEnglishText(key) && countWords(texts[key]) > MAX_LOANWORD_COUNT,
+    );
 
     expect(untranslatedKeys).toEqual([]);
   });
@@ -83,10 +85,12 @@ it.each([{ language: 'en', texts: englishTexts }, ...TRANSLATIONS])(
   },
 );
 
-it('writes every Japanese text with words in Japanese script', () => {
-  const latinOnlyKeys = Object.entries(japaneseTexts)
-    .filter(([, text]) => hasWords(text) && !/[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u.test(text))
-    .map(([key]) => key);
+const NON_LATIN_TRANSLATIONS = TRANSLATIONS.filter(({ language }) => getLocale(language).script !== 'Latn');
+
+it.each(NON_LATIN_TRANSLATIONS)('writes every $language text with words in its own script', ({ texts }) => {
+  const latinOnlyKeys = Object.keys(texts).filter(
+    (key) => countWords(texts[key]) > 0 && !/(?!\p{sc=Latin})\p{L}/u.test(texts[key]),
+  );
 
   expect(latinOnlyKeys).toEqual([]);
 });
@@ -113,7 +117,9 @@ function findKeyPatterns(source: string) {
 it('has no English key that the source does not use', () => {
   const usedKeyPattern = new RegExp(`^(${readSourceFiles().flatMap(findKeyPatterns).join('|')})$`);
 
-  const unusedKeys = getKeyStems(flattenTexts(en)).filter((key) => !usedKeyPattern.test(key));
+  const unusedKeys = getKeyStems(englishTexts).filter(
+    (key) => !usedKeyPattern.test(key) && !key.startsWith('permissionPrompts.'),
+  );
 
   expect(unusedKeys).toEqual([]);
 });

@@ -9,7 +9,7 @@ const IPHONE_WITHOUT_WIFI = { ...IPHONE, isWifiOn: false };
 async function sendSosAlongChain([phoneA, , phoneC]) {
   await renderApp('/', phoneA);
   await pressControl('Send');
-  await pressControl('Send to nearby phones');
+  await pressControl('Send by mesh');
   await advanceTime(3000);
   return phoneC;
 }

@@ -7,7 +7,7 @@ it('makes one inbox entry from 60 s of repeats', async () => {
   await renderApp('/send', phoneA);
   const sentPackets = recordPacketsSentBy(phoneA);
 
-  await pressControl('Send to nearby phones');
+  await pressControl('Send by mesh');
   await advanceTime(61_000);
 
   expect(sentPackets).toHaveLength(7);

@@ -8,7 +8,7 @@ it('decodes the exact text that another phone played', async () => {
   const sendingPhone = await renderApp('/send', createPhone({ isPro: true }));
   await typeText('Your message', 'HELP AT CAMP 2');
   await pressControl('Acoustic', 'radio');
-  await pressControl('Play as sound');
+  await pressControl('Play the message');
   const receivingPhone = await renderApp('/receive?tab=acoustic');
 
   await applyChange(() => playIntoMicrophone(receivingPhone, getLastPlayedClip(sendingPhone)));

@@ -60,7 +60,7 @@ it('exchanges a QR message', async () => {
 it('exchanges an acoustic message', async () => {
   const sendingPhone = await renderApp('/send', createPhone(AIRPLANE_MODE));
   await pressControl('Acoustic', 'radio');
-  await pressControl('Play as sound');
+  await pressControl('Play the message');
   const listeningPhone = await renderApp('/receive?tab=acoustic', createPhone(AIRPLANE_MODE));
 
   await applyChange(() => playIntoMicrophone(listeningPhone, getLastPlayedClip(sendingPhone)));
@@ -71,7 +71,7 @@ it('exchanges an acoustic message', async () => {
 it('delivers by mesh once the short-range radios are turned back on', async () => {
   const [phoneA, phoneB] = createPhones(2, AIRPLANE_MODE);
   await renderApp('/send', phoneA);
-  await pressControl('Send to nearby phones');
+  await pressControl('Send by mesh');
 
   await applyChange(() =>
     [phoneA, phoneB].forEach(({ device }) => device.setState({ isWifiOn: true, isBluetoothOn: true })),

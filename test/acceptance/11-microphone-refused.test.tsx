@@ -12,7 +12,7 @@ async function openAcousticTabAndRefuse() {
 it('explains why the microphone is needed', async () => {
   await openAcousticTabAndRefuse();
 
-  expect(screen.getByText(/^Allow the microphone to receive messages sent as sound/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Allow the microphone to receive Acoustic messages/)).toBeOnTheScreen();
 });
 
 it('links to the system settings', async () => {

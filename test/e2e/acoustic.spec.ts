@@ -9,7 +9,7 @@ const TRANSMISSION_TIMEOUT = { timeout: 45_000 };
 async function playText(phone: Phone) {
   await phone.getByLabel('Your message').fill(TEXT);
   await phone.getByRole('radio', { name: 'Acoustic' }).click();
-  await phone.getByRole('button', { name: 'Play as sound' }).click();
+  await phone.getByRole('button', { name: 'Play the message' }).click();
   await phone.getByRole('switch', { name: 'Repeat until stopped' }).click();
 }
 

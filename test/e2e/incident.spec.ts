@@ -9,7 +9,7 @@ test('C, two links away, lists one correct entry while A revises, restarts and s
 
   async function sendTemplate(name: string) {
     await A.getByRole('radio', { name }).click();
-    await A.getByRole('button', { name: 'Send to nearby phones' }).click();
+    await A.getByRole('button', { name: 'Send by mesh' }).click();
   }
 
   await A.getByRole('button', { name: /^Send,/ }).click();

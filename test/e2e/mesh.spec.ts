@@ -5,7 +5,7 @@ test('an SOS from A reaches the inbox of C through B, from a fresh install', asy
   for (const phone of [A, B, C]) await phone.getByRole('button', { name: 'I understand' }).click();
 
   await A.getByRole('button', { name: 'Send' }).click();
-  await A.getByRole('button', { name: 'Send to nearby phones' }).click();
+  await A.getByRole('button', { name: 'Send by mesh' }).click();
   await C.getByRole('button', { name: /^Inbox/ }).click();
 
   await expect(C.getByRole('button', { name: /^SOS – need help.*1 hop/ })).toBeVisible();
@@ -23,7 +23,7 @@ test('an SOS crosses a locked Android phone and alerts a locked iPhone', async (
   }
 
   await A.getByRole('button', { name: 'Send' }).click();
-  await A.getByRole('button', { name: 'Send to nearby phones' }).click();
+  await A.getByRole('button', { name: 'Send by mesh' }).click();
 
   await expect(page.getByRole('region', { name: 'Hardware of phone C' })).toContainText('SOS – need help');
 });

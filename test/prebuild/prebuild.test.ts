@@ -1,3 +1,4 @@
+import { getLocale, LANGUAGES } from '../../src/i18n/locales';
 import { findCaptures } from './findCaptures';
 import { prebuildProject } from './prebuildProject';
 
@@ -160,12 +161,12 @@ describe('iOS', () => {
   });
 
   it.each(PURPOSE_STRING_KEYS)('replaces the library default of %s', (key) => {
-    const englishStrings = JSON.parse(project.readFile('assets/locales/en.json')).ios;
+    const englishStrings = getLocale('en').loadTexts().permissionPrompts;
 
     expect(getPlistStrings(key)).toEqual([englishStrings[key]]);
   });
 
-  it.each(['en', 'ja', 'es'])('localises every purpose string in %s', (language) => {
+  it.each(LANGUAGES)('localises every purpose string in %s', (language) => {
     const strings = project.readFile(`ios/SOSBeacon/Supporting/${language}.lproj/InfoPlist.strings`);
 
     expect(findCaptures(strings, /^(\w+) = ".+";$/gm)).toEqual(PURPOSE_STRING_KEYS);

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'];
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'src/i18n'];
 
 /** Generates `android/` and `ios/` in a temporary copy of the project. Needs no SDK and no network. */
 export function prebuildProject() {

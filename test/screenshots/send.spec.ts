@@ -20,7 +20,7 @@ describeScreen(
     await captureState('send-details');
     await phone.getByRole('button', { name: 'Done' }).click();
 
-    await phone.getByRole('button', { name: 'Send to nearby phones' }).click();
+    await phone.getByRole('button', { name: 'Send by mesh' }).click();
     await captureState('sending-alone');
 
     const peer = await openPhone({ phoneId: 'B' });
@@ -57,10 +57,10 @@ describeScreen(
     await captureState('send-free-text-error');
 
     await phone.getByRole('radio', { name: 'Injured' }).click();
-    await phone.getByText('Sound carries your message').scrollIntoViewIfNeeded();
+    await phone.getByText('Acoustic plays your message').scrollIntoViewIfNeeded();
     await captureState('send-acoustic');
 
-    await phone.getByRole('button', { name: 'Play as sound' }).click();
+    await phone.getByRole('button', { name: 'Play the message' }).click();
     await phone.getByRole('switch', { name: 'Repeat until stopped' }).click();
     await captureState('send-sound');
 

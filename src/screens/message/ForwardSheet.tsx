@@ -37,9 +37,9 @@ function getAcousticOption(t: Translate, entry: InboxEntry): ChannelOption {
 
 export function ForwardSheet({ entry, onClose }: { entry: InboxEntry; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { ports, sender } = useServices();
+  const { sender } = useServices();
   const options: Record<Channel, ChannelOption> = {
-    mesh: { isAvailable: true, detail: t(`message.forward.mesh.${ports.platform}`) },
+    mesh: { isAvailable: true, detail: t('message.forward.mesh') },
     acoustic: getAcousticOption(t, entry),
     qr: { isAvailable: true, detail: t('message.forward.qr') },
   };

@@ -249,8 +249,8 @@ describe('passing on', () => {
   });
 
   it.each([
-    [{ text: '滑落' }, /Sound cannot carry the character 滑/],
-    [{ text: 'x'.repeat(33) }, /Too long for sound, which carries 32 characters/],
+    [{ text: '滑落' }, /Acoustic cannot carry the character 滑/],
+    [{ text: 'x'.repeat(33) }, /Too long for Acoustic, which carries 32 characters/],
   ])('explains the limit of sound for %j', async (fields, expectedText) => {
     await renderMessage(fields);
 

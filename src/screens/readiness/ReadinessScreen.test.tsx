@@ -41,7 +41,7 @@ it('requests the exemption from the permission reset on Android', async () => {
 
 it.each([
   ['camera', 'Camera'],
-  ['nearby', 'Nearby phones'],
+  ['nearby', 'Bluetooth access'],
 ])('opens the system settings for a refused %s permission', async (name, title) => {
   const phone = createPhone();
   setFakePermission(phone.device, name, 'refused');

@@ -18,7 +18,7 @@ async function openSend(options: Parameters<typeof createPhones>[1] = {}) {
 }
 
 async function sendByMesh() {
-  await pressControl('Send to nearby phones');
+  await pressControl('Send by mesh');
   await advanceTime(2000);
 }
 
@@ -183,15 +183,15 @@ describe('free text', () => {
 
     await typeText('Your message', 'At the café');
 
-    expect(screen.getByText(/^Sound cannot carry “é”.*mesh or QR/)).toBeOnTheScreen();
-    expect(getControl('Play as sound')).toBeDisabled();
+    expect(screen.getByText(/^Acoustic cannot carry “é”.*mesh or QR/)).toBeOnTheScreen();
+    expect(getControl('Play the message')).toBeDisabled();
   });
 
   it('asks for text instead of sending an empty message', async () => {
     await openSend({ isPro: true });
     await typeText('Your message', '   ');
 
-    await pressControl('Send to nearby phones');
+    await pressControl('Send by mesh');
 
     expect(screen.getByText('Type something first.')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { advanceTime, pressControl, renderApp } from '../../../test/support/rend
 async function playSos() {
   const phone = await renderApp('/send');
   await pressControl('Acoustic', 'radio');
-  await pressControl('Play as sound');
+  await pressControl('Play the message');
   return phone;
 }
 

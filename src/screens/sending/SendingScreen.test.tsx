@@ -13,7 +13,7 @@ import {
 async function startSending(phoneCount: number, options: Parameters<typeof createPhones>[1] = {}) {
   const phones = createPhones(phoneCount, options);
   await renderApp('/send', phones[0]);
-  await pressControl('Send to nearby phones');
+  await pressControl('Send by mesh');
   await advanceTime(2000);
   return phones;
 }
