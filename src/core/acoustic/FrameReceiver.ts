@@ -1,4 +1,4 @@
-import type { Status } from './status/statusPayload';
+import type { StatusContent } from './status/statusPayload';
 
 interface DecodedFrame {
   type: 'decoded';
@@ -14,7 +14,7 @@ export type LongRangeFrameResult =
 
 export type StatusFrameResult =
   /** `endedAtMs` is on the sample clock. */
-  | { type: 'decoded'; status: Status; endedAtMs: number }
+  | { type: 'decoded'; status: StatusContent; endedAtMs: number }
   /** The frame is kept, and will be added to its next repeat. */
   | { type: 'faint' };
 

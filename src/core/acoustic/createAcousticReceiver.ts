@@ -1,3 +1,4 @@
+import type { TestSignal } from '../phoneTest/testSignal';
 import { createBasicReceiver } from './basic/createBasicReceiver';
 import { BLOCK_DURATION_MS, createDownconverter } from './createDownconverter';
 import { createLevelMeter } from './createLevelMeter';
@@ -5,9 +6,18 @@ import { createTextMatcher, type MatchEvent } from './createTextMatcher';
 import { createTransmissionTracker, type TransmissionEvent } from './createTransmissionTracker';
 import { createLongRangeReceiver } from './longRange/createLongRangeReceiver';
 import { createStatusReceiver } from './status/createStatusReceiver';
+import { STATUS_FRAME_DURATION_MS } from './status/statusFrame';
+import { isTestSignal, type StatusContent } from './status/statusPayload';
 
 /** Progress is rounded to this many steps, which bounds the rate of events. */
 const PROGRESS_STEP_COUNT = 50;
+
+/** The status frame of a phone test. `durationMs` runs from its first tone to this event. */
+export interface TestSignalEvent {
+  type: 'test-signal';
+  signal: TestSignal;
+  durationMs: number;
+}
 
 export type ReceiverEvent =
   /** Ten times a second. `level` is from 0 to 1 on a decibel scale. */
@@ -20,7 +30,8 @@ export type ReceiverEvent =
   | { type: 'failure' }
   /** A status frame did not decode, and will be added to its repeats. */
   | { type: 'faint' }
-  | MatchEvent;
+  | MatchEvent
+  | TestSignalEvent;
 
 export interface AcousticReceiver {
   /** Takes mono samples at any level. The length and the rate, at least 8 kHz, may change between calls. */
@@ -50,6 +61,12 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
     listener({ type: 'message', text: event.text });
   }
 
+  function handleStatusContent(content: StatusContent, endedAtMs: number): void {
+    if (!isTestSignal(content)) return matcher.handleStatus(content, endedAtMs);
+    const durationMs = STATUS_FRAME_DURATION_MS + nowMs - endedAtMs;
+    listener({ type: 'test-signal', signal: content, durationMs });
+  }
+
   function reportProgress(): void {
     const basicProgress = tracker.isBasicFrameRedundant(nowMs) ? null : basicReceiver.getProgress();
     const progress = longRangeReceiver.getProgress() ?? basicProgress ?? statusReceiver.getProgress();
@@ -67,7 +84,7 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
     reportProgress();
     if (longRangeResult) tracker.handleLongRangeResult(longRangeResult, nowMs);
     if (basicResult) tracker.handleBasicResult(basicResult, nowMs);
-    if (statusResult?.type === 'decoded') matcher.handleStatus(statusResult.status, statusResult.endedAtMs);
+    if (statusResult?.type === 'decoded') handleStatusContent(statusResult.status, statusResult.endedAtMs);
     if (statusResult?.type === 'faint') listener({ type: 'faint' });
     if (reportedRatio === null) tracker.checkTimeout(nowMs);
     if (statusReceiver.getProgress() === null) matcher.checkTimeout(nowMs);

@@ -13,8 +13,14 @@ import {
 import { AUTHOR_TTL, MAX_SEQUENCE, MAX_TTL, MIN_REVISION } from './packet';
 import { SHORT_ID_BYTE_COUNT } from './shortId';
 
-/** The first byte of a frame. One CBOR item follows it. */
-const FRAME_TYPES = { packet: 1, summary: 2, acknowledgements: 3, ttlUpdates: 4 } as const;
+/** The first byte of a frame. One CBOR item follows it. The relay ignores `phoneTest`. */
+export const FRAME_TYPES = {
+  packet: 1,
+  summary: 2,
+  acknowledgements: 3,
+  ttlUpdates: 4,
+  phoneTest: 5,
+} as const;
 /** About 770 bytes, so that no frame occupies a slow link for long. */
 const ENTRIES_PER_FRAME = 64;
 

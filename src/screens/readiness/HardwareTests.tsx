@@ -1,12 +1,14 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Mic from 'lucide-react-native/icons/mic';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { createHardwareTester, type HardwareTester } from '../../services/readiness/createHardwareTester';
 import type { HardwareTestId } from '../../services/readiness/hardwareTests';
+import { CardRow } from '../../ui/CardRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -44,6 +46,18 @@ function TestRow({ id, tester }: { id: HardwareTestId; tester: HardwareTester })
   );
 }
 
+function PhoneTestRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CardRow
+      icon={Smartphone}
+      title={t('phoneTest.entryTitle')}
+      detail={t('phoneTest.entryDetail')}
+      onPress={() => router.navigate('/settings/phone-test')}
+    />
+  );
+}
+
 export function HardwareTests(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
@@ -52,13 +66,16 @@ export function HardwareTests(): ReactNode {
   useFocusEffect(useCallback(() => tester.stopTest, [tester]));
 
   return (
-    <Section title={t('readiness.tests.title')} gap="xs">
-      <Text variant="detail" tone="secondary">
-        {t('readiness.tests.body')}
-      </Text>
-      <TestRow id="torch" tester={tester} />
-      <TestRow id="speaker" tester={tester} />
-      <TestRow id="microphone" tester={tester} />
-    </Section>
+    <>
+      <PhoneTestRow />
+      <Section title={t('readiness.tests.title')} gap="xs">
+        <Text variant="detail" tone="secondary">
+          {t('readiness.tests.body')}
+        </Text>
+        <TestRow id="torch" tester={tester} />
+        <TestRow id="speaker" tester={tester} />
+        <TestRow id="microphone" tester={tester} />
+      </Section>
+    </>
   );
 }

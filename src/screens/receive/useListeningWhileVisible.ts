@@ -2,8 +2,8 @@ import { useFocusEffect, usePathname } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useServices } from '../shared/useServices';
 
-/** The calling screen, and those that show what it has received. */
-const LISTENING_PATHNAMES = ['/receive', '/inbox', '/message'];
+/** The calling screens, and those that show what they have received. */
+const LISTENING_PATHNAMES = ['/receive', '/settings/phone-test', '/inbox', '/message'];
 
 /**
  * Opens the microphone when the screen gains focus. It stays open while the user reads an entry above that
@@ -16,15 +16,16 @@ export function useListeningWhileVisible(): void {
   const startIfIdle = useCallback(() => {
     const { status } = acousticListener.store.getState();
     if (status === 'starting' || status === 'listening') return;
+    if (ports.appLifecycle.getStatus() === 'background') return;
     // Listening would silence a running signal, so it then waits for a tap.
     if (audio.store.getState().playbackStatus === null) void acousticListener.startListening();
-  }, [acousticListener, audio]);
+  }, [acousticListener, audio, ports]);
 
   useFocusEffect(startIfIdle);
 
   useEffect(() => {
     if (!isListeningAllowed) return undefined;
-    let isSuspended = false;
+    let isSuspended = ports.appLifecycle.getStatus() === 'background';
     const unsubscribeFromAppStatus = ports.appLifecycle.subscribe((appStatus) => {
       if (appStatus === 'background' && acousticListener.store.getState().status === 'listening') {
         isSuspended = true;

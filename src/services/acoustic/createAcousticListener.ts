@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseAcousticText } from '../../core/acoustic/acousticText';
-import { createAcousticReceiver, type ReceiverEvent } from '../../core/acoustic/createAcousticReceiver';
+import {
+  createAcousticReceiver,
+  type ReceiverEvent,
+  type TestSignalEvent,
+} from '../../core/acoustic/createAcousticReceiver';
 import type { MatchEvent } from '../../core/acoustic/createTextMatcher';
+import { createEmitter, type Emitter } from '../../core/createEmitter';
 import type { InboxDecision } from '../../core/message/inboxRule';
 import { MINUTE_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
@@ -37,6 +42,8 @@ export interface AcousticListener {
   startListening: () => Promise<void>;
   /** Saves `incomingText` first. */
   stopListening: () => void;
+  /** Reports the sounds of a phone test, which are never saved. */
+  subscribeToTestSignals: Emitter<TestSignalEvent>['subscribe'];
   /** Stops listening and discards `incomingText`. */
   resetState: () => void;
 }
@@ -67,6 +74,7 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
   const { clock, haptics, screenReader } = dependencies.ports;
   const store = createStore(() => STOPPED_STATE);
   const levelStore = createStore(() => ({ level: 0 }));
+  const testSignals = createEmitter<TestSignalEvent>();
   const writeReception = createReceptionWriter(dependencies);
   let session: { finishInput: () => void; releaseDevices: () => void } | null = null;
   let cancelOutcomeTimeout: CancelTimer | undefined;
@@ -107,6 +115,9 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
       case 'status':
       case 'anonymous-text':
         return handleReception(event);
+      case 'test-signal':
+        setOutcome(null);
+        return testSignals.emit(event);
       case 'failure':
         return reportProblem('decode-failed');
       case 'faint':
@@ -159,6 +170,7 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
     levelStore,
     startListening,
     stopListening: () => endListening('stopped'),
+    subscribeToTestSignals: testSignals.subscribe,
     resetState: () => {
       closeMicrophone();
       endListening('stopped');

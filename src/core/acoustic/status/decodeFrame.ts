@@ -2,7 +2,7 @@ import { createRootPath, extendPaths, getPathValues, isFrameLost } from '../tree
 import { encodeTones } from '../treeCode/treeCode';
 import { addReceptions, getSimilarity, scoreTones, type Reception } from './Reception';
 import { decodeStatusValues, encodeStatusValues, STATUS_CODE } from './statusFrame';
-import type { Status } from './statusPayload';
+import type { StatusContent } from './statusPayload';
 import { STATUS_PROFILE } from './statusProfile';
 
 /** An earlier frame is added if it is at least this similar, in nats. */
@@ -19,12 +19,12 @@ export type Steps<Result> = Generator<void, Result>;
 export type Frame = readonly Reception[];
 
 export interface DecodedFrame {
-  status: Status;
+  status: StatusContent;
   /** The earlier frames that were added. */
   addedFrames: Frame[];
 }
 
-function* searchStatus({ syncScore, symbols }: Reception): Steps<Status | null> {
+function* searchStatus({ syncScore, symbols }: Reception): Steps<StatusContent | null> {
   let paths = [createRootPath(syncScore)];
   let peakScore = syncScore;
   for (const [valueIndex, shares] of symbols.entries()) {
@@ -54,7 +54,7 @@ function* findSimilarReception(frame: Frame, sum: Reception): Steps<Reception | 
   return best;
 }
 
-function isConfirmed(reception: Reception, status: Status): boolean {
+function isConfirmed(reception: Reception, status: StatusContent): boolean {
   const tones = encodeTones(STATUS_CODE, encodeStatusValues(status)).slice(STATUS_CODE.syncTones.length);
   return scoreTones(reception, tones) >= MIN_CONFIRMATION_SCORE;
 }

@@ -1,7 +1,13 @@
 import crc24 from 'crc/calculators/crc24';
 import type { ToneSequence } from '../synthesizeTones';
 import { getToneSequence, type TreeCode } from '../treeCode/treeCode';
-import { decodeStatusPayload, encodeStatusPayload, PAYLOAD_BIT_COUNT, type Status } from './statusPayload';
+import {
+  decodeStatusPayload,
+  decodeTestPayload,
+  encodeStatusPayload,
+  PAYLOAD_BIT_COUNT,
+  type StatusContent,
+} from './statusPayload';
 
 const RADIX = 8;
 const BITS_PER_VALUE = 3;
@@ -35,18 +41,19 @@ function computeCrcBits(payloadBits: string): string {
  * Returns the CRC, then the payload. With the CRC first, frames that differ in any field differ in nearly
  * every tone, so the receiver can tell which of them to add up.
  */
-export function encodeStatusValues(status: Status): number[] {
+export function encodeStatusValues(status: StatusContent): number[] {
   const payloadBits = encodeStatusPayload(status);
   return splitBits(computeCrcBits(payloadBits) + payloadBits, BITS_PER_VALUE);
 }
 
 /** Returns null when the CRC does not match. */
-export function decodeStatusValues(values: readonly number[]): Status | null {
+export function decodeStatusValues(values: readonly number[]): StatusContent | null {
   const bits = values.map((value) => value.toString(2).padStart(BITS_PER_VALUE, '0')).join('');
   const payloadBits = bits.slice(CRC_BIT_COUNT);
-  return bits.startsWith(computeCrcBits(payloadBits)) ? decodeStatusPayload(payloadBits) : null;
+  if (!bits.startsWith(computeCrcBits(payloadBits))) return null;
+  return decodeTestPayload(payloadBits) ?? decodeStatusPayload(payloadBits);
 }
 
-export function getStatusFrameTones(status: Status): ToneSequence {
+export function getStatusFrameTones(status: StatusContent): ToneSequence {
   return getToneSequence(STATUS_CODE, encodeStatusValues(status));
 }

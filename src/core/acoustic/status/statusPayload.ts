@@ -1,6 +1,7 @@
 import { areCoordinatesValid, type Coordinates } from '../../geo/location';
 import { decodeDetails, DETAILS_BIT_COUNT, encodeDetails, type IncidentDetails } from '../../message/details';
 import type { TemplateId } from '../../message/templates';
+import { decodeSignalCode, encodeSignalCode, type TestSignal } from '../../phoneTest/testSignal';
 import { MINUTE_MS } from '../../time';
 
 export interface StatusLocation extends Coordinates {
@@ -20,8 +21,11 @@ export interface Status {
   incidentAgeMs: number | null;
 }
 
+export type StatusContent = Status | TestSignal;
+
 /** In each of these tables the index is the code on the air, so the order never changes. */
 const TEMPLATE_CODES: readonly (TemplateId | null)[] = ['sos', 'injured', 'lost', 'safe', null];
+const PHONE_TEST_TEMPLATE_CODE = 7;
 const ACCURACY_LIMITS_METERS = [10, 25, 50, 100, 500, 2000, 10_000];
 const AGE_LIMITS_MS = [1, 2, 5, 10, 20, 40, 60, 120, 240, 480, 840, 1440, 2880, 5760, 43_200].map(
   (minutes) => minutes * MINUTE_MS,
@@ -45,6 +49,8 @@ const FIELD_BIT_COUNTS = {
 };
 
 type FieldName = keyof typeof FIELD_BIT_COUNTS;
+
+type FieldCodes = Partial<Record<FieldName, number>>;
 
 const FIELD_NAMES = Object.keys(FIELD_BIT_COUNTS) as FieldName[];
 const ID_PREFIX_PATTERN = /^[0-9a-f]{8}$/;
@@ -73,18 +79,15 @@ function decodeCoordinates(code: number): Coordinates | null {
   return areCoordinatesValid(coordinates) ? coordinates : null;
 }
 
-/** Returns `PAYLOAD_BIT_COUNT` binary digits. */
-export function encodeStatusPayload({
-  idPrefix,
-  templateId,
-  details,
-  location,
-  incidentAgeMs,
-}: Status): string {
+export function isTestSignal(content: StatusContent): content is TestSignal {
+  return 'testId' in content;
+}
+
+function getStatusCodes({ idPrefix, templateId, details, location, incidentAgeMs }: Status): FieldCodes {
   if (!ID_PREFIX_PATTERN.test(idPrefix)) {
     throw new RangeError(`idPrefix must be 8 lowercase hexadecimal digits; received "${idPrefix}"`);
   }
-  const codes: Record<FieldName, number> = {
+  return {
     id: parseInt(idPrefix, 16),
     template: TEMPLATE_CODES.indexOf(templateId),
     details: encodeDetails(details),
@@ -93,28 +96,43 @@ export function encodeStatusPayload({
     locationAge: encodeUpperLimit(location?.ageMs ?? null, AGE_LIMITS_MS),
     incidentAge: encodeUpperLimit(incidentAgeMs, AGE_LIMITS_MS),
   };
-  return FIELD_NAMES.map((name) => codes[name].toString(2).padStart(FIELD_BIT_COUNTS[name], '0')).join('');
+}
+
+/** Returns `PAYLOAD_BIT_COUNT` binary digits. A test signal leaves the fields after its template 0. */
+export function encodeStatusPayload(content: StatusContent): string {
+  const codes: FieldCodes = isTestSignal(content)
+    ? { id: encodeSignalCode(content), template: PHONE_TEST_TEMPLATE_CODE }
+    : getStatusCodes(content);
+  return FIELD_NAMES.map((name) => (codes[name] ?? 0).toString(2).padStart(FIELD_BIT_COUNTS[name], '0')).join(
+    '',
+  );
+}
+
+function readField(bits: string, name: FieldName): number {
+  const earlierNames = FIELD_NAMES.slice(0, FIELD_NAMES.indexOf(name));
+  const offset = earlierNames.reduce((sum, earlierName) => sum + FIELD_BIT_COUNTS[earlierName], 0);
+  return parseInt(bits.slice(offset, offset + FIELD_BIT_COUNTS[name]), 2);
+}
+
+/** Returns null unless `bits` has the template code of a phone test. */
+export function decodeTestPayload(bits: string): TestSignal | null {
+  if (readField(bits, 'template') !== PHONE_TEST_TEMPLATE_CODE) return null;
+  return decodeSignalCode(readField(bits, 'id'));
 }
 
 /** A reserved template code reads as a typed text, so that a later template is still a distress message. */
 export function decodeStatusPayload(bits: string): Status {
-  function readField(name: FieldName): number {
-    const earlierNames = FIELD_NAMES.slice(0, FIELD_NAMES.indexOf(name));
-    const offset = earlierNames.reduce((sum, earlierName) => sum + FIELD_BIT_COUNTS[earlierName], 0);
-    return parseInt(bits.slice(offset, offset + FIELD_BIT_COUNTS[name]), 2);
-  }
-
-  const coordinates = decodeCoordinates(readField('coordinates'));
+  const coordinates = decodeCoordinates(readField(bits, 'coordinates'));
   return {
-    idPrefix: readField('id').toString(16).padStart(ID_PREFIX_LENGTH, '0'),
-    templateId: TEMPLATE_CODES[readField('template')] ?? null,
-    details: decodeDetails(readField('details')),
+    idPrefix: readField(bits, 'id').toString(16).padStart(ID_PREFIX_LENGTH, '0'),
+    templateId: TEMPLATE_CODES[readField(bits, 'template')] ?? null,
+    details: decodeDetails(readField(bits, 'details')),
     location: coordinates && {
       ...coordinates,
-      accuracyMeters: ACCURACY_LIMITS_METERS[readField('accuracy')] ?? null,
-      ageMs: AGE_LIMITS_MS[readField('locationAge')] ?? null,
+      accuracyMeters: ACCURACY_LIMITS_METERS[readField(bits, 'accuracy')] ?? null,
+      ageMs: AGE_LIMITS_MS[readField(bits, 'locationAge')] ?? null,
     },
-    incidentAgeMs: AGE_LIMITS_MS[readField('incidentAge')] ?? null,
+    incidentAgeMs: AGE_LIMITS_MS[readField(bits, 'incidentAge')] ?? null,
   };
 }
 

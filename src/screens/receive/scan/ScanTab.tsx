@@ -16,7 +16,7 @@ import { ScanProgress } from './ScanProgress';
 import { ScanResultCard } from './ScanResultCard';
 import { useScanBlocker } from './useScanBlocker';
 import { useScanSession } from './useScanSession';
-import { Viewfinder } from './Viewfinder';
+import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
 const BLOCKER_ICONS = {
   undetermined: ScanQrCode,
@@ -33,7 +33,7 @@ function ScanStatus(): ReactNode {
   return <Text tone="secondary">{t('qr.scan.instruction')}</Text>;
 }
 
-export function ScanTab(): ReactNode {
+export function ScanTab({ onScan }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const blocker = useScanBlocker();
   useScanSession();
@@ -50,7 +50,7 @@ export function ScanTab(): ReactNode {
   }
   return (
     <>
-      <Viewfinder />
+      <Viewfinder onScan={onScan} />
       <ScanStatus />
     </>
   );

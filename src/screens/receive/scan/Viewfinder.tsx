@@ -14,8 +14,13 @@ const MIN_HEIGHT = 168;
 const CORNERS_PATH =
   'M2 20V8a6 6 0 0 1 6-6H20M80 2H92a6 6 0 0 1 6 6V20M98 80V92a6 6 0 0 1-6 6H80M20 98H8a6 6 0 0 1-6-6V80';
 
+export interface ViewfinderProps {
+  /** Takes the camera's events instead of the scanner. */
+  onScan?: (content: string) => void;
+}
+
 /** The camera is open only while the screen is focused and the app is not in the background. */
-export function Viewfinder(): ReactNode {
+export function Viewfinder({ onScan }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge } = useTheme();
   const { ports, qrScanner } = useServices();
@@ -25,7 +30,7 @@ export function Viewfinder(): ReactNode {
   return (
     <View accessible role="img" aria-label={t('qr.scan.viewfinder')} style={styles.viewfinder}>
       {isFocused && !isInBackground && (
-        <ports.QrCamera onScan={qrScanner.handleScan} onError={qrScanner.handleCameraError} />
+        <ports.QrCamera onScan={onScan ?? qrScanner.handleScan} onError={qrScanner.handleCameraError} />
       )}
       <View style={styles.corners}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
