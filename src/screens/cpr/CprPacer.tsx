@@ -34,6 +34,7 @@ function SwapCue(): ReactNode {
 /** The instruction comes first, so that it stays in view however little height an alert or large text leaves. */
 export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isTextLarge } = useTheme();
   const isCompact = useIsCompactLayout();
   const { phase, pulse } = useCprBeat(mode);
   const isSwapDue = useClockValue((clock) => isSwapCueDue(clock.getMonotonicMs() - startedAtMonotonicMs));
@@ -48,7 +49,7 @@ export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
           <Text variant="headline" align="center" isHeading>
             {t(`cpr.${instruction}.title`)}
           </Text>
-          {isSwapDue && <SwapCue />}
+          {isSwapDue && !isTextLarge && <SwapCue />}
         </Column>
       </ScrollIntoView>
       <BeatRing
@@ -58,6 +59,8 @@ export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
         isPaused={breathNumber !== null}
         pulse={pulse}
       />
+      {/* Above the ring, a large cue and an alert would push the count out of view. */}
+      {isSwapDue && isTextLarge && <SwapCue />}
       <PlaybackWarning />
       <Row gap="md">
         <HandPositionDrawing size={isCompact ? 72 : 96} />
