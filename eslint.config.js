@@ -36,6 +36,33 @@ const DESIGN_SYSTEM_SYNTAX = [
   { selector: 'JSXText[value=/[A-Za-z]/]', message: 'User text needs a translation key.' },
 ];
 
+const HERMES_MESSAGE = 'Hermes lacks this built-in.';
+
+const NON_HERMES_PROPERTIES = [
+  ...['toSorted', 'fromAsync', 'fromHex', 'toHex', 'fromBase64', 'toBase64'].map((property) => ({
+    property,
+  })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const NON_HERMES_SYNTAX = [
+  'Literal[regex.flags=/v/]',
+  // An iterator helper, such as `map.values().filter()`.
+  'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"][property.name!="next"]',
+].map((selector) => ({ selector, message: HERMES_MESSAGE }));
+
+const BROWSER_PROP_SYNTAX = {
+  selector:
+    'JSXAttribute[name.name=/^(tabIndex|touchAction)$/], JSXAttribute[value.value="main"], Property[key.name=/^outline[A-Z]/]',
+  message: 'Only a browser uses this prop. Put it in dev/simulator.',
+};
+
+const SOURCE_SYNTAX = [...NON_HERMES_SYNTAX, BROWSER_PROP_SYNTAX];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/', 'test-results/'] },
   expoConfig,
@@ -82,7 +109,8 @@ module.exports = defineConfig([
         'Buffer',
       ],
       'no-restricted-imports': ['error', { paths: [ICON_ROOT_IMPORT] }],
-      'no-restricted-syntax': ['error', ...ACCESSIBILITY_SYNTAX],
+      'no-restricted-properties': ['error', ...NON_HERMES_PROPERTIES],
+      'no-restricted-syntax': ['error', ...SOURCE_SYNTAX, ...ACCESSIBILITY_SYNTAX],
     },
   },
   {
@@ -90,7 +118,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { paths: [ICON_ROOT_IMPORT, RAW_PRIMITIVE_IMPORTS] }],
-      'no-restricted-syntax': ['error', ...DESIGN_SYSTEM_SYNTAX],
+      'no-restricted-syntax': ['error', ...SOURCE_SYNTAX, ...DESIGN_SYSTEM_SYNTAX],
     },
   },
 ]);

@@ -26,7 +26,11 @@ function flattenTexts(texts: object, prefix = ''): Record<string, string> {
 
 const removePluralSuffix = (key: string) => key.replace(PLURAL_SUFFIX, '');
 const getKeyStems = (texts: object) => [...new Set(Object.keys(texts).map(removePluralSuffix))].sort();
-const getPlaceholders = (text: string) => (text.match(PLACEHOLDER) ?? []).sort();
+/** A word can stand for the count in the forms for 0, 1 and 2, as it does in Arabic. */
+const getPlaceholders = (key: string, text: string) =>
+  (text.match(PLACEHOLDER) ?? [])
+    .filter((placeholder) => placeholder !== '{{count}}' || !/_(zero|one|two)$/.test(key))
+    .sort();
 const countWords = (text: string) =>
   text
     .replace(PLACEHOLDER, '')
@@ -52,9 +56,9 @@ describe.each(TRANSLATIONS)('the $language texts', ({ texts }) => {
   it('have the placeholders of the English texts', () => {
     const keys = Object.keys(texts);
 
-    const actual = keys.map((key) => [key, getPlaceholders(texts[key])]);
+    const actual = keys.map((key) => [key, getPlaceholders(key, texts[key])]);
 
-    expect(actual).toEqual(keys.map((key) => [key, getPlaceholders(getEnglishText(key))]));
+    expect(actual).toEqual(keys.map((key) => [key, getPlaceholders(key, getEnglishText(key))]));
   });
 
   it('are not blank', () => {

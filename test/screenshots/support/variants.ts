@@ -2,12 +2,17 @@ export const DEFAULT_VARIANT = { width: 390, height: 844, languageTags: ['en-GB'
 
 export type Variant = typeof DEFAULT_VARIANT;
 
+const SMALL_VARIANT = { ...DEFAULT_VARIANT, width: 320, height: 568 };
+
 const VARIANTS: Record<string, Variant> = {
   '390x844': DEFAULT_VARIANT,
-  '320x568': { ...DEFAULT_VARIANT, width: 320, height: 568 },
+  '320x568': SMALL_VARIANT,
   '430x932': { ...DEFAULT_VARIANT, width: 430, height: 932 },
   ja: { ...DEFAULT_VARIANT, languageTags: ['ja-JP'] },
   es: { ...DEFAULT_VARIANT, languageTags: ['es-ES'] },
+  ar: { ...SMALL_VARIANT, languageTags: ['ar-EG'] },
+  hi: { ...SMALL_VARIANT, languageTags: ['hi-IN'] },
+  de: { ...SMALL_VARIANT, languageTags: ['de-DE'] },
   'text-200': { ...DEFAULT_VARIANT, fontScale: 2 },
   '320-text-200': { ...DEFAULT_VARIANT, width: 320, height: 568, fontScale: 2 },
 };
