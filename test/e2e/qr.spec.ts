@@ -69,3 +69,16 @@ test('the whole code stays in view at 320 × 568 above an alert and an activity 
   await phone.getByTestId('emergency-banner').waitFor();
   await expect(phone.getByTestId('qr-code')).toBeInViewport({ ratio: 1 });
 });
+
+test('a scanned text is in view at 200% text size on the smallest screen', async ({ openPhone }) => {
+  const phone = await openPhone({
+    route: '/receive?tab=qr',
+    device: { permissions: { camera: 'granted' }, preferences: { fontScale: 2 } },
+  });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.getByRole('img', { name: 'Camera viewfinder' }).waitFor();
+
+  await phone.evaluate(({ services }) => services.qrScanner.handleScan('Trail map'));
+
+  await expect(phone.getByText('Trail map')).toBeInViewport({ ratio: 0.9 });
+});

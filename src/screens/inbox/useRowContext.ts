@@ -1,23 +1,49 @@
-import { useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import type { LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
-import { useClockValue } from '../shared/useClockValue';
+import type { Services } from '../../services/createServices';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 import type { RowContext } from './describeRow';
 
-const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 3 * SECOND_MS;
 
-/** One timer and one subscription for the whole list, because each row would otherwise need several. */
-export function useRowContext(): RowContext & { refreshIndex: number } {
+interface Snapshot {
+  fix: LocationFix | null;
+  readAtSteadyMs: number;
+}
+
+/** Returns `previous` while it is recent, unless the first fix has arrived since. */
+function readSnapshot({ location, steadyClock }: Services, previous?: Snapshot): Snapshot {
+  const snapshot = { fix: location.store.getState().fix, readAtSteadyMs: steadyClock.getSteadyMs() };
+  if (!previous || (snapshot.fix && !previous.fix)) return snapshot;
+  return snapshot.readAtSteadyMs - previous.readAtSteadyMs < REFRESH_INTERVAL_MS ? previous : snapshot;
+}
+
+/** Returns a new object every few seconds while the screen is focused. One timer serves all rows. */
+export function useRowContext(): RowContext {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { location, steadyClock } = useServices();
-  const fix = useStore(location.store, (state) => state.fix);
-  const refreshIndex = useClockValue(() => Math.floor(steadyClock.getSteadyMs() / REFRESH_INTERVAL_MS));
+  const services = useServices();
+  const [snapshot, setSnapshot] = useState(() => readSnapshot(services));
+
+  useFocusEffect(
+    useCallback(() => {
+      const refreshSnapshot = (): void => setSnapshot((previous) => readSnapshot(services, previous));
+      refreshSnapshot();
+      const cancelTimer = services.ports.clock.startInterval(refreshSnapshot, REFRESH_INTERVAL_MS);
+      const unsubscribe = services.location.store.subscribe(refreshSnapshot);
+      return () => {
+        cancelTimer();
+        unsubscribe();
+      };
+    }, [services]),
+  );
+
   return useMemo(
-    () => ({ t, formatter, clock: steadyClock, fix, refreshIndex }),
-    [t, formatter, steadyClock, fix, refreshIndex],
+    () => ({ t, formatter, clock: services.steadyClock, fix: snapshot.fix }),
+    [t, formatter, services, snapshot],
   );
 }
