@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppProviders } from './screens/root/AppProviders';
-import type { Services } from './services/createServices';
+import type { Services } from './services/Services';
 
 const routes = require.context('./app', true, /\.tsx$/);
 

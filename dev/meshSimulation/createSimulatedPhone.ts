@@ -1,45 +1,122 @@
 import type { SqlJsStatic } from 'sql.js';
 import { verifyPacket as verifySignedPacket } from '../../src/core/mesh/signature';
 import type { Ports } from '../../src/ports/Ports';
-import type { BaseServices } from '../../src/services/createBaseServices';
-import {
-  createLocationService,
-  type LocationService,
-} from '../../src/services/location/createLocationService';
-import { createRelayServices, type RelayServices } from '../../src/services/mesh/createRelayServices';
+import { createBroadcastService } from '../../src/services/broadcast/createBroadcastService';
+import { createForwardingService } from '../../src/services/broadcast/createForwardingService';
+import { createDisplayService } from '../../src/services/createDisplayService';
+import { createErrorReporter } from '../../src/services/createErrorReporter';
+import { createLocalizationService } from '../../src/services/createLocalizationService';
+import { createPermissionService } from '../../src/services/createPermissionService';
+import { createSettingsService } from '../../src/services/createSettingsService';
+import { createToastService } from '../../src/services/createToastService';
+import { createInboxService } from '../../src/services/inbox/createInboxService';
+import { createIncidentService } from '../../src/services/incident/createIncidentService';
+import { createLocationService } from '../../src/services/location/createLocationService';
+import { createRelay } from '../../src/services/relay/createRelay';
 import type { MeshNode } from '../../src/services/relay/MeshRelay';
-import { createFakeBluetoothMedium } from '../fakes/bluetooth/createFakeBluetoothMedium';
-import { createFakeBluetoothRadio } from '../fakes/bluetooth/createFakeBluetoothRadio';
-import { IDEAL_LINK_MODEL } from '../fakes/bluetooth/linkModel';
-import { createFakeProcess } from '../fakes/createFakeProcess';
+import { createReplyLog } from '../../src/services/replies/createReplyLog';
+import { createReplyService } from '../../src/services/replies/createReplyService';
+import type { Services } from '../../src/services/Services';
+import { createSteadyClock } from '../../src/services/time/createSteadyClock';
+import { openStorage } from '../../src/storage/openStorage';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
-import { createSimulatedBase } from './createSimulatedBase';
+import { createSimulatedPorts, prepareSimulatedApp } from './simulatedApp';
 
-export interface SimulatedPhone extends BaseServices, RelayServices {
+export interface SimulatedPhone extends Pick<
+  Services,
+  | 'broadcast'
+  | 'database'
+  | 'forwarding'
+  | 'inbox'
+  | 'incident'
+  | 'location'
+  | 'relay'
+  | 'replies'
+  | 'settings'
+  | 'steadyClock'
+> {
   device: FakeDevice;
-  location: LocationService;
   node: MeshNode;
   closeDatabase: () => void;
 }
 
-/** Runs the relay directly on `ports.meshTransport`. The Bluetooth radio is never started. */
+/** Runs the relay, and the services that use it, directly on `meshTransport`. The notice is acknowledged. */
 export function createSimulatedPhone(
   sqlJs: SqlJsStatic,
-  ports: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
+  { clock, meshTransport, randomSource }: Pick<Ports, 'clock' | 'meshTransport' | 'randomSource'>,
   { verifyPacket = verifySignedPacket, file = new sqlJs.Database() } = {},
 ): SimulatedPhone {
-  const { clock, meshTransport } = ports;
   const device = createFakeDevice();
-  const bluetoothRadio = createFakeBluetoothRadio({
-    appProcess: createFakeProcess(device, clock),
+  const ports = createSimulatedPorts({ sqlJs, file, device }, clock);
+  const { appLifecycle, battery, bootClock, locationSource, logger } = ports;
+  const { database } = openStorage(ports.databaseProvider, logger);
+  const steadyClock = createSteadyClock({ appLifecycle, bootClock, clock, database, logger });
+  const { t } = createLocalizationService(ports);
+  const errorReporter = createErrorReporter({ logger, toasts: createToastService(ports), t });
+  const display = createDisplayService(ports);
+  const permissions = createPermissionService(ports);
+  const settings = createSettingsService({ clock, database, errorReporter });
+  prepareSimulatedApp({ database, settings });
+
+  const location = createLocationService({
+    appLifecycle,
     clock,
-    device,
-    model: IDEAL_LINK_MODEL,
-    station: createFakeBluetoothMedium().attachStation('unused'),
+    errorReporter,
+    locationSource,
+    permissions,
+    steadyClock,
+    t,
   });
-  const base = createSimulatedBase({ sqlJs, file, device }, { ...ports, bluetoothRadio });
-  const location = createLocationService({ ...base.ports, ...base });
-  const { node, ...relayServices } = createRelayServices(base, { location, meshTransport, verifyPacket });
+  const inbox = createInboxService({ clock, database, errorReporter, location, steadyClock });
+  const replyLog = createReplyLog({ clock, database, errorReporter, steadyClock });
+  const { node, relay } = createRelay({
+    clock,
+    database,
+    errorReporter,
+    inbox,
+    meshTransport,
+    prepareReply: replyLog.prepareReply,
+    randomSource,
+    steadyClock,
+    verifyPacket,
+  });
+  const incident = createIncidentService({
+    battery,
+    clock,
+    database,
+    errorReporter,
+    inbox,
+    location,
+    permissions,
+    randomSource,
+    relay,
+    settings,
+    steadyClock,
+  });
   meshTransport.subscribe(node.handleTransportEvent);
-  return { ...base, ...relayServices, device, location, node, closeDatabase: () => file.close() };
+
+  return {
+    broadcast: createBroadcastService({ clock, display, incident, relay, settings, steadyClock }),
+    database,
+    device,
+    forwarding: createForwardingService({ clock, display, inbox, relay, settings, steadyClock }),
+    inbox,
+    incident,
+    location,
+    node,
+    relay,
+    replies: createReplyService({
+      clock,
+      errorReporter,
+      incident,
+      randomSource,
+      relay,
+      replyLog,
+      settings,
+      steadyClock,
+    }),
+    settings,
+    steadyClock,
+    closeDatabase: () => file.close(),
+  };
 }

@@ -2,7 +2,7 @@ import { createIncomingMessage } from '../../test/support/createIncomingMessage'
 import { createTestHardware } from '../../test/support/createTestHardware';
 import { createEntry } from '../core/message/mergeMessage';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core/time';
-import { createBaseServices } from '../services/createBaseServices';
+import { createServices } from '../services/createServices';
 import { createFormatter } from './createFormatter';
 import { describeDetails } from './describeDetails';
 import { describeDistance } from './describeDistance';
@@ -11,7 +11,7 @@ import { describeContact, describeEntryAge } from './describeEntryTime';
 const NOW_MS = 100 * DAY_MS;
 const CLOCK = { getSteadyMs: () => NOW_MS, hasGapSince: () => false };
 
-const getTranslate = () => createBaseServices(createTestHardware().createPorts()).t;
+const getTranslate = () => createServices(createTestHardware().createPorts()).t;
 const receiveMinutesAgo = (fields) => createEntry(createIncomingMessage(fields), NOW_MS - 5 * MINUTE_MS);
 
 describe('describeEntryAge', () => {

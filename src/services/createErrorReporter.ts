@@ -8,6 +8,8 @@ export interface ErrorReporter {
   /** Logs the rejection of a device call that has no consequence for the user to act on. */
   logRejection: (operation: string, promise: Promise<unknown>) => void;
   logError: Logger['logError'];
+  /** Tells the user that the database file has failed, and that data is now kept in memory only. */
+  reportFailover: () => void;
 }
 
 interface Dependencies {
@@ -36,5 +38,11 @@ export function createErrorReporter({ logger, toasts, t }: Dependencies): ErrorR
       promise.catch((error: unknown) => logger.logError(operation, error));
     },
     logError: logger.logError,
+    reportFailover: () =>
+      toasts.showToast({
+        tone: 'error',
+        title: t('home.storageFailed'),
+        detail: t('home.storageFailedDetail'),
+      }),
   };
 }

@@ -1,67 +1,228 @@
+import { verifyPacket } from '../core/mesh/signature';
 import type { Ports } from '../ports/Ports';
-import { type AcousticListener, createAcousticListener } from './acoustic/createAcousticListener';
-import { type BeaconService, createBeaconService } from './beacon/createBeaconService';
-import { type BillingService, createBillingService } from './billing/createBillingService';
-import { type CountryService, createCountryService } from './country/createCountryService';
-import { type BaseServices, createBaseServices } from './createBaseServices';
-import { type AlertService, createAlertService } from './inbox/createAlertService';
-import { createLocationService, type LocationService } from './location/createLocationService';
-import { createMeshServices, type MeshServices } from './mesh/createMeshServices';
-import { createQrServices, type QrServices } from './qr/createQrServices';
-import { createSetupService, type SetupService } from './readiness/createSetupService';
-import { createSendingServices, type SendingServices } from './sending/createSendingServices';
-import { createSignalServices, type SignalServices } from './signals/createSignalServices';
+import { openStorage } from '../storage/openStorage';
+import { createAcousticListener } from './acoustic/createAcousticListener';
+import { createAcousticSender } from './acoustic/createAcousticSender';
+import { createBeaconService } from './beacon/createBeaconService';
+import { createBillingService } from './billing/createBillingService';
+import { createBroadcastService } from './broadcast/createBroadcastService';
+import { createForwardingService } from './broadcast/createForwardingService';
+import { createCountryService } from './country/createCountryService';
+import { createDisplayService } from './createDisplayService';
+import { createErrorReporter } from './createErrorReporter';
+import { createLocalizationService } from './createLocalizationService';
+import { createPermissionService } from './createPermissionService';
+import { createSettingsService } from './createSettingsService';
+import { createToastService } from './createToastService';
+import { createAlertService } from './inbox/createAlertService';
+import { createInboxService } from './inbox/createInboxService';
+import { createIncidentService } from './incident/createIncidentService';
+import { createLocationService } from './location/createLocationService';
+import { createMeshService } from './mesh/createMeshService';
+import { createMeshTransports } from './mesh/createMeshTransports';
+import { createQrScanner } from './qr/createQrScanner';
+import { createSavedQrCodeService } from './qr/createSavedQrCodeService';
+import { createSetupService } from './readiness/createSetupService';
+import { createRelay } from './relay/createRelay';
+import { createReplyLog } from './replies/createReplyLog';
+import { createReplyService } from './replies/createReplyService';
+import { createQrCarousel } from './sending/createQrCarousel';
+import { createSender } from './sending/createSender';
+import type { Services } from './Services';
+import { createAudioService } from './signals/createAudioService';
+import { createBatteryService } from './signals/createBatteryService';
+import { createLightService } from './signals/createLightService';
+import { createMarqueeService } from './signals/createMarqueeService';
+import { createPresetService } from './signals/createPresetService';
+import { createSoundService } from './signals/createSoundService';
+import { createToolSettingsService } from './signals/createToolSettingsService';
+import { createTorchService } from './signals/createTorchService';
+import { createSteadyClock } from './time/createSteadyClock';
 
-export interface Services extends BaseServices, MeshServices, QrServices, SendingServices, SignalServices {
-  acousticListener: AcousticListener;
-  alerts: AlertService;
-  beacon: BeaconService;
-  billing: BillingService;
-  country: CountryService;
-  /** The current value of `storage.isPersistent`. */
-  readonly isStoragePersistent: boolean;
-  location: LocationService;
-  setup: SetupService;
-}
-
-/** Creates the app's long-lived state and behaviour. It lives outside React, so it outlives the screens. */
+/** The composition root: creates each service after its dependencies. */
 export function createServices(ports: Ports): Services {
-  const base = createBaseServices(ports);
-  const signalServices = createSignalServices(base);
-  const location = createLocationService({ ...ports, ...base });
-  base.inbox.setFixProvider(() => location.store.getState().fix);
-  const meshServices = createMeshServices(base, location);
-  const { audio } = signalServices;
-  const { replies } = meshServices;
-  const sendingServices = createSendingServices({
-    ...base,
-    ...meshServices,
-    audio,
-    clock: ports.clock,
+  const { appLifecycle, bootClock, clock, locationSource, logger, platform, randomSource } = ports;
+
+  const storage = openStorage(ports.databaseProvider, logger);
+  const { database } = storage;
+  const steadyClock = createSteadyClock({ appLifecycle, bootClock, clock, database, logger });
+  const localization = createLocalizationService(ports);
+  const { t } = localization;
+  const toasts = createToastService(ports);
+  const errorReporter = createErrorReporter({ logger, toasts, t });
+  const display = createDisplayService(ports);
+  const permissions = createPermissionService(ports);
+  const settings = createSettingsService({ clock, database, errorReporter });
+  // Deferred, because the statement that failed may be part of a transaction.
+  storage.subscribeToFailover(() => clock.startTimeout(errorReporter.reportFailover, 0));
+
+  const audio = createAudioService({ database, display, errorReporter, ports });
+  const torch = createTorchService({ permissions, ports, t, toasts });
+  const sound = createSoundService({ audio, errorReporter, ports, t });
+  const light = createLightService({ display, ports, t, torch });
+  const battery = createBatteryService(ports);
+  const location = createLocationService({
+    appLifecycle,
+    clock,
+    errorReporter,
+    locationSource,
+    permissions,
+    steadyClock,
+    t,
+  });
+
+  const inbox = createInboxService({ clock, database, errorReporter, location, steadyClock });
+  const replyLog = createReplyLog({ clock, database, errorReporter, steadyClock });
+  // The transports and the relay refer to each other. No peer exists before `mesh` starts a transport.
+  const isPeerIdle = (peerId: string): boolean => node.isPeerIdle(peerId);
+  const transports = createMeshTransports({
+    appLifecycle,
+    bluetoothRadio: ports.bluetoothRadio,
+    clock,
+    isPeerIdle,
+    meshTransport: ports.meshTransport,
+    platform,
+    randomSource,
+    steadyClock,
+    t,
+  });
+  const { node, relay } = createRelay({
+    clock,
+    database,
+    errorReporter,
+    inbox,
+    meshTransport: transports.composite,
+    prepareReply: replyLog.prepareReply,
+    randomSource,
+    steadyClock,
+    verifyPacket,
+  });
+
+  const incident = createIncidentService({
+    battery: ports.battery,
+    clock,
+    database,
+    errorReporter,
+    inbox,
     location,
+    permissions,
+    randomSource,
+    relay,
+    settings,
+    steadyClock,
+  });
+  const broadcast = createBroadcastService({ clock, display, incident, relay, settings, steadyClock });
+  const forwarding = createForwardingService({ clock, display, inbox, relay, settings, steadyClock });
+  const replies = createReplyService({
+    clock,
+    errorReporter,
+    incident,
+    randomSource,
+    relay,
+    replyLog,
+    settings,
+    steadyClock,
+  });
+  const mesh = createMeshService({ appLifecycle, clock, logger, node, permissions, settings, transports });
+  const acousticSender = createAcousticSender({
+    audio,
+    errorReporter,
+    inbox,
+    incident,
+    ports,
+    steadyClock,
+    t,
   });
 
   return {
-    ...base,
-    ...signalServices,
-    ...meshServices,
-    ...sendingServices,
-    ...createQrServices(base, meshServices.relay),
-    acousticListener: createAcousticListener({ ...base, ...meshServices, audio }),
-    alerts: createAlertService({ ...ports, ...base, location, replies }),
-    beacon: createBeaconService({
-      ...base,
-      ...signalServices,
-      ...meshServices,
-      ...sendingServices,
-      location,
+    acousticListener: createAcousticListener({
+      audio,
+      display,
+      errorReporter,
+      inbox,
+      incident,
+      permissions,
+      ports,
+      steadyClock,
+      t,
     }),
-    billing: createBillingService(base),
-    country: createCountryService({ ...ports, ...base, location }),
-    get isStoragePersistent() {
-      return base.storage.isPersistent();
-    },
+    acousticSender,
+    alerts: createAlertService({
+      appLifecycle,
+      clock,
+      errorReporter,
+      haptics: ports.haptics,
+      inbox,
+      localization,
+      location,
+      notifier: ports.notifier,
+      replies,
+      screenReader: ports.screenReader,
+      steadyClock,
+      t,
+    }),
+    audio,
+    battery,
+    beacon: createBeaconService({
+      acousticSender,
+      audio,
+      battery,
+      broadcast,
+      database,
+      display,
+      errorReporter,
+      incident,
+      light,
+      location,
+      mesh,
+      ports,
+      replies,
+      sound,
+      steadyClock,
+      t,
+      torch,
+    }),
+    billing: createBillingService({ database, errorReporter, ports, t, toasts }),
+    broadcast,
+    country: createCountryService({
+      appLifecycle,
+      clock,
+      database,
+      errorReporter,
+      localization,
+      location,
+      settings,
+      steadyClock,
+    }),
+    database,
+    display,
+    errorReporter,
+    forwarding,
+    inbox,
+    incident,
+    light,
+    localization,
     location,
-    setup: createSetupService({ ...base, platform: ports.platform }),
+    marquee: createMarqueeService({ display, ports, t }),
+    mesh,
+    peerChannel: transports.composite,
+    permissions,
+    ports,
+    presets: createPresetService({ database, errorReporter, ports }),
+    qrCarousel: createQrCarousel({ clock, display, inbox, incident, location, relay, steadyClock }),
+    qrScanner: createQrScanner({ appLifecycle, clock, inbox, logger, relay }),
+    relay,
+    replies,
+    savedQrCodes: createSavedQrCodeService({ database, errorReporter, ports }),
+    sender: createSender({ acousticSender, broadcast, forwarding, incident }),
+    settings,
+    setup: createSetupService({ permissions, platform, settings }),
+    sound,
+    steadyClock,
+    storage,
+    t,
+    toasts,
+    toolSettings: createToolSettingsService({ clock, database, errorReporter }),
+    torch,
   };
 }

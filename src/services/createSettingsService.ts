@@ -12,7 +12,8 @@ export interface SettingsService {
   /** The change applies to this launch even if it cannot be written. */
   updateSettings: (changes: Partial<Settings>) => void;
   acknowledgeNotice: () => void;
-  reloadFromDatabase: () => void;
+  /** Reads the settings from the database again. */
+  resetState: () => void;
 }
 
 interface Dependencies {
@@ -38,6 +39,6 @@ export function createSettingsService({ clock, database, errorReporter }: Depend
     updateSettings,
     acknowledgeNotice: () =>
       updateSettings({ safetyAckAt: clock.getUnixMs(), noticeVersion: NOTICE_VERSION }),
-    reloadFromDatabase: () => store.setState(readSettings(database)),
+    resetState: () => store.setState(readSettings(database)),
   };
 }

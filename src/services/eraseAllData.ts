@@ -1,5 +1,5 @@
 import { compactDatabase, deleteUserRows } from '../storage/eraseDatabase';
-import type { Services } from './createServices';
+import type { Services } from './Services';
 
 /** `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but a file may hold their bytes. */
 export type EraseOutcome = 'erased' | 'unchanged' | 'incomplete';
@@ -29,7 +29,7 @@ function resetMemory(services: Services): void {
   services.presets.resetState();
   services.toolSettings.resetState();
   services.savedQrCodes.resetState();
-  services.qrScanner.resetScanner();
+  services.qrScanner.resetState();
   services.sender.resetState();
   services.location.resetState();
   services.country.resetState();
@@ -62,6 +62,6 @@ export function eraseAllData(services: Services): EraseOutcome {
   if (storage.isPersistent() !== wasPersistent) return 'incomplete';
 
   // Last, because it stops the mesh and opens the notice, which would hide a failure from the user.
-  settings.reloadFromDatabase();
+  settings.resetState();
   return 'erased';
 }

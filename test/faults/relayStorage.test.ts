@@ -51,7 +51,7 @@ describe('a flipped bit in a column name', () => {
   it.each(['emergencyNumber', 'packetJson', 'firstSeenAt', 'sourcePeerId'])(
     'such as %s makes the app run in memory',
     (columnName) => {
-      expect(launchWithFlippedBit(columnName).phone.services.isStoragePersistent).toBe(false);
+      expect(launchWithFlippedBit(columnName).phone.services.storage.isPersistent()).toBe(false);
     },
   );
 
@@ -71,7 +71,7 @@ it('opens a file whose cached schema checksum is damaged', () => {
 
   phone.restartApp();
 
-  expect(phone.services.isStoragePersistent).toBe(true);
+  expect(phone.services.storage.isPersistent()).toBe(true);
 });
 
 it('runs in memory once it reads a damaged page of the stored packets', async () => {
@@ -86,5 +86,5 @@ it('runs in memory once it reads a damaged page of the stored packets', async ()
   phone.restartApp();
   await advanceSeconds(1);
 
-  expect(phone.services.isStoragePersistent).toBe(false);
+  expect(phone.services.storage.isPersistent()).toBe(false);
 });

@@ -58,7 +58,7 @@ describe('a launch on the dump', () => {
   it('opens the file without an error', async () => {
     const { hardware, services } = await launchOnDump();
 
-    expect([services.isStoragePersistent, hardware.loggedErrors]).toEqual([true, []]);
+    expect([services.storage.isPersistent(), hardware.loggedErrors]).toEqual([true, []]);
   });
 
   it('reads the settings', async () => {
@@ -71,6 +71,7 @@ describe('a launch on the dump', () => {
       emergencyNumber: '1414',
       emergencyNumberCountryCode: 'CH',
       contactNumber: null,
+      dismissedPermissions: [],
       senderTag: 'Trail2',
       meshEnabled: true,
       locationIncluded: true,

@@ -128,7 +128,7 @@ describe('an unreadable file', () => {
   it.each(UNREADABLE_FILES)('with %s is reported as not persistent', async (_name, createBytes) => {
     const { services } = await launchAfter((phone) => replaceFile(phone, createBytes()));
 
-    expect(services.isStoragePersistent).toBe(false);
+    expect(services.storage.isPersistent()).toBe(false);
   });
 
   it.each(EXPORTABLE_FILES)('with %s keeps its bytes', async (_name, createBytes) => {
@@ -236,7 +236,7 @@ describe('damage that occurs after the integrity check', () => {
 
     services.replies.loadReplies('message-1');
 
-    expect(services.isStoragePersistent).toBe(false);
+    expect(services.storage.isPersistent()).toBe(false);
   });
 
   it('keeps a deletion of all data from claiming success', async () => {

@@ -1,7 +1,6 @@
 import { setFakePermission } from '../../dev/fakes/fakeDevice';
+import { createServices } from '../../src/services/createServices';
 import { createTestHardware } from './createTestHardware';
-import { createBaseServices } from '../../src/services/createBaseServices';
-import { createLocationService } from '../../src/services/location/createLocationService';
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -15,11 +14,9 @@ export function createService({ permission = 'granted', ...inputs } = {}) {
     watchHeading: jest.spyOn(ports.locationSource, 'watchHeading'),
     getLastKnownFix: jest.spyOn(ports.locationSource, 'getLastKnownFix'),
   };
-  const baseServices = createBaseServices(ports);
-  const service = createLocationService({ ...ports, ...baseServices });
+  const { location: service, steadyClock } = createServices(ports);
   const isGpsRunning = () => device.getState().isGpsRunning;
-  const getFixAgeMs = () =>
-    baseServices.steadyClock.getSteadyMs() - service.store.getState().fix.measuredAtSteadyMs;
+  const getFixAgeMs = () => steadyClock.getSteadyMs() - service.store.getState().fix.measuredAtSteadyMs;
   return {
     ...service,
     getFixAgeMs,

@@ -46,6 +46,6 @@ export function getCodeContents({ services }: TestPhone) {
 }
 
 export function scanContents({ services }: TestPhone, contents: string[]) {
-  services.qrScanner.resetScanner();
+  services.qrScanner.resetState();
   for (const content of contents) services.qrScanner.handleScan(content);
 }

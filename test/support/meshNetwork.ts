@@ -2,33 +2,29 @@ import { createFakeMeshBus, type FakeFrame, type FakeMeshBus } from '../../dev/f
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { decodeFrame } from '../../src/core/mesh/frame';
 import type { Packet } from '../../src/core/mesh/packet';
-import { createBaseServices } from '../../src/services/createBaseServices';
-import { createLocationService } from '../../src/services/location/createLocationService';
-import { createMeshServices } from '../../src/services/mesh/createMeshServices';
+import { createServices } from '../../src/services/createServices';
 import { advanceSeconds, flushPromises } from './advanceSeconds';
 import { createTestHardware, type TestHardware, type TestHardwareOptions } from './createTestHardware';
 import { encodeJson } from './meshPackets';
 
 /** Starts the app's services on `hardware`, after killing its previous process. */
 export function launchPhone(hardware: TestHardware) {
-  const base = createBaseServices(hardware.createPorts());
-  const services = createMeshServices(base, createLocationService({ ...base.ports, ...base }));
+  const services = createServices(hardware.createPorts());
   services.mesh.acquirePlatformLease();
 
   return {
-    ...base,
     ...services,
     hardware,
-    getEntries: () => base.inbox.store.getState().entries,
+    getEntries: () => services.inbox.store.getState().entries,
     getProgress: () => services.broadcast.store.getState().progress,
     getMeshState: services.mesh.store.getState,
-    countRows: (table: string) => base.database.getRows(`SELECT 1 FROM ${table}`).length,
+    countRows: (table: string) => services.database.getRows(`SELECT 1 FROM ${table}`).length,
     /** Broadcasts `text`, which may be "Safe", and returns the id of the incident. */
     sendMessage: ({
       text = 'Injured',
       senderTag = 'Trail2',
     }: { text?: string; senderTag?: string | null } = {}) => {
-      base.settings.updateSettings({ senderTag: senderTag ?? '' });
+      services.settings.updateSettings({ senderTag: senderTag ?? '' });
       const { id } =
         text === 'Safe' ? services.incident.closeIncident() : services.incident.openIncident({ text });
       services.broadcast.startBroadcast();

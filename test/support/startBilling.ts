@@ -1,15 +1,18 @@
 import type { FakeBillingAccountState } from '../../dev/fakes/createFakeBillingClient';
-import { createBillingService } from '../../src/services/billing/createBillingService';
-import { createBaseServices } from '../../src/services/createBaseServices';
+import { createServices } from '../../src/services/createServices';
 import { flushPromises } from './advanceSeconds';
 import { createTestHardware, type TestHardware } from './createTestHardware';
 
 /** Kills any earlier process on `hardware`, and starts the billing service in a new one. */
 export async function launchBilling(hardware: TestHardware) {
-  const base = createBaseServices(hardware.createPorts());
-  const billing = createBillingService(base);
+  const services = createServices(hardware.createPorts());
   await flushPromises();
-  return { ...base, billing, hardware, account: hardware.billingAccount, getState: billing.store.getState };
+  return {
+    ...services,
+    hardware,
+    account: hardware.billingAccount,
+    getState: services.billing.store.getState,
+  };
 }
 
 /** Starts the billing service on a new installation. */

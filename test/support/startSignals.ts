@@ -1,15 +1,11 @@
 import type { Ports } from '../../src/ports/Ports';
-import { createBaseServices } from '../../src/services/createBaseServices';
-import { createSignalServices } from '../../src/services/signals/createSignalServices';
+import { createServices } from '../../src/services/createServices';
 import { createTestHardware } from './createTestHardware';
 
-/** Launches the signal services. A test may replace a method of `ports` to inject a delay or a failure. */
+/** Launches the services. A test may replace a method of `ports` to inject a delay or a failure. */
 export function startSignals(hardware = createTestHardware(), ports: Ports = hardware.createPorts()) {
-  const base = createBaseServices(ports);
   return {
-    ...createSignalServices(base),
-    base,
-    ports,
+    ...createServices(ports),
     hardware,
     device: hardware.device,
     getAnnouncements: () =>

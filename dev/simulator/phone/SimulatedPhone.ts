@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Services } from '../../../src/services/createServices';
+import type { Services } from '../../../src/services/Services';
 import type { FakeSystemEvent } from '../../fakes/createFakeSystemPorts';
 import type { PhoneCommand } from '../phoneCommands';
 import type { Environment, PhoneStores } from '../sharedStores';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { getLocale, isRightToLeft } from '../../i18n/locales';
-import type { Services } from '../../services/createServices';
+import type { Services } from '../../services/Services';
 import { Direction } from '../../ui/Direction';
 import { type Theme, ThemeContext } from '../../ui/theme';
 import { colors } from '../../ui/tokens';

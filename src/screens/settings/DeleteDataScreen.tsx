@@ -26,7 +26,7 @@ export function DeleteDataScreen(): ReactNode {
   function deleteData(): void {
     const outcome = eraseAllData(services);
     if (outcome !== 'erased') setFailure(outcome);
-    const successText = t(services.isStoragePersistent ? 'done' : 'fileUnreadableTitle');
+    const successText = t(services.storage.isPersistent() ? 'done' : 'fileUnreadableTitle');
     services.ports.screenReader.announceText(
       outcome === 'erased' ? successText : t(`failures.${outcome}.title`),
     );
@@ -47,7 +47,7 @@ export function DeleteDataScreen(): ReactNode {
       }
     >
       <SafeDelivery />
-      {!services.isStoragePersistent && (
+      {!services.storage.isPersistent() && (
         <Callout isWarning title={t('fileUnreadableTitle')} text={t('fileUnreadableBody')} />
       )}
       <Column gap="xl">

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Emitter } from '../../core/createEmitter';
-import type { LocationFix } from '../../core/geo/location';
 import type { SortOrder } from '../../core/inbox/sortEntries';
 import type { Packet } from '../../core/mesh/packet';
 import type { InboxDecision } from '../../core/message/inboxRule';
@@ -47,8 +46,6 @@ export interface InboxService {
   subscribeToIdChanges: Emitter<IdChange>['subscribe'];
   /** Marks `id` as the user's own, also if its `SentMessage` row could not be written. */
   addOwnId: (id: string) => void;
-  /** `getFix` returns this phone's newest fix. If it is fresh, it is stored with a direct contact. */
-  setFixProvider: (getFix: () => LocationFix | null) => void;
   setSortOrder: (sortOrder: SortOrder) => void;
   markRead: (id: string) => void;
   setProgress: (ids: readonly string[], progress: EntryProgress) => void;

@@ -4,21 +4,22 @@ import { createTestHardware } from '../../../test/support/createTestHardware';
 import { createSignedPacket } from '../../../test/support/meshPackets';
 import { convertToMessage } from '../../core/mesh/packetMessage';
 import { DAY_MS, MINUTE_MS } from '../../core/time';
-import { createBaseServices } from '../createBaseServices';
+import { createServices } from '../createServices';
 
 const FULL_ID = '7f3c01ab-4437-4108-a341-3f4d638d0ac6';
 const STATUS_FRAME = { id: '7f3c01ab', channel: 'acoustic', senderTag: null, ts: null, text: null };
 const LOCATION = { lat: 46.56037, lon: 7.83851, accuracyMeters: 8, locatedAtSteadyMs: 500 };
 
 function launchInbox(hardware = createTestHardware()) {
-  const base = createBaseServices(hardware.createPorts());
-  const getEntries = () => base.inbox.store.getState().entries;
+  const services = createServices(hardware.createPorts());
+  const getEntries = () => services.inbox.store.getState().entries;
   return {
-    ...base,
+    ...services,
     hardware,
     getEntries,
     getIds: () => getEntries().map(({ id }) => id),
-    receive: (fields = {}, options = {}) => base.inbox.receiveMessage(createIncomingMessage(fields), options),
+    receive: (fields = {}, options = {}) =>
+      services.inbox.receiveMessage(createIncomingMessage(fields), options),
     relaunch: () => launchInbox(hardware),
   };
 }
@@ -166,9 +167,9 @@ describe('a full disk', () => {
 
 describe('recordPacketCopy', () => {
   function recordCopy(hops, fixAgeMs = 0) {
-    const { inbox } = launchInbox();
+    const { inbox, location } = launchInbox();
     const packet = createSignedPacket({ hops });
-    inbox.setFixProvider(() => ({ ...LOCATION, measuredAtSteadyMs: Date.now() - fixAgeMs }));
+    location.store.setState({ fix: { ...LOCATION, measuredAtSteadyMs: Date.now() - fixAgeMs } });
     inbox.receiveMessage(convertToMessage(packet, Date.now()));
     inbox.recordPacketCopy(packet);
     return inbox.getEntry(packet.id).directContact;

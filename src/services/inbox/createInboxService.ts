@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import { createEmitter } from '../../core/createEmitter';
-import type { LocationFix } from '../../core/geo/location';
 import { createDirectContact } from '../../core/inbox/entryStatus';
 import { getSequence, type Packet } from '../../core/mesh/packet';
 import { isSameIncident } from '../../core/message/idPrefix';
@@ -14,6 +13,7 @@ import { markPacketSeen } from '../../storage/seenPacketRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
 import { TOAST_DURATION_MS } from '../createToastService';
+import type { LocationState } from '../location/locationState';
 import type { SteadyClock } from '../time/createSteadyClock';
 import { createEntryCache } from './createEntryCache';
 import { createEntryWriter } from './createEntryWriter';
@@ -24,6 +24,7 @@ interface Dependencies {
   clock: Clock;
   database: Database;
   errorReporter: ErrorReporter;
+  location: { store: { getState: () => Pick<LocationState, 'fix'> } };
   steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'writeCheckpoint'>;
 }
 
@@ -38,7 +39,7 @@ function summarizeEntries(entries: readonly InboxEntry[]): Omit<InboxState, 'sor
 }
 
 export function createInboxService(dependencies: Dependencies): InboxService {
-  const { clock, database, errorReporter, steadyClock } = dependencies;
+  const { clock, database, errorReporter, location, steadyClock } = dependencies;
   const decisions = createEventQueue<InboxDecision>(errorReporter, 'handleInboxDecision');
   const idChanges = createEmitter<IdChange>();
   const cache = createEntryCache({ clock, database, onPageLoaded: publishState });
@@ -52,7 +53,6 @@ export function createInboxService(dependencies: Dependencies): InboxService {
   /** They keep receiving revisions until their deletion can no longer be undone. */
   let deletedEntries: InboxEntry[] = [];
   let cancelUndo: CancelTimer | undefined;
-  let getOwnFix = (): LocationFix | null => null;
 
   function publishState(): void {
     store.setState(summarizeEntries(cache.getEntries()));
@@ -147,7 +147,11 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const entry = cache.findEntry(packet.id);
     if (!entry || packet.hops > 0 || getSequence(packet) === 0) return;
 
-    const directContact = createDirectContact(entry, getOwnFix(), steadyClock.getSteadyMs());
+    const directContact = createDirectContact(
+      entry,
+      location.store.getState().fix,
+      steadyClock.getSteadyMs(),
+    );
     replaceEntry(entry, { ...entry, directContact });
     publishState();
     writer.scheduleFlush();
@@ -193,9 +197,6 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     subscribeToDecisions: decisions.subscribe,
     subscribeToIdChanges: idChanges.subscribe,
     addOwnId: (id) => ownIds.add(id),
-    setFixProvider: (getFix) => {
-      getOwnFix = getFix;
-    },
     setSortOrder: (sortOrder) => store.setState({ sortOrder }),
     markRead: (id) => updateEntries([id], { isRead: true }),
     setProgress: (ids, progress) => updateEntries(ids, { progress, isRead: true }),

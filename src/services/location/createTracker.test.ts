@@ -173,6 +173,7 @@ describe('with power saving', () => {
 
   it('leaves no timer after the transmission', async () => {
     const { setPowerSavingEnabled, startBackgroundTracking } = createService();
+    await advanceTime(MINUTE_MS);
     const initialTimerCount = jest.getTimerCount();
     setPowerSavingEnabled(true);
     const stopTracking = startBackgroundTracking();

@@ -22,6 +22,9 @@ export interface CompositeTransport extends Pick<
   subscribeToPeers: Emitter<void>['subscribe'];
 }
 
+/** Carries link-local frames, which the relay neither stores nor forwards. */
+export type PeerChannel = Pick<CompositeTransport, 'getPeers' | 'sendFrame' | 'subscribe'>;
+
 export function createCompositeTransport(
   transports: Record<TransportName, MeshTransport>,
 ): CompositeTransport {

@@ -18,7 +18,7 @@ import type { BeaconService } from '../beacon/createBeaconService';
 import type { ErrorReporter } from '../createErrorReporter';
 import type { PermissionService } from '../createPermissionService';
 import type { MeshService } from '../mesh/createMeshService';
-import type { PeerChannel } from '../mesh/createMeshServices';
+import type { PeerChannel } from '../mesh/createCompositeTransport';
 import type { QrScanner } from '../qr/createQrScanner';
 import type { AudioService } from '../signals/createAudioService';
 import { startRadioTest } from './startRadioTest';

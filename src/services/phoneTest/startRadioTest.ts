@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
 import type { MeshService } from '../mesh/createMeshService';
-import type { PeerChannel } from '../mesh/createMeshServices';
+import type { PeerChannel } from '../mesh/createCompositeTransport';
 import type { MeshState } from '../mesh/meshState';
 
 /** Test frames are not acknowledged, so the repeat replaces a lost one. */

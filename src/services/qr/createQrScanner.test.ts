@@ -10,10 +10,10 @@ const SECOND_PART = 'SOS1P|b|2/2|00000|Lost';
 
 function createScanner() {
   const hardware = createTestHardware();
-  const base = createServices(hardware.createPorts());
-  const { qrScanner } = base;
+  const services = createServices(hardware.createPorts());
+  const { qrScanner } = services;
   const outcomes = [];
-  base.inbox.subscribeToDecisions(({ outcome }) => outcomes.push(outcome));
+  services.inbox.subscribeToDecisions(({ outcome }) => outcomes.push(outcome));
 
   function showCodes(contents, durationMs = 500) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
@@ -22,7 +22,7 @@ function createScanner() {
     }
   }
 
-  return { ...base, hardware, qrScanner, outcomes, showCodes, getState: qrScanner.store.getState };
+  return { ...services, hardware, qrScanner, outcomes, showCodes, getState: qrScanner.store.getState };
 }
 
 describe('a single code', () => {
@@ -69,7 +69,7 @@ describe('a single code', () => {
     const { inbox, qrScanner, showCodes } = createScanner();
     showCodes([PAYLOAD]);
     inbox.deleteEntry('a');
-    qrScanner.resetScanner();
+    qrScanner.resetState();
 
     showCodes([PAYLOAD]);
 
@@ -252,11 +252,11 @@ describe('parts', () => {
     expect(getState().progress).toBeNull();
   });
 
-  it('are discarded by resetScanner', () => {
+  it('are discarded by resetState', () => {
     const { qrScanner, showCodes, getState } = createScanner();
     showCodes([FIRST_PART]);
 
-    qrScanner.resetScanner();
+    qrScanner.resetState();
     showCodes([SECOND_PART]);
 
     expect(getState().progress.scannedPartNumbers).toEqual([2]);

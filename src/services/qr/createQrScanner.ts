@@ -39,7 +39,7 @@ export interface QrScanner {
   /** Clears `result`. A code that stays in view does not raise it again. */
   dismissResult: () => void;
   /** Discards the result, every stored part and a camera failure. */
-  resetScanner: () => void;
+  resetState: () => void;
 }
 
 interface Dependencies {
@@ -156,7 +156,7 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
       else handleContent(content);
     },
     dismissResult: () => store.setState({ result: null }),
-    resetScanner: () => {
+    resetState: () => {
       discardParts();
       scannedAtMonotonicMs.clear();
       cameraStore.setState({ hasFailed: false });

@@ -1,17 +1,15 @@
 import { createTestHardware } from '../../../test/support/createTestHardware';
-import { createBaseServices } from '../createBaseServices';
-import { createSavedQrCodeService } from './createSavedQrCodeService';
+import { createServices } from '../createServices';
 
 function createService(texts = [], hardware = createTestHardware()) {
-  const base = createBaseServices(hardware.createPorts());
-  const savedQrCodes = createSavedQrCodeService(base);
+  const { database, savedQrCodes } = createServices(hardware.createPorts());
   const codes = texts.map((text) => {
     const { code } = savedQrCodes.saveCode(text);
     jest.advanceTimersByTime(1000);
     return code;
   });
   const getTexts = () => savedQrCodes.store.getState().codes.map(({ text }) => text);
-  return { ...savedQrCodes, database: base.database, hardware, codes, getTexts };
+  return { ...savedQrCodes, database, hardware, codes, getTexts };
 }
 
 describe('saveCode', () => {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from '../createServices';
+import type { Services } from '../Services';
 import { HARDWARE_TESTS, type HardwareTestId, type HardwareTestResult } from './hardwareTests';
 
 interface HardwareTesterState {

@@ -2,7 +2,7 @@ import { createLevelMeter } from '../../core/acoustic/createLevelMeter';
 import { createTransientRenderer, SAMPLE_RATE_HZ } from '../../core/signal/synthesis';
 import { createPartialSum } from '../../core/signal/waveforms';
 import { SECOND_MS } from '../../core/time';
-import type { Services } from '../createServices';
+import type { Services } from '../Services';
 
 const TORCH_DURATION_MS = 2 * SECOND_MS;
 const CHIME_DURATION_MS = 1500;

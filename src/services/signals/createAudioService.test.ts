@@ -9,7 +9,7 @@ function createMicrophoneClient() {
 
 async function startWithMicrophonePermission() {
   const app = startSignals();
-  await app.base.permissions.requestPermission('microphone');
+  await app.permissions.requestPermission('microphone');
   return app;
 }
 
@@ -250,8 +250,8 @@ describe('microphone', () => {
   });
 
   it('takes the device over from playback', async () => {
-    const { audio, base, client, device } = await startPlayback();
-    await base.permissions.requestPermission('microphone');
+    const { audio, client, device, permissions } = await startPlayback();
+    await permissions.requestPermission('microphone');
 
     audio.acquireMicrophone(createMicrophoneClient());
     await flushPromises();

@@ -97,9 +97,9 @@ describe('marquee presets', () => {
 });
 
 it('reloads after the tables were erased', () => {
-  const { presets, base } = startSignals();
+  const { database, presets } = startSignals();
   presets.saveLightPreset(LIGHT_PRESET);
-  base.database.execute('DELETE FROM LightPreset');
+  database.execute('DELETE FROM LightPreset');
 
   presets.resetState();
 

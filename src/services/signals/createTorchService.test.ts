@@ -160,12 +160,12 @@ describe('stopping', () => {
   });
 
   it('shows an error toast when every stop throws', async () => {
-    const { lease, ports, base } = await startTorch();
+    const { lease, ports, toasts } = await startTorch();
     ports.torch.stopPattern = () => Promise.reject(new Error('camera is busy'));
 
     lease.release();
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(base.toasts.store.getState().toast.title).toBe('The camera flash may still be on');
+    expect(toasts.store.getState().toast.title).toBe('The camera flash may still be on');
   });
 });

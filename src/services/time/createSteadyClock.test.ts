@@ -1,18 +1,18 @@
 import { createTestHardware } from '../../../test/support/createTestHardware';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/time';
-import { createBaseServices } from '../createBaseServices';
+import { createServices } from '../createServices';
 
 function startStopwatch({ wallClockOffsetMs = 0, ...options } = {}) {
   const hardware = createTestHardware(options);
   hardware.device.setState({ wallClockOffsetMs });
-  let { steadyClock } = createBaseServices(hardware.createPorts());
+  let { steadyClock } = createServices(hardware.createPorts());
   const startedAtSteadyMs = steadyClock.getSteadyMs();
   steadyClock.writeCheckpoint();
   return {
     hardware,
     setWallClockOffset: (offsetMs) => hardware.device.setState({ wallClockOffsetMs: offsetMs }),
     sleep: (durationMs) => jest.setSystemTime(Date.now() + durationMs),
-    relaunch: () => ({ steadyClock } = createBaseServices(hardware.createPorts())),
+    relaunch: () => ({ steadyClock } = createServices(hardware.createPorts())),
     getAgeMs: () => steadyClock.getSteadyMs() - startedAtSteadyMs,
     hasGap: () => steadyClock.hasGapSince(startedAtSteadyMs),
     hasGapSinceNow: () => steadyClock.hasGapSince(steadyClock.getSteadyMs()),

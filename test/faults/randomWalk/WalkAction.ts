@@ -1,4 +1,4 @@
-import type { Services } from '../../../src/services/createServices';
+import type { Services } from '../../../src/services/Services';
 import type { WalkPhone } from './createWalkPhone';
 
 export interface WalkStep {

@@ -3,8 +3,9 @@ import { decodeFrame } from '../../../src/core/mesh/frame';
 import { computeShortId } from '../../../src/core/mesh/shortId';
 import type { Clock } from '../../../src/ports/Clock';
 import type { Ports } from '../../../src/ports/Ports';
-import { createServices, type Services } from '../../../src/services/createServices';
+import { createServices } from '../../../src/services/createServices';
 import { createHardwareTester } from '../../../src/services/readiness/createHardwareTester';
+import type { Services } from '../../../src/services/Services';
 import { createTestHardware, type TestHardwareOptions } from '../../support/createTestHardware';
 
 const MAX_LATENCY_MS = 40;

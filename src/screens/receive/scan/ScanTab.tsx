@@ -82,7 +82,7 @@ export function ScanActions(): ReactNode {
     undetermined: { label: t('qr.scan.allow'), onPress: () => allowPermission('camera') },
     refused: { label: t('common.openSettings'), onPress: () => allowPermission('camera') },
     'torch-in-use': { label: t('qr.scan.pauseLight'), onPress: torch.pauseTorch },
-    failed: { label: t('common.tryAgain'), onPress: qrScanner.resetScanner },
+    failed: { label: t('common.tryAgain'), onPress: qrScanner.resetState },
   }[blocker];
   return <Button variant="primary" {...action} />;
 }

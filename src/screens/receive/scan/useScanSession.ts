@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
 import type { HapticEffect } from '../../../ports/Haptics';
-import type { Services } from '../../../services/createServices';
+import type { Services } from '../../../services/Services';
 import type { QrScannerState, ScanResult } from '../../../services/qr/createQrScanner';
 import { useServices } from '../../shared/useServices';
 
@@ -48,7 +48,7 @@ export function useScanSession(): void {
         display.acquireLock('awake'),
         qrScanner.store.subscribe((state, previousState) => signalChange(services, state, previousState)),
         torch.resumeTorch,
-        qrScanner.resetScanner,
+        qrScanner.resetState,
       ];
       return () => stopFunctions.forEach((stop) => stop());
     }, [services]),

@@ -1,6 +1,7 @@
 import type { Database, SqlJsStatic } from 'sql.js';
+import type { Clock } from '../../src/ports/Clock';
 import type { Ports } from '../../src/ports/Ports';
-import { type BaseServices, createBaseServices } from '../../src/services/createBaseServices';
+import type { Services } from '../../src/services/Services';
 import { createFakeAudioOutput } from '../fakes/createFakeAudioOutput';
 import { createFakeBillingAccount, createFakeBillingClient } from '../fakes/createFakeBillingClient';
 import { createFakeDatabaseProvider } from '../fakes/createFakeDatabaseProvider';
@@ -10,22 +11,23 @@ import { createFakeSystemPorts } from '../fakes/createFakeSystemPorts';
 import { createFakeTorch } from '../fakes/createFakeTorch';
 import type { FakeDevice } from '../fakes/fakeDevice';
 
-/** Creates the base services with the notice acknowledged and no audio. Any error that they log ends the simulation. */
-export function createSimulatedBase(
+/** Creates fake ports without audio. Any logged error ends the simulation. */
+export function createSimulatedPorts(
   { sqlJs, file, device }: { sqlJs: SqlJsStatic; file: Database; device: FakeDevice },
-  ports: Pick<Ports, 'bluetoothRadio' | 'clock' | 'meshTransport' | 'randomSource'>,
-): BaseServices {
-  const base = createBaseServices({
-    ...createFakeSystemPorts(device, () => undefined, ports.clock),
+  clock: Clock,
+): Omit<Ports, 'bluetoothRadio' | 'meshTransport' | 'randomSource'> {
+  return {
+    ...createFakeSystemPorts(device, () => undefined, clock),
     platform: device.getState().platform,
-    audioOutput: createFakeAudioOutput(device, ports.clock, () => () => undefined),
+    audioOutput: createFakeAudioOutput(device, clock, () => () => undefined),
     billingClient: createFakeBillingClient({
       account: createFakeBillingAccount(),
-      clock: ports.clock,
+      clock,
       isOffline: () => true,
     }),
+    clock,
     databaseProvider: createFakeDatabaseProvider({ sqlJs, file, device }),
-    locationSource: createFakeLocationSource(device, ports.clock),
+    locationSource: createFakeLocationSource(device, clock),
     logger: {
       logError: (operation, error) => {
         throw new Error(`${operation} failed`, { cause: error });
@@ -33,11 +35,12 @@ export function createSimulatedBase(
     },
     microphone: createFakeMicrophone(device, () => () => undefined),
     QrCamera: () => null,
-    torch: createFakeTorch(device, ports.clock),
-    ...ports,
-  });
+    torch: createFakeTorch(device, clock),
+  };
+}
+
+export function prepareSimulatedApp({ database, settings }: Pick<Services, 'database' | 'settings'>): void {
   // A write-ahead log grows to 4 MB, which a thousand phones cannot afford in one process.
-  base.database.execute('PRAGMA journal_mode = MEMORY');
-  base.settings.acknowledgeNotice();
-  return base;
+  database.execute('PRAGMA journal_mode = MEMORY');
+  settings.acknowledgeNotice();
 }
