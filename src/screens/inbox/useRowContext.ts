@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
-import type { Services } from '../../services/createServices';
+import type { Services } from '../../services/Services';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 import type { RowContext } from './describeRow';
