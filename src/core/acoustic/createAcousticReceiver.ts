@@ -5,6 +5,7 @@ import { createLevelMeter } from './createLevelMeter';
 import { createTextMatcher, type MatchEvent } from './createTextMatcher';
 import { createTransmissionTracker, type TransmissionEvent } from './createTransmissionTracker';
 import { createLongRangeReceiver } from './longRange/createLongRangeReceiver';
+import { COLLECTION_DELAY_MS } from './status/createFrameCollector';
 import { createStatusReceiver } from './status/createStatusReceiver';
 import { STATUS_FRAME_DURATION_MS } from './status/statusFrame';
 import { isTestSignal, type StatusContent } from './status/statusPayload';
@@ -63,7 +64,7 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
 
   function handleStatusContent(content: StatusContent, endedAtMs: number): void {
     if (!isTestSignal(content)) return matcher.handleStatus(content, endedAtMs);
-    const durationMs = STATUS_FRAME_DURATION_MS + nowMs - endedAtMs;
+    const durationMs = STATUS_FRAME_DURATION_MS + COLLECTION_DELAY_MS + nowMs - endedAtMs;
     listener({ type: 'test-signal', signal: content, durationMs });
   }
 

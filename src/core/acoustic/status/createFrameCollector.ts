@@ -1,4 +1,5 @@
 import { createFrameFinder, type SymbolReader } from '../treeCode/createFrameFinder';
+import { LOOKAHEAD_SYMBOL_COUNT } from '../treeCode/roomModels';
 import { convertToShares, getToneScore } from '../treeCode/toneScores';
 import type { Frame } from './decodeFrame';
 import type { Reception } from './Reception';
@@ -14,6 +15,9 @@ const DETECTION_SCORE = 16;
 /** Candidates that start within this many rows of each other are alignments of one frame. */
 const SAME_FRAME_ROW_COUNT = 6;
 const MAX_CAPTURE_COUNT = 8;
+
+/** The time from a frame's last tone until `pushBlock` returns the frame. */
+export const COLLECTION_DELAY_MS = LOOKAHEAD_SYMBOL_COUNT * STATUS_CODE.symbolDurationMs;
 
 interface Capture extends Reception {
   reader: SymbolReader;
