@@ -162,7 +162,7 @@ it('lists safe and done entries after the open ones', async () => {
 it('stores the chosen sort order', async () => {
   const { services } = await renderInbox({ id: 'first' }, { id: 'second' });
 
-  await pressControl('Waiting');
+  await pressControl('Waiting', 'radio');
 
   expect(services.inbox.store.getState().sortOrder).toBe('waiting');
 });

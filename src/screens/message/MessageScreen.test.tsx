@@ -32,6 +32,7 @@ function renderMessage(fields = {}, { isLocationAllowed = true, ...options } = {
 /** Renders the second of two linked phones, on a signed message from the first. */
 async function renderBroadcast() {
   const [origin, receiver] = createPhones(2);
+  origin.services.settings.updateSettings({ locationIncluded: false });
   origin.services.sender.sendMessage('mesh', 'Injured');
   await advanceTime(2000);
   const { id } = origin.services.incident.store.getState().revision!;
@@ -195,7 +196,7 @@ describe('an entry without a location', () => {
 it('marks the entry as done', async () => {
   const { services } = await renderMessage();
 
-  await pressControl('Done');
+  await pressControl('Done', 'radio');
 
   expect(services.inbox.getEntry('message-1').progress).toBe('done');
 });

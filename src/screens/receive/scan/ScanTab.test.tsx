@@ -65,7 +65,7 @@ describe('the camera', () => {
     const { device, scanCode } = await renderScanTab();
     await scanCode(PAYLOAD);
 
-    await pressControl('Injured');
+    await pressControl('Open');
 
     expect(device.getState().isCameraOpen).toBe(false);
   });
@@ -164,7 +164,7 @@ describe('a scan', () => {
     device.setState({ isDiskFull: true });
 
     await scanCode(PAYLOAD);
-    await pressControl('Injured');
+    await pressControl('Open');
 
     expect(screen.getByText('46.56037 N 7.83851 E')).toBeOnTheScreen();
   });
