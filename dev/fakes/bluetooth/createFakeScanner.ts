@@ -8,7 +8,7 @@ import type { ScanKind } from './linkModel';
 import type { RadioHardware } from './RadioHardware';
 
 const REPORT_INTERVAL_MS = 10 * SECOND_MS;
-const FIRST_REPORT_WAKE_LOCK_MS = 500;
+const ANDROID_FIRST_REPORT_WAKE_LOCK_MS = 500;
 const ANDROID_SCAN_START_WINDOW_MS = 30 * SECOND_MS;
 const MAX_ANDROID_SCAN_START_COUNT = 5;
 const INTERNAL_ERROR_CODE = 3;
@@ -59,7 +59,7 @@ export function createFakeScanner(hardware: RadioHardware): FakeScanner {
     if (!advertisement || !isReportable(advertisement)) return;
     const { address, serviceData } = advertisement;
     const key = getReportKey(advertisement);
-    const wakeLockMs = reportedKeys.has(key) ? 0 : FIRST_REPORT_WAKE_LOCK_MS;
+    const wakeLockMs = isIos || reportedKeys.has(key) ? 0 : ANDROID_FIRST_REPORT_WAKE_LOCK_MS;
     reportedKeys.add(key);
     emitEvent({ type: 'deviceDiscovered', deviceId: address, rssi: RSSI_DBM, serviceData }, wakeLockMs);
     if (!isIos) scheduleReport(phoneId, REPORT_INTERVAL_MS);
