@@ -14,7 +14,7 @@ function restrictLayer(layer, allowedLayers) {
 module.exports = {
   forbidden: [
     restrictLayer('app', ['screens']),
-    restrictLayer('screens', ['services', 'ui', 'core', 'i18n', 'ports']),
+    restrictLayer('screens', ['services', 'ui', 'core', 'i18n']),
     restrictLayer('ui', ['core', 'i18n']),
     restrictLayer('services', ['storage', 'core', 'i18n', 'ports']),
     restrictLayer('storage', ['core', 'ports']),

@@ -50,7 +50,7 @@ function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffe
 /** The first three parts fit the smallest phone: has anyone got it, is anyone coming, what must be fixed. */
 export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
-  const { ports } = useServices();
+  const { platform } = useServices();
   const isCompact = useIsCompactLayout();
   const revision = useOpenRevision();
   const replies = useRepliesToOwnMessage(revision?.id);
@@ -79,7 +79,7 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
         <LocationSwitchRow />
       </Column>
       <LocationCard />
-      <Callout icon={Lock} text={t(`beacon.whatPauses.${ports.platform}`)} />
+      <Callout icon={Lock} text={t(`beacon.whatPauses.${platform}`)} />
       {plan.isBroadcastEnabled && <MeshLimitNote />}
     </>
   );

@@ -9,12 +9,12 @@ const MAX_START_AGE_MS = 3000;
  * only to a beacon that has just started: a user who opens a running one expects its controls.
  */
 export function useSignalScreenWhen(isNeeded: boolean): void {
-  const { beacon, ports } = useServices();
+  const { beacon, clock } = useServices();
   const isFocused = useIsFocused();
   const isMounted = useRef(false);
   const openSignalScreen = useEffectEvent(() => {
     const startedAtMonotonicMs = beacon.store.getState().plan?.rhythmStartedAtMonotonicMs ?? -Infinity;
-    const hasJustStarted = ports.clock.getMonotonicMs() - startedAtMonotonicMs < MAX_START_AGE_MS;
+    const hasJustStarted = clock.getMonotonicMs() - startedAtMonotonicMs < MAX_START_AGE_MS;
     if (isFocused && (isMounted.current || hasJustStarted)) router.navigate('/beacon-signal');
   });
 

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { ReduceMotion, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { type CprMode, type CprPhase, getCprPhase, getRemainingPhaseMs } from '../../core/signal/cpr';
-import type { CancelTimer } from '../../ports/Clock';
+import type { CancelTimer } from '../../services/createScreenServices';
 import { useServices } from '../shared/useServices';
 
 const MIN_READ_DELAY_MS = 10;
@@ -20,7 +20,7 @@ function getBeatKey({ roundNumber, beatNumber, breathNumber }: CprPhase): string
  * computed from a new reading, so errors do not accumulate. `pulse` falls from 1 to 0 after a beat.
  */
 export function useCprBeat(mode: CprMode): { phase: CprPhase; pulse: SharedValue<number> } {
-  const { errorReporter, ports, sound, t } = useServices();
+  const { clock, feedback, sound, t } = useServices();
   const status = useStore(sound.store, (state) => state.session?.status);
   const [phase, setPhase] = useState(() => getCprPhase(mode, sound.getElapsedMs()));
   const pulse = useSharedValue(0);
@@ -34,17 +34,14 @@ export function useCprBeat(mode: CprMode): { phase: CprPhase; pulse: SharedValue
       function markBeat({ breathNumber }: CprPhase): void {
         pulse.set(1);
         pulse.set(withTiming(0, { duration: PULSE_DURATION_MS, reduceMotion: ReduceMotion.Never }));
-        errorReporter.logRejection(
-          'playHaptic',
-          ports.haptics.playEffect(breathNumber === null ? 'beat' : 'success'),
-        );
-        if (breathNumber === 1) ports.screenReader.announceText(t('cpr.breathe.title'));
+        feedback.playHaptic(breathNumber === null ? 'beat' : 'success');
+        if (breathNumber === 1) feedback.announceText(t('cpr.breathe.title'));
       }
 
       function readPhase(): void {
         const nextPhase = getCprPhase(mode, sound.getElapsedMs());
         const delayMs = Math.max(MIN_READ_DELAY_MS, Math.ceil(getRemainingPhaseMs(nextPhase)));
-        cancelReading = ports.clock.startTimeout(readPhase, delayMs);
+        cancelReading = clock.startTimeout(readPhase, delayMs);
         if (getBeatKey(nextPhase) === lastBeatKey.current) return;
         lastBeatKey.current = getBeatKey(nextPhase);
         setPhase(nextPhase);
@@ -53,7 +50,7 @@ export function useCprBeat(mode: CprMode): { phase: CprPhase; pulse: SharedValue
 
       readPhase();
       return () => cancelReading();
-    }, [errorReporter, mode, ports, pulse, sound, status, t]),
+    }, [clock, feedback, mode, pulse, sound, status, t]),
   );
 
   return { phase, pulse };

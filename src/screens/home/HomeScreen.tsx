@@ -17,7 +17,7 @@ import { UnreportedCard } from './UnreportedCard';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { incident, storage } = useServices();
+  const { incident, isStoragePersistent } = useServices();
   const isBroadcastOnCard = useStore(
     incident.store,
     (state) => getOpenRevision(state) !== null && !state.activeChannels.includes('beacon'),
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
             <IncidentCard />
             <UnreportedCard />
             <MuteNotice />
-            {!storage.isPersistent() && (
+            {!isStoragePersistent() && (
               <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
             )}
             <SetupCard />

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
-import type { Services } from '../../services/Services';
+import type { ScreenServices } from '../../services/createScreenServices';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 import type { RowContext } from './describeRow';
@@ -16,7 +16,7 @@ interface Snapshot {
 }
 
 /** Returns `previous` while it is recent, unless the first fix has arrived since. */
-function readSnapshot({ location, steadyClock }: Services, previous?: Snapshot): Snapshot {
+function readSnapshot({ location, steadyClock }: ScreenServices, previous?: Snapshot): Snapshot {
   const snapshot = { fix: location.store.getState().fix, readAtSteadyMs: steadyClock.getSteadyMs() };
   if (!previous || (snapshot.fix && !previous.fix)) return snapshot;
   return snapshot.readAtSteadyMs - previous.readAtSteadyMs < REFRESH_INTERVAL_MS ? previous : snapshot;
@@ -33,7 +33,7 @@ export function useRowContext(): RowContext {
     useCallback(() => {
       const refreshSnapshot = (): void => setSnapshot((previous) => readSnapshot(services, previous));
       refreshSnapshot();
-      const cancelTimer = services.ports.clock.startInterval(refreshSnapshot, REFRESH_INTERVAL_MS);
+      const cancelTimer = services.clock.startInterval(refreshSnapshot, REFRESH_INTERVAL_MS);
       const unsubscribe = services.location.store.subscribe(refreshSnapshot);
       return () => {
         cancelTimer();

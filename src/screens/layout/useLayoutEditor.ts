@@ -18,7 +18,7 @@ export interface LayoutEditor {
 /** Each change is saved immediately. */
 export function useLayoutEditor(): LayoutEditor {
   const { t } = useTranslation();
-  const { ports, settings, toasts } = useServices();
+  const { feedback, settings, toasts } = useServices();
   const { playHaptic } = useTheme();
   const homeLayout = useStore(settings.store, (state) => state.homeLayout);
   const hiddenTileIds = useStore(settings.store, (state) => state.hiddenTileIds);
@@ -31,7 +31,7 @@ export function useLayoutEditor(): LayoutEditor {
     if (index === orderedIds.indexOf(id)) return;
     settings.updateSettings({ homeLayout: nextIds });
     playHaptic('selection');
-    ports.screenReader.announceText(
+    feedback.announceText(
       t('settings.layout.moved', {
         name: t(`home.tiles.${id}.title`),
         position: index + 1,

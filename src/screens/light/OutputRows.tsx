@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useOpenSettings } from '../shared/useOpenSettings';
+import { useServices } from '../shared/useServices';
 import type { LightSetup } from './useLightSetup';
 
 /** Switching one output off switches the other on, so that Start always gives light. */
@@ -16,7 +16,7 @@ export function OutputRows({
   torchProblem,
 }: Pick<LightSetup, 'output' | 'setOutput' | 'torchProblem'>): ReactNode {
   const { t } = useTranslation();
-  const openSettings = useOpenSettings();
+  const { openSettings } = useServices().systemApps;
   const screenContent = { icon: Sun, title: t('light.screen.title'), detail: t('light.screen.detail') };
 
   if (torchProblem) {

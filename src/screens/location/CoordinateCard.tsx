@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { CoordinateLines } from '../shared/CoordinateLines';
-import { useCopyText } from '../shared/useCopyText';
+import { useServices } from '../shared/useServices';
 
 interface Props {
   format: 'decimal' | 'minutes' | 'mgrs';
@@ -19,7 +19,7 @@ interface Props {
 export function CoordinateCard({ format, coordinates }: Props): ReactNode {
   const { t } = useTranslation();
   const { text } = coordinates;
-  const copyText = useCopyText();
+  const { copyText } = useServices().systemApps;
   const isPrimary = format === 'decimal';
   const cardStyle = useCardStyle(isPrimary);
   const title = t(`location.formats.${format}`);

@@ -16,7 +16,7 @@ const BORDER_WIDTH = 2;
 /** A phone on its side. `text` is null while the typed text is invalid. */
 export function MarqueePreview({ text, speed }: { text: string | null; speed: MarqueeSpeed }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices().ports;
+  const { clock } = useServices();
   const { isMotionReduced } = useTheme();
   const [startedAtMonotonicMs] = useState(clock.getMonotonicMs);
   const elapsedMs = useElapsedMsSince(isMotionReduced || text === null ? null : startedAtMonotonicMs);

@@ -16,11 +16,11 @@ const HINT_HEIGHTS = { regular: 44, largeText: 60 };
 /** The app is locked to portrait, so the content is rotated onto the long axis of the display. */
 export function MarqueeSignalScreen(): ReactNode {
   const { t } = useTranslation();
-  const { marquee, ports } = useServices();
+  const { clock, marquee } = useServices();
   const { isTextLarge } = useTheme();
   const windowSize = useWindowDimensions();
   const session = useStore(marquee.store, (state) => state.session);
-  const [startedAtMonotonicMs] = useState(ports.clock.getMonotonicMs);
+  const [startedAtMonotonicMs] = useState(clock.getMonotonicMs);
   const elapsedMs = useElapsedMsSince(startedAtMonotonicMs);
   useSignalLifetime(session !== null, marquee.stopMarquee);
   if (!session) return null;

@@ -7,13 +7,13 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
 import { useAgeText } from '../shared/useAgeText';
 import { useCoordinatesText } from '../shared/useCoordinatesText';
-import { useCopyText } from '../shared/useCopyText';
+import { useServices } from '../shared/useServices';
 import { useFormatter } from '../shared/useFormatter';
 
 export function LocationRows({ label, location }: { label: string; location: MessageLocation }): ReactNode {
   const { t } = useTranslation();
   const { formatAccuracy } = useFormatter();
-  const copyText = useCopyText();
+  const { copyText } = useServices().systemApps;
   const { accuracyMeters, locatedAtSteadyMs } = location;
   const age = useAgeText(locatedAtSteadyMs);
   const accuracy = accuracyMeters === null ? t('location.unknown') : formatAccuracy(accuracyMeters);

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../core/message/message';
 import { getPhoneName } from '../../core/phoneTest/testSignal';
-import { createPhoneTest } from '../../services/phoneTest/createPhoneTest';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
@@ -25,8 +24,7 @@ const TABS: Record<Channel, { Content: ComponentType<TabProps>; Actions: Compone
 
 export function PhoneTestScreen(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const [phoneTest] = useState(() => createPhoneTest(services));
+  const [phoneTest] = useState(useServices().createPhoneTest);
   const [channel, setChannel] = useState<Channel>('mesh');
   const arrivals = useStore(phoneTest.store, (state) => state.arrivals);
   const { Content, Actions } = TABS[channel];

@@ -5,7 +5,7 @@ import { useServices } from '../shared/useServices';
 
 /** Returns how often the carousel has advanced. It stands still with one code and on a hidden screen. */
 export function useCarouselStep(codeCount: number): number {
-  const { clock } = useServices().ports;
+  const { clock } = useServices();
   const [step, setStep] = useState(0);
   useFocusEffect(
     useCallback(() => {

@@ -7,15 +7,14 @@ import type { PermissionCheck, ReadinessCheck } from '../../services/readiness/g
 import { useAllowPermission } from '../shared/useAllowPermission';
 import { useCountryName, useEmergencyNumbers } from '../shared/useEmergencyNumbers';
 import { useMeshStatus } from '../shared/useMeshStatus';
-import { useOpenSettings } from '../shared/useOpenSettings';
 import { useServices } from '../shared/useServices';
 import { ActionRow, type RowAction } from './ActionRow';
 
 function usePermissionAction(): (check: PermissionCheck) => RowAction | undefined {
   const { t } = useTranslation();
-  const { platform } = useServices().ports;
+  const { platform } = useServices();
   const allowPermission = useAllowPermission();
-  const openSettings = useOpenSettings();
+  const { openSettings } = useServices().systemApps;
 
   return ({ id, state }) => {
     if (state === 'undetermined') return { label: t('readiness.allow'), onPress: () => allowPermission(id) };

@@ -6,7 +6,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { createHardwareTester, type HardwareTester } from '../../services/readiness/createHardwareTester';
+import { type HardwareTester } from '../../services/readiness/createHardwareTester';
 import type { HardwareTestId } from '../../services/readiness/hardwareTests';
 import { CardRow } from '../../ui/CardRow';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -60,8 +60,7 @@ function PhoneTestRow(): ReactNode {
 
 export function HardwareTests(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const [tester] = useState(() => createHardwareTester(services));
+  const [tester] = useState(useServices().createHardwareTester);
 
   useFocusEffect(useCallback(() => tester.stopTest, [tester]));
 

@@ -21,7 +21,7 @@ import { usePlatformLeaseWhileVisible } from './usePlatformLeaseWhileVisible';
 
 function MeshDetails(): ReactNode {
   const { t } = useTranslation();
-  const { mesh, ports } = useServices();
+  const { mesh, platform } = useServices();
   const state = useStore(mesh.store);
 
   function describeTransport(status: TransportStatus, peerCount: number): string {
@@ -39,7 +39,7 @@ function MeshDetails(): ReactNode {
         value={describeTransport(state.bluetoothStatus, state.bluetoothPeerCount)}
       />
       <DetailRow
-        label={t(`receive.platformTransport.${ports.platform}`)}
+        label={t(`receive.platformTransport.${platform}`)}
         value={describeTransport(state.platformStatus, state.platformPeerCount)}
       />
       {state.relayedMessageCount > 0 && (

@@ -4,9 +4,9 @@ import { useServices } from '../shared/useServices';
 
 /** Runs the platform transport while the screen is focused and the app is not in the background. */
 export function usePlatformLeaseWhileVisible(): void {
-  const { mesh, ports } = useServices();
+  const { appLifecycle, mesh } = useServices();
   const isInBackground =
-    useSyncExternalStore(ports.appLifecycle.subscribe, ports.appLifecycle.getStatus) === 'background';
+    useSyncExternalStore(appLifecycle.subscribe, appLifecycle.getStatus) === 'background';
 
   useFocusEffect(
     useCallback(() => (isInBackground ? undefined : mesh.acquirePlatformLease()), [isInBackground, mesh]),

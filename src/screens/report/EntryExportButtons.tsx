@@ -17,18 +17,9 @@ function MapButton({
   location: Coordinates;
 }): ReactNode {
   const { t } = useTranslation();
-  const { errorReporter, ports, toasts } = useServices();
-
-  async function openMap(): Promise<void> {
-    try {
-      await ports.systemApps.openMap({ lat, lon, label: `SOS ${getEntryReference(entryId)}` });
-    } catch (error) {
-      errorReporter.logError('openMap', error);
-      toasts.showToast({ tone: 'error', title: t('report.noMaps'), detail: t('report.noMapsDetail') });
-    }
-  }
-
-  return <Button icon={MapIcon} label={t('report.openMap')} onPress={() => void openMap()} />;
+  const { systemApps } = useServices();
+  const marker = { lat, lon, label: `SOS ${getEntryReference(entryId)}` };
+  return <Button icon={MapIcon} label={t('report.openMap')} onPress={() => systemApps.openMap(marker)} />;
 }
 
 export function EntryExportButtons({ entry }: { entry: InboxEntry }): ReactNode {

@@ -11,7 +11,6 @@ import {
   MAX_SMS_ENTRY_COUNT,
   type ReportFormat,
 } from '../../core/report/reportEntries';
-import { shareReport } from '../../services/report/shareReport';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Column } from '../../ui/layout';
@@ -81,7 +80,7 @@ export function ReportSheet({ entries, onClose }: Props): ReactNode {
   async function shareEntries(format: ReportFormat): Promise<void> {
     if (isSharingRef.current) return;
     isSharingRef.current = true;
-    const reportEntries = await shareReport(services, entries, format);
+    const reportEntries = await services.shareReport(entries, format);
     isSharingRef.current = false;
     if (!reportEntries) return;
     if (getMarkableIds(reportEntries).length === 0) onClose();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { getLocale, isRightToLeft } from '../../i18n/locales';
+import { createScreenServices, type ScreenServices } from '../../services/createScreenServices';
 import type { Services } from '../../services/Services';
 import { Direction } from '../../ui/Direction';
 import { type Theme, ThemeContext } from '../../ui/theme';
@@ -12,7 +13,7 @@ import { ServicesContext } from '../shared/useServices';
 
 const LARGE_FONT_SCALE = 1.3;
 
-function useAppTheme({ billing, errorReporter, localization, ports, settings }: Services): Theme {
+function useAppTheme({ billing, feedback, localization, settings }: ScreenServices): Theme {
   const isPro = useStore(billing.store, (state) => state.isPro);
   const accentHex = useStore(settings.store, (state) => state.accentHex);
   const accentColor = isPro && accentHex !== null ? accentHex : colors.defaultAccent;
@@ -29,20 +30,21 @@ function useAppTheme({ billing, errorReporter, localization, ports, settings }: 
       isTextLarge,
       isMotionReduced,
       isUppercaseSupported,
-      announceText: ports.screenReader.announceText,
-      playHaptic: (effect) => errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect)),
+      announceText: feedback.announceText,
+      playHaptic: feedback.playHaptic,
     }),
-    [accentColor, errorReporter, isMotionReduced, isTextLarge, isUppercaseSupported, ports],
+    [accentColor, feedback, isMotionReduced, isTextLarge, isUppercaseSupported],
   );
 }
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
-  const theme = useAppTheme(services);
+  const screenServices = useMemo(() => createScreenServices(services), [services]);
+  const theme = useAppTheme(screenServices);
   const direction = useStore(services.localization.store, ({ language }) =>
     isRightToLeft(language) ? 'rtl' : 'ltr',
   );
   return (
-    <ServicesContext value={services}>
+    <ServicesContext value={screenServices}>
       <I18nextProvider i18n={services.localization.i18n}>
         <ThemeContext value={theme}>
           <GestureHandlerRootView style={styles.root}>

@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { eraseAllData, type EraseOutcome } from '../../services/eraseAllData';
+import { type EraseOutcome } from '../../services/eraseAllData';
 import { Callout } from '../../ui/Callout';
 import { Column } from '../../ui/layout';
 import { LongPressButton } from '../../ui/LongPressButton';
@@ -24,12 +24,10 @@ export function DeleteDataScreen(): ReactNode {
   const [failure, setFailure] = useState<Exclude<EraseOutcome, 'erased'> | null>(null);
 
   function deleteData(): void {
-    const outcome = eraseAllData(services);
+    const outcome = services.eraseAllData();
     if (outcome !== 'erased') setFailure(outcome);
-    const successText = t(services.storage.isPersistent() ? 'done' : 'fileUnreadableTitle');
-    services.ports.screenReader.announceText(
-      outcome === 'erased' ? successText : t(`failures.${outcome}.title`),
-    );
+    const successText = t(services.isStoragePersistent() ? 'done' : 'fileUnreadableTitle');
+    services.feedback.announceText(outcome === 'erased' ? successText : t(`failures.${outcome}.title`));
   }
 
   if (hasUnclosedIncident && !isSafeSkipped) return <SafeOffer onSkip={() => setIsSafeSkipped(true)} />;
@@ -47,7 +45,7 @@ export function DeleteDataScreen(): ReactNode {
       }
     >
       <SafeDelivery />
-      {!services.storage.isPersistent() && (
+      {!services.isStoragePersistent() && (
         <Callout isWarning title={t('fileUnreadableTitle')} text={t('fileUnreadableBody')} />
       )}
       <Column gap="xl">

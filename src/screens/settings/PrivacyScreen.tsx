@@ -14,7 +14,7 @@ import { useServices } from '../shared/useServices';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.privacy' });
-  const { platform } = useServices().ports;
+  const { platform } = useServices();
   return (
     <AppScreen title={t('title')}>
       <Column gap="xl">

@@ -153,7 +153,7 @@ describe('pro', () => {
 describe('information', () => {
   it.each([
     ['Safety notice', /does not replace official emergency services/],
-    ['Privacy', /Mesh, QR and sound are not encrypted/],
+    ['Privacy', /Mesh, Acoustic and QR are not encrypted/],
   ])('opens %s', async (name, expectedText) => {
     await renderApp('/settings');
 

@@ -10,7 +10,7 @@ import { useServices } from './useServices';
 /** Shows and announces why the latest request to the store did not unlock pro. */
 export function BillingOutcomeCallout(): ReactNode {
   const { t } = useTranslation();
-  const { billing, ports } = useServices();
+  const { billing, feedback } = useServices();
   const outcome = useStore(
     billing.store,
     (state) => state.outcome ?? (state.isPaymentPending ? 'pending' : null),
@@ -18,8 +18,8 @@ export function BillingOutcomeCallout(): ReactNode {
   const text = outcome === null || isUnlockOutcome(outcome) ? null : t(`billing.otherOutcomes.${outcome}`);
 
   useEffect(() => {
-    if (text !== null) ports.screenReader.announceText(text);
-  }, [ports, text]);
+    if (text !== null) feedback.announceText(text);
+  }, [feedback, text]);
 
   if (text === null) return null;
   return (

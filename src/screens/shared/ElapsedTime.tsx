@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatElapsedTime } from '../../i18n/formatTime';
-import type { Clock } from '../../ports/Clock';
+import type { Clock } from '../../services/createScreenServices';
 import { Text } from '../../ui/Text';
 import { useClockValue } from './useClockValue';
 

@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 
 export function SafetyNotice(): ReactNode {
   const { t } = useTranslation();
-  const { platform } = useServices().ports;
+  const { platform } = useServices();
   return (
     <Column gap="xl">
       <Statement icon={Phone} title={t('notice.callTitle')} body={t('notice.callBody')} />

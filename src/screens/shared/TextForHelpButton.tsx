@@ -1,18 +1,11 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openHelpText } from '../../services/sms/openHelpText';
 import { Button } from '../../ui/Button';
 import { useServices } from './useServices';
 
 export function TextForHelpButton(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  return (
-    <Button
-      icon={MessageSquareText}
-      label={t('sms.textForHelp')}
-      onPress={() => void openHelpText(services)}
-    />
-  );
+  const { openHelpText } = useServices();
+  return <Button icon={MessageSquareText} label={t('sms.textForHelp')} onPress={() => void openHelpText()} />;
 }

@@ -1,5 +1,4 @@
-import type { PermissionName } from '../../ports/Permissions';
-import { useOpenSettings } from './useOpenSettings';
+import type { PermissionName } from '../../services/createScreenServices';
 import { useServices } from './useServices';
 
 /**
@@ -8,7 +7,7 @@ import { useServices } from './useServices';
  */
 export function useAllowPermission(): (name: PermissionName) => void {
   const { permissions } = useServices();
-  const openSettings = useOpenSettings();
+  const { openSettings } = useServices().systemApps;
   return (name) => {
     const wasRefused = permissions.store.getState()[name] === 'refused';
     void permissions.requestPermission(name).then((status) => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import { SECOND_MS } from '../../core/time';
-import type { Clock } from '../../ports/Clock';
+import type { Clock } from '../../services/createScreenServices';
 import { useServices } from './useServices';
 
 /**
@@ -11,7 +11,7 @@ import { useServices } from './useServices';
 export function useClockValue<Value extends string | number | boolean | null | undefined>(
   getValue: (clock: Clock) => Value,
 ): Value {
-  const { clock } = useServices().ports;
+  const { clock } = useServices();
   const isFocused = useIsFocused();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const value = getValue(clock);

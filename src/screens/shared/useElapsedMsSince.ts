@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 /** Returns the time since a monotonic instant on the UI thread. It stays at 0 for null and on a hidden screen. */
 export function useElapsedMsSince(startedAtMonotonicMs: number | null): SharedValue<number> {
-  const { clock } = useServices().ports;
+  const { clock } = useServices();
   const isFocused = useIsFocused();
   const getElapsedMs = useCallback(
     () => clock.getMonotonicMs() - (startedAtMonotonicMs ?? 0),

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { getLocationProblemType, type LocationProblemType } from '../../services/location/locationState';
 import { useAllowPermission } from './useAllowPermission';
 import { useClockValue } from './useClockValue';
-import { useOpenSettings } from './useOpenSettings';
 import { useServices } from './useServices';
 
 export interface LocationProblem {
@@ -17,7 +16,7 @@ export interface LocationProblem {
 export function useLocationProblem(): LocationProblem | null {
   const { t } = useTranslation();
   const allowPermission = useAllowPermission();
-  const openSettings = useOpenSettings();
+  const { openSettings } = useServices().systemApps;
   const { location, steadyClock } = useServices();
   const state = useStore(location.store);
   const type = useClockValue(() => getLocationProblemType(state, steadyClock.getSteadyMs()));

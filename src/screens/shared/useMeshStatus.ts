@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isMeshProblem, type MeshStatus } from '../../services/mesh/meshState';
-import { useOpenSettings } from './useOpenSettings';
 import { useServices } from './useServices';
 
 interface StatusText {
@@ -22,8 +21,8 @@ interface MeshStatusDescription extends StatusText {
 
 export function useMeshStatus(): MeshStatusDescription {
   const { t } = useTranslation();
-  const { mesh, permissions, ports, settings } = useServices();
-  const openSettings = useOpenSettings();
+  const { mesh, permissions, platform, settings } = useServices();
+  const { openSettings } = useServices().systemApps;
   const status = useStore(mesh.store, (state) => state.status);
   const peerCount = useStore(mesh.store, (state) => state.peerCount);
   const bluetoothStatus = useStore(mesh.store, (state) => state.bluetoothStatus);
@@ -45,9 +44,7 @@ export function useMeshStatus(): MeshStatusDescription {
       title:
         value === 'connected' ? t('mesh.phonesInRange', { count: peerCount }) : t(`mesh.titles.${value}`),
       body:
-        value === 'permission-refused'
-          ? t(`mesh.bodies.${value}.${ports.platform}`)
-          : t(`mesh.bodies.${value}`),
+        value === 'permission-refused' ? t(`mesh.bodies.${value}.${platform}`) : t(`mesh.bodies.${value}`),
       action: actions[value],
     };
   }

@@ -17,7 +17,7 @@ const EXTRAPOLATION_MS = 2000;
 
 /** Returns the sound's playback position on the UI thread, extrapolated between readings of the player. */
 export function usePlaybackElapsedMs(): SharedValue<number> {
-  const { ports, sound } = useServices();
+  const { clock, sound } = useServices();
   const status = useStore(sound.store, (state) => state.session?.status);
   const elapsedMs = useSharedValue(0);
 
@@ -38,12 +38,12 @@ export function usePlaybackElapsedMs(): SharedValue<number> {
 
       readPosition();
       if (status !== 'playing') return undefined;
-      const cancelReading = ports.clock.startInterval(readPosition, READ_INTERVAL_MS);
+      const cancelReading = clock.startInterval(readPosition, READ_INTERVAL_MS);
       return () => {
         cancelReading();
         cancelAnimation(elapsedMs);
       };
-    }, [elapsedMs, ports, sound, status]),
+    }, [clock, elapsedMs, sound, status]),
   );
 
   return elapsedMs;

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
-import type { Services } from '../../services/Services';
+import type { ScreenServices } from '../../services/createScreenServices';
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = createContext<ScreenServices | null>(null);
 
-export function useServices(): Services {
+export function useServices(): ScreenServices {
   const services = useContext(ServicesContext);
   if (!services) throw new Error('useServices must be called inside ServicesContext');
   return services;

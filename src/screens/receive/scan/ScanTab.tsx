@@ -10,7 +10,6 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Pair } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useAllowPermission } from '../../shared/useAllowPermission';
-import { useCopyText } from '../../shared/useCopyText';
 import { useServices } from '../../shared/useServices';
 import { ScanProgress } from './ScanProgress';
 import { ScanResultCard } from './ScanResultCard';
@@ -60,7 +59,7 @@ function PlainTextActions(): ReactNode {
   const { t } = useTranslation();
   const { qrScanner } = useServices();
   const result = useStore(qrScanner.store, (state) => state.result);
-  const copyText = useCopyText();
+  const { copyText } = useServices().systemApps;
   if (result?.outcome !== 'plain-text') return null;
   return (
     <Pair>

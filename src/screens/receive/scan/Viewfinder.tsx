@@ -23,14 +23,14 @@ export interface ViewfinderProps {
 export function Viewfinder({ onScan }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge } = useTheme();
-  const { ports, qrScanner } = useServices();
+  const { QrCamera, qrScanner } = useServices();
   const isFocused = useIsFocused();
   const isInBackground = useStore(qrScanner.cameraStore, (state) => state.isInBackground);
 
   return (
     <View accessible role="img" aria-label={t('qr.scan.viewfinder')} style={styles.viewfinder}>
       {isFocused && !isInBackground && (
-        <ports.QrCamera onScan={onScan ?? qrScanner.handleScan} onError={qrScanner.handleCameraError} />
+        <QrCamera onScan={onScan ?? qrScanner.handleScan} onError={qrScanner.handleCameraError} />
       )}
       <View style={styles.corners}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">

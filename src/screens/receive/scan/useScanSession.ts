@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
-import type { HapticEffect } from '../../../ports/Haptics';
-import type { Services } from '../../../services/Services';
+import type { HapticEffect } from '../../../services/system/createFeedbackService';
+import type { ScreenServices } from '../../../services/createScreenServices';
 import type { QrScannerState, ScanResult } from '../../../services/qr/createQrScanner';
 import { useServices } from '../../shared/useServices';
 
@@ -15,15 +15,15 @@ const RESULT_FEEDBACK = {
 
 /** Vibrates and speaks for each part and result. */
 function signalChange(
-  services: Services,
+  services: ScreenServices,
   { progress, result }: QrScannerState,
   previous: QrScannerState,
 ): void {
-  const { alerts, errorReporter, ports, t } = services;
+  const { alerts, feedback, t } = services;
 
   function playFeedback(effect: HapticEffect, text: string): void {
-    errorReporter.logRejection('playHaptic', ports.haptics.playEffect(effect));
-    ports.screenReader.announceText(text);
+    feedback.playHaptic(effect);
+    feedback.announceText(text);
   }
 
   if (result && result !== previous.result) {

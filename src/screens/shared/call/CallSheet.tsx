@@ -26,7 +26,7 @@ interface Props {
 /** Stays open during the call, so that the user can return to it and read out the coordinates. */
 export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { errorReporter, ports } = useServices();
+  const { systemApps } = useServices();
   const { chosenNumber, countryNumbers } = useEmergencyNumbers();
   const [failedNumber, setFailedNumber] = useState<string | null>(null);
   const allNumbers = chosenNumber?.service === 'private' ? [...countryNumbers, chosenNumber] : countryNumbers;
@@ -35,9 +35,8 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
 
   function openDialer(phoneNumber: string): void {
     setFailedNumber(null);
-    ports.systemApps.openDialer(phoneNumber).catch((error: unknown) => {
-      errorReporter.logError('openDialer', error);
-      setFailedNumber(phoneNumber);
+    void systemApps.openDialer(phoneNumber).then((isOpen) => {
+      if (!isOpen) setFailedNumber(phoneNumber);
     });
   }
 
