@@ -56,7 +56,7 @@ it('carries an SOS across platforms by mesh, QR and mesh with its id, tag and lo
   await pressControl('Pass on');
   await pressControl('QR');
   await scanCode(preparePhone(iphoneRelay, 'Relay'), getVisibleCodeContent());
-  await pressControl('Injured');
+  await pressControl('Open');
   await pressControl('Pass on');
   await pressControl('Mesh');
   await advanceTime(2000);

@@ -71,7 +71,7 @@ describe('typing', () => {
     await pressControl('Back');
     await pressControl('Discard');
 
-    expect(screen.getByText('Showing')).toBeOnTheScreen();
+    expect(screen.getByText('No code is showing')).toBeOnTheScreen();
   });
 });
 
