@@ -4,7 +4,7 @@ const MIN_BACKOFF_MS = 2 * SECOND_MS;
 export const MAX_CONNECTION_BACKOFF_MS = 30 * SECOND_MS;
 export const MAX_RADIO_BACKOFF_MS = 5 * MINUTE_MS;
 
-/** Below this count a phone connects at once. It leaves room for incoming links, so that a crowd settles. */
+/** Below this count a phone connects at once. It reserves capacity for incoming links, so that the topology converges. */
 const TARGET_LINK_COUNT = 4;
 
 /** A new packet starts a burst of fast rotation, which finds phones that no link reaches. */
@@ -30,7 +30,7 @@ export function getAttemptTimeoutMs(isIosInBackground: boolean): number {
 /** A discovered device whose peer, if known, has no link. */
 export interface Candidate {
   deviceId: string;
-  seenAtSteadyMs: number;
+  discoveredAtSteadyMs: number;
   failureCount: number;
   /** It advertises no peer id and has sent no `hello`: an iPhone, which is slow to find others while locked. */
   isUnidentified: boolean;
@@ -38,7 +38,7 @@ export interface Candidate {
   readyAtSteadyMs: number;
 }
 
-/** Returns the ready candidate with the fewest failures, then an unidentified one, then the one seen last. */
+/** Returns the ready candidate with the fewest failures, then an unidentified one, then the latest discovered. */
 export function selectCandidate(candidates: readonly Candidate[], nowSteadyMs: number): Candidate | null {
   const [candidate] = candidates
     .filter(({ readyAtSteadyMs }) => readyAtSteadyMs <= nowSteadyMs)
@@ -46,7 +46,7 @@ export function selectCandidate(candidates: readonly Candidate[], nowSteadyMs: n
       (first, second) =>
         first.failureCount - second.failureCount ||
         Number(second.isUnidentified) - Number(first.isUnidentified) ||
-        second.seenAtSteadyMs - first.seenAtSteadyMs,
+        second.discoveredAtSteadyMs - first.discoveredAtSteadyMs,
     );
   return candidate ?? null;
 }

@@ -2,7 +2,7 @@ import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 
 export const PEER_ID_BYTE_COUNT = 8;
 
-/** `hello` also travels between the relay's frames on the platform transport, so no relay frame starts with these. */
+/** `hello` is also sent between the relay's frames on the platform transport, so no relay frame starts with these. */
 const FRAME_TYPES = { hello: 0xf1, data: 0xf2, close: 0xf3 } as const;
 const LINK_VERSION = 1;
 const PLATFORM_CODES = { android: 0, ios: 1 } as const;

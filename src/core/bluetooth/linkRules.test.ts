@@ -63,21 +63,57 @@ it('doubles the backoff from 2 s up to its maximum', () => {
   ]);
 });
 
-it('selects the ready candidate with the fewest failures that was seen last', () => {
+it('selects the ready candidate with the fewest failures that was discovered last', () => {
   const candidates = [
-    { deviceId: 'not-ready', failureCount: 0, isUnidentified: false, seenAtSteadyMs: 9, readyAtSteadyMs: 11 },
-    { deviceId: 'failed', failureCount: 1, isUnidentified: true, seenAtSteadyMs: 9, readyAtSteadyMs: 0 },
-    { deviceId: 'older', failureCount: 0, isUnidentified: false, seenAtSteadyMs: 1, readyAtSteadyMs: 0 },
-    { deviceId: 'newer', failureCount: 0, isUnidentified: false, seenAtSteadyMs: 2, readyAtSteadyMs: 0 },
+    {
+      deviceId: 'not-ready',
+      failureCount: 0,
+      isUnidentified: false,
+      discoveredAtSteadyMs: 9,
+      readyAtSteadyMs: 11,
+    },
+    {
+      deviceId: 'failed',
+      failureCount: 1,
+      isUnidentified: true,
+      discoveredAtSteadyMs: 9,
+      readyAtSteadyMs: 0,
+    },
+    {
+      deviceId: 'older',
+      failureCount: 0,
+      isUnidentified: false,
+      discoveredAtSteadyMs: 1,
+      readyAtSteadyMs: 0,
+    },
+    {
+      deviceId: 'newer',
+      failureCount: 0,
+      isUnidentified: false,
+      discoveredAtSteadyMs: 2,
+      readyAtSteadyMs: 0,
+    },
   ];
 
   expect(selectCandidate(candidates, 10)?.deviceId).toBe('newer');
 });
 
-it('selects an unidentified candidate before one that was seen later', () => {
+it('selects an unidentified candidate before one that was discovered later', () => {
   const candidates = [
-    { deviceId: 'android', failureCount: 0, isUnidentified: false, seenAtSteadyMs: 2, readyAtSteadyMs: 0 },
-    { deviceId: 'iphone', failureCount: 0, isUnidentified: true, seenAtSteadyMs: 1, readyAtSteadyMs: 0 },
+    {
+      deviceId: 'android',
+      failureCount: 0,
+      isUnidentified: false,
+      discoveredAtSteadyMs: 2,
+      readyAtSteadyMs: 0,
+    },
+    {
+      deviceId: 'iphone',
+      failureCount: 0,
+      isUnidentified: true,
+      discoveredAtSteadyMs: 1,
+      readyAtSteadyMs: 0,
+    },
   ];
 
   expect(selectCandidate(candidates, 10)?.deviceId).toBe('iphone');

@@ -225,7 +225,7 @@ describe('a phone with six peers', () => {
     return { network, hub, leaves };
   }
 
-  it('evicts its oldest link for a seventh, and the evicted peer stays away', async () => {
+  it('evicts its oldest link for a seventh, and the evicted peer does not reconnect', async () => {
     const { network, hub, leaves } = await createFullHub();
 
     await network.setInRange(hub, leaves[6]);

@@ -19,6 +19,8 @@ export interface BluetoothTransport extends MeshTransport {
   setSending: (isSending: boolean) => void;
   /** Call when a packet is stored, so that the phone looks for peers that lack it. */
   handleNewPacket: () => void;
+  /** Includes links that wait for the peer's `hello`. */
+  getLinkCount: () => number;
   /** Call after `identity.peerId` has changed. */
   restartAdvertising: () => void;
 }
@@ -128,6 +130,7 @@ export function createBluetoothTransport(dependencies: Dependencies): BluetoothT
       isSending = value;
       session?.discovery.updateMode();
     },
+    getLinkCount: links.getLinkCount,
     restartAdvertising: () => session?.discovery.startAdvertising(),
     handleNewPacket: () => session?.connector.handleNewPacket(),
   };

@@ -11,8 +11,8 @@ import type { EndedLink } from './createLinkTable';
 const CANDIDATE_LIFETIMES_MS: Record<PhonePlatform, number> = { android: MINUTE_MS, ios: 5 * MINUTE_MS };
 /** Longer than the 15 min for which a phone keeps an address. */
 const RECORD_LIFETIME_MS = 20 * MINUTE_MS;
-/** A device that fails, and has not been seen for this long, has probably left. */
-const MAX_RETRIED_SIGHTING_AGE_MS = 30 * SECOND_MS;
+/** A device that fails, and has not been discovered for this long, is probably out of range. */
+const MAX_RETRIED_DISCOVERY_AGE_MS = 30 * SECOND_MS;
 const STABLE_LINK_AGE_MS = 30 * SECOND_MS;
 const ROTATION_COOLDOWN_MS = 5 * MINUTE_MS;
 /** Another app's service can set the same bit of the overflow area. */
@@ -22,7 +22,7 @@ interface Device {
   peerId: string | null;
   updatedAtSteadyMs: number;
   /** Null unless a scan has reported the device and it may still be in range. */
-  seenAtSteadyMs: number | null;
+  discoveredAtSteadyMs: number | null;
 }
 
 interface Backoff {
@@ -30,14 +30,14 @@ interface Backoff {
   untilSteadyMs: number;
 }
 
-/** Remembers discovered devices, their peer ids, and when each may be connected again. */
+/** Records discovered devices, their peer ids, and when each may be connected again. */
 export interface DeviceRegistry {
   recordDiscovery: (deviceId: string, advertisedPeerId: string | null) => void;
   recordHello: (deviceId: string, peerId: string) => void;
   recordFailedAttempt: (deviceId: string, isServiceMissing: boolean) => void;
   recordEndedLink: (link: EndedLink) => void;
   /** The device is no candidate until it is discovered again. */
-  forgetSighting: (deviceId: string) => void;
+  clearDiscoveryTime: (deviceId: string) => void;
   clearCooldowns: () => void;
   getCandidates: () => Candidate[];
 }
@@ -50,7 +50,7 @@ interface Dependencies {
 
 export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Dependencies): DeviceRegistry {
   const devices = new Map<string, Device>();
-  /** Both are keyed by `getKey`, so that they outlast a change of address. */
+  /** Both are keyed by `getKey`, so that they persist across a change of address. */
   const backoffs = new Map<string, Backoff>();
   const cooldownEndsSteadyMs = new Map<string, number>();
 
@@ -59,7 +59,7 @@ export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Depend
   }
 
   function updateDevice(deviceId: string, changes: Partial<Device>): void {
-    const device = devices.get(deviceId) ?? { peerId: null, seenAtSteadyMs: null };
+    const device = devices.get(deviceId) ?? { peerId: null, discoveredAtSteadyMs: null };
     devices.set(deviceId, { ...device, ...changes, updatedAtSteadyMs: getSteadyMs() });
   }
 
@@ -78,19 +78,19 @@ export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Depend
   function recordDiscovery(deviceId: string, advertisedPeerId: string | null): void {
     if (!devices.has(deviceId)) pruneRecords(advertisedPeerId);
     const peerId = advertisedPeerId ?? devices.get(deviceId)?.peerId ?? null;
-    updateDevice(deviceId, { peerId, seenAtSteadyMs: getSteadyMs() });
+    updateDevice(deviceId, { peerId, discoveredAtSteadyMs: getSteadyMs() });
   }
 
-  function forgetSighting(deviceId: string): void {
-    updateDevice(deviceId, { seenAtSteadyMs: null });
+  function clearDiscoveryTime(deviceId: string): void {
+    updateDevice(deviceId, { discoveredAtSteadyMs: null });
   }
 
   function recordFailure(deviceId: string, key: string, minBackoffMs = 0): void {
     const failureCount = (backoffs.get(key)?.failureCount ?? 0) + 1;
     const backoffMs = Math.max(getBackoffMs(failureCount, MAX_CONNECTION_BACKOFF_MS), minBackoffMs);
     backoffs.set(key, { failureCount, untilSteadyMs: getSteadyMs() + backoffMs });
-    const seenAtSteadyMs = devices.get(deviceId)?.seenAtSteadyMs ?? -Infinity;
-    if (getSteadyMs() - seenAtSteadyMs > MAX_RETRIED_SIGHTING_AGE_MS) forgetSighting(deviceId);
+    const discoveredAtSteadyMs = devices.get(deviceId)?.discoveredAtSteadyMs ?? -Infinity;
+    if (getSteadyMs() - discoveredAtSteadyMs > MAX_RETRIED_DISCOVERY_AGE_MS) clearDiscoveryTime(deviceId);
   }
 
   function recordEndedLink({ deviceId, peer, ageMs, reason }: EndedLink): void {
@@ -101,14 +101,16 @@ export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Depend
   }
 
   function getCandidates(): Candidate[] {
-    const minSeenAtSteadyMs = getSteadyMs() - CANDIDATE_LIFETIMES_MS[platform];
-    return [...devices].flatMap(([deviceId, { peerId, seenAtSteadyMs }]) => {
-      if (seenAtSteadyMs === null || seenAtSteadyMs < minSeenAtSteadyMs) return [];
+    const minDiscoveredAtSteadyMs = getSteadyMs() - CANDIDATE_LIFETIMES_MS[platform];
+    return [...devices].flatMap(([deviceId, { peerId, discoveredAtSteadyMs }]) => {
+      if (discoveredAtSteadyMs === null || discoveredAtSteadyMs < minDiscoveredAtSteadyMs) return [];
       if (isLinked(deviceId, peerId)) return [];
       const key = getKey(deviceId);
       const { failureCount = 0, untilSteadyMs = 0 } = backoffs.get(key) ?? {};
       const readyAtSteadyMs = Math.max(untilSteadyMs, cooldownEndsSteadyMs.get(key) ?? 0);
-      return [{ deviceId, seenAtSteadyMs, failureCount, isUnidentified: peerId === null, readyAtSteadyMs }];
+      return [
+        { deviceId, discoveredAtSteadyMs, failureCount, isUnidentified: peerId === null, readyAtSteadyMs },
+      ];
     });
   }
 
@@ -118,7 +120,7 @@ export function createDeviceRegistry({ platform, getSteadyMs, isLinked }: Depend
     recordFailedAttempt: (deviceId, isServiceMissing) =>
       recordFailure(deviceId, getKey(deviceId), isServiceMissing ? SERVICE_MISSING_BACKOFF_MS : 0),
     recordEndedLink,
-    forgetSighting,
+    clearDiscoveryTime,
     clearCooldowns: () => cooldownEndsSteadyMs.clear(),
     getCandidates,
   };

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../core/time';
 import type { BluetoothRadio } from '../../ports/BluetoothRadio';
 import type { LinkTimers } from './createLinkTimers';
 
-const CHUNK_TIMEOUT_MS = 10 * SECOND_MS;
+export const CHUNK_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Sends the frames of one link in order, with one chunk in flight. */
 export interface FrameWriter {

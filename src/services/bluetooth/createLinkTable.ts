@@ -10,11 +10,12 @@ import { SECOND_MS } from '../../core/time';
 import type { BluetoothRadio } from '../../ports/BluetoothRadio';
 import type { CancelTimer } from '../../ports/Clock';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
+import { CHUNK_TIMEOUT_MS } from './createFrameWriter';
 import type { LinkTimers } from './createLinkTimers';
 import { type Link, type LinkEndReason, type LinkOpenedEvent, openLink } from './openLink';
 
-/** The time in which the central of a duplicate link disconnects it. */
-const DUPLICATE_TIMEOUT_MS = 5 * SECOND_MS;
+/** The time in which the central disconnects one of two links. It first waits for the write of its `hello`. */
+const DUPLICATE_TIMEOUT_MS = CHUNK_TIMEOUT_MS + 2 * SECOND_MS;
 
 export interface EndedLink {
   deviceId: string;
@@ -27,7 +28,7 @@ export interface EndedLink {
 export interface LinkTable {
   addLink: (event: LinkOpenedEvent) => void;
   getLink: (linkId: string) => Link | undefined;
-  /** Forgets every link without a call to the radio, which has lost them. */
+  /** Removes every link without a call to the radio, which has lost them. */
   clearLinks: () => void;
   sendFrame: (peerId: string, bytes: Uint8Array) => Promise<void>;
   /** Includes links that wait for `hello`. */
@@ -93,7 +94,10 @@ export function createLinkTable(dependencies: Dependencies): LinkTable {
     if (duplicate === olderLink && !activateLink(peerId, newerLink)) return;
     if (duplicate.isCentral) {
       // Without this phone's `hello` on `newerLink`, the peer could not recognise the duplicate.
-      void newerLink.helloWrite.then(() => duplicate.closeLink('other'));
+      void newerLink.helloWrite.then(() => {
+        // `duplicate` has become the active link if the other one ended during the write.
+        if (activeLinksByPeerId.get(peerId) !== duplicate) duplicate.closeLink('other');
+      });
       return;
     }
     // A peer that keeps both links open has only the newer: the older ended without a callback.

@@ -11,7 +11,7 @@ function createLockedPhone(platform) {
   return { appProcess, timers, callback: jest.fn() };
 }
 
-it('keeps a locked Android awake until a timeout fires', () => {
+it('holds the wake lock of a locked Android until a timeout fires', () => {
   const { timers, callback } = createLockedPhone('android');
 
   timers.startTimeout(callback, 8000);

@@ -10,9 +10,9 @@ const RECONNECTION_TIMEOUT_MS = 15 * MINUTE_MS;
 export interface Reconnections {
   /** Cancels the oldest attempt if there are too many. */
   startReconnection: (deviceId: string) => void;
-  /** Hands the attempt to `deviceId` over to the caller, and returns its link id. */
+  /** Removes the attempt to `deviceId` without cancelling it, and returns its link id. */
   takeReconnection: (deviceId: string) => string | undefined;
-  /** Forgets the attempt, if any, that opened or failed as `linkId`. */
+  /** Removes the attempt, if any, that opened or failed as `linkId`. */
   settleReconnection: (linkId: string) => void;
   cancelReconnections: () => void;
 }

@@ -21,7 +21,7 @@ import { createReconnections } from './createReconnections';
 /** Makes it unlikely that both ends connect at the same time. iOS connects at once, before it is suspended. */
 const MAX_ANDROID_JITTER_MS = 2 * SECOND_MS;
 /** A longer wait holds no wake lock. */
-const MAX_AWAKE_WAIT_MS = 5 * SECOND_MS;
+const MAX_WAKE_LOCK_WAIT_MS = 5 * SECOND_MS;
 const ADMISSION_RETRY_MS = 10 * SECOND_MS;
 
 /** Connects to discovered devices, one attempt at a time. */
@@ -88,7 +88,7 @@ export function startConnector(dependencies: Dependencies): Connector {
     cancelTimer?.();
     const waitMs = getWaitMs();
     if (waitMs === Infinity) return;
-    if (waitMs > 0) return startTimer(scheduleAttempt, waitMs, waitMs <= MAX_AWAKE_WAIT_MS);
+    if (waitMs > 0) return startTimer(scheduleAttempt, waitMs, waitMs <= MAX_WAKE_LOCK_WAIT_MS);
     if (platform === 'ios') return startAttempt();
     const [randomByte = 0] = randomSource.getRandomBytes(1);
     isJitterPending = true;
@@ -140,7 +140,7 @@ export function startConnector(dependencies: Dependencies): Connector {
     if (links.isLinked(deviceId, peer?.peerId ?? null)) return scheduleAttempt();
     devices.recordEndedLink(link);
     if (reason === 'lost' && platform === 'ios' && peer?.platform === 'ios') {
-      devices.forgetSighting(deviceId);
+      devices.clearDiscoveryTime(deviceId);
       reconnections.startReconnection(deviceId);
     }
     onDisconnection();

@@ -18,7 +18,7 @@ const SENDING_SCAN_INTERVAL_MS = 15 * SECOND_MS;
 /** The radio reports no success: a scan that has not failed within this time is running. */
 const SCAN_FAILURE_TIMEOUT_MS = 2 * SECOND_MS;
 /** A phone without a scan gets no event that would resume it, so the first retries hold a wake lock. */
-const MAX_AWAKE_BACKOFF_MS = 8 * SECOND_MS;
+const MAX_WAKE_LOCK_BACKOFF_MS = 8 * SECOND_MS;
 
 /** Keeps the scan and the advertisement running, in the mode that the app's state requires. */
 export interface Discovery {
@@ -93,7 +93,7 @@ export function startDiscovery(dependencies: Dependencies): Discovery {
     failureCounts[operation] += 1;
     const backoffMs = getBackoffMs(failureCounts[operation], MAX_RADIO_BACKOFF_MS);
     const startTimeout =
-      backoffMs <= MAX_AWAKE_BACKOFF_MS ? timers.startTimeout : timers.startDeferrableTimeout;
+      backoffMs <= MAX_WAKE_LOCK_BACKOFF_MS ? timers.startTimeout : timers.startDeferrableTimeout;
     if (operation === 'advertise') {
       cancelAdvertisingTimer?.();
       cancelAdvertisingTimer = startTimeout(startAdvertising, backoffMs);

@@ -132,8 +132,7 @@ export function createMeshService(dependencies: Dependencies): MeshService {
 
   /** A sender counts the phones that store its message by peer id, so such a phone keeps its id. */
   function renewPeerIdIfUnused(): void {
-    const { peerCount, relayedMessageCount } = store.getState();
-    if (peerCount === 0 && relayedMessageCount === 0) transports.renewPeerId();
+    if (node.getRelayedMessageCount() === 0) transports.renewPeerId();
   }
 
   clock.startInterval(renewPeerIdIfUnused, PEER_ID_LIFETIME_MS);

@@ -11,7 +11,7 @@ export interface MeshTransports {
   bluetooth: BluetoothTransport;
   platform: Ports['meshTransport'];
   composite: CompositeTransport;
-  /** Call only without peers: a linked peer would keep the previous id. */
+  /** Does nothing while a phone is linked, because it would count this phone under both ids. */
   renewPeerId: () => void;
 }
 
@@ -34,11 +34,13 @@ export function createMeshTransports(dependencies: Dependencies): MeshTransports
     radio: dependencies.bluetoothRadio,
   });
   const platform = createPlatformTransport({ ...dependencies, identity });
+  const composite = createCompositeTransport({ bluetooth, platform });
 
   function renewPeerId(): void {
+    if (composite.getPeers().length > 0 || bluetooth.getLinkCount() > 0) return;
     identity.peerId = createPeerId();
     bluetooth.restartAdvertising();
   }
 
-  return { bluetooth, platform, composite: createCompositeTransport({ bluetooth, platform }), renewPeerId };
+  return { bluetooth, platform, composite, renewPeerId };
 }

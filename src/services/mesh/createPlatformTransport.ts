@@ -28,16 +28,23 @@ export function createPlatformTransport({ clock, identity, meshTransport }: Depe
   const linksById = new Map<string, PlatformLink>();
   let isStarted = false;
 
+  /** A peer that restarts its transport opens a new link before the old one times out, so this is the newest. */
+  function findLinkId(peerId: string): string | undefined {
+    return [...linksById].filter(([, link]) => link.peerId === peerId).at(-1)?.[0];
+  }
+
   function identifyLink(link: PlatformLink, peerId: string, frameFormat: FrameFormat): void {
     if (link.peerId === peerId) return;
-    reportLostPeer(link);
+    detachPeer(link);
     link.peerId = peerId;
     events.emit({ type: 'peerFound', peerId, frameFormat });
   }
 
-  function reportLostPeer({ peerId, cancelTimeout }: PlatformLink): void {
-    cancelTimeout();
-    if (peerId !== null) events.emit({ type: 'peerLost', peerId });
+  function detachPeer(link: PlatformLink): void {
+    const { peerId } = link;
+    link.cancelTimeout();
+    link.peerId = null;
+    if (peerId !== null && findLinkId(peerId) === undefined) events.emit({ type: 'peerLost', peerId });
   }
 
   function openLink(linkId: string): void {
@@ -53,7 +60,7 @@ export function createPlatformTransport({ clock, identity, meshTransport }: Depe
   function closeLink(linkId: string): void {
     const link = linksById.get(linkId);
     linksById.delete(linkId);
-    if (link) reportLostPeer(link);
+    if (link) detachPeer(link);
   }
 
   function receiveFrame(linkId: string, bytes: Uint8Array): void {
@@ -83,7 +90,7 @@ export function createPlatformTransport({ clock, identity, meshTransport }: Depe
       return meshTransport.stopMesh();
     },
     sendFrame: async (peerId, bytes) => {
-      const [linkId] = [...linksById].find(([, link]) => link.peerId === peerId) ?? [];
+      const linkId = findLinkId(peerId);
       if (linkId !== undefined) await meshTransport.sendFrame(linkId, bytes);
     },
     extendWakeLock: meshTransport.extendWakeLock,

@@ -54,7 +54,7 @@ export function createTransportSupervisor(dependencies: Dependencies): Transport
   transport.subscribe((event) => {
     if (event.type !== 'statusChanged' || status === 'stopped') return;
     if (event.status !== 'stopped') setStatus(event.status);
-    // During a start, `stopped` is the late answer to the previous stop.
+    // During a start, `stopped` is the delayed event of the previous stop.
     else if (status !== 'starting') setStatus('failed');
   });
 
