@@ -61,7 +61,7 @@ const coordinateCodec: FieldCodec = {
   decodeValue: (item) => (Number.isSafeInteger(item) ? Number(item) / UNITS_PER_DEGREE : undefined),
 };
 
-/** The index is the CBOR key. The list never changes: a later field travels as an extra field. */
+/** The index is the CBOR key. The list never changes: a later field is encoded as an extra field. */
 export const COMPACT_FIELDS: readonly (readonly [name: string, codec: FieldCodec])[] = [
   ['v', scalarCodec],
   ['id', uuidCodec],

@@ -18,8 +18,11 @@ const CURVE = {
   Gx: 0x216936d3cd6e53fec0a4e231fdd6dc5c692cc7609525a7b2c9562d608f25d51an,
   Gy: 0x6666666666666666666666666666666666666666666666666666666666666658n,
 };
-/** The first signature or verification builds a table of this window size. The default of 6 takes twice as long. */
-const BASE_WINDOW_SIZE = 4;
+/**
+ * The first signature or verification builds a table in one turn of the event loop: 344 points at this
+ * window size, and 1,408 at the default of 6.
+ */
+const BASE_WINDOW_SIZE = 3;
 
 /** Returns `value` modulo `P`, for any sign and size, using 2^255 = 19 (mod P). */
 export function reduceModuloP(value: bigint): bigint {
@@ -88,7 +91,7 @@ function pruneScalar(hash: Uint8Array): Uint8Array<ArrayBuffer> {
 
 let ed25519: EdDSA | undefined;
 
-/** Builds the curve on the first call, so that launch does not pay for it. It rejects non-canonical encodings. */
+/** Builds the curve on the first call, which keeps the work out of launch. It rejects non-canonical encodings. */
 export function getEd25519(): EdDSA {
   if (ed25519) return ed25519;
   const Point = edwards(CURVE, { Fp: createField(), uvRatio: computeRatioRoot });

@@ -10,7 +10,7 @@ const MAX_AGE_SECONDS = 10 ** 9;
 
 let compiledValidator: ((value: unknown) => value is Packet) | undefined;
 
-/** Compiles the schema on the first call, so that launch does not pay for it. */
+/** Compiles the schema on the first call, which keeps the work out of launch. */
 export function getPacketValidator(): (value: unknown) => value is Packet {
   compiledValidator ??= type({
     v: '1 | 2',
@@ -34,11 +34,20 @@ export function encodeJson(value: object): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
 }
 
+/** Returns Infinity if an unknown field is nested more deeply than `JSON.stringify` allows. */
+function countJsonBytes(packet: Packet): number {
+  try {
+    return encodeJson({ ...packet, ageSeconds: undefined }).length;
+  } catch {
+    return Infinity;
+  }
+}
+
 function hasValidLengths(packet: Packet): boolean {
   return (
     countCodePoints(packet.text) <= MAX_TEXT_LENGTH &&
     countCodePoints(packet.tag ?? '') <= MAX_SENDER_TAG_LENGTH &&
-    encodeJson({ ...packet, ageSeconds: undefined }).length <= MAX_PACKET_BYTES
+    countJsonBytes(packet) <= MAX_PACKET_BYTES
   );
 }
 

@@ -33,7 +33,7 @@ it.each([
 });
 
 describe('selectEviction', () => {
-  it('selects nothing while there is room', () => {
+  it('selects nothing below the limits', () => {
     expect(
       selectEviction(createStored(DISTRESS), Array(4999).fill(createStored(DISTRESS)), () => false),
     ).toBeUndefined();

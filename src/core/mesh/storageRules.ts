@@ -61,7 +61,7 @@ const SIGNED_DISTRESS_RANK = 2 * PRIORITY.distress;
 
 /**
  * Rule 8: returns the packet to drop when a peer delivers the new id `received`, which may be `received`
- * itself, or undefined if there is room. `packets` excludes those that cannot be evicted.
+ * itself, or undefined below the limits. `packets` excludes those that cannot be evicted.
  */
 export function selectEviction(
   received: StoredPacket,
