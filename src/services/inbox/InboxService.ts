@@ -30,6 +30,8 @@ export interface IdChange {
 
 export interface InboxService {
   store: StoreApi<InboxState>;
+  /** False while the rows are read after launch. A message that arrives then reads all the rest in one turn. */
+  isLoaded: () => boolean;
   /** Reads memory only. Also accepts an id prefix. Returns undefined for a deleted entry. */
   getEntry: (id: string) => InboxEntry | undefined;
   /** For a caller that writes further rows in the same transaction. */
@@ -41,6 +43,8 @@ export interface InboxService {
   receiveMessage: (message: IncomingMessage, options?: { replacedId?: string }) => InboxDecision;
   /** Call it for every verified copy of a message, new or repeated, after the message has been published. */
   recordPacketCopy: (packet: Packet) => void;
+  /** Writes the entries whose write failed or was deferred. */
+  flushRows: () => void;
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
   /** Reports that `replacedId` was resolved, before `store` omits it. */
   subscribeToIdChanges: Emitter<IdChange>['subscribe'];

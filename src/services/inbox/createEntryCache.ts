@@ -15,6 +15,7 @@ export interface EntryCache {
   getEntries: () => readonly InboxEntry[];
   /** Also matches an id with its prefix, in both directions. */
   findEntry: (id: string) => InboxEntry | undefined;
+  isLoaded: () => boolean;
   finishLoading: () => void;
   /** Inserts `nextEntry` if `previousEntry` is undefined, and removes `previousEntry` if `nextEntry` is. */
   replaceEntry: (previousEntry: InboxEntry | undefined, nextEntry: InboxEntry | undefined) => void;
@@ -79,6 +80,7 @@ export function createEntryCache({ clock, database, onPageLoaded }: Dependencies
   return {
     getEntries: () => entries,
     findEntry,
+    isLoaded: () => nextIndex === null,
     finishLoading: () => {
       while (nextIndex !== null) loadPage(nextIndex);
     },

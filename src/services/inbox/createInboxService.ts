@@ -190,10 +190,12 @@ export function createInboxService(dependencies: Dependencies): InboxService {
 
   return {
     store,
+    isLoaded: cache.isLoaded,
     getEntry: cache.findEntry,
     prepareMessage,
     receiveMessage,
     recordPacketCopy,
+    flushRows: writer.flushRows,
     subscribeToDecisions: decisions.subscribe,
     subscribeToIdChanges: idChanges.subscribe,
     addOwnId: (id) => ownIds.add(id),

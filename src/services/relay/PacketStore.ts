@@ -14,7 +14,7 @@ export interface PacketStore extends Pick<
   PacketCache,
   'getShortId' | 'getOwnIds' | 'getRelayedMessageCount'
 > {
-  /** False for the moments after launch in which the rows are read. Only `getPacket` is complete until then. */
+  /** False while the rows are read after launch. Only `getPacket` is complete until then. */
   isLoaded: () => boolean;
   /** Returns undefined for an expired packet, unless it is pinned. */
   getPacket: (id: string) => StoredPacket | undefined;

@@ -15,10 +15,12 @@ export type CommitChanges = (changes: readonly PendingChange[]) => void;
 interface Dependencies {
   database: Database;
   errorReporter: ErrorReporter;
+  /** Called after the first transaction that succeeds after a failure. */
+  onRecovery: () => void;
 }
 
 /** Writes `changes` in one transaction, then publishes them. Consecutive failures show one error toast. */
-export function createChangeCommitter({ database, errorReporter }: Dependencies): CommitChanges {
+export function createChangeCommitter({ database, errorReporter, onRecovery }: Dependencies): CommitChanges {
   let hasWriteFailed = false;
 
   function tryWriteWithoutToast(operation: string, write: () => void): boolean {
@@ -36,7 +38,9 @@ export function createChangeCommitter({ database, errorReporter }: Dependencies)
     const isSaved = tryWrite('savePacket', () =>
       runTransaction(database, () => changes.forEach(({ writeRows }) => writeRows())),
     );
+    const hasRecovered = hasWriteFailed && isSaved;
     hasWriteFailed = !isSaved;
     for (const { publish } of changes) publish(isSaved);
+    if (hasRecovered) onRecovery();
   };
 }

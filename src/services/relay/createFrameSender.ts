@@ -60,7 +60,7 @@ export function createFrameSender({
       isSending = false;
       if (isStopped) return;
       frame.onSent?.();
-      // A transport without backpressure resolves at once, and a loop of promises would block the screen.
+      // A transport without backpressure resolves at once, and a loop of promises would block the event loop.
       scheduleSend();
     });
   }

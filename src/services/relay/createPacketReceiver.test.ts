@@ -230,3 +230,31 @@ describe('a faulty peer', () => {
     expect(phone.hardware.loggedErrors).toEqual([]);
   });
 });
+
+describe('a packet that arrives while the inbox reads 250 rows', () => {
+  async function receiveWhileLoading() {
+    const network = await createRelayNetwork();
+    const { inbox, node } = network.launchPhone(0);
+    for (let index = 0; index < 250; index += 1) {
+      inbox.receiveMessage(createIncomingMessage({ id: `entry-${index}` }));
+    }
+    // It reads the table again, as a launch does.
+    inbox.resetState();
+    node.handleTransportEvent({ type: 'payloadReceived', peerId: '1', bytes: encodeJson(SOS) });
+    return { network, countEntries: () => inbox.store.getState().entries.length };
+  }
+
+  it('does not make that turn read the remaining rows', async () => {
+    const { countEntries } = await receiveWhileLoading();
+
+    expect(countEntries()).toBe(20);
+  });
+
+  it('is shown once the rows are read', async () => {
+    const { network, countEntries } = await receiveWhileLoading();
+
+    await network.advanceSeconds(0);
+
+    expect(countEntries()).toBe(251);
+  });
+});

@@ -39,7 +39,7 @@ export interface PacketReceiver {
 export interface ReceiverDependencies {
   clock: Clock;
   database: Database;
-  inbox: Pick<InboxService, 'getEntry' | 'prepareMessage' | 'recordPacketCopy'>;
+  inbox: Pick<InboxService, 'getEntry' | 'isLoaded' | 'prepareMessage' | 'recordPacketCopy'>;
   prepareReply: (stored: StoredPacket) => PendingChange;
   steadyClock: SteadyClock;
   verifyPacket: (packet: Packet) => boolean;
@@ -50,7 +50,7 @@ export function createPacketReceiver(
 ): PacketReceiver {
   const { clock, commitChanges, database, inbox, packetStore, prepareReply, steadyClock } = dependencies;
   const rateLimiter = createRateLimiter();
-  const queue = createVerificationQueue(clock);
+  const queue = createVerificationQueue(clock, inbox.isLoaded);
 
   function createReceivedPacket(packet: Packet, sourcePeerId?: string): StoredPacket {
     const createdAtSteadyMs = Math.round(steadyClock.getSteadyMs() - (packet.ageSeconds ?? 0) * SECOND_MS);

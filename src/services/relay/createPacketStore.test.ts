@@ -163,4 +163,17 @@ describe('a full disk', () => {
 
     expect((await restartPhone(phones[1])).relay.getPacket(id)).toBeDefined();
   });
+
+  it('loses no inbox entry whose packet a later write saves', async () => {
+    const { phones, id } = await sendWithFullDisk(1);
+    phones[0].broadcast.stopBroadcast();
+    phones[1].hardware.device.setState({ isDiskFull: false });
+
+    phones[2].sendMessage();
+    await advanceSeconds(2);
+    const restartedPhone = await restartPhone(phones[1]);
+    await advanceSeconds(2);
+
+    expect(restartedPhone.inbox.getEntry(id)).toBeDefined();
+  });
 });

@@ -92,7 +92,7 @@ export function createPacketStore({
     try {
       runTransaction(database, () => ids.forEach((id) => deleteStoredPacket(database, id)));
     } catch (error) {
-      // The user loses nothing, so there is no toast.
+      // No user data is lost, so no error toast is shown.
       errorReporter.logError('deleteExpiredPackets', error);
       for (const id of ids) dirtyIds.add(id);
     }

@@ -74,7 +74,7 @@ describe('relaying', () => {
 });
 
 describe('store and forward', () => {
-  it('reaches a late joiner behind a relay', async () => {
+  it('delivers through a relay to a peer that links later', async () => {
     const { network } = await createRelay();
     const phoneC = await network.addPhone('C');
     await advanceSeconds(3600);

@@ -36,7 +36,7 @@ export function createPeerLinks(dependencies: Dependencies): PeerLinks {
   const links = new Map<string, PeerLink>();
   let isPrepared = false;
 
-  /** Gives each one-time cost its own turn of the event loop, so that the first packet does not pay for both. */
+  /** Compiles the schema and builds the Ed25519 table in separate turns of the event loop, before the first packet. */
   function prepareForPackets(): void {
     if (isPrepared) return;
     isPrepared = true;

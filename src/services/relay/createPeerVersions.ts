@@ -7,7 +7,7 @@ import type { SteadyClock } from '../time/createSteadyClock';
 import type { PacketStore, PacketStoreEvent } from './PacketStore';
 
 const MAX_RECORD_COUNT = 3 * MAX_STORED_PACKET_COUNT;
-/** This phone cannot tell when the peer's copy of an unknown id expires. */
+/** This phone cannot determine when the peer's copy of an unknown id expires. */
 const UNKNOWN_ID_RECORD_LIFETIME_MS = HOUR_MS;
 
 /** What one peer is known to store. A record ends with this phone's own copy of the packet. */

@@ -83,7 +83,7 @@ describe('a link that has delivered 5,000 distress messages', () => {
     expect(network.phone.relay.getPacket(SOS.id)).toBeDefined();
   });
 
-  it('leaves room for another link', () => {
+  it('leaves capacity for another link', () => {
     expect(network.phone.relay.getPacket(otherLinkPacket.id)).toBeDefined();
   });
 
@@ -154,7 +154,7 @@ describe('a scanned packet', () => {
   });
 });
 
-it("tells the author's acknowledgement from another phone's", async () => {
+it("distinguishes the author's acknowledgement from another phone's", async () => {
   const { phone, launchPhone, openLink, advanceSeconds } = await createPhone();
   const author = launchPhone(1);
   launchPhone(2);

@@ -7,6 +7,7 @@ import type { MeshTransport } from '../../ports/MeshTransport';
 import type { RandomSource } from '../../ports/RandomSource';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
+import type { InboxService } from '../inbox/InboxService';
 import { createChangeCommitter } from './createChangeCommitter';
 import { createPacketReceiver, type ReceiverDependencies } from './createPacketReceiver';
 import { createPacketStore } from './createPacketStore';
@@ -19,18 +20,20 @@ const WAKE_LOCK_DURATION_MS = 2 * REPEAT_INTERVAL_MS;
 
 interface Dependencies extends ReceiverDependencies {
   errorReporter: ErrorReporter;
+  inbox: ReceiverDependencies['inbox'] & Pick<InboxService, 'flushRows'>;
   meshTransport: Pick<MeshTransport, 'sendFrame' | 'extendWakeLock'>;
   randomSource: RandomSource;
 }
 
 /** Stores packets and exchanges them with peers, as docs/mesh.md describes. */
 export function createRelay(dependencies: Dependencies): { relay: MeshRelay; node: MeshNode } {
-  const { clock, errorReporter, meshTransport, randomSource } = dependencies;
+  const { clock, errorReporter, inbox, meshTransport, randomSource } = dependencies;
   const changes = createEmitter();
   const revisions = createEventQueue<StoredPacket>(errorReporter, 'handlePacket');
   const acknowledgements = createEventQueue<PacketAcknowledgement>(errorReporter, 'handleAcknowledgement');
   const repeatTimers = new Map<string, CancelTimer>();
-  const commitChanges = createChangeCommitter(dependencies);
+  // No peer resends a packet that is stored, so its inbox entry must be saved as soon as its row is.
+  const commitChanges = createChangeCommitter({ ...dependencies, onRecovery: inbox.flushRows });
   const packetStore = createPacketStore(dependencies);
   const receiver = createPacketReceiver({ ...dependencies, commitChanges, packetStore });
   const { links, handleTransportEvent, closeLinks } = createPeerLinks({
@@ -59,7 +62,7 @@ export function createRelay(dependencies: Dependencies): { relay: MeshRelay; nod
     changes.emit();
   }
 
-  /** A second call for the same id takes over the repeat. */
+  /** A second call for the same id replaces the repeat timer. */
   function startRepeating(id: string): () => void {
     repeatTimers.get(id)?.();
     packetStore.setPinned(id, true);

@@ -3,7 +3,7 @@ import { PRIORITY } from '../../core/mesh/storageRules';
 import { createVerificationQueue } from './createVerificationQueue';
 
 function createQueue() {
-  const queue = createVerificationQueue(createSystemClock());
+  const queue = createVerificationQueue(createSystemClock(), () => true);
   const completedPeerIds: string[] = [];
   function enqueueTasks(peerIds: string[], priority = PRIORITY.distress) {
     for (const peerId of peerIds) queue.enqueueTask(priority, peerId, () => completedPeerIds.push(peerId));

@@ -7,13 +7,16 @@ const MAX_TASKS_PER_PEER = 600;
 type Task = () => void;
 
 export interface VerificationQueue {
-  /** Runs `task` at once if the queue is idle. Discards it if the peer has too many of that priority waiting. */
+  /** Runs `task` at once if the queue is idle and ready. Discards it if the peer has too many of that priority waiting. */
   enqueueTask: (priority: Priority, peerId: string, task: Task) => void;
   clearTasks: () => void;
 }
 
-/** Runs one task per turn of the event loop: by priority, and within a priority round-robin between peers. */
-export function createVerificationQueue(clock: Clock): VerificationQueue {
+/**
+ * Runs one task per turn of the event loop: by priority, and within a priority round-robin between peers.
+ * While `isReady` returns false, the tasks wait and it is polled once per turn.
+ */
+export function createVerificationQueue(clock: Clock, isReady: () => boolean): VerificationQueue {
   const queuesByPriority = Object.values(PRIORITY).map(() => new Map<string, Task[]>());
   let cancelNextTurn: CancelTimer | undefined;
 
@@ -22,12 +25,13 @@ export function createVerificationQueue(clock: Clock): VerificationQueue {
     const tasksByPeerId = queuesByPriority.find(({ size }) => size > 0);
     const [entry] = tasksByPeerId ?? [];
     if (!tasksByPeerId || !entry) return;
+    cancelNextTurn = clock.startTimeout(runNextTask, 0);
+    if (!isReady()) return;
     const [peerId, tasks] = entry;
     const task = tasks.shift();
     // Inserting the peer again moves it to the end of the rotation.
     tasksByPeerId.delete(peerId);
     if (tasks.length > 0) tasksByPeerId.set(peerId, tasks);
-    cancelNextTurn = clock.startTimeout(runNextTask, 0);
     task?.();
   }
 

@@ -9,7 +9,7 @@ export interface LinkProfile {
   encoder: FrameEncoder;
   maxPacketVersion: number;
   hasTtlUpdates: boolean;
-  /** With `burstSize`, it keeps a backlog below the peer's rate limit, and leaves room for the user's own packets. */
+  /** With `burstSize`, it keeps a backlog below the peer's rate limit, and reserves capacity for the user's own packets. */
   packetIntervalMs: number;
   burstSize: number;
 }
