@@ -211,6 +211,10 @@ describe('iOS', () => {
     expect(project.appDelegateSubscriberNames).toContain('BluetoothRadioAppDelegateSubscriber');
   });
 
+  it('sets the notification delegate at launch', () => {
+    expect(project.appDelegateSubscriberNames).toContain('NotifierAppDelegateSubscriber');
+  });
+
   it('observes the notification that the radio posts after a relaunch', () => {
     const source = project.readFile('modules/bluetooth-radio/ios/Relaunch.swift');
     const [notificationName] = findCaptures(source, /(Notification\.Name\(.+\))/g);
