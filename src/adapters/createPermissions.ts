@@ -15,8 +15,10 @@ interface PermissionHandler {
 }
 
 /**
- * Android reports an automatic reset, an expired "Only this time" and a first refusal alike: denied, with
- * `canAskAgain`. Only a refusal in this process counts as one, which also prevents a loop of prompts.
+ * Android reports an automatic reset, an expired "Only this time" and a refusal alike. Its `canAskAgain` is a
+ * flag that Expo stored at the last request, which outlasts a grant in the system settings and a later reset.
+ * Only a refusal in this process therefore counts as one, which also prevents a loop of prompts. A request for
+ * a blocked permission returns that refusal without a prompt.
  */
 function createExpoHandler(
   getResponse: () => Promise<PermissionResponse>,
@@ -26,7 +28,8 @@ function createExpoHandler(
 
   function toStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
     if (granted) return 'granted';
-    return canAskAgain && !wasRefused ? 'undetermined' : 'refused';
+    const mayPrompt = Platform.OS === 'android' || canAskAgain;
+    return mayPrompt && !wasRefused ? 'undetermined' : 'refused';
   }
 
   return {
