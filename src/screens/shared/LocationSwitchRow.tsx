@@ -8,7 +8,7 @@ import { useAllowPermission } from './useAllowPermission';
 import { useFixSummary } from './useFixSummary';
 import { useServices } from './useServices';
 
-/** Whether distress messages carry the user's location. Switching it on asks for the permission. */
+/** Whether the mesh, QR and sound carry the user's location. Switching it on asks for the permission. */
 export function LocationSwitchRow(): ReactNode {
   const { t } = useTranslation();
   const { location, settings } = useServices();
@@ -18,9 +18,9 @@ export function LocationSwitchRow(): ReactNode {
   const isOn = useStore(settings.store, (state) => isLocationShared(state, locationState));
   const fixSummary = useFixSummary(fix);
 
-  function describeLocation(): string | undefined {
+  function describeLocation(): string {
     if (status === 'refused') return t('common.position.statuses.refused');
-    if (!isOn) return undefined;
+    if (!isOn) return t('send.positionStaysInText');
     if (status === 'undetermined') return t('send.locationAskedLater');
     if (status === 'switched-off' || status === 'failed') {
       return fixSummary ?? t(`common.position.statuses.${status}`);
@@ -37,7 +37,7 @@ export function LocationSwitchRow(): ReactNode {
     <SwitchRow
       icon={LocateFixed}
       title={t('send.includePosition')}
-      detail={[describeLocation(), t('send.positionIsPublic')].filter(Boolean).join('\n')}
+      detail={isOn ? `${describeLocation()}\n${t('send.positionIsPublic')}` : describeLocation()}
       isOn={isOn}
       onChange={setIncluded}
     />
