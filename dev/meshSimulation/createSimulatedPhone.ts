@@ -75,8 +75,8 @@ export function createSimulatedPhone(
     errorReporter,
     inbox,
     meshTransport,
-    prepareReply: replyLog.prepareReply,
     randomSource,
+    replyLog,
     steadyClock,
     verifyPacket,
   });
@@ -90,6 +90,7 @@ export function createSimulatedPhone(
     permissions,
     randomSource,
     relay,
+    replyLog,
     settings,
     steadyClock,
   });

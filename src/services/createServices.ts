@@ -92,8 +92,8 @@ export function createServices(ports: Ports): Services {
     errorReporter,
     inbox,
     meshTransport: transports.composite,
-    prepareReply: replyLog.prepareReply,
     randomSource,
+    replyLog,
     steadyClock,
     verifyPacket,
   });
@@ -108,6 +108,7 @@ export function createServices(ports: Ports): Services {
     permissions,
     randomSource,
     relay,
+    replyLog,
     settings,
     steadyClock,
   });

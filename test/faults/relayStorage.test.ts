@@ -1,6 +1,8 @@
 import { eraseAllData } from '../../src/services/eraseAllData';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createPhoneChain, createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { sendByMesh } from '../support/incidentPhones';
+import { getInboxEntries } from '../support/phoneQueries';
 import { getSqlJs } from '../support/sqlJs';
 
 function exportBytes({ hardware }: TestPhone) {
@@ -87,4 +89,37 @@ it('runs in memory once it reads a damaged page of the stored packets', async ()
   await advanceSeconds(1);
 
   expect(phone.services.storage.isPersistent()).toBe(false);
+});
+
+describe('a packet that arrived while the disk was full', () => {
+  /** The phone's own message is its first write after space is freed, and also writes the other packets. */
+  async function receiveAndRestart(phone: TestPhone, sendPacket: () => void) {
+    phone.device.setState({ isDiskFull: true });
+    sendPacket();
+    await advanceSeconds(3);
+    phone.device.setState({ isDiskFull: false });
+    phone.services.sender.sendMessage('mesh', 'Injured');
+    phone.restartApp();
+    await advanceSeconds(3);
+  }
+
+  it.each([
+    ['Lost', 'distress'],
+    ['Safe', 'safe'],
+  ])('with the text %s has a %s entry after a restart', async (text, expectedKind) => {
+    const [sender, helper] = createPhoneChain(2);
+
+    await receiveAndRestart(helper, () => sender.services.sender.sendMessage('mesh', text));
+
+    expect(getInboxEntries(helper)).toMatchObject([{ kind: expectedKind }]);
+  });
+
+  it('with a reply is shown after a restart', async () => {
+    const [sender, helper] = createPhoneChain(2);
+    const id = await sendByMesh(sender, 'Lost');
+
+    await receiveAndRestart(sender, () => helper.services.replies.sendReply(id, 'coming'));
+
+    expect(sender.services.replies.loadReplies(id)).toMatchObject([{ kind: 'coming' }]);
+  });
 });

@@ -2,15 +2,17 @@ import { getDistanceMeters } from '../geo/direction';
 import type { LocationFix } from '../geo/location';
 import { shouldReplaceFix } from '../geo/shouldReplaceFix';
 import { encodeDetails } from '../message/details';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { IncidentContent, IncidentLocation, IncidentRevision } from './revision';
 
 /** Counted from the last transmission. */
 export const INCIDENT_LIFETIME_MS = 3 * DAY_MS;
 export const KEY_LIFETIME_MS = 30 * DAY_MS;
 export const MIN_REVISION_INTERVAL_MS = MINUTE_MS;
+export const MAX_REVISION_INTERVAL_MS = HOUR_MS;
+/** Leaves 30 s for delivery before `getFixQuality` reports the location as stale. */
+export const MIN_CONFIRMATION_INTERVAL_MS = 90 * SECOND_MS;
 
-const MAX_REVISION_INTERVAL_MS = HOUR_MS;
 const MIN_MOVEMENT_METERS = 50;
 const MIN_BATTERY_CHANGE_PERCENT = 10;
 /** An older location is only the last known one, so the next measurement counts as the first fix. */
@@ -98,4 +100,15 @@ export function isRevisionDue(
     isLocationRevisionDue(current, next, nowSteadyMs) ||
     isBatteryRevisionDue(current, next, nowSteadyMs)
   );
+}
+
+/** Returns whether a fresh fix is at least `intervalMs` newer than the location of `current`. */
+export function isConfirmationDue(
+  { location: sent }: IncidentRevision,
+  { location: latest }: IncidentContent,
+  nowSteadyMs: number,
+  intervalMs: number,
+): boolean {
+  if (!sent || !latest || !isFreshAt(latest, nowSteadyMs)) return false;
+  return latest.locatedAtSteadyMs - sent.locatedAtSteadyMs >= intervalMs;
 }

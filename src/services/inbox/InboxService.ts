@@ -4,6 +4,7 @@ import type { SortOrder } from '../../core/inbox/sortEntries';
 import type { Packet } from '../../core/mesh/packet';
 import type { InboxDecision } from '../../core/message/inboxRule';
 import type { EntryProgress, InboxEntry, IncomingMessage } from '../../core/message/message';
+import type { PendingChange } from '../relay/createChangeCommitter';
 
 export interface InboxState {
   /** Newest first. After a launch, those beyond the newest 100 follow within moments. */
@@ -36,6 +37,8 @@ export interface InboxService {
   getEntry: (id: string) => InboxEntry | undefined;
   /** For a caller that writes further rows in the same transaction. */
   prepareMessage: (message: IncomingMessage) => PreparedMessage;
+  /** Prepares writing the changes that are in memory only. */
+  prepareRetry: () => PendingChange;
   /**
    * Decides, writes and publishes. If the write fails, the entry stays in memory and an error toast is shown.
    * `replacedId` names an unsigned entry that was made for the same message before its id was known.
@@ -43,8 +46,6 @@ export interface InboxService {
   receiveMessage: (message: IncomingMessage, options?: { replacedId?: string }) => InboxDecision;
   /** Call it for every verified copy of a message, new or repeated, after the message has been published. */
   recordPacketCopy: (packet: Packet) => void;
-  /** Writes the entries whose write failed or was deferred. */
-  flushRows: () => void;
   subscribeToDecisions: Emitter<InboxDecision>['subscribe'];
   /** Reports that `replacedId` was resolved, before `store` omits it. */
   subscribeToIdChanges: Emitter<IdChange>['subscribe'];

@@ -5,6 +5,7 @@ import { deleteInboxEntry, writeInboxEntry } from '../../storage/inboxRepository
 import { runTransaction } from '../../storage/runTransaction';
 import { markPacketSeen } from '../../storage/seenPacketRepository';
 import type { ErrorReporter } from '../createErrorReporter';
+import type { PendingChange } from '../relay/createChangeCommitter';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { EntryCache } from './createEntryCache';
 
@@ -19,6 +20,8 @@ export interface EntryWriter {
   /** Writes the dirty rows now, and keeps retrying if that fails. */
   flushRows: () => void;
   scheduleFlush: () => void;
+  /** Prepares writing the dirty rows in the caller's transaction. */
+  prepareFlush: () => PendingChange;
   resetState: () => void;
 }
 
@@ -83,6 +86,12 @@ export function createEntryWriter(dependencies: Dependencies): EntryWriter {
     tryTransaction,
     flushRows,
     scheduleFlush,
+    prepareFlush: () => ({
+      writeRows: writeDirtyRows,
+      publish: (isSaved) => {
+        if (isSaved) dirtyIds.clear();
+      },
+    }),
     resetState: () => {
       cancelScheduledFlush();
       dirtyIds.clear();

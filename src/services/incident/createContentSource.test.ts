@@ -92,7 +92,8 @@ describe('the location of a transmitted incident', () => {
   });
 
   it('is renewed after an hour without movement', async () => {
-    const sender = await startIncident();
+    const [sender] = createPhoneChain(2);
+    await sendByMesh(sender, 'Lost');
     const { sequence } = getRevision(sender).packet;
 
     await advanceSeconds(3610);

@@ -89,7 +89,10 @@ export function createIncidentRecords(dependencies: IncidentRecordsDependencies)
 
   function saveRecordAndPacket(record: IncidentRecord): void {
     records.set(record.revision.id, record);
-    relay.savePacket(convertToStoredPacket(record.revision), () => writeRecord(record));
+    relay.savePacket(convertToStoredPacket(record.revision), {
+      writeRows: () => writeRecord(record),
+      publish: () => undefined,
+    });
   }
 
   function signRevision(

@@ -5,12 +5,12 @@ import {
   confirmLocation,
   hasContentChanged,
   INCIDENT_LIFETIME_MS,
+  isConfirmationDue,
   isRevisionDue,
   MIN_REVISION_INTERVAL_MS,
 } from '../../core/incident/revisionRule';
 import type { StoredPacket } from '../../core/mesh/packet';
 import { getMessageKind } from '../../core/message/templates';
-import { MAX_TEXT_LENGTH, parseText } from '../../core/message/text';
 import { MINUTE_MS } from '../../core/time';
 import type { IncidentRecord } from '../../storage/incidentRepository';
 import { type ContentSourceDependencies, createContentSource } from './createContentSource';
@@ -20,23 +20,15 @@ import {
   type RecordFlags,
 } from './createIncidentRecords';
 import { createLeaseRegistry } from './createLeaseRegistry';
+import { type ConfirmationDependencies, getConfirmationIntervalMs } from './getConfirmationIntervalMs';
 import type { IncidentChanges, IncidentService, IncidentState } from './IncidentService';
+import { validateChanges } from './validateChanges';
 
 const EXPIRY_INTERVAL_MS = MINUTE_MS;
 
-export type IncidentDependencies = ContentSourceDependencies & IncidentRecordsDependencies;
+type Dependencies = ConfirmationDependencies & ContentSourceDependencies & IncidentRecordsDependencies;
 
-/** The composer reports invalid input to the user. Here it is a programming error: peers would drop the packet. */
-function validateChanges({ text, details }: IncidentChanges): IncidentChanges {
-  if (text === undefined) return { details };
-  const parsed = parseText(text, MAX_TEXT_LENGTH);
-  if (!parsed.isValid) throw new RangeError(`text is invalid: ${JSON.stringify(parsed.error)}`);
-  if (getMessageKind(parsed.text) === 'safe')
-    throw new RangeError('text must not be "Safe"; call closeIncident');
-  return { text: parsed.text, details };
-}
-
-export function createIncidentService(dependencies: IncidentDependencies): IncidentService {
+export function createIncidentService(dependencies: Dependencies): IncidentService {
   const { clock, relay, steadyClock } = dependencies;
   const records = createIncidentRecords(dependencies);
   const contentSource = createContentSource(dependencies, reviseIfDue);
@@ -94,7 +86,11 @@ export function createIncidentService(dependencies: IncidentDependencies): Incid
     const nowSteadyMs = steadyClock.getSteadyMs();
     const content = contentSource.getDistressContent(record.revision, changes);
     if (isTransmitting()) {
-      if (!isRevisionDue(record.revision, content, nowSteadyMs)) return;
+      const intervalMs = getConfirmationIntervalMs(dependencies, record);
+      const isDue =
+        isRevisionDue(record.revision, content, nowSteadyMs) ||
+        isConfirmationDue(record.revision, content, nowSteadyMs, intervalMs);
+      if (!isDue) return;
       records.reviseRecord(record, content, { transmittedAtSteadyMs: nowSteadyMs });
     } else {
       if (!hasContentChanged(record.revision, content)) return;

@@ -2,6 +2,7 @@ import type { Emitter } from '../../core/createEmitter';
 import type { Packet, StoredPacket } from '../../core/mesh/packet';
 import type { InboxDecision } from '../../core/message/inboxRule';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
+import type { PendingChange } from './createChangeCommitter';
 
 export interface PacketAcknowledgement {
   id: string;
@@ -18,10 +19,10 @@ export interface MeshRelay {
   /** Returns undefined for an expired packet, unless it is being repeated. */
   getPacket: (id: string) => StoredPacket | undefined;
   /**
-   * Replaces the stored copy, in one transaction with `writeRelatedRows`. If that fails, the packet stays
+   * Replaces the stored copy, in one transaction with `relatedChanges`. If that fails, the packet stays
    * in memory and an error toast is shown.
    */
-  savePacket: (stored: StoredPacket, writeRelatedRows?: () => void) => void;
+  savePacket: (stored: StoredPacket, ...relatedChanges: PendingChange[]) => void;
   /**
    * Sends a stored packet now, every 10 s, to each new peer and on each new revision, until the returned
    * function is called. A packet of another person gets `ttl` 5, and is offered from then on.

@@ -12,15 +12,21 @@ export interface PendingChange {
 
 export type CommitChanges = (changes: readonly PendingChange[]) => void;
 
-interface Dependencies {
+interface RetrySource {
+  /** Prepares writing the rows that failed transactions left in memory only. */
+  prepareRetry: () => PendingChange;
+}
+
+export interface CommitterDependencies {
   database: Database;
   errorReporter: ErrorReporter;
-  /** Called after the first transaction that succeeds after a failure. */
-  onRecovery: () => void;
+  inbox: RetrySource;
+  replyLog: RetrySource;
 }
 
 /** Writes `changes` in one transaction, then publishes them. Consecutive failures show one error toast. */
-export function createChangeCommitter({ database, errorReporter, onRecovery }: Dependencies): CommitChanges {
+export function createChangeCommitter(dependencies: CommitterDependencies): CommitChanges {
+  const { database, errorReporter, inbox, replyLog } = dependencies;
   let hasWriteFailed = false;
 
   function tryWriteWithoutToast(operation: string, write: () => void): boolean {
@@ -33,14 +39,15 @@ export function createChangeCommitter({ database, errorReporter, onRecovery }: D
     }
   }
 
-  return (changes) => {
+  return (newChanges) => {
+    // A stored packet is never delivered again, so it must not be written without its entry or reply.
+    const retries = hasWriteFailed ? [inbox.prepareRetry(), replyLog.prepareRetry()] : [];
+    const changes = [...retries, ...newChanges];
     const tryWrite = hasWriteFailed ? tryWriteWithoutToast : errorReporter.tryWrite;
     const isSaved = tryWrite('savePacket', () =>
       runTransaction(database, () => changes.forEach(({ writeRows }) => writeRows())),
     );
-    const hasRecovered = hasWriteFailed && isSaved;
     hasWriteFailed = !isSaved;
     for (const { publish } of changes) publish(isSaved);
-    if (hasRecovered) onRecovery();
   };
 }

@@ -19,6 +19,7 @@ import type { Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { isOwnPacketId } from '../../storage/storedPacketRepository';
 import type { InboxService } from '../inbox/InboxService';
+import type { ReplyLog } from '../replies/createReplyLog';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { CommitChanges, PendingChange } from './createChangeCommitter';
 import { createVerificationQueue } from './createVerificationQueue';
@@ -40,7 +41,7 @@ export interface ReceiverDependencies {
   clock: Clock;
   database: Database;
   inbox: Pick<InboxService, 'getEntry' | 'isLoaded' | 'prepareMessage' | 'recordPacketCopy'>;
-  prepareReply: (stored: StoredPacket) => PendingChange;
+  replyLog: Pick<ReplyLog, 'prepareReply'>;
   steadyClock: SteadyClock;
   verifyPacket: (packet: Packet) => boolean;
 }
@@ -48,7 +49,7 @@ export interface ReceiverDependencies {
 export function createPacketReceiver(
   dependencies: ReceiverDependencies & { commitChanges: CommitChanges; packetStore: PacketStore },
 ): PacketReceiver {
-  const { clock, commitChanges, database, inbox, packetStore, prepareReply, steadyClock } = dependencies;
+  const { clock, commitChanges, database, inbox, packetStore, replyLog, steadyClock } = dependencies;
   const rateLimiter = createRateLimiter();
   const queue = createVerificationQueue(clock, inbox.isLoaded);
 
@@ -69,7 +70,7 @@ export function createPacketReceiver(
     if (packet.replyTo === undefined)
       return inbox.prepareMessage(convertToMessage(packet, createdAtSteadyMs));
     const hasTarget = inbox.getEntry(packet.replyTo) !== undefined || isOwnPacketId(database, packet.replyTo);
-    return isStored || hasTarget ? prepareReply(received) : null;
+    return isStored || hasTarget ? replyLog.prepareReply(received) : null;
   }
 
   /** Verifies, decides, writes and publishes. Returns the version to acknowledge, or null to refuse. */

@@ -5,10 +5,12 @@ import { REPEAT_INTERVAL_MS } from '../../core/mesh/relayRules';
 import type { CancelTimer } from '../../ports/Clock';
 import type { MeshTransport } from '../../ports/MeshTransport';
 import type { RandomSource } from '../../ports/RandomSource';
-import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
-import type { InboxService } from '../inbox/InboxService';
-import { createChangeCommitter } from './createChangeCommitter';
+import {
+  type CommitterDependencies,
+  createChangeCommitter,
+  type PendingChange,
+} from './createChangeCommitter';
 import { createPacketReceiver, type ReceiverDependencies } from './createPacketReceiver';
 import { createPacketStore } from './createPacketStore';
 import { createPeerLinks } from './createPeerLinks';
@@ -18,22 +20,21 @@ import type { PacketStoreEvent } from './PacketStore';
 const ORIGIN_BYTE_COUNT = 6;
 const WAKE_LOCK_DURATION_MS = 2 * REPEAT_INTERVAL_MS;
 
-interface Dependencies extends ReceiverDependencies {
-  errorReporter: ErrorReporter;
-  inbox: ReceiverDependencies['inbox'] & Pick<InboxService, 'flushRows'>;
-  meshTransport: Pick<MeshTransport, 'sendFrame' | 'extendWakeLock'>;
-  randomSource: RandomSource;
-}
+type Dependencies = CommitterDependencies &
+  ReceiverDependencies & {
+    meshTransport: Pick<MeshTransport, 'sendFrame' | 'extendWakeLock'>;
+    randomSource: RandomSource;
+  };
 
 /** Stores packets and exchanges them with peers, as docs/mesh.md describes. */
 export function createRelay(dependencies: Dependencies): { relay: MeshRelay; node: MeshNode } {
-  const { clock, errorReporter, inbox, meshTransport, randomSource } = dependencies;
+  const { clock, errorReporter, meshTransport, randomSource } = dependencies;
   const changes = createEmitter();
   const revisions = createEventQueue<StoredPacket>(errorReporter, 'handlePacket');
   const acknowledgements = createEventQueue<PacketAcknowledgement>(errorReporter, 'handleAcknowledgement');
   const repeatTimers = new Map<string, CancelTimer>();
   // No peer resends a packet that is stored, so its inbox entry must be saved as soon as its row is.
-  const commitChanges = createChangeCommitter({ ...dependencies, onRecovery: inbox.flushRows });
+  const commitChanges = createChangeCommitter(dependencies);
   const packetStore = createPacketStore(dependencies);
   const receiver = createPacketReceiver({ ...dependencies, commitChanges, packetStore });
   const { links, handleTransportEvent, closeLinks } = createPeerLinks({
@@ -44,9 +45,8 @@ export function createRelay(dependencies: Dependencies): { relay: MeshRelay; nod
     receiver,
   });
 
-  function savePacket(stored: StoredPacket, writeRelatedRows?: () => void): void {
-    const relatedChange = { writeRows: () => writeRelatedRows?.(), publish: () => undefined };
-    commitChanges([packetStore.prepareWrite(stored), relatedChange]);
+  function savePacket(stored: StoredPacket, ...relatedChanges: PendingChange[]): void {
+    commitChanges([packetStore.prepareWrite(stored), ...relatedChanges]);
   }
 
   function repeatPacket(id: string): void {

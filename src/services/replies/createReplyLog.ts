@@ -9,13 +9,8 @@ import type { Database } from '../../ports/Database';
 import { deleteOrphanedReplies, readReplies, writeReply } from '../../storage/replyRepository';
 import type { ErrorReporter } from '../createErrorReporter';
 import { createEventQueue } from '../createEventQueue';
+import type { PendingChange } from '../relay/createChangeCommitter';
 import type { SteadyClock } from '../time/createSteadyClock';
-
-/** `writeRows` runs inside the caller's transaction. `publish` follows it, also if it failed. */
-interface PendingChange {
-  writeRows: () => void;
-  publish: () => void;
-}
 
 export interface ReplyState {
   /** In order of arrival. A message is absent until its replies are loaded. */
@@ -31,6 +26,8 @@ export interface ReplyLog {
   prepareChange: (reply: Reply) => PendingChange;
   /** Prepares recording a received reply packet. */
   prepareReply: (stored: StoredPacket) => PendingChange;
+  /** Prepares writing the replies that are in memory only. */
+  prepareRetry: () => PendingChange;
   /** Reports each reply from another phone, once. */
   subscribeToArrivals: Emitter<Reply>['subscribe'];
   resetState: () => void;
@@ -48,6 +45,7 @@ const NO_CHANGE: PendingChange = { writeRows: () => undefined, publish: () => un
 export function createReplyLog({ clock, database, errorReporter, steadyClock }: Dependencies): ReplyLog {
   const store = createStore<ReplyState>(() => ({ repliesByMessageId: new Map() }));
   const arrivals = createEventQueue<Reply>(errorReporter, 'handleReply');
+  const unsavedRepliesById = new Map<string, Reply>();
 
   function getReplies(messageId: string): readonly Reply[] {
     return store.getState().repliesByMessageId.get(messageId) ?? readReplies(database, messageId);
@@ -73,7 +71,9 @@ export function createReplyLog({ clock, database, errorReporter, steadyClock }: 
       : replies.map((other) => (other.id === reply.id ? reply : other));
     return {
       writeRows: () => writeReply(database, reply),
-      publish: () => {
+      publish: (isSaved) => {
+        if (isSaved) unsavedRepliesById.delete(reply.id);
+        else unsavedRepliesById.set(reply.id, reply);
         setReplies(reply.replyTo, nextReplies);
         if (isNew && !reply.isOwn) arrivals.emit(reply);
       },
@@ -106,7 +106,16 @@ export function createReplyLog({ clock, database, errorReporter, steadyClock }: 
     loadReplies,
     prepareChange,
     prepareReply,
+    prepareRetry: () => ({
+      writeRows: () => unsavedRepliesById.forEach((reply) => writeReply(database, reply)),
+      publish: (isSaved) => {
+        if (isSaved) unsavedRepliesById.clear();
+      },
+    }),
     subscribeToArrivals: arrivals.subscribe,
-    resetState: () => store.setState({ repliesByMessageId: new Map() }),
+    resetState: () => {
+      unsavedRepliesById.clear();
+      store.setState({ repliesByMessageId: new Map() });
+    },
   };
 }

@@ -86,8 +86,7 @@ export function createReplyService(dependencies: Dependencies): ReplyService {
       isDelivered: false,
     });
     enableMesh(settings);
-    relay.savePacket({ packet, createdAtSteadyMs, isOwn: true, isOffered: true }, change.writeRows);
-    change.publish();
+    relay.savePacket({ packet, createdAtSteadyMs, isOwn: true, isOffered: true }, change);
   }
 
   relay.subscribeToAcknowledgements(({ id }) => {
@@ -96,8 +95,7 @@ export function createReplyService(dependencies: Dependencies): ReplyService {
     const reply = replyLog.loadReplies(replyTo).find((candidate) => candidate.id === id);
     if (!reply?.isOwn || reply.isDelivered) return;
     const change = replyLog.prepareChange({ ...reply, isDelivered: true });
-    errorReporter.tryWrite('markReplyDelivered', change.writeRows);
-    change.publish();
+    change.publish(errorReporter.tryWrite('markReplyDelivered', change.writeRows));
   });
 
   return {
