@@ -149,6 +149,17 @@ describe('a launch on the dump', () => {
     expect(services.beacon.store.getState().isInterrupted).toBe(true);
   });
 
+  it('continues the incident when the beacon is resumed', async () => {
+    const { neighbour, services } = await launchOnDump();
+
+    services.beacon.resumeBeacon();
+    await advanceSeconds(2);
+
+    expect(getInboxEntries(neighbour).filter(({ senderTag }) => senderTag === 'Trail2')).toMatchObject([
+      { id: OWN_MESSAGE_ID, kind: 'distress', startedAtSteadyMs: expect.closeTo(1799606763200, -4) },
+    ]);
+  });
+
   it('restores the volume from before the beacon', async () => {
     const { device } = await launchOnDump();
 

@@ -1,12 +1,14 @@
 import type { SeededRandom } from '../../../dev/meshSimulation/createSeededRandom';
 import { decodeFrame } from '../../../src/core/mesh/frame';
 import { computeShortId } from '../../../src/core/mesh/shortId';
+import { getIdPrefix } from '../../../src/core/message/idPrefix';
 import type { Clock } from '../../../src/ports/Clock';
 import type { Ports } from '../../../src/ports/Ports';
 import { createServices } from '../../../src/services/createServices';
 import { createHardwareTester } from '../../../src/services/readiness/createHardwareTester';
 import type { Services } from '../../../src/services/Services';
 import { createTestHardware, type TestHardwareOptions } from '../../support/createTestHardware';
+import type { GroundTruth } from './createGroundTruth';
 
 const MAX_LATENCY_MS = 40;
 
@@ -51,15 +53,20 @@ function addLatencies(ports: Ports, random: SeededRandom): Ports {
 }
 
 /** The app's real services on slow fake hardware, with a record of what its inbox must contain. */
-export function createWalkPhone(options: TestHardwareOptions, random: SeededRandom) {
+export function createWalkPhone(
+  options: TestHardwareOptions,
+  random: SeededRandom,
+  groundTruth: GroundTruth,
+) {
   const hardware = createTestHardware(options);
+  groundTruth.observeHardware(hardware);
   const inboxRecord = {
     /** Entries that were created, and that the user has not removed since. */
     expectedIds: new Set<string>(),
     /** Ids that made an entry recently. Only a scan may make another entry of them. */
     recentIds: new Set<string>(),
-    /** Every id that ever made an entry, or that this phone sent. */
-    knownIds: new Set<string>(),
+    /** Of every id that ever made an entry, or that this phone sent. */
+    knownIdPrefixes: new Set<string>(),
     /** Entries that were created in this launch while the disk was full. */
     unsavedIds: new Set<string>(),
     duplicatedIds: [] as string[],
@@ -69,14 +76,14 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
 
   function recordMessages({ inbox, incident }: Services) {
     incident.store.subscribe(({ revision }) => {
-      if (revision) inboxRecord.knownIds.add(revision.id);
+      if (revision) inboxRecord.knownIdPrefixes.add(getIdPrefix(revision.id));
     });
     inbox.subscribeToDecisions((decision) => {
       if (decision.outcome !== 'created') return;
       const { id, channel } = decision.entry;
       if (inboxRecord.recentIds.has(id) && channel !== 'qr') inboxRecord.duplicatedIds.push(id);
       inboxRecord.recentIds.add(id);
-      inboxRecord.knownIds.add(id);
+      inboxRecord.knownIdPrefixes.add(getIdPrefix(id));
       inboxRecord.expectedIds.add(id);
       if (hardware.device.getState().isDiskFull) inboxRecord.unsavedIds.add(id);
     });
@@ -91,7 +98,8 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     if (!('entries' in frame) || senderId !== hardware.phoneId) return;
     for (const { shortId } of frame.entries) {
       const id = messageIdsByShortId.get(shortId);
-      if (id !== undefined && !inboxRecord.knownIds.has(id)) inboxRecord.droppedIds.add(id);
+      if (id !== undefined && !inboxRecord.knownIdPrefixes.has(getIdPrefix(id)))
+        inboxRecord.droppedIds.add(id);
     }
   });
 
@@ -105,6 +113,7 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     });
     services.mesh.acquirePlatformLease();
     recordMessages(services);
+    groundTruth.observeApp(hardware, services);
     return {
       services,
       hardwareTester: createHardwareTester(services),
@@ -121,6 +130,7 @@ export function createWalkPhone(options: TestHardwareOptions, random: SeededRand
     ...launchApp(),
     hardware,
     device: hardware.device,
+    groundTruth,
     inboxRecord,
     restartApp: () => {
       Object.assign(phone, launchApp());

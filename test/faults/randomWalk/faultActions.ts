@@ -3,7 +3,7 @@ import {
   type FakeDeviceState,
   setFakePermission,
 } from '../../../dev/fakes/fakeDevice';
-import { HOUR_MS } from '../../../src/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/core/time';
 import { readRecoveryValue } from '../../../src/storage/recoveryRepository';
 import type { WalkPhone } from './createWalkPhone';
 import type { WalkAction, WalkStep } from './WalkAction';
@@ -35,12 +35,24 @@ function changePermission({ phone: { device }, pickItem }: WalkStep) {
   device.setState({ appStatus: 'active' });
 }
 
-/** Every phone is off for 7 h. */
-function skipHours({ phones }: WalkStep) {
+/** The user sets the clock in the system's settings. */
+function setWallClock({ phone: { device }, pickItem }: WalkStep) {
+  // Nothing can reveal a change that was not recorded before a reboot.
+  if (device.getState().isDiskFull) return;
+  device.setState({ appStatus: 'background' });
+  device.setState({
+    wallClockOffsetMs: pickItem([0, 0, 10 * MINUTE_MS, -3 * HOUR_MS, 400 * DAY_MS, -400 * DAY_MS]),
+  });
+  device.setState({ appStatus: 'active' });
+}
+
+/** Every app is closed for hours or days, and some batteries run flat. */
+function skipTime({ phones, pickBoolean, pickItem }: WalkStep) {
   for (const { hardware } of phones) hardware.createPorts();
-  jest.setSystemTime(Date.now() + 7 * HOUR_MS);
+  jest.setSystemTime(Date.now() + pickItem([3, 7, 7, 30, 48, 96, 31 * 24]) * HOUR_MS);
+  for (const { hardware } of phones) if (pickBoolean()) hardware.rebootDevice();
   phones.forEach(restartApp);
-  // A few such gaps add up to the 72 h after which a phone forgets an id.
+  // A phone forgets a deleted id after 72 h.
   for (const { inboxRecord } of phones) inboxRecord.recentIds = new Set(inboxRecord.expectedIds);
 }
 
@@ -60,7 +72,7 @@ export const FAULT_ACTIONS: Record<string, WalkAction> = {
     2,
     ({ phone, stepIndex }) =>
       phone.device.setState({
-        location: { ...DEFAULT_DEVICE_INPUTS.location, lat: 46 + stepIndex / 10_000 },
+        location: { ...DEFAULT_DEVICE_INPUTS.location, lat: 46 - stepIndex / 1000 },
       }),
   ],
   toggleFullDisk: [4, createToggle({ isDiskFull: true }, 0.3)],
@@ -72,5 +84,6 @@ export const FAULT_ACTIONS: Record<string, WalkAction> = {
   toggleHeadphones: [1, createToggle({ audioRoute: 'external' }, 0.3)],
   restartApp: [3, ({ phone }) => restartApp(phone)],
   waitHalfMinute: [0.5, () => jest.advanceTimersByTimeAsync(30_000)],
-  skipHours: [0.1, skipHours],
+  setWallClock: [1.5, setWallClock],
+  skipTime: [0.7, skipTime],
 };

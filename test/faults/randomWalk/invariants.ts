@@ -1,4 +1,5 @@
 import { DEFAULT_DEVICE_INPUTS, IDLE_DEVICE_OUTPUTS } from '../../../dev/fakes/fakeDevice';
+import { getIdPrefix } from '../../../src/core/message/idPrefix';
 import { HOUR_MS } from '../../../src/core/time';
 import { readStoredPackets } from '../../../src/storage/storedPacketRepository';
 import { getInboxEntries, getSentStatuses } from '../../support/phoneQueries';
@@ -47,9 +48,7 @@ export function expectOnlyInjectedErrors({ hardware }: WalkPhone) {
 }
 
 export function expectNoLostEntry(phone: WalkPhone) {
-  const listedIds = new Set(getInboxEntries(phone).map(({ id }) => id));
-
-  expect([...phone.inboxRecord.expectedIds].filter((id) => !listedIds.has(id))).toEqual([]);
+  expect([...phone.inboxRecord.expectedIds].filter((id) => !phone.services.inbox.getEntry(id))).toEqual([]);
   expect([...phone.inboxRecord.droppedIds]).toEqual([]);
 }
 
@@ -65,15 +64,19 @@ export function expectNoDuplicateEntry(phone: WalkPhone) {
 /** Every message that a phone is relaying has reached each phone, in its latest revision. */
 export function expectConvergedInboxes(phones: WalkPhone[]) {
   const relayedPackets = phones
-    .flatMap(({ services }) => readStoredPackets(services.database, '', MAX_ROW_COUNT))
-    .filter(({ createdAtSteadyMs, isOffered }) => isOffered && Date.now() - createdAtSteadyMs < HOUR_MS)
+    .flatMap(({ services: { database, steadyClock } }) =>
+      readStoredPackets(database, '', MAX_ROW_COUNT).filter(
+        ({ createdAtSteadyMs, isOffered }) =>
+          isOffered && steadyClock.getSteadyMs() - createdAtSteadyMs < HOUR_MS,
+      ),
+    )
     .map(({ packet }) => packet)
     .filter(({ replyTo, ttl }) => replyTo === undefined && ttl > 1);
 
   const staleEntries = phones.flatMap(({ services, hardware, inboxRecord }) =>
     relayedPackets.flatMap(({ id, sequence = 0 }) => {
       const entry = services.inbox.getEntry(id);
-      const isCurrent = entry ? entry.sequence >= sequence : inboxRecord.knownIds.has(id);
+      const isCurrent = entry ? entry.sequence >= sequence : inboxRecord.knownIdPrefixes.has(getIdPrefix(id));
       return isCurrent ? [] : [{ phoneId: hardware.phoneId, id, sequence, entry }];
     }),
   );

@@ -1,5 +1,9 @@
 import { encodeTransmission } from '../../../src/core/acoustic/encodeTransmission';
-import { playIntoMicrophone } from '../../support/acousticChannel';
+import { MAX_SEQUENCE } from '../../../src/core/mesh/packet';
+import { getIdPrefix } from '../../../src/core/message/idPrefix';
+import { TEMPLATE_TEXTS } from '../../../src/core/message/templates';
+import { decodePacketCode } from '../../../src/core/qr/packetCode';
+import { getLastPlayedClip, playIntoMicrophone } from '../../support/acousticChannel';
 import { getInboxEntries } from '../../support/phoneQueries';
 import type { WalkAction, WalkStep } from './WalkAction';
 
@@ -7,13 +11,29 @@ function pickEntry({ phone, pickItem }: WalkStep) {
   return pickItem(getInboxEntries(phone).slice(0, 5));
 }
 
-function scanCodes({ services, otherPhone }: WalkStep) {
+function showCodes({ phone, services, stepIndex, pickBoolean, pickItem }: WalkStep) {
+  const isSafe = pickBoolean(0.25);
+  services.sender.sendMessage('qr', isSafe ? 'Safe' : `Code ${stepIndex} ${'山'.repeat(pickItem([1, 120]))}`);
+  phone.screenCleanups.push(services.qrCarousel.showIncident(isSafe ? 'safe' : 'distress'));
+}
+
+function scanCodes({ phone, services, otherPhone, pickBoolean }: WalkStep) {
   const { incident, qrCarousel } = otherPhone.services;
   if (!qrCarousel.store.getState().message) {
     const { kind } = incident.store.getState().revision ?? incident.openIncident();
     otherPhone.screenCleanups.push(qrCarousel.showIncident(kind));
   }
-  for (const { content } of qrCarousel.store.getState().codes) services.qrScanner.handleScan(content);
+  const contents = qrCarousel.store.getState().codes.map(({ content }) => content);
+  // A short scan catches only the unsigned payload.
+  const isShortScan = pickBoolean(0.3);
+  services.qrScanner.resetState();
+  for (const content of contents) {
+    if (isShortScan && !content.startsWith('SOS1')) return;
+    services.qrScanner.handleScan(content);
+    const packet = decodePacketCode(content);
+    if (packet?.sequence === MAX_SEQUENCE)
+      phone.groundTruth.recordSafeDelivery(phone.hardware.phoneId, packet.id);
+  }
 }
 
 function deleteEntry(step: WalkStep) {
@@ -21,7 +41,7 @@ function deleteEntry(step: WalkStep) {
   const entry = pickEntry(step);
   if (!entry || !services.inbox.deleteEntry(entry.id)) return;
   if (pickBoolean()) services.inbox.undoDeletions();
-  else phone.inboxRecord.expectedIds.delete(entry.id);
+  else for (const id of [entry.id, getIdPrefix(entry.id)]) phone.inboxRecord.expectedIds.delete(id);
 }
 
 async function hearTransmission({ phone, services, stepIndex }: WalkStep) {
@@ -30,9 +50,30 @@ async function hearTransmission({ phone, services, stepIndex }: WalkStep) {
   playIntoMicrophone(phone, encodeTransmission(`S${stepIndex}`));
 }
 
+async function hearOtherPhone({ phone, services, otherPhone, stepIndex, pickItem }: WalkStep) {
+  void services.acousticListener.startListening();
+  otherPhone.services.sender.sendMessage('acoustic', pickItem(['Lost', 'Safe', `S${stepIndex}`]));
+  await jest.advanceTimersByTimeAsync(500);
+  if (!otherPhone.device.getState().isCallActive) playIntoMicrophone(phone, getLastPlayedClip(otherPhone));
+}
+
+function changeDetails({ services, pickItem }: WalkStep) {
+  services.sender.setDetails({
+    personCount: pickItem([null, 1, 4]),
+    conditions: pickItem([[], ['trapped'], ['children', 'bleeding']] as const),
+    floor: pickItem([null, -1, 3]),
+  });
+}
+
 export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
   sendByMesh: [4, ({ services, stepIndex }) => services.sender.sendMessage('mesh', `Help ${stepIndex}`)],
-  sendSafe: [2, ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
+  sendTemplate: [
+    2,
+    ({ services, pickItem }) =>
+      services.sender.sendMessage('mesh', pickItem([TEMPLATE_TEXTS.sos, 'Lost', 'Injured'])),
+  ],
+  changeDetails: [2, changeDetails],
+  sendSafe: [1.5, ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
   stopBroadcast: [2, ({ services }) => services.broadcast.stopBroadcast()],
   resumeIncident: [
     2,
@@ -45,12 +86,9 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
   startListening: [2, ({ services }) => void services.acousticListener.startListening()],
   stopListening: [2, ({ services }) => services.acousticListener.stopListening()],
   hearTransmission: [0.2, hearTransmission],
-  sendByQr: [
-    2,
-    ({ services, stepIndex, pickItem }) =>
-      services.sender.sendMessage('qr', `Code ${stepIndex} ${'山'.repeat(pickItem([1, 120]))}`),
-  ],
-  scanCodes: [3, scanCodes],
+  hearOtherPhone: [0.3, hearOtherPhone],
+  showCodes: [2, showCodes],
+  scanCodes: [4, scanCodes],
   forwardEntry: [
     3,
     (step) => {

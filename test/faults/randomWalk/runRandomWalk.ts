@@ -3,12 +3,18 @@ import { DEFAULT_DEVICE_INPUTS, setFakePermission } from '../../../dev/fakes/fak
 import { createSeededRandom, type SeededRandom } from '../../../dev/meshSimulation/createSeededRandom';
 import { createSystemClock } from '../../../src/adapters/createSystemClock';
 import type { PhonePlatform } from '../../../src/ports/Ports';
+import { createGroundTruth } from './createGroundTruth';
 import { createWalkPhone, type WalkPhone } from './createWalkPhone';
 import { FAULT_ACTIONS } from './faultActions';
 import { expectIdleAfterStopping, expectNoLostEntry } from './invariants';
 import { MESSAGE_ACTIONS } from './messageActions';
 import { SETTINGS_ACTIONS } from './settingsActions';
 import { SIGNAL_ACTIONS } from './signalActions';
+import {
+  expectClosedByDeliveredSafe,
+  expectNoUnderstatedAge,
+  expectOneEntryPerEmergency,
+} from './truthInvariants';
 import type { WalkAction, WalkStep } from './WalkAction';
 
 const FRAME_LOSS_RATE = 0.05;
@@ -48,8 +54,8 @@ function createStep(phones: WalkPhone[], random: SeededRandom, stepIndex: number
 /** Ends every fault, links all phones, and has each send one more message. */
 async function repairNetwork(phones: WalkPhone[]) {
   for (const { device, hardware, services } of phones) {
-    const { platform, permissions, volume } = device.getState();
-    device.setState({ ...DEFAULT_DEVICE_INPUTS, platform, permissions, volume });
+    const { bootedAtUnixMs, bootId, platform, permissions, volume } = device.getState();
+    device.setState({ ...DEFAULT_DEVICE_INPUTS, bootedAtUnixMs, bootId, platform, permissions, volume });
     setFakePermission(device, 'nearby', 'granted');
     hardware.bus.setFrameLoss(() => false);
     // A new link restarts the retry intervals, which the faults may have doubled to minutes.
@@ -70,7 +76,10 @@ export async function runRandomWalk(seed: number, platform: PhonePlatform, stepC
   const random = createSeededRandom(seed);
   const bus = createFakeMeshBus(createSystemClock());
   bus.setFrameLoss(() => random.getNumber() < FRAME_LOSS_RATE);
-  const phones = ['A', 'B', 'C'].map((phoneId) => createWalkPhone({ phoneId, bus, platform }, random));
+  const groundTruth = createGroundTruth();
+  const phones = ['A', 'B', 'C'].map((phoneId) =>
+    createWalkPhone({ phoneId, bus, platform }, random, groundTruth),
+  );
 
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
     const step = createStep(phones, random, stepIndex);
@@ -78,6 +87,9 @@ export async function runRandomWalk(seed: number, platform: PhonePlatform, stepC
     try {
       await runAction(step);
       await jest.advanceTimersByTimeAsync(step.pickItem(STEP_DELAYS_MS));
+      phones.forEach(expectOneEntryPerEmergency);
+      phones.forEach(expectNoUnderstatedAge);
+      phones.forEach(expectClosedByDeliveredSafe);
     } catch (error) {
       error.message = `step ${stepIndex}, ${name} on phone ${step.phone.hardware.phoneId}: ${error.message}`;
       throw error;

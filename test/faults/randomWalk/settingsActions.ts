@@ -4,6 +4,7 @@ import type { WalkAction, WalkStep } from './WalkAction';
 async function eraseData({ phone, services }: WalkStep) {
   if (eraseAllData(services) === 'unchanged') return;
   phone.inboxRecord.expectedIds.clear();
+  phone.groundTruth.recordErasure(phone.hardware.phoneId);
   await jest.advanceTimersByTimeAsync(1000);
   services.settings.acknowledgeNotice();
 }

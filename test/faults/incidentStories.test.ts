@@ -1,0 +1,164 @@
+import { eraseAllData } from '../../src/services/eraseAllData';
+import { getLastPlayedClip, playIntoMicrophone } from '../support/acousticChannel';
+import { advanceSeconds } from '../support/advanceSeconds';
+import { createPhoneChain, type TestPhone } from '../support/createTestPhone';
+import {
+  getAgeHours,
+  getCodeContents,
+  getRevision,
+  relaunchAfterHours,
+  scanContents,
+  sendByMesh,
+  setInRange,
+  showByQr,
+} from '../support/incidentPhones';
+import { getInboxEntries } from '../support/phoneQueries';
+
+/** The sender is out of radio range, and the helper is linked to the third phone. */
+function createIsolatedSender() {
+  const [sender, helper, third] = createPhoneChain(3);
+  setInRange(sender, helper, false);
+  return { sender, helper, third };
+}
+
+async function sendBySound(sender: TestPhone, listener: TestPhone, text: string) {
+  void listener.services.acousticListener.startListening();
+  sender.services.sender.sendMessage('acoustic', text);
+  await advanceSeconds(2);
+  playIntoMicrophone(listener, getLastPlayedClip(sender));
+  await advanceSeconds(1);
+}
+
+async function forwardByMesh(phone: TestPhone) {
+  phone.services.sender.forwardMessage('mesh', getInboxEntries(phone)[0]);
+  await advanceSeconds(3);
+}
+
+describe('an incident that was heard and forwarded', () => {
+  async function hearAndForward() {
+    const phones = createIsolatedSender();
+    await sendBySound(phones.sender, phones.helper, 'Lost');
+    await forwardByMesh(phones.helper);
+    return phones;
+  }
+
+  it('stays one entry on the third phone when a revision is scanned', async () => {
+    const { sender, helper, third } = await hearAndForward();
+
+    showByQr(sender, 'Injured');
+    scanContents(helper, getCodeContents(sender));
+    await advanceSeconds(3);
+
+    expect(getInboxEntries(third)).toMatchObject([{ id: getRevision(sender).id, text: 'Injured' }]);
+  });
+
+  it('is closed on the third phone by "Safe" by sound', async () => {
+    const { sender, helper, third } = await hearAndForward();
+
+    await sendBySound(sender, helper, 'Safe');
+    await advanceSeconds(3);
+
+    expect(getInboxEntries(third)).toMatchObject([{ kind: 'safe' }]);
+  });
+
+  it('is closed on both phones by "Safe" by mesh 7 h later', async () => {
+    const { sender, helper, third } = await hearAndForward();
+    await relaunchAfterHours([sender, helper, third], 7);
+
+    setInRange(sender, helper, true);
+    await sendByMesh(sender, 'Safe');
+
+    expect([helper, third].map(getInboxEntries)).toMatchObject([[{ kind: 'safe' }], [{ kind: 'safe' }]]);
+  });
+
+  it('is not reopened by the forwarded copy on a phone that has its "Safe"', async () => {
+    const { sender, helper, third } = createIsolatedSender();
+    await sendBySound(sender, helper, 'Lost');
+    showByQr(sender, 'Safe');
+    scanContents(third, getCodeContents(sender));
+
+    await forwardByMesh(helper);
+
+    expect(getInboxEntries(third)).toMatchObject([{ kind: 'safe' }]);
+  });
+
+  it('makes no entry on its sender', async () => {
+    const { sender, helper } = await hearAndForward();
+
+    setInRange(sender, helper, true);
+    await advanceSeconds(15);
+
+    expect(getInboxEntries(sender)).toEqual([]);
+  });
+});
+
+it('sends a live fix by sound while the wall clock is 10 min ahead of its timestamp', async () => {
+  const { sender, helper } = createIsolatedSender();
+  const { locationSource } = sender.services.ports;
+  const { watchLocation } = locationSource;
+  locationSource.getLastKnownFix = () => Promise.resolve(null);
+  locationSource.watchLocation = (listener) =>
+    watchLocation((reading) =>
+      listener({ ...reading, measuredAtUnixMs: reading.measuredAtUnixMs - 600_000 }),
+    );
+
+  await sendBySound(sender, helper, 'Lost');
+
+  const [{ location }] = getInboxEntries(helper);
+  expect(helper.services.steadyClock.getSteadyMs() - location.locatedAtSteadyMs).toBeLessThanOrEqual(120_000);
+});
+
+it('gives a new helper the real age of a location that was lost before a flat battery', async () => {
+  const { sender, helper } = createIsolatedSender();
+  await sendByMesh(sender, 'Lost');
+  sender.device.setState({ location: null });
+  await relaunchAfterHours([sender], 7);
+
+  setInRange(sender, helper, true);
+  await sendByMesh(sender, 'Injured');
+
+  expect(getAgeHours(helper, getInboxEntries(helper)[0].location.locatedAtSteadyMs)).toBe(7);
+});
+
+describe('after 31 days without a launch', () => {
+  async function returnAfterMonth() {
+    const [sender, relay, stranger] = createPhoneChain(3);
+    setInRange(relay, stranger, false);
+    const id = await sendByMesh(sender, 'Lost');
+    sender.device.setState({ location: null });
+    await relaunchAfterHours([sender, relay, stranger], 31 * 24);
+    setInRange(relay, stranger, true);
+    await advanceSeconds(15);
+    return { id, sender, stranger };
+  }
+
+  it('the relay alerts no stranger', async () => {
+    const { stranger } = await returnAfterMonth();
+
+    expect(getInboxEntries(stranger)).toEqual([]);
+  });
+
+  it('the beacon opens an incident without the earlier id, text and location', async () => {
+    const { id, sender, stranger } = await returnAfterMonth();
+
+    sender.services.beacon.startBeacon();
+    await advanceSeconds(3);
+
+    expect(getInboxEntries(stranger)).toMatchObject([
+      { id: expect.not.stringMatching(id), text: 'SOS – need help', location: null },
+    ]);
+  });
+});
+
+it('keeps spreading a delivered "Safe" after its sender deleted all data', async () => {
+  const [sender, relay, helper] = createPhoneChain(3);
+  await sendByMesh(sender, 'Lost');
+  setInRange(relay, helper, false);
+  await sendByMesh(sender, 'Safe');
+  eraseAllData(sender.services);
+
+  setInRange(relay, helper, true);
+  await advanceSeconds(3);
+
+  expect(getInboxEntries(helper)).toMatchObject([{ kind: 'safe' }]);
+});
