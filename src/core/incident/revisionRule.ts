@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../geo/direction';
 import type { LocationFix } from '../geo/location';
-import { shouldReplaceFix } from '../geo/shouldReplaceFix';
+import { doAccuracyCirclesOverlap, shouldReplaceFix } from '../geo/shouldReplaceFix';
 import { encodeDetails } from '../message/details';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { IncidentContent, IncidentLocation, IncidentRevision } from './revision';
@@ -35,9 +35,13 @@ function hasMoved(sent: IncidentLocation, latest: IncidentLocation): boolean {
   return getDistanceMeters(sent, latest) >= MIN_MOVEMENT_METERS;
 }
 
-/** Returns `sent`, with the time of `latest` if that measured the same place. */
+/**
+ * Returns `sent`, with the time of `latest` if that measured the same place. Returns `latest` if it
+ * contradicts `sent` by a distance that causes no revision.
+ */
 export function confirmLocation(sent: IncidentLocation, latest: IncidentLocation | null): IncidentLocation {
   if (!latest || hasMoved(sent, latest)) return sent;
+  if (!doAccuracyCirclesOverlap(sent, latest)) return latest;
   return { ...sent, locatedAtSteadyMs: latest.locatedAtSteadyMs };
 }
 

@@ -56,7 +56,7 @@ export interface IncidentService {
   acquireLease: (request: LeaseRequest) => TransmissionLease;
   /** Returns the content that sending `text` now would transmit. */
   previewContent: (text: string) => IncidentContent;
-  /** Returns the location of the revision, with the time of the latest fix that confirms it. */
+  /** Returns the location for the unsigned formats; see `confirmLocation`. */
   getLocation: () => IncidentLocation | null;
   getOwnIds: () => string[];
   resetState: () => void;

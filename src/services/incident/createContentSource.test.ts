@@ -32,6 +32,18 @@ describe('the location of a transmitted incident', () => {
     expect(getRevision(sender).location.lat).toBe(expectedLatitude);
   });
 
+  it.each([
+    [10, 46.55832],
+    [45, 46.55872],
+  ])('after a movement of %i m is confirmed at the latitude %d', async (northMeters, expectedLatitude) => {
+    const sender = await startIncident();
+
+    setFix(sender, { northMeters });
+    await advanceSeconds(5);
+
+    expect(sender.services.incident.getLocation().lat).toBeCloseTo(expectedLatitude, 5);
+  });
+
   it('is revised at most once a minute', async () => {
     const sender = await startIncident();
 
