@@ -1,6 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from '../Services';
-import { HARDWARE_TESTS, type HardwareTestId, type HardwareTestResult } from './hardwareTests';
+import type { Ports } from '../../ports/Ports';
+import type { ErrorReporter } from '../createErrorReporter';
+import type { PermissionService } from '../createPermissionService';
+import {
+  HARDWARE_TESTS,
+  type HardwareTestDependencies,
+  type HardwareTestId,
+  type HardwareTestResult,
+} from './hardwareTests';
 
 interface HardwareTesterState {
   runningId: HardwareTestId | null;
@@ -9,7 +16,7 @@ interface HardwareTesterState {
   level: number;
 }
 
-/** Runs one test at a time. A test ends by itself, and when the app leaves the screen. */
+/** Runs one test at a time. A test ends at its timeout, or when the app goes to the background. */
 export interface HardwareTester {
   store: StoreApi<HardwareTesterState>;
   startTest: (id: HardwareTestId) => Promise<void>;
@@ -17,9 +24,15 @@ export interface HardwareTester {
   stopTest: () => void;
 }
 
-export function createHardwareTester(services: Services): HardwareTester {
-  const { errorReporter, permissions, t } = services;
-  const { appLifecycle, clock, haptics, screenReader } = services.ports;
+interface Dependencies extends HardwareTestDependencies {
+  errorReporter: ErrorReporter;
+  permissions: Pick<PermissionService, 'requestPermission'>;
+  ports: Pick<Ports, 'appLifecycle' | 'clock' | 'haptics' | 'screenReader'>;
+}
+
+export function createHardwareTester(dependencies: Dependencies): HardwareTester {
+  const { errorReporter, permissions, t } = dependencies;
+  const { appLifecycle, clock, haptics, screenReader } = dependencies.ports;
   const store = createStore<HardwareTesterState>(() => ({ runningId: null, results: {}, level: 0 }));
   let releaseFunctions: (() => void)[] = [];
   /** Incremented by each stop, which abandons a start that waits for the permission prompt. */
@@ -39,7 +52,7 @@ export function createHardwareTester(services: Services): HardwareTester {
   }
 
   function runTest(id: HardwareTestId): void {
-    const { release, timeoutMs, getResultAtTimeout } = HARDWARE_TESTS[id].start(services, {
+    const { release, timeoutMs, getResultAtTimeout } = HARDWARE_TESTS[id].start(dependencies, {
       onResult: (result) => finishTest(id, result),
       onLevel: (level) => store.setState({ level }),
     });
@@ -61,7 +74,7 @@ export function createHardwareTester(services: Services): HardwareTester {
     if (stopCount !== stopCountAtStart) return;
 
     if (!isPermitted) finishTest(id, 'microphone-refused');
-    else if (HARDWARE_TESTS[id].isDeviceBusy(services)) finishTest(id, 'busy');
+    else if (HARDWARE_TESTS[id].isDeviceBusy(dependencies)) finishTest(id, 'busy');
     else runTest(id);
   }
 

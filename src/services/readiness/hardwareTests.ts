@@ -2,7 +2,13 @@ import { createLevelMeter } from '../../core/acoustic/createLevelMeter';
 import { createTransientRenderer, SAMPLE_RATE_HZ } from '../../core/signal/synthesis';
 import { createPartialSum } from '../../core/signal/waveforms';
 import { SECOND_MS } from '../../core/time';
-import type { Services } from '../Services';
+import type { Translate } from '../../i18n/Translate';
+import type { Ports } from '../../ports/Ports';
+import type { AcousticListener } from '../acoustic/createAcousticListener';
+import type { BeaconService } from '../beacon/createBeaconService';
+import type { AudioService } from '../signals/createAudioService';
+import type { LightService } from '../signals/createLightService';
+import type { TorchService } from '../signals/createTorchService';
 
 const TORCH_DURATION_MS = 2 * SECOND_MS;
 const CHIME_DURATION_MS = 1500;
@@ -29,6 +35,16 @@ export type HardwareTestResult =
   | 'microphone-refused'
   | 'failed';
 
+export interface HardwareTestDependencies {
+  acousticListener: Pick<AcousticListener, 'store'>;
+  audio: Pick<AudioService, 'store' | 'acquireMicrophone' | 'acquirePlayback'>;
+  beacon: Pick<BeaconService, 'store'>;
+  light: Pick<LightService, 'store'>;
+  ports: Pick<Ports, 'clock'>;
+  t: Translate;
+  torch: Pick<TorchService, 'store' | 'acquireTorch'>;
+}
+
 interface Callbacks {
   /** Ends the test early. Never called synchronously. */
   onResult: (result: HardwareTestResult) => void;
@@ -43,20 +59,20 @@ interface RunningTest {
 
 interface HardwareTest {
   /** Whether starting would take the device from a signal. */
-  isDeviceBusy: (services: Services) => boolean;
-  start: (services: Services, callbacks: Callbacks) => RunningTest;
+  isDeviceBusy: (dependencies: HardwareTestDependencies) => boolean;
+  start: (dependencies: HardwareTestDependencies, callbacks: Callbacks) => RunningTest;
 }
 
-function isTorchBusy({ beacon, light }: Services): boolean {
+function isTorchBusy({ beacon, light }: HardwareTestDependencies): boolean {
   return beacon.store.getState().lightStatus !== 'off' || light.store.getState().session !== null;
 }
 
-function isAudioBusy({ acousticListener, audio }: Services): boolean {
+function isAudioBusy({ acousticListener, audio }: HardwareTestDependencies): boolean {
   const { status } = acousticListener.store.getState();
   return audio.store.getState().playbackStatus !== null || status === 'starting' || status === 'listening';
 }
 
-function startTorchTest({ ports, torch }: Services, { onResult }: Callbacks): RunningTest {
+function startTorchTest({ ports, torch }: HardwareTestDependencies, { onResult }: Callbacks): RunningTest {
   let isLit = false;
   const { release } = torch.acquireTorch({
     pattern: [TORCH_DURATION_MS],
@@ -72,7 +88,7 @@ function startTorchTest({ ports, torch }: Services, { onResult }: Callbacks): Ru
   return { release, timeoutMs: TORCH_DURATION_MS, getResultAtTimeout: () => (isLit ? 'lit' : 'failed') };
 }
 
-function startSpeakerTest({ audio, t }: Services, { onResult }: Callbacks): RunningTest {
+function startSpeakerTest({ audio, t }: HardwareTestDependencies, { onResult }: Callbacks): RunningTest {
   const samples = createTransientRenderer(createPartialSum(CHIME_PARTIALS))(CHIME_DURATION_MS);
   const { release } = audio.acquirePlayback({
     clip: { samples, sampleRateHz: SAMPLE_RATE_HZ },
@@ -88,7 +104,10 @@ function startSpeakerTest({ audio, t }: Services, { onResult }: Callbacks): Runn
   return { release, timeoutMs: SPEAKER_TIMEOUT_MS, getResultAtTimeout: () => 'failed' };
 }
 
-function startMicrophoneTest({ audio }: Services, { onLevel, onResult }: Callbacks): RunningTest {
+function startMicrophoneTest(
+  { audio }: HardwareTestDependencies,
+  { onLevel, onResult }: Callbacks,
+): RunningTest {
   let peakLevel = 0;
   const meter = createLevelMeter((level) => {
     peakLevel = Math.max(peakLevel, level);
