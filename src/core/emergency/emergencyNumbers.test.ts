@@ -29,6 +29,9 @@ const ANDROID_ONLY_NUMBERS = {
   VU: ['113', '111'],
 };
 
+/** Listed by neither database. docs/location.md names the source of each. */
+const OTHER_SOURCE_NUMBERS = { BL: ['15'], NA: ['112'], PE: ['106'] };
+
 const isSpecialistRow = ({ service, index }) => index > 0 && (service === 'mountain' || service === 'sea');
 
 describe('the region table', () => {
@@ -36,18 +39,19 @@ describe('the region table', () => {
     expect(new Set(regionCodes).size).toBe(regionCodes.length);
   });
 
-  it('holds only published emergency numbers, apart from mountain and sea rescue', () => {
+  it('contains only published emergency numbers, apart from mountain and sea rescue', () => {
     const unknownRows = rows.filter(
       (row) =>
         !isSpecialistRow(row) &&
         !ANDROID_ONLY_NUMBERS[row.regionCode]?.includes(row.phoneNumber) &&
+        !OTHER_SOURCE_NUMBERS[row.regionCode]?.includes(row.phoneNumber) &&
         !shortNumberInfo.isEmergencyNumber(row.phoneNumber, row.regionCode),
     );
 
     expect(unknownRows).toEqual([]);
   });
 
-  it('holds only valid short numbers for mountain and sea rescue', () => {
+  it('contains only valid short numbers for mountain and sea rescue', () => {
     const invalidRows = rows.filter(isSpecialistRow).filter(({ phoneNumber, regionCode }) => {
       return !shortNumberInfo.isValidShortNumberForRegion(
         phoneNumberUtil.parse(phoneNumber, regionCode),
@@ -77,16 +81,18 @@ describe('getCountryNumbers', () => {
     ['BR', '192'],
     ['CN', '120'],
     ['NO', '113'],
+    ['NA', '112'],
+    ['PE', '106'],
     ['TG', '118'],
     ['us', '911'],
   ])('defaults in %s to %s', (regionCode, phoneNumber) => {
     expect(getCountryNumbers(regionCode)[0].phoneNumber).toBe(phoneNumber);
   });
 
-  it('defaults to the police only where no other number is known', () => {
+  it('defaults to the police in no region', () => {
     const policeDefaults = rows.filter(({ index, service }) => index === 0 && service === 'police');
 
-    expect(policeDefaults.map(({ regionCode }) => regionCode)).toEqual(['NA']);
+    expect(policeDefaults.map(({ regionCode }) => regionCode)).toEqual([]);
   });
 
   it('lists every service of a region', () => {
