@@ -65,8 +65,9 @@ describeScreen('cpr-swap-with-alert', { route: '/cpr' }, async (phone, { capture
   await captureState('cpr-with-alert');
 
   await phone.evaluate(({ services: { sound } }) => {
-    const { session } = sound.store.getState();
-    sound.store.setState({ session: { ...session, startedAtMonotonicMs: performance.now() - 114_000 } });
+    const { getElapsedMs } = sound;
+    const offsetMs = 114_000 - getElapsedMs();
+    sound.getElapsedMs = () => getElapsedMs() + offsetMs;
   });
   await phone.getByText('Swap if').waitFor();
 });

@@ -27,12 +27,15 @@ it('begins a beat exactly when the pattern sounds', () => {
 });
 
 it.each([
-  [0, false],
-  [113_999, false],
-  [114_000, true],
-  [125_999, true],
-  [126_000, false],
-  [240_000, true],
-])('isSwapCueDue(%i) is %s', (elapsedMs, isDue) => {
-  expect(isSwapCueDue(elapsedMs)).toBe(isDue);
+  ['hands-only', 0, false],
+  ['hands-only', 113_999, false],
+  ['hands-only', 114_000, true],
+  ['hands-only', 125_999, true],
+  ['hands-only', 126_000, false],
+  ['hands-only', 240_000, true],
+  ['30:2', 107_999, false],
+  ['30:2', 108_000, true],
+  ['30:2', 120_000, false],
+])('isSwapCueDue(%s, %i) is %s', (mode, elapsedMs, isDue) => {
+  expect(isSwapCueDue(mode, elapsedMs)).toBe(isDue);
 });

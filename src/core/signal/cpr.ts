@@ -8,12 +8,13 @@ const CPR_TEMPO_BPM = 100;
 export const CPR_BEATS_PER_ROUND = 30;
 
 const BEAT_INTERVAL_MS = MINUTE_MS / CPR_TEMPO_BPM;
-const BEAT_DURATION_MS = 60;
+export const BEAT_DURATION_MS = 60;
 const COMPRESSIONS_DURATION_MS = CPR_BEATS_PER_ROUND * BEAT_INTERVAL_MS;
 const BREATHS_PER_ROUND = 2;
 const BREATH_INTERVAL_MS = 3000;
 const BREATH_PAUSE_MS = BREATHS_PER_ROUND * BREATH_INTERVAL_MS;
-const SWAP_INTERVAL_MS = 2 * MINUTE_MS;
+export const SWAP_INTERVAL_MS = 2 * MINUTE_MS;
+const SWAP_BEAT_COUNT = 10;
 const SWAP_CUE_DURATION_MS = 12 * SECOND_MS;
 
 const BEAT_PATTERN = [BEAT_DURATION_MS, BEAT_INTERVAL_MS - BEAT_DURATION_MS];
@@ -61,8 +62,20 @@ export function getRemainingPhaseMs({ breathNumber, progress }: CprPhase): numbe
   return (1 - progress) * (breathNumber === null ? BEAT_INTERVAL_MS : BREATH_INTERVAL_MS);
 }
 
-/** Whether to prompt a change of rescuer. In 30:2 the cue begins with the breaths that end each fifth round. */
-export function isSwapCueDue(elapsedMs: number): boolean {
-  const shiftedMs = elapsedMs + BREATH_PAUSE_MS;
-  return shiftedMs >= SWAP_INTERVAL_MS && shiftedMs % SWAP_INTERVAL_MS < SWAP_CUE_DURATION_MS;
+/** The cue starts with the last `SWAP_BEAT_COUNT` beats of the interval. In 30:2 the breaths follow them. */
+function getSwapCueStartMs(mode: CprMode): number {
+  const breathPauseMs = mode === '30:2' ? BREATH_PAUSE_MS : 0;
+  return SWAP_INTERVAL_MS - breathPauseMs - SWAP_BEAT_COUNT * BEAT_INTERVAL_MS;
+}
+
+/** Returns the start times, within `SWAP_INTERVAL_MS`, of the beats that sound the swap cue. */
+export function getSwapBeatTimesMs(mode: CprMode): number[] {
+  const startMs = getSwapCueStartMs(mode);
+  return Array.from({ length: SWAP_BEAT_COUNT }, (_, index) => startMs + index * BEAT_INTERVAL_MS);
+}
+
+/** Returns whether to show the prompt for a change of rescuer. */
+export function isSwapCueDue(mode: CprMode, elapsedMs: number): boolean {
+  const sinceFirstCueMs = elapsedMs - getSwapCueStartMs(mode);
+  return sinceFirstCueMs >= 0 && sinceFirstCueMs % SWAP_INTERVAL_MS < SWAP_CUE_DURATION_MS;
 }

@@ -119,14 +119,14 @@ describe('timing', () => {
     expect(measurePeak(sliceSamples(samples, 5, 1))).toBeGreaterThan(28_500);
   });
 
-  it('renders hands-only CPR as a loop of 60 s', () => {
-    expect(renderSound('cpr-pacer').length / SAMPLES_PER_MS).toBe(60_000);
+  it('renders hands-only CPR as a loop of 120 s', () => {
+    expect(renderSound('cpr-pacer').length / SAMPLES_PER_MS).toBe(120_000);
   });
 
-  it('paces hands-only CPR with 100 even beats', () => {
+  it('paces hands-only CPR with 100 even beats a minute', () => {
     const startTimesMs = measurePulses(renderSound('cpr-pacer')).map((pulse) => pulse.startMs);
 
-    expect(startTimesMs).toEqual(Array.from({ length: 100 }, (_, index) => index * 600));
+    expect(startTimesMs).toEqual(Array.from({ length: 200 }, (_, index) => index * 600));
   });
 
   it('pauses 30:2 CPR for 6 s after the 30th beat', () => {
@@ -159,6 +159,20 @@ describe('frequency', () => {
     const frequencyHz = measureFrequencyHz(sliceSamples(renderSound(id), startMs, durationMs));
 
     expect(Math.abs(frequencyHz / expectedHz - 1)).toBeLessThan(0.005);
+  });
+
+  it.each([
+    ['hands-only', 114_000, 119_400],
+    ['30:2', 108_000, 113_400],
+  ])('raises the %s beats from %i ms to %i ms as the swap cue', (mode, firstStartMs, lastStartMs) => {
+    const { samples } = renderSignal({ kind: 'cpr', mode });
+
+    const raisedStartTimesMs = measurePulses(samples)
+      .map(({ startMs }) => startMs)
+      .filter((startMs) => measureFrequencyHz(sliceSamples(samples, startMs + 10, 40)) > 2900);
+
+    expect(raisedStartTimesMs).toHaveLength(10);
+    expect([raisedStartTimesMs[0], raisedStartTimesMs[9]]).toEqual([firstStartMs, lastStartMs]);
   });
 
   it('modulates the whistle by 150 Hz', () => {

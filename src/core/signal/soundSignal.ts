@@ -1,6 +1,6 @@
 import { clampToRange } from '../numberRange';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { CPR_PATTERNS, type CprMode } from './cpr';
+import { BEAT_DURATION_MS, CPR_PATTERNS, type CprMode, getSwapBeatTimesMs } from './cpr';
 import type { Pattern } from './pattern';
 import { type SoundId, SOUNDS } from './sounds';
 import {
@@ -22,6 +22,8 @@ export type SoundSignal =
 const TONE_LOOP_MS = 30 * SECOND_MS;
 const CLICK_DURATION_MS = 40;
 const CLICK_WAVEFORM = createPartialSum([{ frequencyHz: 1800, amplitude: 1, decaySeconds: 0.012 }]);
+/** An octave above the other beats. Only the pitch differs, so the cue cannot disturb the rhythm. */
+const SWAP_BEAT_WAVEFORM = createTone(3000);
 
 /** Rounds and clamps a frequency or tempo, and represents the `cpr-pacer` sound as hands-only CPR. */
 export function normalizeSignal(signal: SoundSignal): SoundSignal {
@@ -77,7 +79,15 @@ export function getSignalPattern(signal: SoundSignal): Pattern {
   return getDefinition(normalizeSignal(signal)).pattern;
 }
 
+function writeSwapBeats(loop: Int16Array, mode: CprMode): void {
+  const beat = createTransientRenderer(SWAP_BEAT_WAVEFORM)(BEAT_DURATION_MS);
+  for (const startMs of getSwapBeatTimesMs(mode)) loop.set(beat, (startMs * SAMPLE_RATE_HZ) / SECOND_MS);
+}
+
 /** Returns a loop of mono 16-bit PCM. */
 export function renderSignal(signal: SoundSignal): { samples: Int16Array; sampleRateHz: number } {
-  return { samples: renderLoop(getDefinition(normalizeSignal(signal))), sampleRateHz: SAMPLE_RATE_HZ };
+  const normalizedSignal = normalizeSignal(signal);
+  const samples = renderLoop(getDefinition(normalizedSignal));
+  if (normalizedSignal.kind === 'cpr') writeSwapBeats(samples, normalizedSignal.mode);
+  return { samples, sampleRateHz: SAMPLE_RATE_HZ };
 }

@@ -1,5 +1,5 @@
-import { MINUTE_MS, SECOND_MS } from '../time';
-import { CPR_PATTERNS } from './cpr';
+import { SECOND_MS } from '../time';
+import { CPR_PATTERNS, SWAP_INTERVAL_MS } from './cpr';
 import { ALPINE_DISTRESS_PATTERN, MORSE_SOS_PATTERN } from './distressPatterns';
 import { createPeriodicRenderer, createTransientRenderer, type SoundDefinition } from './synthesis';
 import {
@@ -88,7 +88,7 @@ export const SOUNDS: Record<SoundId, SoundDefinition> = {
   'cpr-pacer': {
     pattern: CPR_PATTERNS['hands-only'],
     renderPulse: createTransientRenderer(createTone(1500)),
-    minLoopDurationMs: MINUTE_MS,
+    minLoopDurationMs: SWAP_INTERVAL_MS,
   },
   'bear-bell': {
     pattern: [440, 120, 440, 230, 160, 20, 440, 90, 440, 310, 440, 140, 160, 30, 440, 700],

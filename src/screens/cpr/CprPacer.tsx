@@ -8,13 +8,13 @@ import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { PlaybackWarning } from '../shared/PlaybackWarning';
 import { useClockValue } from '../shared/useClockValue';
+import { useServices } from '../shared/useServices';
 import { BeatRing } from './BeatRing';
 import { HandPositionDrawing } from './HandPositionDrawing';
 import { useCprBeat } from './useCprBeat';
 
 interface Props {
   mode: CprMode;
-  startedAtMonotonicMs: number;
 }
 
 function SwapCue(): ReactNode {
@@ -32,12 +32,13 @@ function SwapCue(): ReactNode {
 }
 
 /** The instruction comes first, so that it stays in view however little height an alert or large text leaves. */
-export function CprPacer({ mode, startedAtMonotonicMs }: Props): ReactNode {
+export function CprPacer({ mode }: Props): ReactNode {
   const { t } = useTranslation();
+  const { sound } = useServices();
   const { isTextLarge } = useTheme();
   const isCompact = useIsCompactLayout();
   const { phase, pulse } = useCprBeat(mode);
-  const isSwapDue = useClockValue((clock) => isSwapCueDue(clock.getMonotonicMs() - startedAtMonotonicMs));
+  const isSwapDue = useClockValue(() => isSwapCueDue(mode, sound.getElapsedMs()));
   const { beatNumber, breathNumber, roundNumber } = phase;
   const instruction = breathNumber === null ? 'push' : 'breathe';
   const beatCaption = mode === '30:2' ? t('cpr.round', { roundNumber }) : t('cpr.keepGoing');

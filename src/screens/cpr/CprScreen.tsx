@@ -84,11 +84,7 @@ export function CprScreen(): ReactNode {
       }
     >
       {isModeControlFirst && modeControl}
-      {isRunning ? (
-        <CprPacer mode={mode} startedAtMonotonicMs={session.startedAtMonotonicMs} />
-      ) : (
-        <CprInstructions mode={mode} />
-      )}
+      {isRunning ? <CprPacer mode={mode} /> : <CprInstructions mode={mode} />}
       {!isModeControlFirst && modeControl}
       <PaediatricNotes />
     </AppScreen>
