@@ -1,8 +1,9 @@
 import { formatDecimalDegrees } from '../core/geo/coordinateFormats';
 import type { IncidentContent, IncidentLocation } from '../core/incident/revision';
+import type { AgeClock } from '../core/steadyTime';
 import type { Formatter } from './createFormatter';
 import { describeBattery, describeDetails } from './describeDetails';
-import { formatAge } from './formatTime';
+import { describeAge } from './describeEntryTime';
 import type { Translate } from './Translate';
 import { translateMessageText } from './translateMessageText';
 
@@ -11,7 +12,7 @@ const COORDINATE_DECIMAL_COUNT = 5;
 interface Context {
   t: Translate;
   formatter: Formatter;
-  nowSteadyMs: number;
+  clock: AgeClock;
   nowUnixMs: number;
 }
 
@@ -24,18 +25,16 @@ function replaceTypographicCharacters(text: string): string {
     .replace(/[\u00A0\u202F]/g, ' ');
 }
 
-function describeLocation(
-  location: IncidentLocation,
-  { t, formatter, nowSteadyMs, nowUnixMs }: Context,
-): string[] {
+function describeLocation(location: IncidentLocation, { t, formatter, clock, nowUnixMs }: Context): string[] {
   const { lat, lon, accuracyMeters, locatedAtSteadyMs } = location;
-  const ageMs = nowSteadyMs - locatedAtSteadyMs;
+  const age = describeAge(t, clock, locatedAtSteadyMs);
+  const locatedAtUnixMs = nowUnixMs - (clock.getSteadyMs() - locatedAtSteadyMs);
   const accuracy =
     accuracyMeters === null ? t('common.position.unknownAccuracy') : formatter.formatAccuracy(accuracyMeters);
   return [
     `${formatDecimalDegrees(location).text} (${accuracy})`,
     // The age is stated too, because the wall clock may be wrong after a flat battery.
-    `${formatter.formatDateTime(nowUnixMs - ageMs)} (${formatAge(t, ageMs)})`,
+    clock.hasGapSince(locatedAtSteadyMs) ? age : `${formatter.formatDateTime(locatedAtUnixMs)} (${age})`,
     `https://maps.google.com/?q=${lat.toFixed(COORDINATE_DECIMAL_COUNT)},${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`,
   ];
 }

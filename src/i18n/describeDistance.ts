@@ -56,7 +56,7 @@ function getCaveats(context: DistanceContext, fix: LocationFix, senderLocation: 
   return caveats;
 }
 
-/** Describes the way from this phone's `fix` to `senderLocation`, no more precisely than both allow. */
+/** Describes the distance and direction from this phone's `fix` to `senderLocation`, no more precisely than both allow. */
 export function describeDistance(
   context: DistanceContext,
   fix: LocationFix,

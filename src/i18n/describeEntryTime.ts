@@ -35,7 +35,7 @@ export function describeEntryAge(t: Translate, clock: AgeClock, entry: InboxEntr
     : describeReceptionAge(t, clock, receivedAtSteadyMs);
 }
 
-/** Returns "In direct range now" or "Last heard 4 min ago", or null if the format does not tell. */
+/** Returns "In direct range now" or "Last heard 4 min ago", or null if the format lacks that time. */
 export function describeContact(t: Translate, clock: AgeClock, entry: InboxEntry): string | null {
   const heardAtSteadyMs = getLastHeardAtSteadyMs(entry);
   if (heardAtSteadyMs === null) return null;

@@ -33,7 +33,9 @@ export interface TransmissionPlan {
 
 /** The text frames carry no accuracy and no age, so their reader takes any coordinates for precise and current. */
 function isLocationUnqualified({ accuracyMeters, ageMs }: StatusLocation): boolean {
-  const { isStale, isApproximate } = getFixQuality({ accuracyMeters, measuredAtSteadyMs: 0 }, ageMs ?? 0);
+  // Coordinates that arrived without either value are forwarded in the same form.
+  if (ageMs === null) return accuracyMeters === null;
+  const { isStale, isApproximate } = getFixQuality({ accuracyMeters, measuredAtSteadyMs: 0 }, ageMs);
   return !isStale && (!isApproximate || accuracyMeters === null);
 }
 

@@ -1,7 +1,7 @@
 import { type CompassPoint, getBearingDegrees, getCompassPoint, getDistanceMeters } from './direction';
 import type { MeasuredCoordinates } from './location';
 
-/** The error that is assumed for a position of unknown accuracy: a typical fix under open sky. */
+/** The error that is assumed for a location of unknown accuracy: a typical fix under open sky. */
 const DEFAULT_ACCURACY_METERS = 10;
 /** A larger error does not make a distance "very close", however uncertain the bearing is. */
 const MAX_CLOSE_DISTANCE_METERS = 30;
@@ -10,7 +10,7 @@ export interface RelativePosition {
   distanceMeters: number;
   bearingDegrees: number;
   compassPoint: CompassPoint;
-  /** The distance is short and within the error of the two positions, so the bearing is noise. */
+  /** The distance is short and within the error of the two locations, so the bearing is noise. */
   isVeryClose: boolean;
 }
 

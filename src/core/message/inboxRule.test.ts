@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import { decideInboxChange } from './inboxRule';
+import { TEMPLATE_TEXTS } from './templates';
 
 const TS = 1718000000;
 const NOW_MS = (TS + 3600) * 1000;
@@ -179,6 +180,29 @@ describe('unsigned distress messages', () => {
     const stored = { text: 'Broken leg', details: TRAPPED, location: LOCATION };
 
     expect(receiveAll(stored, { text: null, senderTag: null, ts: null }).outcome).toBe('duplicate');
+  });
+
+  describe('that state an earlier time for the same fix', () => {
+    const stored = { ts: null, text: 'Lost', details: TRAPPED, location: LOCATION };
+    const repeat = { ts: null, location: { ...LOCATION, locatedAtSteadyMs: NOW_MS - 600_000 } };
+
+    it('add their text and details', () => {
+      const details = { personCount: null, conditions: ['bleeding'], floor: 3 };
+
+      expect(receiveAll(stored, { ...repeat, text: 'Injured', details })).toMatchObject({
+        outcome: 'escalated',
+        entry: {
+          text: 'Injured',
+          details: { personCount: 2, conditions: ['trapped', 'bleeding'], floor: 3 },
+        },
+      });
+    });
+
+    it('remove no text or detail', () => {
+      const details = { personCount: null, conditions: [], floor: null };
+
+      expect(receiveAll(stored, { ...repeat, text: TEMPLATE_TEXTS.sos, details }).outcome).toBe('duplicate');
+    });
   });
 
   it('never change a signed entry', () => {

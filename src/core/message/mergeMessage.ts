@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../geo/direction';
 import { SECOND_MS } from '../time';
-import { EMPTY_DETAILS, encodeDetails } from './details';
+import { CONDITIONS, EMPTY_DETAILS, encodeDetails } from './details';
 import { isIdPrefix } from './idPrefix';
 import type { InboxEntry, IncomingMessage, MessageLocation } from './message';
 import { TEMPLATE_TEXTS } from './templates';
@@ -111,6 +111,8 @@ function applyUnsignedDistress(entry: InboxEntry, message: IncomingMessage, time
   if (hasEarlierTimestamp(message, entry)) return filledEntry;
   // Without `ts` the order is uncertain, and a distress message must not stay hidden behind "Safe".
   if (message.ts === null && entry.kind === 'distress' && hasEarlierLocation(message, entry, time)) {
+    // A status frame rounds its age up, so the same fix seems earlier in a later frame.
+    if (hasSameCoordinates(message, entry)) return addContent(filledEntry, message);
     return { ...filledEntry, details: selectKnownDetails(entry, message) };
   }
   return {
@@ -122,6 +124,27 @@ function applyUnsignedDistress(entry: InboxEntry, message: IncomingMessage, time
     senderTag: message.senderTag ?? entry.senderTag,
     ts: message.ts ?? entry.ts,
     unconfirmedSafeAtSteadyMs: null,
+  };
+}
+
+function hasSameCoordinates({ location }: IncomingMessage, entry: InboxEntry): boolean {
+  if (!location || !entry.location) return false;
+  return getDistanceMeters(location, entry.location) <= MAX_ROUNDING_METERS;
+}
+
+/** For a `message` that may be earlier or later than `entry`: applies what it states, and removes nothing. */
+function addContent(entry: InboxEntry, { text, details }: IncomingMessage): InboxEntry {
+  const { personCount, conditions, floor } = details ?? EMPTY_DETAILS;
+  return {
+    ...entry,
+    text: text === null || text === TEMPLATE_TEXTS.sos ? entry.text : text,
+    details: {
+      personCount: personCount ?? entry.details.personCount,
+      conditions: CONDITIONS.filter(
+        (name) => conditions.includes(name) || entry.details.conditions.includes(name),
+      ),
+      floor: floor ?? entry.details.floor,
+    },
   };
 }
 

@@ -57,7 +57,7 @@ describe('starting', () => {
 });
 
 describe('while running', () => {
-  it('shows the phones reached', async () => {
+  it('shows the acknowledged peer count', async () => {
     await startBeacon();
 
     expect(screen.getByText('phone reached')).toBeOnTheScreen();
@@ -200,7 +200,7 @@ describe('without a flash', () => {
 });
 
 describe('saving battery', () => {
-  it('shows the phones reached and the time to the next signal on the dark screen', async () => {
+  it('shows the acknowledged peer count and the time to the next signal on the dark screen', async () => {
     await startBeacon({ batteryPercent: 9 });
     await pressControl('Save battery now');
 

@@ -42,7 +42,7 @@ const getTexts = (pattern) => screen.getAllByText(pattern).map(({ props }) => pr
 const runDeleteAction = (name) => runAccessibilityAction(getControl(name), 'delete');
 
 describe('an empty inbox', () => {
-  it('says how many phones are in range', async () => {
+  it('shows the peer count', async () => {
     const [phone] = createPhones(2);
     await renderApp('/inbox', phone);
 
@@ -52,7 +52,7 @@ describe('an empty inbox', () => {
     expect(screen.getByText(/Mesh is on, with 1 phone in range/)).toBeOnTheScreen();
   });
 
-  it('says that the mesh is off', async () => {
+  it('shows that the mesh is off', async () => {
     const phone = createPhone();
     phone.services.settings.updateSettings({ meshEnabled: false });
 

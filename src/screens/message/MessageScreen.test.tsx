@@ -111,7 +111,7 @@ describe('the compass', () => {
     expect(getRotation('compass-dial')).toBe(0);
   });
 
-  it('gives no direction within the error of the positions', async () => {
+  it('gives no direction within the error of the locations', async () => {
     await renderMessage({ location: createLocation({ lat: 46.55835, lon: 7.83521 }) });
 
     expect(screen.getByText('Very close')).toBeOnTheScreen();
@@ -144,13 +144,13 @@ describe('the compass', () => {
 });
 
 describe('the metadata', () => {
-  it('include the accuracy and age of the position', async () => {
+  it('include the accuracy and age of the location', async () => {
     await renderMessage({ location: createLocation({ locatedAtSteadyMs: Date.now() - 60_000 }) });
 
     expect(screen.getByText('±12 m · 1 min ago')).toBeOnTheScreen();
   });
 
-  it('copy the position', async () => {
+  it('copy the coordinates', async () => {
     const { device } = await renderMessage({ location: createLocation() });
 
     await pressControl('Position');
@@ -223,7 +223,7 @@ describe('replying', () => {
     expect(screen.getByText('Reply on its way')).toBeOnTheScreen();
   });
 
-  it('says that the reply waits while no phone is in range', async () => {
+  it('shows the reply as pending while no peer is in range', async () => {
     await renderMessage({ sequence: 1 });
 
     await pressControl('I’m coming');

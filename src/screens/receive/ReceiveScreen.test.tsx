@@ -103,6 +103,14 @@ describe('the Acoustic tab', () => {
     expect(screen.getByText(/46\.56047/)).toBeOnTheScreen();
   });
 
+  it('keeps the microphone open on the plot', async () => {
+    const phone = await openAcousticTab();
+
+    await applyChange(() => router.push('/plot'));
+
+    expect(phone.device.getState().isMicrophoneOpen).toBe(true);
+  });
+
   it('closes the microphone on a screen that shows no entry', async () => {
     const phone = await openAcousticTab();
 

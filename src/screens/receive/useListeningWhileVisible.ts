@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../shared/useServices';
 
 /** The calling screens, and those that show what they have received. */
-const LISTENING_PATHNAMES = ['/receive', '/settings/phone-test', '/inbox', '/message'];
+const LISTENING_PATHNAMES = ['/receive', '/settings/phone-test', '/inbox', '/message', '/plot'];
 
 /**
  * Opens the microphone when the screen gains focus. It stays open while the user reads an entry above that

@@ -42,7 +42,7 @@ it('records a finished transmission as sent', async () => {
   expect(getSentStatuses(phone)).toEqual(['sent']);
 });
 
-it('records a transmission that the user cut short as stopped', async () => {
+it('records a transmission that the user interrupted as stopped', async () => {
   const phone = await playSos();
   await advanceTime(1000);
 

@@ -3,6 +3,7 @@ import { createTestPhone } from '../../../test/support/createTestPhone';
 import { createTestStatus } from '../../../test/support/createTestStatus';
 import { getInboxEntries } from '../../../test/support/phoneQueries';
 import { getLastPlayedClip } from '../../../test/support/acousticChannel';
+import { rebootWithResetClock } from '../../../test/support/rebootWithResetClock';
 import { renderFrames } from '../../core/acoustic/encodeTransmission';
 import { createReceptionWriter } from './createReceptionWriter';
 
@@ -76,6 +77,16 @@ describe("the user's incident", () => {
       status: { location: { ageMs: 300_000 } },
     });
     expect(isMessageAudible(phone)).toBe(true);
+  });
+
+  it('carries a fix from before a clock gap only in the status frame, with an unknown age', async () => {
+    const phone = await startSending();
+    phone.device.setState({ location: null });
+    await rebootWithResetClock(phone);
+
+    phone.services.sender.sendMessage('acoustic', 'Injured');
+
+    expect(getMessage(phone)).toMatchObject({ frameText: 'Injured', status: { location: { ageMs: null } } });
   });
 
   it('carries no location while the switch is off', async () => {

@@ -1,17 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import { getContentKey, planTransmission, type TransmissionPlan } from '../../core/acoustic/planTransmission';
-import type { StatusSource } from '../../core/acoustic/status/createStatus';
+import { omitTimesBeforeGap, type StatusSource } from '../../core/acoustic/status/createStatus';
 import type { InboxEntry, MessageKind } from '../../core/message/message';
 import { getWireText } from '../../core/message/templates';
 import type { TextError } from '../../core/message/text';
+import type { AgeClock } from '../../core/steadyTime';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
 import type { ErrorReporter } from '../createErrorReporter';
 import type { InboxService } from '../inbox/InboxService';
 import type { IncidentService, TransmissionLease } from '../incident/IncidentService';
 import type { AudioService } from '../signals/createAudioService';
-import type { SteadyClock } from '../time/createSteadyClock';
 import { getIncidentSource } from './getIncidentStatus';
 import {
   REPEAT_GAP_MS,
@@ -58,7 +58,7 @@ export interface AcousticSenderDependencies {
   inbox: Pick<InboxService, 'store' | 'getEntry'>;
   incident: IncidentService;
   ports: Pick<Ports, 'clock' | 'haptics' | 'screenReader'>;
-  steadyClock: Pick<SteadyClock, 'getSteadyMs'>;
+  steadyClock: AgeClock;
   t: Translate;
 }
 
@@ -81,7 +81,11 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
   }
 
   function createMessage(source: StatusSource, forwardedId: string | null): AcousticMessage {
-    const plan = planTransmission(source, steadyClock.getSteadyMs(), REPEAT_GAP_MS);
+    const plan = planTransmission(
+      omitTimesBeforeGap(source, steadyClock),
+      steadyClock.getSteadyMs(),
+      REPEAT_GAP_MS,
+    );
     return { ...plan, forwardedId, kind: source.kind, contentKey: getContentKey(source) };
   }
 
@@ -119,7 +123,7 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
     }
   }
 
-  /** Keeps the clip while the frames are the same, so that a receiver can add up the repeats. */
+  /** Keeps the clip while the frames are the same, so that a receiver can accumulate the repeats. */
   function updateAges(message: AcousticMessage): void {
     const source = getSource(message.forwardedId);
     const nextMessage = source && createMessage(source, message.forwardedId);

@@ -183,14 +183,14 @@ describe('with other channels and phones', () => {
     ]);
   });
 
-  it("ignores the user's own message that another phone passes on", async () => {
+  it("ignores the user's own message that another phone forwards", async () => {
     const { sender, receiver } = await sendOnBothChannels();
     receiver.services.sender.forwardMessage('acoustic', getInboxEntries(receiver)[0]);
 
     expect(receiveFromPhone(sender, receiver)).toEqual({ outcome: 'own-message' });
   });
 
-  it("ignores the user's own message that a phone without the status frame passes on", async () => {
+  it("ignores the user's own message that a phone without the status frame forwards", async () => {
     const { sender } = await sendOnBothChannels();
 
     expect(receiveText(sender)).toEqual({ outcome: 'own-message' });

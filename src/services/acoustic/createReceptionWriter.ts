@@ -26,7 +26,7 @@ export function createReceptionWriter({
   incident,
   steadyClock,
 }: ReceptionWriterDependencies): ReceptionWriter {
-  /** A phone that sends no status frame may be passing on the user's own message. */
+  /** A phone that sends no status frame may be forwarding the user's own message. */
   function isOwnText(frameText: string): boolean {
     const { revision } = incident.store.getState();
     const received = parseAcousticText(frameText);

@@ -1,5 +1,6 @@
-import { createStatus, type StatusSource } from '../../core/acoustic/status/createStatus';
+import { createStatus, omitTimesBeforeGap, type StatusSource } from '../../core/acoustic/status/createStatus';
 import type { Status } from '../../core/acoustic/status/statusPayload';
+import type { AgeClock } from '../../core/steadyTime';
 import type { IncidentService } from '../incident/IncidentService';
 
 type IncidentReader = Pick<IncidentService, 'store' | 'getLocation'>;
@@ -10,7 +11,7 @@ export function getIncidentSource(incident: IncidentReader): StatusSource | null
   return revision && { ...revision, location: incident.getLocation() };
 }
 
-export function getIncidentStatus(incident: IncidentReader, nowSteadyMs: number): Status | null {
+export function getIncidentStatus(incident: IncidentReader, clock: AgeClock): Status | null {
   const source = getIncidentSource(incident);
-  return source && createStatus(source, nowSteadyMs);
+  return source && createStatus(omitTimesBeforeGap(source, clock), clock.getSteadyMs());
 }

@@ -57,7 +57,7 @@ export function createBeaconOutputs(
   const whistle = createWhistleOutput({
     audio,
     clock,
-    getStatus: () => getIncidentStatus(incident, steadyClock.getSteadyMs()),
+    getStatus: () => getIncidentStatus(incident, steadyClock),
     incident,
     t,
     onStatus: (whistleStatus) => store.setState({ whistleStatus }),

@@ -10,7 +10,7 @@ interface Dependencies {
   platform: PhonePlatform;
 }
 
-/** Keeps the display awake, and lets the display and the GPS receiver rest while power saving is on. */
+/** Keeps the display awake, and allows display sleep and GPS duty cycling while power saving is on. */
 export function createPowerOutput({ display, getState, location, platform }: Dependencies): BeaconOutput {
   let releaseLocks: ReleaseLock[] = [];
   return {

@@ -35,7 +35,7 @@ it.each([
   expect(getDevice().isKeptAwake).toBe(isKeptAwake);
 });
 
-it('lets the GPS receiver rest', async () => {
+it('switches the GPS receiver off while stationary', async () => {
   const { getDevice } = await startSaving();
 
   await advanceSeconds(120);

@@ -11,7 +11,7 @@ import type { SteadyClock } from '../time/createSteadyClock';
 const RETENTION_MS = Math.max(DAY_MS, PACKET_LIFETIME_MS);
 const WRITE_DELAY_MS = MINUTE_MS;
 
-/** The ids of `SeenPacket`, which keep a deleted entry from coming back. */
+/** The ids of `SeenPacket`, which prevent a repeat from restoring a deleted entry. */
 export interface SeenIds {
   hasId: (id: string) => boolean;
   /** Batches the write, so that a repeat costs none. A failed write is retried with the next batch. */

@@ -37,7 +37,7 @@ export interface SoundService {
   stopSound: () => void;
   /**
    * The time since the current loop first started, from the playback position; 0 without a session.
-   * While nothing plays it stands still, except for CPR, which the clock then paces.
+   * While nothing plays it is constant, except for CPR, which the clock then paces.
    */
   getElapsedMs: () => number;
   resetState: () => void;

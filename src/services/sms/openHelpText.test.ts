@@ -2,6 +2,7 @@ import { advanceSeconds } from '../../../test/support/advanceSeconds';
 import { createTestPhone, type TestPhone } from '../../../test/support/createTestPhone';
 import { getRevision, relaunchAfterHours, sendByMesh } from '../../../test/support/incidentPhones';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
+import { rebootWithResetClock } from '../../../test/support/rebootWithResetClock';
 import { openHelpText } from './openHelpText';
 
 async function composeText(phone: TestPhone) {
@@ -34,6 +35,15 @@ it('states the age of an old location', async () => {
   await relaunchAfterHours([phone], 3);
 
   expect((await composeText(phone)).body).toContain('(3 h ago)');
+});
+
+it('states the age as a lower bound after a reboot that reset the wall clock', async () => {
+  const phone = createTestPhone();
+  await sendByMesh(phone, 'Lost');
+  phone.device.setState({ location: null });
+  await rebootWithResetClock(phone);
+
+  expect((await composeText(phone)).body).toContain('\nat least 5 min ago\n');
 });
 
 it('states that the location is unknown, in characters of the GSM alphabet', async () => {

@@ -45,7 +45,7 @@ function createBody(dependencies: Dependencies, batteryPercent: number | null): 
     {
       t,
       formatter: localization.store.getState().formatter,
-      nowSteadyMs,
+      clock: steadyClock,
       nowUnixMs: ports.clock.getUnixMs(),
     },
   );

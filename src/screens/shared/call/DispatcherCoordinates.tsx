@@ -6,14 +6,13 @@ import { useStore } from 'zustand';
 import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
 import type { Coordinates } from '../../../core/geo/location';
 import type { MessageLocation } from '../../../core/message/message';
-import { formatAge } from '../../../i18n/formatTime';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { CoordinateLines } from '../CoordinateLines';
-import { useClockValue } from '../useClockValue';
+import { useAgeText } from '../useAgeText';
 import { useFixSummary } from '../useFixSummary';
 import { useFormatter } from '../useFormatter';
 import { useLocationProblem } from '../useLocationProblem';
@@ -67,14 +66,9 @@ export function OwnCoordinates(): ReactNode {
 
 export function CasualtyCoordinates({ location }: { location: MessageLocation }): ReactNode {
   const { t } = useTranslation();
-  const { steadyClock } = useServices();
   const { formatAccuracy } = useFormatter();
   const { accuracyMeters, locatedAtSteadyMs } = location;
-  const age = useClockValue(() =>
-    locatedAtSteadyMs === null
-      ? t('call.unknownAge')
-      : formatAge(t, steadyClock.getSteadyMs() - locatedAtSteadyMs),
-  );
+  const age = useAgeText(locatedAtSteadyMs) ?? t('call.unknownAge');
   const accuracy =
     accuracyMeters === null ? t('common.position.unknownAccuracy') : formatAccuracy(accuracyMeters);
   return (
