@@ -8,6 +8,7 @@ import { createBillingService } from './billing/createBillingService';
 import { createBroadcastService } from './broadcast/createBroadcastService';
 import { createForwardingService } from './broadcast/createForwardingService';
 import { createCountryService } from './country/createCountryService';
+import { createBackgroundTimerService } from './createBackgroundTimerService';
 import { createDisplayService } from './createDisplayService';
 import { createErrorReporter } from './createErrorReporter';
 import { createLocalizationService } from './createLocalizationService';
@@ -51,12 +52,16 @@ export function createServices(ports: Ports): Services {
   const toasts = createToastService(ports);
   const errorReporter = createErrorReporter({ logger, toasts, t });
   const display = createDisplayService(ports);
+  const backgroundTimers = createBackgroundTimerService({
+    backgroundTimers: ports.backgroundTimers,
+    errorReporter,
+  });
   const permissions = createPermissionService(ports);
   const settings = createSettingsService({ clock, database, errorReporter });
   // Deferred, because the statement that failed may be part of a transaction.
   storage.subscribeToFailover(() => clock.startTimeout(errorReporter.reportFailover, 0));
 
-  const audio = createAudioService({ database, display, errorReporter, ports });
+  const audio = createAudioService({ backgroundTimers, database, display, ports });
   const torch = createTorchService({ permissions, ports, t, toasts });
   const sound = createSoundService({ audio, errorReporter, ports, t });
   const light = createLightService({ display, ports, t, torch });
@@ -167,6 +172,7 @@ export function createServices(ports: Ports): Services {
     beacon: createBeaconService({
       acousticSender,
       audio,
+      backgroundTimers,
       battery,
       broadcast,
       database,

@@ -9,6 +9,7 @@ import {
   readBeaconConfiguration,
   writeBeaconConfiguration,
 } from '../../storage/beaconRepository';
+import type { BackgroundTimerService } from '../createBackgroundTimerService';
 import { getOpenRevision } from '../incident/IncidentService';
 import type { MeshService } from '../mesh/createMeshService';
 import type { ReplyService } from '../replies/createReplyService';
@@ -41,6 +42,7 @@ export interface BeaconService {
 
 interface Dependencies extends OutputDependencies {
   acousticSender: { stopSending: () => void };
+  backgroundTimers: BackgroundTimerService;
   battery: BatteryService;
   database: Database;
   light: LightService;
@@ -58,7 +60,8 @@ const DEFAULT_CONFIGURATION: BeaconConfiguration = {
 };
 
 export function createBeaconService(dependencies: Dependencies): BeaconService {
-  const { acousticSender, battery, broadcast, database, errorReporter, incident } = dependencies;
+  const { acousticSender, backgroundTimers, battery, broadcast, database, errorReporter, incident } =
+    dependencies;
   const { light, mesh, ports, replies, sound, t } = dependencies;
   const interruptedConfiguration = readBeaconConfiguration(database);
   const store = createStore<BeaconState>(() => ({
@@ -139,6 +142,8 @@ export function createBeaconService(dependencies: Dependencies): BeaconService {
     incident.openIncident();
     stopFunctions = [
       incident.acquireLease({ channel: 'beacon', onEnd: stopBeacon }).release,
+      // Timers read the battery and restart the GPS receiver, also without a whistle.
+      backgroundTimers.acquireLock(),
       battery.startMonitoring(),
       battery.store.subscribe(followBattery),
       watchLowBatteryDrop(battery, enablePowerSavingUnlessDeclined),

@@ -43,6 +43,15 @@ it('switches the GPS receiver off while stationary', async () => {
   expect(getDevice().isGpsRunning).toBe(false);
 });
 
+it('keeps background timers enabled when the whistle is switched off', async () => {
+  const { beacon, getDevice } = await startSaving({ platform: 'android' });
+
+  beacon.updateConfiguration({ isWhistleEnabled: false });
+  await flushPromises();
+
+  expect(getDevice().areBackgroundTimersEnabled).toBe(true);
+});
+
 it('does not enable an output that the user switched off', async () => {
   const { beacon, getDevice } = await startBeacon();
   beacon.updateConfiguration({ isLightEnabled: false });
@@ -139,6 +148,19 @@ describe('the sparse rhythm', () => {
     phone.hardware.bus.setInRange('A', 'B', true);
     await advanceSeconds(2);
 
+    expect(Math.max(...getGapsMs(beacon))).toBeLessThan(1500);
+  });
+
+  it('signals for a reply after the level fell to 10% on a locked phone', async () => {
+    const { phone, peer, beacon } = await startBeacon({ batteryPercent: 11, platform: 'android' }, 2);
+    phone.device.setState({ appStatus: 'background', batteryPercent: 10 });
+    await advanceSeconds(180);
+    const gapBeforeReplyMs = beacon.getWhistleGapMs();
+
+    peer.services.replies.sendReply(getInboxEntries(peer)[0].id, 'coming');
+    await advanceSeconds(2);
+
+    expect(gapBeforeReplyMs).toBeGreaterThan(400_000);
     expect(Math.max(...getGapsMs(beacon))).toBeLessThan(1500);
   });
 

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioClip } from '../../ports/AudioOutput';
 import type { Database } from '../../ports/Database';
 import type { Ports } from '../../ports/Ports';
+import type { BackgroundTimerService } from '../createBackgroundTimerService';
 import type { DisplayService } from '../createDisplayService';
-import type { ErrorReporter } from '../createErrorReporter';
 import { createSerialQueue } from '../createSerialQueue';
 import { createLeaseStack, type LeaseClient } from './createLeaseStack';
 import { createVolumeControl, type VolumePolicy, type VolumeStatus } from './createVolumeControl';
@@ -66,13 +66,10 @@ export interface AudioService {
 }
 
 interface Dependencies {
+  backgroundTimers: BackgroundTimerService;
   database: Database;
   display: DisplayService;
-  errorReporter: ErrorReporter;
-  ports: Pick<
-    Ports,
-    'appLifecycle' | 'audioOutput' | 'backgroundTimers' | 'clock' | 'logger' | 'microphone' | 'systemVolume'
-  >;
+  ports: Pick<Ports, 'appLifecycle' | 'audioOutput' | 'clock' | 'logger' | 'microphone' | 'systemVolume'>;
 }
 
 interface DeviceClient extends LeaseClient {
@@ -83,7 +80,12 @@ interface DeviceClient extends LeaseClient {
 
 const IDLE_STATE: AudioState = { playbackStatus: null, volumeStatus: null };
 
-export function createAudioService({ database, display, errorReporter, ports }: Dependencies): AudioService {
+export function createAudioService({
+  backgroundTimers,
+  database,
+  display,
+  ports,
+}: Dependencies): AudioService {
   const store = createStore(() => IDLE_STATE);
   const enqueueTask = createSerialQueue(ports.logger);
   const leases = createLeaseStack(switchDevice);
@@ -114,15 +116,11 @@ export function createAudioService({ database, display, errorReporter, ports }: 
     if (getVolumePolicy() !== 'hold') store.setState({ volumeStatus });
   }
 
-  /** Timers resume an interrupted player and change or end a clip, also in the background. */
-  function setBackgroundTimersEnabled(isEnabled: boolean): void {
-    errorReporter.logRejection('setBackgroundTimersEnabled', ports.backgroundTimers.setEnabled(isEnabled));
-  }
-
   function startPlayback(client: PlaybackClient, onFinished: () => void): () => void {
-    const releaseLock = display.acquireLock(client.isBackground ? 'transmitting' : 'awake');
+    const releaseDisplayLock = display.acquireLock(client.isBackground ? 'transmitting' : 'awake');
     const cancelPolling = ports.clock.startInterval(volume.applyPolicy, VOLUME_POLL_INTERVAL_MS);
-    setBackgroundTimersEnabled(true);
+    // Timers resume an interrupted player and change or end a clip.
+    const releaseTimerLock = backgroundTimers.acquireLock();
     volume.resetRaiseAttempt();
     playback = startRecoveringPlayback(ports, enqueueTask, {
       ...client,
@@ -137,8 +135,8 @@ export function createAudioService({ database, display, errorReporter, ports }: 
       playback?.stop();
       playback = null;
       cancelPolling();
-      setBackgroundTimersEnabled(false);
-      releaseLock();
+      releaseTimerLock();
+      releaseDisplayLock();
       volume.applyPolicy();
     };
   }
