@@ -7,6 +7,10 @@ import { Text } from './Text';
 import { useTheme, useToneColor } from './theme';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
+
+/** Beside an icon, such a word would break in a half-width button on a small phone. */
+const LONG_WORD = /\S{10}/;
 
 interface Props {
   label: string;
@@ -29,6 +33,8 @@ export function Button({
   isDisabled = false,
 }: Props): ReactNode {
   const { accentColor, isTextLarge } = useTheme();
+  const isCompact = useIsCompactLayout();
+  const hasRoomForIcon = !isTextLarge && !(isCompact && LONG_WORD.test(label));
   const appearance = isDisabled && variant === 'primary' ? 'secondary' : variant;
   const tone = appearance === 'primary' ? 'onFill' : 'primary';
   const toneColor = useToneColor(tone);
@@ -47,7 +53,7 @@ export function Button({
       style={[buttonStyles.button, variantStyle]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={toneColor} />}
-      {icon && !isBusy && !isTextLarge && <Icon icon={icon} tone={tone} />}
+      {icon && !isBusy && hasRoomForIcon && <Icon icon={icon} tone={tone} />}
       <Text variant="action" tone={tone} align="center">
         {label}
       </Text>

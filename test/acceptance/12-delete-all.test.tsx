@@ -86,6 +86,7 @@ describe('with a neighbour that is still broadcasting', () => {
     const { phone, neighbour } = await deleteDuringBroadcast();
     await pressControl('I understand');
 
+    neighbour.services.incident.closeIncident();
     neighbour.services.sender.sendMessage('mesh', 'Lost');
     await advanceTime(2000);
 

@@ -12,12 +12,17 @@ interface PracticeSound {
   startPlaying: () => void;
 }
 
-/** A change is saved, and applies immediately to a playing tone or metronome. */
+/** Shows the playing signal, else the last values. A change is saved, and applies immediately to a playing tone or metronome. */
 export function usePracticeSound(): PracticeSound {
   const { sound, toolSettings } = useServices();
   const signal = useStore(sound.store, (state) => state.session?.signal);
-  const { practiceKind: kind, practiceValues: values } = useStore(toolSettings.store);
+  const { practiceKind, practiceValues } = useStore(toolSettings.store);
   const isPlaying = signal !== undefined && isPracticeSignal(signal);
+  const kind = signal?.kind === 'tone' || signal?.kind === 'metronome' ? signal.kind : practiceKind;
+  const values = {
+    tone: signal?.kind === 'tone' ? signal.frequencyHz : practiceValues.tone,
+    metronome: signal?.kind === 'metronome' ? signal.tempoBpm : practiceValues.metronome,
+  };
 
   function playSignal(playedKind: PracticeKind, value: number): void {
     sound.startSound(PRACTICE_DEFINITIONS[playedKind].createSignal(value));
@@ -27,9 +32,9 @@ export function usePracticeSound(): PracticeSound {
     kind,
     value: values[kind],
     isPlaying,
-    setKind: (practiceKind) => {
-      toolSettings.updateSettings({ practiceKind });
-      if (isPlaying) playSignal(practiceKind, values[practiceKind]);
+    setKind: (nextKind) => {
+      toolSettings.updateSettings({ practiceKind: nextKind });
+      if (isPlaying) playSignal(nextKind, values[nextKind]);
     },
     setValue: (value) => {
       toolSettings.updateSettings({ practiceValues: { ...values, [kind]: value } });
