@@ -5,7 +5,7 @@ import { AppProviders } from '../src/screens/root/AppProviders';
 import { loadRoutes } from './support/loadRoutes';
 import { advanceTime, createPhones, renderApp } from './support/renderApp';
 
-/** Returns a phone with a neighbour and a location, at the moment of its launch. */
+/** Returns a phone with a peer and a location, at the moment of its launch. */
 async function launchPhone() {
   const [phone] = createPhones(2);
   await phone.services.location.requestPermission();
@@ -13,7 +13,7 @@ async function launchPhone() {
   return phone;
 }
 
-it('touches no audio, camera or store at launch', async () => {
+it('makes no audio, camera or billing call at launch', async () => {
   const phone = await launchPhone();
   const openedDevices: string[] = [];
   phone.device.subscribe(({ isCameraOpen, isMicrophoneOpen }) => {

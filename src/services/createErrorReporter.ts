@@ -3,12 +3,12 @@ import type { Logger } from '../ports/Logger';
 import type { ToastService } from './createToastService';
 
 export interface ErrorReporter {
-  /** Runs a database write. On failure it logs the error, tells the user and returns false. */
+  /** Runs a database write. On failure it logs the error, shows an error toast and returns false. */
   tryWrite: (operation: string, write: () => void) => boolean;
   /** Logs the rejection of a device call that has no consequence for the user to act on. */
   logRejection: (operation: string, promise: Promise<unknown>) => void;
   logError: Logger['logError'];
-  /** Tells the user that the database file has failed, and that data is now kept in memory only. */
+  /** Shows an error toast for a failed database file, after which data is kept in memory only. */
   reportFailover: () => void;
 }
 

@@ -2,8 +2,9 @@ import { createEmitter, type Emitter } from '../core/createEmitter';
 import type { Logger } from '../ports/Logger';
 
 /**
- * An emitter for events that are already committed. An event that a listener emits waits until every
- * listener has had the current one. The error of a listener is logged as `operation` and affects no other.
+ * An emitter for events that are already committed. An event that a listener emits is queued until every
+ * listener has received the current one. The error of a listener is logged as `operation` and affects no
+ * other.
  */
 export function createEventQueue<Event>(logger: Logger, operation: string): Emitter<Event> {
   const emitter = createEmitter<Event>();

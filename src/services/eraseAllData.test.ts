@@ -6,7 +6,7 @@ import { eraseAllData } from './eraseAllData';
 
 const MARKER = 'PRIVATE';
 
-/** Returns a phone with `MARKER` in each kind of user text, a neighbour, and several running signals. */
+/** Returns a phone with `MARKER` in each kind of user text, a peer, and several running signals. */
 async function createUsedPhone() {
   const [phone, neighbour] = createPhoneChain(2);
   const { services } = phone;
@@ -126,7 +126,7 @@ it('stops the light and requires its warning again', () => {
   expect(services.light.store.getState()).toMatchObject({ session: null, isFlashWarningAcknowledged: false });
 });
 
-it('forgets the location fix', async () => {
+it('clears the location fix', async () => {
   const { services } = await createUsedPhone();
   await jest.advanceTimersByTimeAsync(5000);
   expect(services.location.store.getState().fix).not.toBeNull();
@@ -160,7 +160,7 @@ it('removes a toast that could undo a deletion', () => {
   expect(services.toasts.store.getState().toast).toBeNull();
 });
 
-it('withdraws the offer to resume an interrupted beacon', () => {
+it('clears the interrupted state of the beacon', () => {
   const phone = createTestPhone();
   phone.services.beacon.startBeacon();
   phone.restartApp();

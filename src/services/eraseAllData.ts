@@ -1,7 +1,10 @@
 import { compactDatabase, deleteUserRows } from '../storage/eraseDatabase';
 import type { Services } from './Services';
 
-/** `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but a file may hold their bytes. */
+/**
+ * `unchanged`: nothing was deleted or stopped. `incomplete`: the rows are deleted, but a file may contain
+ * their bytes.
+ */
 export type EraseOutcome = 'erased' | 'unchanged' | 'incomplete';
 
 function stopActivities(services: Services): void {
@@ -34,7 +37,7 @@ function resetMemory(services: Services): void {
   services.location.resetState();
   services.country.resetState();
   services.alerts.resetState();
-  // The action of an undo toast holds a deleted item.
+  // The action of an undo toast references a deleted item.
   services.toasts.dismissToast();
 }
 

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  // The padding gives up the point that the border gains, so that the content does not move.
+  // The padding shrinks by the 1 point that the border grows, so that the content does not move.
   highlighted: { borderWidth: 2, padding: spacing.md - 1 },
   flexible: { flexGrow: 1 },
 });

@@ -15,7 +15,7 @@ interface Props {
   action?: { label: string; icon: LucideIcon; onPress: () => void };
 }
 
-/** A fact with its label. The value moves below the label when the two do not fit one line. */
+/** A value with its label. The value moves below the label when the two do not fit one line. */
 export function DetailRow({ label, value, action }: Props): ReactNode {
   const content = (
     <View style={styles.content}>

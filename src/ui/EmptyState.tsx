@@ -12,7 +12,7 @@ interface Props {
   body: string;
 }
 
-/** Says what happened, centred in the free height. The screen's footer offers the next step. */
+/** A status message, centred in the free height. The screen's footer contains the next action. */
 export function EmptyState({ icon, title, body }: Props): ReactNode {
   const isCompactHeight = useIsCompactHeight();
   return (

@@ -20,7 +20,7 @@ interface Props {
   children: ReactNode;
   /** Outside the scroll area of `notices`, so that neither can push the other out of view. */
   alert?: ReactNode;
-  /** Toasts above the footer. They scroll rather than crowd out the content. */
+  /** Toasts above the footer. They scroll when they exceed their maximum height. */
   notices?: ReactNode;
   /** Actions, pinned below the content and above the keyboard. */
   footer?: ReactNode;

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useTheme } from './theme';
 import { motionDurationsMs, spacing } from './tokens';
 
-/** Raises its children into position when it mounts. They are visible from the first frame. */
+/** Animates its children upwards to their layout position on mount. They are visible from the first frame. */
 export function SlideIn({ children }: { children: ReactNode }): ReactNode {
   const { isMotionReduced } = useTheme();
   const offsetY = useSharedValue<number>(isMotionReduced ? 0 : spacing.xl);

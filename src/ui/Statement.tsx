@@ -10,7 +10,7 @@ interface Props {
   body: string;
 }
 
-/** One point of a page of text. */
+/** One item of an information page: an icon, a title and a body. */
 export function Statement({ icon, title, body }: Props): ReactNode {
   return (
     <Row gap="md" align="start">

@@ -12,7 +12,7 @@ interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
   action?: { label: string; onPress: () => void };
   /** A second control, such as an `IconButton`. */
   accessory?: ReactNode;
-  /** Reserved for news of an emergency. */
+  /** Reserved for messages about an incident. */
   isHighlighted?: boolean;
 }
 

@@ -29,7 +29,7 @@ export const sizes = {
 
 export const motionDurationsMs = { press: 120, transition: 200 } as const;
 
-/** A sheet confirms dialling or flashing, so it waits longer than a screen. */
+/** A sheet confirms dialling or flashing, so its guard lasts longer than that of a screen. */
 export const doubleTapGuardsMs = { screen: 350, sheet: 500 } as const;
 
 export const fontFamilies = {
@@ -66,7 +66,7 @@ export type TextVariant = keyof typeof textVariants;
 
 const COMPLEX_SCRIPT_LINE_HEIGHT_RATIO = 1.55;
 
-/** Leaves room for the marks that a complex script stacks above and below its letters. */
+/** Adds height for the marks that a complex script stacks above and below its letters. */
 export function getComplexScriptLineHeight(variant: TextVariant): number {
   return textVariants[variant].fontSize * COMPLEX_SCRIPT_LINE_HEIGHT_RATIO;
 }

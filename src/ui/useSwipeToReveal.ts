@@ -6,7 +6,7 @@ import { useTheme } from './theme';
 import { motionDurationsMs } from './tokens';
 
 const ACTIVATION_DISTANCE = 12;
-/** A released row settles by where its velocity would take it in this time. */
+/** A released row snaps open or closed by its offset, extrapolated from its velocity over this time. */
 const PROJECTION_SECONDS = 0.1;
 
 interface SwipeToReveal {

@@ -14,7 +14,7 @@ import {
 
 const FIX = { lat: 46.55832, lon: 7.83521, accuracyMeters: 8, altitudeMeters: null };
 
-/** Every phone is on the free tier, and cannot reach the store. */
+/** Every phone is on the free tier, and cannot reach the billing service. */
 function preparePhone(phone: TestPhone, senderTag = '') {
   phone.hardware.billingAccount.setState({ isReachable: false });
   phone.services.settings.updateSettings({ senderTag });

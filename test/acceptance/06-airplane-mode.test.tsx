@@ -12,7 +12,7 @@ import {
 } from '../support/renderApp';
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
-/** Every phone here is on the free tier, and the store is unreachable in airplane mode. */
+/** Every phone here is on the free tier, and the billing service is unreachable in airplane mode. */
 const AIRPLANE_MODE = { isAirplaneModeOn: true, isWifiOn: false, isBluetoothOn: false };
 
 const sendNetworkRequest = jest.fn();

@@ -26,7 +26,7 @@ it('unlocks pro with Restore', async () => {
   expect(screen.getByText('Your purchase was restored.')).toBeOnTheScreen();
 });
 
-it('keeps restored pro after a restart without the store', async () => {
+it('keeps restored pro after a restart with billing unreachable', async () => {
   const phone = await purchaseAndReinstall();
   await pressControl('Restore purchases');
 

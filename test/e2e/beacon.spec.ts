@@ -21,7 +21,7 @@ test('a long press on A reaches C, two links away', async ({ openThreePhones }) 
   await expect(C.getByRole('button', { name: /^SOS – need help.*1 hop/ })).toBeVisible();
 });
 
-test('C, set to Japanese, reads the SOS in Japanese', async ({ openThreePhones }) => {
+test('C, set to Japanese, shows the SOS in Japanese', async ({ openThreePhones }) => {
   const { A, C } = await openThreePhones({ C: { device: { preferences: { languageTags: ['ja-JP'] } } } });
 
   await startBeacon(A);
@@ -29,7 +29,7 @@ test('C, set to Japanese, reads the SOS in Japanese', async ({ openThreePhones }
   await expect(C.getByText('SOS – 助けて')).toBeVisible();
 });
 
-test('C sees the distance and direction to A', async ({ openThreePhones }) => {
+test('C shows the distance and direction to A', async ({ openThreePhones }) => {
   const locateAt = (lat: number) => ({
     device: { ...LOCATED.device, location: { lat, lon: 7.8, accuracyMeters: 8, altitudeMeters: null } },
   });

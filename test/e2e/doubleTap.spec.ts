@@ -25,7 +25,7 @@ test('a double tap on Call does not dial', async ({ openPhone }) => {
   expect(await phone.getSystemEvents()).not.toContainEqual(expect.objectContaining({ type: 'dialer' }));
 });
 
-test('a double tap on the Send tile does not switch the position off', async ({ openPhone }) => {
+test('a double tap on the Send tile does not switch the location off', async ({ openPhone }) => {
   const phone = await openPhone({ device: { permissions: { location: 'granted' } } });
 
   await tapThrough(phone, phone.getByRole('button', { name: 'Send' }), 'Include my position');

@@ -9,7 +9,7 @@ async function openTest(phone: Phone) {
   return /(Android|iPhone) \d{4}/.exec(label)![0];
 }
 
-test('two phones see each other by radio, sound and QR, and save nothing', async ({ openPhone }) => {
+test('two phones detect each other by radio, sound and QR, and save nothing', async ({ openPhone }) => {
   const route = '/settings/readiness';
   const iphone = await openPhone({ route, device: { platform: 'ios' } });
   const android = await openPhone({ route, phoneId: 'B', device: { platform: 'android' } });

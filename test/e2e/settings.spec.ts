@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { LONG_PRESS } from './support/longPress';
 
-/** Longer than the delay after which a held tile starts to follow the pointer. */
+/** Longer than the long-press delay after which a tile starts to follow the pointer. */
 const DRAG_ACTIVATION_MS = 600;
 
 test('reorders Home by dragging a tile', async ({ openPhone }) => {

@@ -33,7 +33,7 @@ test.describe('storage', () => {
     await expect(getNoticeButton('Phone B')).toBeHidden();
   });
 
-  test('erases the database but not the store account on a reinstall', async ({ openPhone }) => {
+  test('erases the database but not the billing account on a reinstall', async ({ openPhone }) => {
     const phone = await openPhone({ isPro: true });
 
     await phone.reinstallApp();

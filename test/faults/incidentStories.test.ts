@@ -34,7 +34,7 @@ async function forwardByMesh(phone: TestPhone) {
   await advanceSeconds(3);
 }
 
-describe('an incident that was heard and forwarded', () => {
+describe('an incident that was received by sound and forwarded', () => {
   async function hearAndForward() {
     const phones = createIsolatedSender();
     await sendBySound(phones.sender, phones.helper, 'Lost');
@@ -108,7 +108,7 @@ it('sends a live fix by sound while the wall clock is 10 min ahead of its timest
   expect(helper.services.steadyClock.getSteadyMs() - location.locatedAtSteadyMs).toBeLessThanOrEqual(120_000);
 });
 
-it('gives a new helper the real age of a location that was lost before a flat battery', async () => {
+it('gives a new helper the real age of a location that was lost before a power-off', async () => {
   const { sender, helper } = createIsolatedSender();
   await sendByMesh(sender, 'Lost');
   sender.device.setState({ location: null });
@@ -132,7 +132,7 @@ describe('after 31 days without a launch', () => {
     return { id, sender, stranger };
   }
 
-  it('the relay alerts no stranger', async () => {
+  it('the relay causes no alert on a new peer', async () => {
     const { stranger } = await returnAfterMonth();
 
     expect(getInboxEntries(stranger)).toEqual([]);
@@ -150,7 +150,7 @@ describe('after 31 days without a launch', () => {
   });
 });
 
-it('keeps spreading a delivered "Safe" after its sender deleted all data', async () => {
+it('keeps relaying a delivered "Safe" after its sender deleted all data', async () => {
   const [sender, relay, helper] = createPhoneChain(3);
   await sendByMesh(sender, 'Lost');
   setInRange(relay, helper, false);

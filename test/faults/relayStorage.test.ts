@@ -28,7 +28,7 @@ describe('after "Delete all data" near a peer', () => {
     ['a distress message', ({ services }) => services.sender.sendMessage('mesh', 'Lost')],
     ['"Safe"', ({ services }) => services.sender.sendMessage('mesh', 'Safe')],
     ['a reply', ({ services }) => services.replies.sendReply('message-1', 'coming')],
-  ])('the name tag of %s does not return to the database', async (_description, sendPackets) => {
+  ])('the sender tag of %s is not written to the database again', async (_description, sendPackets) => {
     const phone = await eraseAndRelink(sendPackets);
 
     expect([phone.services.mesh.store.getState().peerCount, exportBytes(phone).includes('Marmot7')]).toEqual([

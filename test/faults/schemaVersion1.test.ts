@@ -24,7 +24,7 @@ function readSchema(database: Database) {
     .map(({ sql }) => sql.replace(/\s+/g, ' '));
 }
 
-/** Launches the app on the dump, a minute after it was taken, beside a neighbour with an empty database. */
+/** Launches the app on the dump, a minute after it was taken, linked to a peer with an empty database. */
 async function launchOnDump() {
   jest.setSystemTime(new Date('2027-01-10T18:47:00Z'));
   const [phone, neighbour] = createPhoneChain(2, { volume: 1 });
@@ -143,7 +143,7 @@ describe('a launch on the dump', () => {
     ]);
   });
 
-  it('offers to resume the beacon', async () => {
+  it('reports the beacon as interrupted', async () => {
     const { services } = await launchOnDump();
 
     expect(services.beacon.store.getState().isInterrupted).toBe(true);

@@ -46,7 +46,7 @@ function restartWithoutCheck(phone: TestPhone) {
   phone.services.mesh.acquirePlatformLease();
 }
 
-/** Returns a phone that was launched after `applyFault`, and a healthy neighbour. */
+/** Returns a phone that was launched after `applyFault`, and a peer without a fault. */
 async function launchAfter(
   applyFault: (phone: TestPhone) => void,
   restartApp = (phone) => phone.restartApp(),
@@ -172,14 +172,14 @@ describe('a full disk', () => {
     expect(getToast(await launchAfter(fillDisk))?.title).toBe('Could not save');
   });
 
-  it('does not hide a call for help', async () => {
+  it('does not hide a distress message', async () => {
     expect(getInboxEntries(await receiveCallForHelp())[0]).toMatchObject({
       text: 'Injured',
       location: { lat: 46.55832, lon: 7.83521 },
     });
   });
 
-  it('vibrates once for a call for help, however often it repeats', async () => {
+  it('vibrates once for a distress message, however often it repeats', async () => {
     expect(getSystemEvents(await receiveCallForHelp(), 'haptic')).toHaveLength(1);
   });
 });
@@ -202,7 +202,7 @@ describe('damage that occurs after the integrity check', () => {
     'SavedQr',
     'sqlite_autoindex_InboxMessage_1',
     'sqlite_autoindex_StoredPacket_1',
-  ])('to %s does not keep a call for help from arriving', async (name) => {
+  ])('to %s does not block the reception of a distress message', async (name) => {
     const phone = await launchWithDamage(name);
 
     phone.neighbour.services.sender.sendMessage('mesh', 'Trapped');
@@ -211,7 +211,7 @@ describe('damage that occurs after the integrity check', () => {
     expect(getInboxEntries(phone)[0].text).toBe('Trapped');
   });
 
-  it('keeps a call for help that arrived earlier', async () => {
+  it('keeps a distress message that arrived earlier', async () => {
     const phone = await launchWithDamage('ReplyTarget');
     phone.neighbour.services.sender.sendMessage('mesh', 'Trapped');
     await advanceSeconds(1);
@@ -239,7 +239,7 @@ describe('damage that occurs after the integrity check', () => {
     expect(services.storage.isPersistent()).toBe(false);
   });
 
-  it('keeps a deletion of all data from claiming success', async () => {
+  it('prevents a deletion of all data from reporting success', async () => {
     const { services } = await launchWithDamage('Reply');
 
     expect(eraseAllData(services)).toBe('unchanged');
@@ -249,7 +249,7 @@ describe('damage that occurs after the integrity check', () => {
 describe('a damaged JSON column', () => {
   const launchWithRows = (sql: string) => launchAfter((phone) => replaceFile(phone, createFileBytes(sql)));
 
-  it('of the tile layout costs no other setting', async () => {
+  it('of the tile layout affects no other setting', async () => {
     const { services } = await launchWithRows(
       `UPDATE Settings SET homeLayout = '["qr', senderTag = 'Trail2'`,
     );

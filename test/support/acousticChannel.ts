@@ -8,7 +8,7 @@ const TRAILING_SILENCE_SECONDS = 4;
 const SIGNAL_GAIN = 0.05 / 32768;
 const NOISE_AMPLITUDE = 0.005;
 
-/** Plays `clip` into the phone's microphone, quietly and over deterministic noise. */
+/** Plays `clip` into the phone's microphone, attenuated and over deterministic noise. */
 export function playIntoMicrophone(
   { hardware }: Pick<TestPhone, 'hardware'>,
   { samples, sampleRateHz }: AudioClip,

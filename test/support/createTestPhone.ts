@@ -43,7 +43,7 @@ export function createTestPhone({
 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
-/** Returns phones A, B, C, … of which each is in range of its neighbours only. */
+/** Returns phones A, B, C, … of which each is in range of the adjacent ones only. */
 export function createPhoneChain(phoneCount: number, options: TestPhoneOptions = {}) {
   const bus = createFakeMeshBus(createSystemClock());
   const phoneIds = Array.from({ length: phoneCount }, (_, index) => String.fromCharCode(65 + index));

@@ -41,7 +41,7 @@ export async function restartPhone(phone: MeshPhone) {
   return restartedPhone;
 }
 
-/** A radio without an app: it sends only what the test tells it to. */
+/** A radio without an app: it sends only the frames that the test passes to it. */
 function createScriptedPeer(bus: FakeMeshBus, peerId: string, phoneId: string) {
   const radio = bus.createRadio(peerId);
   radio.setPresence('ios');
@@ -76,7 +76,7 @@ export function createMeshNetwork() {
     bus,
     sentFrames,
     addPhone,
-    /** Each phone is in range of its neighbours in `phoneIds` only. */
+    /** Each phone is in range of the adjacent ones in `phoneIds` only. */
     addChain: async (...phoneIds: string[]) => {
       const phones: MeshPhone[] = [];
       for (const phoneId of phoneIds) phones.push(await addPhone(phoneId));

@@ -25,7 +25,7 @@ import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows
 import { ProblemCard } from './ProblemCard';
 import { useBeaconProblems } from './useBeaconProblems';
 
-/** The way back to the flashing or dark screen, and the way to skip a gap of the saving rhythms. */
+/** The buttons that open `/beacon-signal` and that skip a gap of the power-saving rhythms. */
 function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffered: boolean }): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
@@ -47,7 +47,7 @@ function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffe
   );
 }
 
-/** The first three parts fit the smallest phone: has anyone got it, is anyone coming, what must be fixed. */
+/** The first three parts fit the smallest screen: the delivery summary, the latest reply and the top problem. */
 export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
   const { platform } = useServices();

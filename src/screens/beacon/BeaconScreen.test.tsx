@@ -134,14 +134,14 @@ describe('problems', () => {
     },
   };
 
-  it('lists the running outputs and the worst problem on the flashing screen', async () => {
+  it('lists the running outputs and the most severe problem on the flashing screen', async () => {
     await startBeacon(REFUSED);
 
     expect(screen.getByText('Running: screen flash, whistle')).toBeOnTheScreen();
     expect(screen.getByText('Mesh unavailable')).toBeOnTheScreen();
   });
 
-  it('shows only the worst one', async () => {
+  it('shows only the most severe one', async () => {
     await startBeacon({ audioRoute: 'external', batteryPercent: 14 });
 
     expect(screen.getByText('Not on the loudspeaker')).toBeOnTheScreen();
@@ -199,7 +199,7 @@ describe('without a flash', () => {
   });
 });
 
-describe('saving battery', () => {
+describe('power saving', () => {
   it('shows the acknowledged peer count and the time to the next signal on the dark screen', async () => {
     await startBeacon({ batteryPercent: 9 });
     await pressControl('Save battery now');
@@ -224,7 +224,7 @@ describe('saving battery', () => {
     [20, true],
     [21, false],
     [null, false],
-  ])('at %s percent is offered: %s', async (batteryPercent, isOffered) => {
+  ])('at %s percent shows its button: %s', async (batteryPercent, isOffered) => {
     await startBeacon({ batteryPercent });
 
     expect(screen.queryByText('Save battery now') !== null).toBe(isOffered);
@@ -246,7 +246,7 @@ describe('saving battery', () => {
 });
 
 describe('stopping', () => {
-  it('offers "Safe", which marks the entry on another phone', async () => {
+  it('prompts for "Safe", which marks the entry on another phone', async () => {
     const { peer } = await startBeacon();
     await longPressControl('Hold to stop');
 
@@ -266,7 +266,7 @@ describe('stopping', () => {
   });
 });
 
-it('offers to resume after a restart', async () => {
+it('shows the resume button after a restart', async () => {
   const { phone } = await startBeacon();
   await relaunchApp(phone);
 

@@ -19,10 +19,10 @@ import { useScreenLight } from '../shared/useScreenLight';
 import { useServices } from '../shared/useServices';
 import { SignalSummary } from './SignalSummary';
 
-/** With its margins. Large text wraps onto a second line. */
+/** Includes the margins. Large text wraps onto a second line. */
 const HINT_HEIGHTS = { normal: 72, large: 112 };
 
-/** The beacon's display while it saves battery or replaces the torch: dark, or flashing the light pattern. */
+/** The beacon's display during power saving or as the torch's fallback: dark, or flashing the light pattern. */
 export function BeaconSignalScreen(): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();

@@ -17,7 +17,7 @@ import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
 import { useReach } from './useReach';
 
-/** Answers "has anyone got it?". */
+/** Shows the acknowledged peer count of the running broadcast. */
 export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const isCompactHeight = useIsCompactHeight();
   const { reachedCount, label, detail } = useReach();
@@ -55,7 +55,7 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   );
 }
 
-/** Answers "is anyone coming?" with the newest reply. */
+/** Shows the newest reply to the open incident. */
 export function LatestReply({
   replies,
   hasCallAdvice,

@@ -16,7 +16,7 @@ interface Props {
   isBrief: boolean;
 }
 
-/** One problem with its button. It starts with the first, so give it a `key` that changes with the list. */
+/** Shows one problem and its button. The index starts at 0, so pass a `key` that changes with the list. */
 export function ProblemCard({ problems, isBrief }: Props): ReactNode {
   const { t } = useTranslation();
   const { accentColor, isTextLarge } = useTheme();

@@ -5,7 +5,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import type { Translate } from '../../i18n/Translate';
 import { useServices } from '../shared/useServices';
 
-/** Rounds down, so that the estimate never promises more than was observed. */
+/** Rounds down, so that the text never exceeds the estimate. */
 function formatRemainingTime(t: Translate, remainingMs: number): string {
   if (remainingMs < 2 * HOUR_MS)
     return t('beacon.remainingMinutes', { count: Math.floor(remainingMs / MINUTE_MS) });

@@ -16,7 +16,7 @@ import { useServices } from '../shared/useServices';
 
 const POWER_SAVING_OFFER_PERCENT = 20;
 
-/** Worst first. Problems that the user cannot fix come last, so that they hide no other. */
+/** In descending severity. Problems that the user cannot fix come last, so that they hide no other. */
 const PROBLEM_ORDER = [
   'all-off',
   'mesh-blocked',
@@ -128,7 +128,7 @@ function useLightProblem(): BeaconProblem | null {
   };
 }
 
-/** Returns what weakens the beacon now, worst first. */
+/** Returns the beacon's current problems in `PROBLEM_ORDER`. */
 export function useBeaconProblems(plan: BeaconPlan): BeaconProblem[] {
   const problems = [
     useSwitchProblem(plan),

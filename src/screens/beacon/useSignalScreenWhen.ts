@@ -5,8 +5,8 @@ import { useServices } from '../shared/useServices';
 const MAX_START_AGE_MS = 3000;
 
 /**
- * Navigates to `/beacon-signal` when `isNeeded` becomes true while the screen is focused. At mount that applies
- * only to a beacon that has just started: a user who opens a running one expects its controls.
+ * Navigates to `/beacon-signal` when `isNeeded` becomes true while the screen is focused. At mount that
+ * applies only to a beacon that has just started, so that reopening a running one shows its controls.
  */
 export function useSignalScreenWhen(isNeeded: boolean): void {
   const { beacon, clock } = useServices();

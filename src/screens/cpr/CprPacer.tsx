@@ -31,7 +31,7 @@ function SwapCue(): ReactNode {
   );
 }
 
-/** The instruction comes first, so that it stays in view however little height an alert or large text leaves. */
+/** The instruction comes first, so that it stays visible when an alert or large text reduces the height. */
 export function CprPacer({ mode }: Props): ReactNode {
   const { t } = useTranslation();
   const { sound } = useServices();

@@ -28,7 +28,7 @@ it('shows the call step first, in hands-only mode, before it starts', async () =
   expect(getControl('Hands only', 'radio')).toBeChecked();
 });
 
-it('plays on the free tier with the store unreachable', async () => {
+it('plays on the free tier with billing unreachable', async () => {
   const phone = await startPacer('Hands only', createPhone({ isAirplaneModeOn: true }));
 
   expect(phone.device.getState()).toMatchObject({ playbackTitle: 'CPR pacer', volume: 1, isKeptAwake: true });

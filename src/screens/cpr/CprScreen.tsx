@@ -57,7 +57,7 @@ export function CprScreen(): ReactNode {
       onChange={changeMode}
     />
   );
-  // Where height is scarce, the instruction of the running pacer takes the top of the screen.
+  // In a compact layout, the instruction of the running pacer is at the top of the screen.
   const isModeControlFirst = !(isRunning && isCompact);
 
   return (

@@ -45,7 +45,7 @@ describe('tiles', () => {
 });
 
 describe('the mesh badge', () => {
-  it('counts the phones in range', async () => {
+  it('shows the peer count', async () => {
     await renderApp('/', createPhones(3)[1]);
 
     await advanceTime(1000);
@@ -53,7 +53,7 @@ describe('the mesh badge', () => {
     expect(screen.getByText('2 nearby')).toBeOnTheScreen();
   });
 
-  it('says when the permission was refused', async () => {
+  it('shows a refused permission', async () => {
     await renderApp('/', createPhone({ permissionAnswer: 'refused' }));
 
     expect(screen.getByText('Mesh unavailable')).toBeOnTheScreen();
@@ -141,7 +141,7 @@ describe('an open incident', () => {
     expect(screen.getByText(/Someone says: I told emergency services · just now/)).toBeOnTheScreen();
   });
 
-  it('states that nothing is sent while the radios are off', async () => {
+  it('shows that nothing is sent while the radios are off', async () => {
     const phone = createPhone({ permissionAnswer: 'refused' });
     await sendByMesh(phone, 'Injured');
 
@@ -151,7 +151,7 @@ describe('an open incident', () => {
   });
 });
 
-it('says when the saved data could not be opened', async () => {
+it('shows a warning when the database could not be opened', async () => {
   const phone = createPhone();
   phone.hardware.databaseFile.run('PRAGMA user_version = 999');
 

@@ -15,7 +15,7 @@ import { createTileRows, type TileRow } from './tileRows';
 import { WholeRowScrollView } from './WholeRowScrollView';
 
 const MAX_BADGE_COUNT = 99;
-/** Below this width a tile has no room for a ten-character detail. */
+/** Below this width a ten-character detail does not fit a tile. */
 const MIN_DETAILED_WIDTH = 360;
 const MIN_DETAILED_HEIGHT = 424;
 const MIN_LABELLED_HEIGHT = 316;

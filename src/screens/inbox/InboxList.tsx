@@ -99,7 +99,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         getItemType={getItemType}
         CellRendererComponent={ListCell}
         ListHeaderComponent={<ListControls openEntries={openEntries} />}
-        // A scrolled list stays still when a message arrives. At its top, it shows the most urgent row.
+        // A scrolled list keeps its visible rows when a message arrives. At offset 0, it shows the most urgent row.
         maintainVisibleContentPosition={{ disabled: !isScrolled }}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > sizes.rescueTarget)}
         overrideProps={FIRST_RENDER}

@@ -82,7 +82,7 @@ describe('a row', () => {
     expect(screen.getByText(`#500-000 · ${expectedText}`)).toBeOnTheScreen();
   });
 
-  it('leads with the emergency, its details and the distance', async () => {
+  it('starts with the text, the details and the distance', async () => {
     const details = { personCount: 3, conditions: ['trapped', 'bleeding'], floor: null };
 
     await renderLocatedInbox({
@@ -197,7 +197,7 @@ describe('deleting', () => {
     expect(getControl('Injured')).toBeOnTheScreen();
   });
 
-  it('restores two rows that were deleted in a row', async () => {
+  it('restores two rows that were deleted consecutively', async () => {
     await renderInbox({}, { id: 'second', text: 'Lost' });
     await runDeleteAction('Injured');
     await runDeleteAction('Lost');

@@ -24,7 +24,7 @@ function getHomeTileNames() {
     .map(({ props }) => props.accessibilityLabel.split(',')[0]);
 }
 
-it('offers pro to a deep link on the free tier, and opens after the purchase', async () => {
+it('is locked for a deep link on the free tier, and opens after the purchase', async () => {
   await renderApp('/settings/layout');
 
   await pressControl('Buy Pro');
@@ -33,7 +33,7 @@ it('offers pro to a deep link on the free tier, and opens after the purchase', a
   expect(getControl('Strobe, position 1 of 12', 'radio')).toBeOnTheScreen();
 });
 
-it('shows a moved tile at its new position on Home after a restart', async () => {
+it('shows a moved tile at its new index on Home after a restart', async () => {
   const phone = await openEditor();
 
   await pressControl('Morse SOS', 'radio');

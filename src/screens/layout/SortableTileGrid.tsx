@@ -13,7 +13,7 @@ import { EditableTile } from './EditableTile';
 import { GridLayoutGuard } from './GridLayoutGuard';
 import type { LayoutEditor } from './useLayoutEditor';
 
-/** As on Home. */
+/** The same value as on Home. */
 const COLUMN_COUNT = 3;
 const DRAGGED_TILE_SCALE = 1.05;
 

@@ -11,7 +11,7 @@ export interface LayoutEditor {
   isDefaultLayout: boolean;
   moveTileTo: (id: TileId, targetIndex: number) => void;
   toggleHidden: (id: TileId) => void;
-  /** Offers to undo it. */
+  /** Shows a toast with an undo action. */
   resetLayout: () => void;
 }
 

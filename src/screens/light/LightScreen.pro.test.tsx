@@ -37,7 +37,7 @@ it('flashes in the chosen colour at the chosen rate', async () => {
   expect(phone.services.light.store.getState().session).toMatchObject({ colorHex: '#2BFF6B', rateHz: 10.5 });
 });
 
-it('limits red to 3 Hz and says why', async () => {
+it('limits red to 3 Hz and shows the reason', async () => {
   await renderApp('/light?mode=strobe', createPhone({ isPro: true }));
 
   await pressControl('Red', 'radio');

@@ -39,7 +39,7 @@ describe('starting', () => {
     });
   });
 
-  it('gives no light when the warning is cancelled', async () => {
+  it('starts no output when the warning is cancelled', async () => {
     const phone = await renderApp('/light?mode=strobe');
     await pressControl('Start');
 
@@ -80,7 +80,7 @@ describe('starting', () => {
   });
 
   it.each(['strobe', 'morse', 'steady', 'torch'])(
-    'runs %s on the free tier with the store unreachable',
+    'runs %s on the free tier with billing unreachable',
     async (mode) => {
       const phone = await startLight(mode, createPhone({ isAirplaneModeOn: true }));
 
@@ -175,7 +175,7 @@ describe('backgrounding', () => {
 });
 
 describe('without the camera flash', () => {
-  it('says that the phone has none', async () => {
+  it('shows that the phone has none', async () => {
     await renderApp('/light', createPhone({ hasTorch: false }));
 
     expect(screen.getByText('This phone has none. The screen lights up instead.')).toBeOnTheScreen();
@@ -209,7 +209,7 @@ describe('without the camera flash', () => {
 });
 
 describe('the low-battery hint', () => {
-  it('offers Morse at 10%', async () => {
+  it('suggests Morse at 10%', async () => {
     await renderApp('/light?mode=strobe', createPhone({ batteryPercent: 10 }));
 
     await pressControl('Switch to Morse');

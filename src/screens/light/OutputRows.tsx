@@ -9,7 +9,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { useServices } from '../shared/useServices';
 import type { LightSetup } from './useLightSetup';
 
-/** Switching one output off switches the other on, so that Start always gives light. */
+/** Disabling one output enables the other, so that at least one is always enabled. */
 export function OutputRows({
   output,
   setOutput,

@@ -18,7 +18,7 @@ function describePresetError(t: Translate, error: PresetError): string {
   switch (error.reason) {
     case 'duplicate-name':
       return t('light.presets.duplicateName');
-    // The toast that reports it is behind the sheet.
+    // The sheet covers the toast that reports the failed write.
     case 'write-failed':
       return `${t('common.saveFailed')}\n${t('common.saveFailedDetail')}`;
     case 'empty':

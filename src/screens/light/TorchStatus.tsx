@@ -12,7 +12,7 @@ import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 
-/** What the dark screen shows while only the camera flash gives light. */
+/** The content of the dark screen while the torch is the only output. */
 export function TorchStatus({ session }: { session: LightSession }): ReactNode {
   const { t } = useTranslation();
   const { mode, pattern, startedAtMonotonicMs } = session;

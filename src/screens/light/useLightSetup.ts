@@ -36,7 +36,7 @@ export function useLightSetup(): LightSetup {
   const { lightColorHex: colorHex, lightRatesHz: ratesHz } = useStore(toolSettings.store);
   const availability = useStore(torch.store, (state) => state.availability);
   const torchProblem = availability === 'unknown' || availability === 'available' ? null : availability;
-  // A white screen would dazzle the person who holds a torch.
+  // Constant light defaults to the torch alone, because a white screen would dazzle the user.
   const defaultOutput = mode === 'torch' ? 'torch' : 'both';
 
   useFocusEffect(useCallback(() => void torch.refreshAvailability(), [torch]));

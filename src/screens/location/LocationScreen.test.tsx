@@ -75,7 +75,7 @@ it('warns about an approximate fix', async () => {
   expect(screen.getByText('Your position is approximate')).toBeOnTheScreen();
 });
 
-it('shows the position once location is allowed', async () => {
+it('shows the coordinates once location is allowed', async () => {
   await renderLocation({}, 'undetermined');
 
   await pressControl('Allow location');

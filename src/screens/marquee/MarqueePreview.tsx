@@ -13,7 +13,7 @@ import { useServices } from '../shared/useServices';
 const ASPECT_RATIO = 2.2;
 const BORDER_WIDTH = 2;
 
-/** A phone on its side. `text` is null while the typed text is invalid. */
+/** Draws the display in landscape orientation. `text` is null while the typed text is invalid. */
 export function MarqueePreview({ text, speed }: { text: string | null; speed: MarqueeSpeed }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();

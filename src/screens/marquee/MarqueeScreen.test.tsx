@@ -30,7 +30,7 @@ function getPreviewOffset() {
   return getAnimatedStyle(screen.getByTestId('scrolling-text', HIDDEN_ELEMENTS)).transform[0].translateX;
 }
 
-it('shows HELP at maximum brightness on the free tier with the store unreachable', async () => {
+it('shows HELP at maximum brightness on the free tier with billing unreachable', async () => {
   const phone = await renderApp('/marquee', createPhone({ isAirplaneModeOn: true }));
   await pressControl('HELP', 'radio');
   await pressControl('5', 'radio');
@@ -143,7 +143,7 @@ describe('own text', () => {
   });
 });
 
-it('offers to stop a sound that plays behind the full-screen signal', async () => {
+it('shows a stop button for a sound that plays behind the full-screen signal', async () => {
   const { services } = await renderApp('/marquee');
   await applyChange(() => services.sound.startSound({ kind: 'sound', id: 'siren' }));
   await pressControl('Start');

@@ -20,7 +20,7 @@ const createLocation = (fields = {}) => ({
   ...fields,
 });
 
-/** The phone is on the free tier, and cannot reach the store. */
+/** The phone is on the free tier, and cannot reach the billing service. */
 function renderMessage(fields = {}, { isLocationAllowed = true, ...options } = {}) {
   const phone = createPhone(options);
   phone.hardware.billingAccount.setState({ isReachable: false });
@@ -95,7 +95,7 @@ describe('the compass', () => {
     expect(screen.getByText('Their position: ±200 m · 3 h ago')).toBeOnTheScreen();
   });
 
-  it('turns across north by the shorter way', async () => {
+  it('rotates across north along the shorter arc', async () => {
     const { device } = await renderMessage({ location: createLocation() }, { headingDegrees: 10 });
 
     await applyChange(() => device.setState({ headingDegrees: 350 }));
@@ -111,7 +111,7 @@ describe('the compass', () => {
     expect(getRotation('compass-dial')).toBe(0);
   });
 
-  it('gives no direction within the error of the locations', async () => {
+  it('shows no direction within the accuracy of the locations', async () => {
     await renderMessage({ location: createLocation({ lat: 46.55835, lon: 7.83521 }) });
 
     expect(screen.getByText('Very close')).toBeOnTheScreen();
@@ -202,7 +202,7 @@ it('marks the entry as done', async () => {
 });
 
 describe('replying', () => {
-  it('with "I told emergency services" reaches the sender and marks the entry as reported', async () => {
+  it('with the kind reported is delivered to the sender and marks the entry as reported', async () => {
     const { origin, receiver, id } = await renderBroadcast();
 
     await pressControl('I told emergency services');
@@ -212,7 +212,7 @@ describe('replying', () => {
     expect(receiver.services.inbox.getEntry(id).progress).toBe('reported');
   });
 
-  it('reaches the sender with the tag of the user', async () => {
+  it('is delivered to the sender with the tag of the user', async () => {
     const { origin, receiver, id } = await renderBroadcast();
     await applyChange(() => receiver.services.settings.updateSettings({ senderTag: 'Ridge' }));
 
@@ -231,7 +231,7 @@ describe('replying', () => {
     expect(screen.getByText('Reply waiting')).toBeOnTheScreen();
   });
 
-  it('is not offered for an unsigned message', async () => {
+  it('is unavailable for an unsigned message', async () => {
     await renderMessage({ channel: 'qr' });
 
     expect(screen.queryByText('I’m coming')).toBeNull();
@@ -239,7 +239,7 @@ describe('replying', () => {
   });
 });
 
-describe('passing on', () => {
+describe('forwarding', () => {
   it('plays the message as sound', async () => {
     const { services } = await renderMessage();
     await pressControl('Pass on');
@@ -260,7 +260,7 @@ describe('passing on', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('is offered for a closed entry', async () => {
+  it('is available for a closed entry', async () => {
     const { origin } = await renderBroadcast();
 
     origin.services.sender.sendMessage('mesh', 'Safe');
@@ -279,7 +279,7 @@ it('deletes the message', async () => {
   expect(services.inbox.getEntry('message-1')).toBeUndefined();
 });
 
-it('offers Undo after a deletion', async () => {
+it('shows Undo after a deletion', async () => {
   await renderMessage();
 
   await pressControl('Delete message');

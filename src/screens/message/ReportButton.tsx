@@ -6,7 +6,7 @@ import { CardRow } from '../../ui/CardRow';
 import { useServices } from '../shared/useServices';
 import { useOwnReply } from './useOwnReply';
 
-/** Sends the reply "I told emergency services", and marks an open entry as reported. */
+/** Sends a reply of the kind `reported`, and marks an open entry as reported. */
 export function ReportButton({ entry: { id, progress } }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { inbox } = useServices();

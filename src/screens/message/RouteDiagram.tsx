@@ -45,7 +45,7 @@ function Link({ isLive }: { isLive: boolean }): ReactNode {
   );
 }
 
-/** Draws the way that the message took: its channel, or one phone for each relay. A live link is solid. */
+/** Draws the message's route: its channel, or one phone for each relay. A live link is solid. */
 export function RouteDiagram({ entry, isLive }: { entry: InboxEntry; isLive: boolean }): ReactNode {
   const { t } = useTranslation();
   const relayCount = isLive || entry.channel !== 'mesh' ? 0 : entry.hops;

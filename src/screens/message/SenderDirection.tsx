@@ -7,7 +7,7 @@ import { useDistance } from '../shared/useDistance';
 import { useServices } from '../shared/useServices';
 import { Compass } from './Compass';
 
-/** Runs the GPS receiver, and keeps the screen awake for the walk, while it is in view. */
+/** Runs the GPS receiver and keeps the display awake while the screen is focused. */
 export function SenderDirection({ senderLocation }: { senderLocation: MessageLocation }): ReactNode {
   const distance = useDistance(senderLocation);
 

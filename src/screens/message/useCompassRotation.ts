@@ -6,7 +6,7 @@ import { useTheme } from '../../ui/theme';
 import { motionDurationsMs } from '../../ui/tokens';
 import { useServices } from '../shared/useServices';
 
-/** Returns an angle that is not limited to one turn, and a function that turns it by the shorter way. */
+/** Returns an angle that is not limited to 0–360°, and a function that rotates it along the shorter arc. */
 function useAnimatedAngle(initialDegrees: number): [SharedValue<number>, (degrees: number) => void] {
   const duration = useTheme().isMotionReduced ? 0 : motionDurationsMs.transition;
   const angleDegrees = useSharedValue(initialDegrees);

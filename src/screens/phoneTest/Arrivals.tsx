@@ -8,7 +8,7 @@ import { CardRow } from '../../ui/CardRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-/** Lists the phones that arrived on `channel`. Until the first one, it shows the channel's instruction. */
+/** Lists the phones that were detected on `channel`, or shows the channel's instruction while there is none. */
 export function Arrivals({ channel, phoneTest }: { channel: Channel; phoneTest: PhoneTest }): ReactNode {
   const { t } = useTranslation();
   const arrivals = useStore(phoneTest.store, (state) => state.arrivals[channel]);

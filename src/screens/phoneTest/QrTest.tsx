@@ -18,7 +18,7 @@ import { Arrivals } from './Arrivals';
 import { BusyState } from './BusyState';
 import type { TabProps } from './TabProps';
 
-/** Leaves room for one arrival at 320 × 568. */
+/** Leaves height for one arrival row at 320 × 568. */
 const COMPACT_CODE_SIZE = 176;
 const MAX_CODE_SIZE = 320;
 

@@ -32,7 +32,7 @@ const MAX_PLOT_SIZE = 480;
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 
 interface Props {
-  /** The most urgent first: they get a label, and a tap on overlapping marks. */
+  /** In descending urgency: the first entries get a label, and take precedence in a tap on overlapping marks. */
   entries: readonly InboxEntry[];
   origin: Coordinates;
 }

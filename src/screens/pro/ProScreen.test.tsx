@@ -18,7 +18,7 @@ async function openFromSettings(accountState = {}) {
   return phone;
 }
 
-it('shows a spinner instead of a price until the store answers', async () => {
+it('shows a spinner instead of a price until the billing service responds', async () => {
   await openFromSettings({ responseDelayMs: 3000 });
   expect(getControl('Waiting for the store')).toBeBusy();
 
@@ -31,7 +31,7 @@ it.each([
   [{ isReachable: false }, 'Store unreachable – rescue features remain free.'],
   [{ displayPrice: null }, /does not offer Pro right now/],
   [{ responseDelayMs: 60_000 }, /did not answer in time/],
-])('says why there is no price for %j', async (accountState, expectedText) => {
+])('shows the cause of a missing price for %j', async (accountState, expectedText) => {
   await openFromSettings(accountState);
 
   await advanceTime(20_000);
@@ -74,7 +74,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('says that there is nothing to restore', async () => {
+it('shows that there is no purchase to restore', async () => {
   await openFromSettings();
 
   await pressControl('Restore purchases');
@@ -82,7 +82,7 @@ it('says that there is nothing to restore', async () => {
   expect(screen.getByText(/has not bought Pro/)).toBeOnTheScreen();
 });
 
-it('says that an unlocked purchase is not saved yet', async () => {
+it('shows that an unlocked purchase is not saved yet', async () => {
   const { device } = await openFromSettings();
   device.setState({ isDiskFull: true });
 
@@ -101,7 +101,7 @@ it('reports an approval that arrives after the screen was closed', async () => {
   expect(screen.getByText(/Thank you/)).toBeOnTheScreen();
 });
 
-it('offers no purchase to a deep link with pro', async () => {
+it('shows no purchase button for a deep link with pro', async () => {
   const phone = createPhone({ isPro: true });
 
   await renderApp('/pro', phone);

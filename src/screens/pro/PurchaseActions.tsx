@@ -7,7 +7,7 @@ import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
 import { useServices } from '../shared/useServices';
 
-/** Offers no purchase until the store has stated its price. */
+/** Renders no purchase button until the billing service has returned the price. */
 function BuyButton(): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();

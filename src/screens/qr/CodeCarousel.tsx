@@ -10,7 +10,7 @@ import { useCarouselStep } from './useCarouselStep';
 interface Props {
   codes: readonly QrCode[];
   size: number;
-  /** What the codes say, for a screen reader. */
+  /** The accessibility label of the codes. */
   text: string;
 }
 
@@ -20,7 +20,7 @@ export function CodeCarousel({ codes, size, text }: Props): ReactNode {
   const step = useCarouselStep(partCount);
   const partIndex = step % partCount;
   const getPartLabel = (index: number): string => t('qr.part', { partNumber: index + 1, partCount });
-  // A part mounts on its first turn, so that the first one appears without waiting for the others to encode.
+  // A part mounts when it is first shown, so that the first one appears before the others are encoded.
   const mountedCodes = codes.slice(0, step + 1);
 
   return (

@@ -19,7 +19,7 @@ interface Props extends Pick<ComponentProps<typeof AppScreen>, 'actions' | 'chil
   reservedHeight?: number;
 }
 
-/** Shows codes as large as they fit whole, also when toasts and activity bars take height. */
+/** Shows codes at the largest size that fits the viewport, also when toasts and activity bars reduce it. */
 export function CodeScreen({ codes, text, reservedHeight = 0, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

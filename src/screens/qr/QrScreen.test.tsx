@@ -15,7 +15,7 @@ import { createI18n } from '../../i18n/createI18n';
 
 const TWO_PART_TEXT = '救'.repeat(140);
 
-/** The phone is on the free tier, and cannot reach the store. */
+/** The phone is on the free tier, and cannot reach the billing service. */
 function renderCarousel(text = 'Injured', options = {}) {
   const phone = createPhone({ isAirplaneModeOn: true, ...options });
   phone.services.sender.sendMessage('qr', text);

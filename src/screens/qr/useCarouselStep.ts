@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { CODE_DISPLAY_MS } from '../../core/qr/qrCode';
 import { useServices } from '../shared/useServices';
 
-/** Returns how often the carousel has advanced. It stands still with one code and on a hidden screen. */
+/** Returns the carousel's step count. It is constant with one code and while the screen is not focused. */
 export function useCarouselStep(codeCount: number): number {
   const { clock } = useServices();
   const [step, setStep] = useState(0);

@@ -52,7 +52,7 @@ it.each([
   expect(phone.hardware.systemEvents).toContainEqual({ type: 'settings', page: 'app' });
 });
 
-it('says that location is allowed but switched off', async () => {
+it('shows that location is allowed but switched off', async () => {
   await renderApp(ROUTE, createPhone({ isLocationOn: false }));
 
   await pressControl('Location, Not ready');
@@ -60,7 +60,7 @@ it('says that location is allowed but switched off', async () => {
   expect(screen.getByText(/Switched off on this phone/)).toBeOnTheScreen();
 });
 
-it('turns the mesh on', async () => {
+it('enables the mesh', async () => {
   const { services } = await renderApp(ROUTE);
   await applyChange(() => services.settings.updateSettings({ meshEnabled: false }));
 

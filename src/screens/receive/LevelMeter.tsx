@@ -7,7 +7,7 @@ import { useServices } from '../shared/useServices';
 
 const BAR_COUNT = 32;
 const MIN_BAR_SCALE = 0.04;
-/** The level is in decibels. This curve keeps background noise low, so that a message stands out. */
+/** The level is in decibels. The exponent shortens the bars of background noise relative to those of a message. */
 const LEVEL_EXPONENT = 3;
 
 interface Sample {

@@ -10,7 +10,7 @@ import {
 
 const getPlatformStatus = ({ services }) => services.mesh.store.getState().platformStatus;
 
-it('counts the phones in range', async () => {
+it('shows the peer count', async () => {
   await renderApp('/receive', createBluetoothChain({}, {}, {})[1]);
 
   await advanceTime(1000);
@@ -41,7 +41,7 @@ it('warns that Bluetooth is off while only the platform transport has a peer', a
   expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
 });
 
-it('turns the mesh back on', async () => {
+it('enables the mesh again', async () => {
   const phone = createPhone();
   phone.services.settings.updateSettings({ meshEnabled: false });
   await renderApp('/receive', phone);

@@ -72,7 +72,7 @@ describe('the Acoustic tab', () => {
     ]);
   });
 
-  it('offers the entry of a repeated message', async () => {
+  it('links to the entry of a repeated message', async () => {
     const phone = await openAcousticTab();
     await playText(phone, 'Lost');
 

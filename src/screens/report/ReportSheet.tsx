@@ -65,7 +65,7 @@ function FormatList({ entries, onSelect }: FormatListProps): ReactNode {
   );
 }
 
-/** Offers the formats, and after sharing asks whether to mark the shared entries as reported. */
+/** Lists the formats, and after sharing asks whether to mark the shared entries as reported. */
 export function ReportSheet({ entries, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const services = useServices();

@@ -11,7 +11,7 @@ function createPhoneWithBrokenCamera() {
   return phone;
 }
 
-it('leads from an unknown link back to Home', async () => {
+it('navigates from an unknown link back to Home', async () => {
   await renderApp('/no-such-route');
 
   await pressControl('Back to Home');
@@ -42,7 +42,7 @@ describe('a screen that throws', () => {
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   });
 
-  it('leads back to Home', async () => {
+  it('navigates back to Home', async () => {
     await openBrokenScreen();
 
     await pressControl('Back to Home');

@@ -37,7 +37,7 @@ it.each(['SOS – need help', 'Injured', 'Lost', 'Safe'])('sends the template "%
   expect(getInboxEntries(peer)).toMatchObject([{ text }]);
 });
 
-it('turns the mesh on when the user sends by it', async () => {
+it('enables the mesh when the user sends by it', async () => {
   const { phone, peer } = await openSend();
   await applyChange(() => phone.services.settings.updateSettings({ meshEnabled: false }));
 
@@ -46,13 +46,13 @@ it('turns the mesh on when the user sends by it', async () => {
   expect(getInboxEntries(peer)).toHaveLength(1);
 });
 
-describe('the name tag', () => {
+describe('the sender tag', () => {
   async function typeTag(tag: string) {
     await pressControl('Name tag');
     await typeText('Your name or group', tag);
   }
 
-  it('travels in its clean form', async () => {
+  it('is sent in its normalized form', async () => {
     const { peer } = await openSend();
     await typeTag('  Ｔｒａｉｌ２ ');
     await pressControl('Save');
@@ -115,7 +115,7 @@ describe('the location', () => {
     expect(getInboxEntries(peer)).toMatchObject([{ location: { lat: 46.55832, lon: 7.83521 } }]);
   });
 
-  it('is left out when its switch is off', async () => {
+  it('is omitted when its switch is off', async () => {
     const { peer } = await openSendWithLocation();
     await pressControl('Include my position', 'switch');
 
@@ -124,7 +124,7 @@ describe('the location', () => {
     expect(getInboxEntries(peer)).toMatchObject([{ location: null }]);
   });
 
-  it('is left out of "Safe"', async () => {
+  it('is omitted from "Safe"', async () => {
     const { peer } = await openSendWithLocation();
     await pressControl('Safe', 'radio');
 
@@ -135,7 +135,7 @@ describe('the location', () => {
 });
 
 describe('free text', () => {
-  it('travels by mesh', async () => {
+  it('is sent by mesh', async () => {
     const { peer } = await openSend({ isPro: true });
     await typeText('Your message', ' Two of us at the cafe\u0301 ');
 
@@ -153,7 +153,7 @@ describe('free text', () => {
     expect(getInboxEntries(peer)).toMatchObject([{ kind: 'safe' }]);
   });
 
-  it('travels by QR', async () => {
+  it('is sent by QR', async () => {
     const { phone } = await openSend({ isPro: true });
     await typeText('Your message', '北の門にいます');
     await pressControl('QR', 'radio');

@@ -9,7 +9,7 @@ async function playSos() {
   return phone;
 }
 
-it('shows the message as the reader sees it while it plays', async () => {
+it('shows the message as a receiver decodes it while it plays', async () => {
   await playSos();
 
   expect(screen.getByText('SOS – need help')).toBeOnTheScreen();
@@ -60,7 +60,7 @@ it('can be stopped from another screen', async () => {
   expect(phone.device.getState().playbackTitle).toBeNull();
 });
 
-it('leads to Send when it is opened without a message', async () => {
+it('links to Send when it is opened without a message', async () => {
   await renderApp('/send-sound');
 
   await pressControl('Choose a message');

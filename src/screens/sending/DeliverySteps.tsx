@@ -13,7 +13,7 @@ import { useMeshStatus } from '../shared/useMeshStatus';
 interface Step {
   title: string;
   detail: string;
-  /** Only a reply is `answered`: a stored message is no success while nobody has read it. */
+  /** Only a reply gives `answered`: an acknowledged message is stored, but may be unread. */
   status: 'pending' | 'reached' | 'answered';
 }
 

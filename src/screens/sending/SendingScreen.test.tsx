@@ -18,14 +18,14 @@ async function startSending(phoneCount: number, options: Parameters<typeof creat
   return phones;
 }
 
-it('advises light and sound while no phone is in range', async () => {
+it('advises light and sound while no peer is in range', async () => {
   await startSending(1);
 
   expect(screen.getByText('No phones in range yet')).toBeOnTheScreen();
   expect(screen.getByText('Use light and sound meanwhile.')).toBeOnTheScreen();
 });
 
-it('counts only the phones that acknowledged the message', async () => {
+it('counts only the peers that acknowledged the message', async () => {
   await startSending(3);
 
   expect(screen.getByText('Stored on 1 phone')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ it('revises the running incident with a template and details', async () => {
 it.each([
   [1, /^Your call for help has not reached any phone/],
   [2, /^Other phones may still be passing on/],
-])('with %i phones states after Stop whether the message left', async (phoneCount, expectedText) => {
+])('with %i phones shows after Stop whether the message was delivered', async (phoneCount, expectedText) => {
   await startSending(phoneCount);
 
   await longPressControl('Hold to stop');
@@ -141,7 +141,7 @@ it('shows the running broadcast on other screens', async () => {
   expect(getControl('Sending by mesh')).toBeOnTheScreen();
 });
 
-it('adds the position to a running broadcast that has none', async () => {
+it('adds the location to a running broadcast that has none', async () => {
   const [phone, peer] = createPhones(2);
   phone.services.settings.updateSettings({ locationIncluded: false });
   phone.services.sender.sendMessage('mesh', 'Lost');

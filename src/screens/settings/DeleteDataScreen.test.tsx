@@ -29,13 +29,13 @@ it('deletes nothing after a short press', async () => {
   expect(services.inbox.store.getState().unreadCount).toBe(1);
 });
 
-it('says that the random ids remain', async () => {
+it('shows that the random ids remain', async () => {
   await renderApp(ROUTE);
 
   expect(screen.getByText(/Random message numbers stay for 3 days/)).toBeOnTheScreen();
 });
 
-it('offers "Safe" instead of the deletion while an incident is open', async () => {
+it('prompts for "Safe" before the deletion while an incident is open', async () => {
   await openDuringBeacon();
 
   expect(getControl('Send “Safe” first')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ it('stops the beacon when "Safe" is sent', async () => {
   expect(device.getState()).toMatchObject({ torchPattern: null, playbackTitle: null });
 });
 
-it('warns while "Safe" has reached no phone', async () => {
+it('warns while no peer has acknowledged "Safe"', async () => {
   await openDuringBeacon();
 
   await pressControl('Send “Safe” first');
@@ -67,7 +67,7 @@ it('warns while "Safe" has reached no phone', async () => {
   expect(screen.getByText('“Safe” has reached no phone yet')).toBeOnTheScreen();
 });
 
-it('confirms that "Safe" reached a peer', async () => {
+it('confirms that a peer acknowledged "Safe"', async () => {
   const [phone, peer] = createPhones(2);
   await openDuringBeacon(phone);
 
@@ -78,7 +78,7 @@ it('confirms that "Safe" reached a peer', async () => {
   expect(peer.services.inbox.store.getState().entries).toMatchObject([{ kind: 'safe' }]);
 });
 
-it('says that nothing was deleted when the disk is full', async () => {
+it('shows that nothing was deleted when the disk is full', async () => {
   const { device } = await renderApp(ROUTE);
   device.setState({ isDiskFull: true });
 
@@ -87,7 +87,7 @@ it('says that nothing was deleted when the disk is full', async () => {
   expect(screen.getByText('Nothing was deleted')).toBeOnTheScreen();
 });
 
-it('says beforehand that an unreadable file cannot be erased', async () => {
+it('warns before the deletion that an unreadable file cannot be erased', async () => {
   const phone = createPhone();
   phone.hardware.databaseFile.run('PRAGMA user_version = 999');
   phone.restartApp();

@@ -6,7 +6,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useServices } from '../shared/useServices';
 
-/** Asks for confirmation before it cuts a running broadcast off from the radio. */
+/** Asks for confirmation before it disables the mesh during a broadcast. */
 export function MeshSwitch(): ReactNode {
   const { t } = useTranslation();
   const { broadcast, forwarding, settings } = useServices();

@@ -11,7 +11,7 @@ import {
   typeText,
 } from '../../../test/support/renderApp';
 
-it('does not contact the store when it opens', async () => {
+it('makes no billing call when it opens', async () => {
   const { hardware } = await renderApp('/settings');
 
   expect(hardware.billingAccount.getState().callCount).toBe(0);
@@ -43,7 +43,7 @@ describe('emergency number', () => {
     expect(getControl('Emergency number, 1414')).toBeOnTheScreen();
   });
 
-  it('saves the clean form of a typed number', async () => {
+  it('saves the normalized form of a typed number', async () => {
     await saveTypedNumber(' ９-１-１ ');
 
     expect(getControl('911', 'radio')).toBeChecked();
@@ -85,7 +85,7 @@ describe('mesh switch', () => {
     expect(getControl('Mesh', 'switch')).toHaveTextContent(/two locked iPhones cannot find each other/);
   });
 
-  it('turns an idle mesh off immediately', async () => {
+  it('disables an idle mesh immediately', async () => {
     const { services } = await renderApp('/settings');
 
     await pressControl('Mesh', 'switch');
@@ -100,7 +100,7 @@ describe('mesh switch', () => {
     expect(services.mesh.store.getState().status).toBe('searching');
   });
 
-  it('turns the mesh off after the confirmation', async () => {
+  it('disables the mesh after the confirmation', async () => {
     const services = await pressSwitchDuringBroadcast();
 
     await pressControl('Turn off');

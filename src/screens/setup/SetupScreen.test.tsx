@@ -33,7 +33,7 @@ it('keeps the card after every step is skipped', async () => {
   expect(getControl(CARD_TITLE)).toBeOnTheScreen();
 });
 
-it('offers the system settings after a refusal', async () => {
+it('links to the system settings after a refusal', async () => {
   const { device } = await openSetup();
   device.setState({ permissionAnswer: 'refused' });
 

@@ -17,7 +17,7 @@ export function ActivityBar({ ownActivity }: { ownActivity?: ActivityId }): Reac
   const [isListOpen, setIsListOpen] = useState(false);
   const activities = useActivities().filter(({ id }) => id !== ownActivity);
   const audioActivity = activities.find(({ onStop }) => onStop);
-  // The stop button belongs beside the name of what it stops.
+  // The bar's stop button stops the audio, so that activity supplies the title.
   const mainActivity = audioActivity ?? activities[0];
   if (!mainActivity) return null;
   const otherTitles = activities.filter((activity) => activity !== mainActivity).map(({ title }) => title);

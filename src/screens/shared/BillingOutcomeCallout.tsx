@@ -7,7 +7,7 @@ import { Callout } from '../../ui/Callout';
 import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { useServices } from './useServices';
 
-/** Shows and announces why the latest request to the store did not unlock pro. */
+/** Shows and announces why the latest billing request did not unlock pro. */
 export function BillingOutcomeCallout(): ReactNode {
   const { t } = useTranslation();
   const { billing, feedback } = useServices();

@@ -69,7 +69,7 @@ it('stops the GPS receiver when the sheet closes', async () => {
   expect(device.getState().isGpsRunning).toBe(false);
 });
 
-it('offers the ambulance of a country that the user selects', async () => {
+it('shows the ambulance number of a country that the user selects', async () => {
   await openSheetOnMountFuji();
   await pressControl('Japan');
   await typeText('Search for a country', 'braz');
@@ -94,7 +94,7 @@ it('ignores a number that was chosen in another country', async () => {
   expect(getControl('Call 112')).toBeOnTheScreen();
 });
 
-it('does not promise other carriers for a private number', async () => {
+it('omits the note on other carriers for a private number', async () => {
   await renderWithChosenNumber('/', '+442079460000');
 
   await pressControl('Call +442079460000');
@@ -103,7 +103,7 @@ it('does not promise other carriers for a private number', async () => {
   expect(screen.queryByText(/another carrier/)).toBeNull();
 });
 
-it('offers the general number for CPR, also if the user chose the police', async () => {
+it('shows the general number for CPR, also if the user chose the police', async () => {
   await renderWithChosenNumber('/cpr', '117');
 
   expect(getControl('Call 112')).toBeOnTheScreen();

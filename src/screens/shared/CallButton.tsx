@@ -9,7 +9,7 @@ import { useEmergencyNumbers } from './useEmergencyNumbers';
 import { useServices } from './useServices';
 
 interface Props {
-  /** Offers the general or ambulance number first, also if the user chose another. */
+  /** Lists the general or ambulance number first, also if the user chose another. */
   isMedical?: boolean;
   /** The location of a received message. Without it, the sheet shows the user's. */
   casualtyLocation?: MessageLocation | null;

@@ -67,7 +67,7 @@ export function ContactSheet({
   );
 }
 
-/** The one optional recipient of "Text for help". */
+/** The optional recipient of the distress SMS. */
 export function ContactRow(): ReactNode {
   const { t } = useTranslation();
   const contactNumber = useStore(useServices().settings.store, (state) => state.contactNumber);

@@ -7,7 +7,10 @@ import { colors, sizes, spacing } from '../../ui/tokens';
 import { AlertOutlet } from './AlertOutlet';
 import { AudioStopButton } from './AudioStopButton';
 
-/** Gives the whole display to a signal: no system bars, and no back gesture or button that could end it by accident. */
+/**
+ * Renders a signal on the whole display: no system bars, and no back gesture or button that could end it by
+ * accident.
+ */
 export function FullScreen({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
 

@@ -8,11 +8,11 @@ import { colors, radii, spacing } from '../../ui/tokens';
 
 interface Props {
   progress: SharedValue<number>;
-  /** "Hold to stop" by default. */
+  /** Defaults to the text `common.holdToStop`. */
   label?: string;
 }
 
-/** The hint of a full-screen `LongPressArea`. Its opaque ground keeps it legible on light and on dark. */
+/** The hint of a full-screen `LongPressArea`. Its opaque background keeps it legible in both phases of a flash. */
 export function StopHint({ progress, label }: Props): ReactNode {
   const { t } = useTranslation();
   return (

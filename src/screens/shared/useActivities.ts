@@ -12,7 +12,7 @@ import { useServices } from './useServices';
 
 export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message' | 'listening';
 
-/** Something that continues across screens. */
+/** A signal or a transmission that continues across screens. */
 export interface Activity {
   id: ActivityId;
   icon: LucideIcon;

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useServices } from './useServices';
 
-/** Returns a function that deletes an inbox entry and offers Undo for all deletions in a row. */
+/** Returns a function that deletes an inbox entry and shows one undo toast for consecutive deletions. */
 export function useDeleteEntry(): (id: string) => void {
   const { inbox, t, toasts } = useServices();
   return useCallback(

@@ -4,7 +4,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useFixAgeText } from './useFixAgeText';
 import { useFormatter } from './useFormatter';
 
-/** Returns the accuracy and age that accompany every position, such as "±8 m · just now". */
+/** Returns the accuracy and age that accompany every location, such as "±8 m · just now". */
 export function useFixSummary(fix: LocationFix | null, hasAltitude = false): string | undefined {
   const { t } = useTranslation();
   const { formatAccuracy, formatShortLength } = useFormatter();

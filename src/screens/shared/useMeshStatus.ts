@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 interface StatusText {
   title: string;
   body: string;
-  /** The step that gets the mesh running, if the user can take one. */
+  /** The action that starts the mesh, if the user has one. */
   action?: { label: string; onPress: () => void };
 }
 

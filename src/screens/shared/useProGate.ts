@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 
 interface ProGate {
   isPro: boolean;
-  /** A rescue screen then omits its locked controls: the user lacks pro and has an open incident. */
+  /** True without pro while an incident is open. A rescue screen then omits its locked controls. */
   isProHidden: boolean;
   /** The badge of a locked control, or undefined with pro. */
   proBadge: string | undefined;

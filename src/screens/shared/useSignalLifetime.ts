@@ -2,7 +2,7 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { goBack } from './goBack';
 
-/** Ties a full-screen signal to its screen: leaving stops the signal, and the screen closes without one. */
+/** Binds a full-screen signal to its screen: leaving stops the signal, and the screen closes without one. */
 export function useSignalLifetime(isRunning: boolean, stopSignal: () => void): void {
   const isFocused = useIsFocused();
 

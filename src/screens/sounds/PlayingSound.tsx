@@ -15,7 +15,7 @@ import { useClockValue } from '../shared/useClockValue';
 import { usePlaybackElapsedMs } from '../shared/usePlaybackElapsedMs';
 import { useServices } from '../shared/useServices';
 
-/** A longer silence is counted down, so that it is not taken for a fault. */
+/** A longer silence shows a countdown, so that the user does not mistake it for a failure. */
 const MAX_UNEXPLAINED_GAP_MS = 2500;
 
 function useStatusText(pattern: Pattern): string {

@@ -34,7 +34,7 @@ it.each([
   'Low horn',
   'High-frequency alert',
   'CPR pacer',
-])('loops %s at full volume on the free tier with the store unreachable', async (name) => {
+])('loops %s at full volume on the free tier with billing unreachable', async (name) => {
   const phone = await playSound(name, createPhone({ isAirplaneModeOn: true }));
 
   expect(phone.device.getState()).toMatchObject({ playbackTitle: name, volume: 1 });
@@ -74,7 +74,7 @@ it('counts down a long silence', async () => {
   expect(screen.getByText('Quiet for 10 s. Listen.')).toBeOnTheScreen();
 });
 
-it('offers a stop control on another screen', async () => {
+it('shows a stop control on another screen', async () => {
   const phone = await playSound('Siren');
   await pressControl('Back');
 

@@ -18,7 +18,7 @@ import type { PermissionService } from '../createPermissionService';
 import type { AudioService } from '../signals/createAudioService';
 import { createReceptionWriter, type ReceptionWriterDependencies } from './createReceptionWriter';
 
-/** Longer than one period of the battery-saving loop, so that `faint` lasts until the next repeat. */
+/** Longer than one period of the power-saving loop, so that `faint` lasts until the next repeat. */
 const OUTCOME_TIMEOUT_MS = 2.5 * MINUTE_MS;
 
 export type ListeningOutcome =

@@ -48,7 +48,7 @@ describe("the user's incident", () => {
     expect(isMessageAudible(phone)).toBe(true);
   });
 
-  it('keeps the location of a text that leaves no room for it', async () => {
+  it('keeps the location of a text that fills the text frames', async () => {
     const phone = await startSending('Broken leg below the north ridge');
 
     expect(getMessage(phone)).toMatchObject({

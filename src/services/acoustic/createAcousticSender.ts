@@ -19,7 +19,7 @@ import {
   type TransmissionPlayback,
 } from './startTransmissionPlayback';
 
-/** Only sound can refuse a message that the inbox or the composer accepted. */
+/** The acoustic channel is the only one that can reject a message that the inbox or the composer accepted. */
 export type SendResult = { isStarted: true } | { isStarted: false; error: TextError };
 
 export interface AcousticMessage extends TransmissionPlan {
@@ -168,7 +168,7 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
   function playAgain(): void {
     const { message } = store.getState();
     if (!message) return;
-    // Without a lease the incident has not followed the location.
+    // Without a lease the incident's location has not been updated.
     if (message.forwardedId === null && message.kind === 'distress') incident.openIncident();
     const source = getSource(message.forwardedId);
     if (source) startSending(source, message.forwardedId);

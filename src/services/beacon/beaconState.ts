@@ -1,7 +1,7 @@
 import type { BeaconRhythm } from '../../core/signal/beaconRhythm';
 import type { BeaconConfiguration } from '../../storage/beaconRepository';
 
-/** What the outputs must do. */
+/** The target state of the outputs. */
 export interface BeaconPlan extends BeaconConfiguration {
   rhythm: BeaconRhythm;
   /** When the rhythm's first period began. A change restarts the light and the whistle. */
@@ -43,7 +43,7 @@ export function hasSameTiming(first: BeaconPlan | null, second: BeaconPlan | nul
   );
 }
 
-/** Whether the display itself is part of the signal: flashing, or dark to save battery. */
+/** Returns whether the display is part of the signal: flashing, or dark for power saving. */
 export function needsFullScreen({ plan, lightStatus }: BeaconState): boolean {
   return lightStatus === 'screen' || plan?.isPowerSavingEnabled === true;
 }

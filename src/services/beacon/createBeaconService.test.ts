@@ -230,7 +230,7 @@ describe('with another lease on its device', () => {
     expect(getDevice().torchPattern).toBeNull();
   });
 
-  it('does not take the device back when its rhythm changes', async () => {
+  it('does not reacquire the device when its rhythm changes', async () => {
     const { phone, beacon, getDevice } = await startBeacon();
     await phone.services.acousticListener.startListening();
 

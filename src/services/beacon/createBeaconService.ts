@@ -128,7 +128,7 @@ export function createBeaconService(dependencies: Dependencies): BeaconService {
       updateConfiguration({ isBroadcastEnabled });
   }
 
-  /** The beacon's leases yield to any other, so an earlier signal would keep it suspended. CPR continues. */
+  /** The beacon's leases have background priority, so an earlier signal would keep it suspended. CPR continues. */
   function stopOtherSignals(): void {
     light.stopLight();
     acousticSender.stopSending();

@@ -16,7 +16,7 @@ export function createPowerOutput({ display, getState, location, platform }: Dep
   return {
     applyPlan: (plan) => {
       const isSaving = plan?.isPowerSavingEnabled ?? false;
-      // A locked iPhone loses its torch, and another locked iPhone cannot discover it.
+      // iOS switches the torch off when the device locks, and two locked iPhones cannot discover each other.
       const canSleep = isSaving && platform === 'android' && getState().lightStatus !== 'screen';
       releaseLocks.forEach((release) => release());
       releaseLocks = [];

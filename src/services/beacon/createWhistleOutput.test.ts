@@ -60,7 +60,7 @@ it('removes the location during the frame when its switch is turned off', async 
   expect(decodeStatus(phone).location).toBeNull();
 });
 
-it('raises the ages in the frame as time passes', async () => {
+it('increases the ages in the frame over time', async () => {
   const { phone } = await startBeacon();
   phone.device.setState({ location: null });
 
@@ -69,7 +69,7 @@ it('raises the ages in the frame as time passes', async () => {
   expect(decodeStatus(phone)).toMatchObject({ incidentAgeMs: 600_000, location: { ageMs: 600_000 } });
 });
 
-it('raises the ages before it continues after a call', async () => {
+it('increases the ages before it continues after a call', async () => {
   const { phone } = await startBeacon();
   await advanceSeconds(4.5);
   phone.device.setState({ isCallActive: true });
@@ -81,7 +81,7 @@ it('raises the ages before it continues after a call', async () => {
   expect(decodeStatus(phone).incidentAgeMs).toBe(600_000);
 });
 
-it('carries the frame in the battery-saving rhythm', async () => {
+it('includes the frame in the power-saving rhythm', async () => {
   const { phone, beacon } = await startBeacon();
 
   beacon.updateConfiguration({ isPowerSavingEnabled: true });

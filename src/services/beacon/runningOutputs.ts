@@ -6,7 +6,7 @@ import type { MeshService } from '../mesh/createMeshService';
 import type { MeshState } from '../mesh/meshState';
 import type { BeaconState } from './beaconState';
 
-/** Lets the outputs start or fail, so that one announcement covers them all. */
+/** Allows the outputs to start or fail first, so that one announcement covers them all. */
 const ANNOUNCEMENT_DELAY_MS = 1500;
 
 interface Dependencies {

@@ -4,7 +4,7 @@ import type { Clock } from '../../ports/Clock';
 import type { MeshService } from '../mesh/createMeshService';
 import type { BatteryService } from '../signals/createBatteryService';
 
-/** A link at the edge of its range opens and closes all night, and must not drain the battery. */
+/** A link at the edge of its range can reconnect repeatedly, and a signal for each would drain the battery. */
 const MIN_PEER_ARRIVAL_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** Calls `onArrival` when a peer comes into range. Returns the function that stops watching. */

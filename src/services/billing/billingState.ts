@@ -22,7 +22,7 @@ export interface BillingState {
   isPro: boolean;
   /** A payment awaits approval. It persists across launches. */
   isPaymentPending: boolean;
-  /** Null until the store has answered. */
+  /** Null until the billing service has returned the price. */
   displayPrice: string | null;
   activity: BillingActivity;
   outcome: BillingOutcome | null;

@@ -10,7 +10,7 @@ const QUERY_TIMEOUT_MS = 20 * SECOND_MS;
 
 type QueryResult<Value> = { isOk: true; value: Value } | { isOk: false; outcome: BillingOutcome };
 
-/** The sequences of store calls that the user starts. Each resolves with the outcome to show. */
+/** The sequences of `BillingClient` calls that the user starts. Each resolves with the outcome to show. */
 export interface BillingFlows {
   /** Resolves with null on success. */
   loadPrice: () => Promise<BillingOutcome | null>;
@@ -83,7 +83,7 @@ export function createBillingFlows(
   }
 
   async function buyProduct(): Promise<BillingOutcome> {
-    // The payment sheet has no timeout, so a query first shows that the store answers.
+    // The payment sheet has no timeout, so a query first checks that the billing service responds.
     const priceFailure = await loadPrice();
     if (priceFailure) return priceFailure;
 
@@ -95,7 +95,7 @@ export function createBillingFlows(
       return (await recoverPurchase('already-owned')) ?? reportFailure('requestPurchase', result);
     }
 
-    // The connection can drop after the payment went through.
+    // The connection can drop after the payment has completed.
     const mayBePaid = hasEarlierPurchase || result.reason === 'unreachable';
     if (!mayBePaid) {
       errorReporter.tryWrite('deletePurchaseStartedAt', () =>
@@ -106,7 +106,7 @@ export function createBillingFlows(
   }
 
   async function restoreProduct(): Promise<BillingOutcome> {
-    // The device usually knows the purchase already, which avoids the password prompt.
+    // The purchase is usually cached on the device, which avoids the password prompt.
     const outcomeBeforeSync = await recoverPurchase('restored');
     if (outcomeBeforeSync) return outcomeBeforeSync;
 

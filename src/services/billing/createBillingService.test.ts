@@ -1,7 +1,7 @@
 import { launchBilling, startBilling } from '../../../test/support/startBilling';
 
 describe('launch', () => {
-  it('starts on the free tier without contacting the store', async () => {
+  it('starts on the free tier without a billing call', async () => {
     const { getState, account } = await startBilling({ purchaseState: 'owned' });
 
     expect(getState()).toEqual({
@@ -14,7 +14,7 @@ describe('launch', () => {
     expect(account.getState().callCount).toBe(0);
   });
 
-  it('reads pro from the database without contacting the store', async () => {
+  it('reads pro from the database without a billing call', async () => {
     const { billing, hardware, account } = await startBilling();
     await billing.purchasePro();
     account.setState({ callCount: 0 });
@@ -25,7 +25,7 @@ describe('launch', () => {
     expect(account.getState().callCount).toBe(0);
   });
 
-  it.each(['cancelled', 'failed'])('does not contact the store after a %s purchase', async (outcome) => {
+  it.each(['cancelled', 'failed'])('makes no billing call after a %s purchase', async (outcome) => {
     const { billing, hardware, account } = await startBilling({ nextPurchaseOutcome: outcome });
     await billing.purchasePro();
     account.setState({ callCount: 0 });
@@ -37,7 +37,7 @@ describe('launch', () => {
 });
 
 describe('loadProduct', () => {
-  it("stores the store's price", async () => {
+  it('stores the price that the billing client returns', async () => {
     const { billing, getState } = await startBilling({ displayPrice: '¥700' });
 
     await billing.loadProduct();
@@ -45,7 +45,7 @@ describe('loadProduct', () => {
     expect(getState()).toMatchObject({ displayPrice: '¥700', activity: 'idle', outcome: null });
   });
 
-  it('reports an unreachable store in airplane mode', async () => {
+  it('reports an unreachable billing service in airplane mode', async () => {
     const { billing, getState, hardware } = await startBilling();
     hardware.device.setState({ isAirplaneModeOn: true });
 
@@ -141,7 +141,7 @@ describe('purchasePro', () => {
     expect(getState()).toMatchObject({ isPro: false, activity: 'idle', outcome });
   });
 
-  it("logs the store's error", async () => {
+  it("logs the billing client's error", async () => {
     const { billing, hardware } = await startBilling({ nextPurchaseOutcome: 'failed' });
 
     await billing.purchasePro();

@@ -91,7 +91,7 @@ export function createBillingService(dependencies: Dependencies): BillingService
     if (!wasPro || store.getState().outcome === 'write-failed') store.setState({ outcome });
   }
 
-  /** Contacts the store only while a purchase is pending or unfinished. */
+  /** Calls the billing client only while a purchase is pending or unfinished. */
   async function resumePurchase(): Promise<void> {
     const startedAt = readRecoveryValue(database, 'purchaseStartedAt');
     if (startedAt === null || isTransactionInProgress()) return;

@@ -109,7 +109,7 @@ describe('a pending purchase', () => {
     { purchaseState: 'none', dayCount: 3, expectedCallCount: 0 },
     { purchaseState: 'pending', dayCount: 3, expectedCallCount: 1 },
   ])(
-    'causes $expectedCallCount calls at launch once the store reports $purchaseState on day $dayCount',
+    'causes $expectedCallCount calls at launch once billing reports $purchaseState on day $dayCount',
     async ({ purchaseState, dayCount, expectedCallCount }) => {
       const { account, hardware } = await startPendingPurchase();
       account.setState({ purchaseState });
@@ -152,7 +152,7 @@ describe('a lost connection', () => {
 });
 
 describe('the launch after a crash', () => {
-  it('before the payment sheet opened does not contact the store', async () => {
+  it('before the payment sheet opened makes no billing call', async () => {
     const { account, billing, hardware } = await startBilling({ responseDelayMs: 1000 });
     void billing.purchasePro();
 
@@ -204,7 +204,7 @@ describe('the launch after a crash', () => {
     expect([getState().isPro, account.getState().purchaseState]).toEqual([true, 'owned']);
   });
 
-  it('between the finish call and its result is the last to contact the store', async () => {
+  it('between the finish call and its result is the last to make a billing call', async () => {
     const { account, billing, hardware } = await startBilling({ responseDelayMs: 1000 });
     void billing.purchasePro();
     await jest.advanceTimersByTimeAsync(1500);

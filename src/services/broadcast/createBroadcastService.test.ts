@@ -134,7 +134,7 @@ describe('a "Safe" broadcast', () => {
     expect(getProgress(sender)).toBeNull();
   });
 
-  it('keeps spreading after a stop and a restart', async () => {
+  it('is still relayed after a stop and a restart', async () => {
     const { sender, helper } = await sendObservedSafe(false);
     sender.services.broadcast.stopBroadcast();
 

@@ -18,7 +18,7 @@ export interface BroadcastState {
 /** Transmits the revisions of the incident service by mesh. */
 export interface BroadcastService {
   store: StoreApi<BroadcastState>;
-  /** Call it after `openIncident` or `closeIncident`. A running broadcast continues. It switches the mesh on. */
+  /** Call it after `openIncident` or `closeIncident`. A running broadcast continues. It enables the mesh. */
   startBroadcast: () => void;
   stopBroadcast: () => void;
   /** Call it while a screen shows the progress. An acknowledged "Safe" is repeated only until no screen does. */

@@ -62,7 +62,7 @@ describe('a scanned packet', () => {
     expect(carrier.services.forwarding.startForwarding(getInboxEntries(carrier)[0])).toBe(false);
   });
 
-  it('does not count its original sender as reached', async () => {
+  it('excludes its original sender from acknowledgedPeerCount', async () => {
     const { sender, carrier, helper } = scanSender('Lost');
     setInRange(carrier, helper, false);
     setInRange(sender, carrier, true);

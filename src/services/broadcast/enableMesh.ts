@@ -1,6 +1,6 @@
 import type { SettingsService } from '../createSettingsService';
 
-/** Asking to send by mesh overrides the switch in Settings. */
+/** A request to send by mesh overrides the `meshEnabled` setting. */
 export function enableMesh(settings: SettingsService): void {
   if (!settings.store.getState().meshEnabled) settings.updateSettings({ meshEnabled: true });
 }

@@ -16,7 +16,7 @@ import type { SettingsService } from '../createSettingsService';
 import type { LocationService } from '../location/createLocationService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
-/** Keeps the indexing of the borders out of the launch, during which the cached fix arrives. */
+/** Defers the indexing of the borders until after the launch, during which the cached fix arrives. */
 const BORDER_LOAD_DELAY_MS = SECOND_MS;
 /** Ends a choice on a device that cannot detect the user's departure. */
 const MAX_CHOICE_AGE_MS = 14 * DAY_MS;

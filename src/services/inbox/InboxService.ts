@@ -7,7 +7,7 @@ import type { EntryProgress, InboxEntry, IncomingMessage } from '../../core/mess
 import type { PendingChange } from '../relay/createChangeCommitter';
 
 export interface InboxState {
-  /** Newest first. After a launch, those beyond the newest 100 follow within moments. */
+  /** Newest first. After a launch, the entries beyond the first page are loaded in later turns of the event loop. */
   entries: readonly InboxEntry[];
   unreadCount: number;
   /** The distress entries whose `progress` is `open`. */

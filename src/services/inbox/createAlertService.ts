@@ -157,7 +157,7 @@ export function createAlertService(dependencies: Dependencies): AlertService {
     if (safeId === previousId) safeId = nextId;
   });
   replies.subscribeToReplies(handleReply);
-  // The user who opens the app sees the alert on screen.
+  // In the foreground the alert is visible on screen.
   appLifecycle.subscribe((appStatus) => {
     if (appStatus === 'active') stopAllSignals();
   });

@@ -12,7 +12,7 @@ import type { EntryCache } from './createEntryCache';
 /** The delay of a deferred write, and the retry interval of a failed one. */
 const WRITE_DELAY_MS = MINUTE_MS;
 
-/** Brings the rows of `InboxMessage` up to date with the cache. */
+/** Synchronizes the rows of `InboxMessage` with the cache. */
 export interface EntryWriter {
   markDirty: (id: string) => void;
   /** Commits `write`, and returns whether it succeeded. A run of failures shows one error toast. */

@@ -144,7 +144,7 @@ describe('a full disk', () => {
     expect(receiveOnFullDisk().inbox.getEntry('message-1')).toMatchObject({ text: 'Injured' });
   });
 
-  it('shows one error toast for a run of failures', () => {
+  it('shows one error toast for consecutive failures', () => {
     const { receive, toasts } = receiveOnFullDisk();
     const firstToast = toasts.store.getState().toast;
 
@@ -199,7 +199,7 @@ describe('deleteEntry', () => {
     return phone;
   }
 
-  it('is undone for two deletions in a row', () => {
+  it('is undone for two consecutive deletions', () => {
     const { getIds, inbox, receive } = deleteFirstEntry();
     receive({ id: 'second' });
     inbox.deleteEntry('second');

@@ -121,7 +121,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     return { decision, writeRows, publish };
   }
 
-  /** Gives the entry with `provisionalId` the id of `message`, or folds it into the entry that has that id. */
+  /** Gives the entry with `provisionalId` the id of `message`, or merges it into the entry that has that id. */
   function resolveProvisionalEntry(provisionalId: string, message: IncomingMessage): void {
     cache.finishLoading();
     const provisionalEntry = cache.findEntry(provisionalId);

@@ -7,7 +7,7 @@ import { deletePacketsSeenBefore, isPacketSeen, markPacketSeen } from '../../sto
 import type { ErrorReporter } from '../createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 
-/** An id must outlast the copies that peers carry, or they would restore a deleted entry. */
+/** An id must be retained longer than peers store its packets, or a copy would restore a deleted entry. */
 const RETENTION_MS = Math.max(DAY_MS, PACKET_LIFETIME_MS);
 const WRITE_DELAY_MS = MINUTE_MS;
 

@@ -26,7 +26,7 @@ export interface IncidentState {
   revision: IncidentRevision | null;
   /** The user removed the open incident from Home. */
   isDismissed: boolean;
-  /** Whether a revision of the current kind has left the phone on any channel. */
+  /** Whether a revision of the current kind has been delivered on any channel. */
   isDelivered: boolean;
   /** Whether "Safe" would close an incident, which may have expired. */
   hasUnclosedIncident: boolean;

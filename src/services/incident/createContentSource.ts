@@ -16,7 +16,7 @@ import type { LocationState } from '../location/locationState';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { IncidentChanges } from './IncidentService';
 
-/** How soon a revision follows once it is due. */
+/** The longest delay of a revision that is due. */
 const CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Combines what the user chose with the settings, the location and the battery level. */
@@ -40,7 +40,7 @@ export interface ContentSourceDependencies {
   steadyClock: SteadyClock;
 }
 
-/** The value that the location switch shows and that every channel obeys. */
+/** The value that the location switch shows and that applies to every channel. */
 export function isLocationShared({ locationIncluded }: Settings, { status }: LocationState): boolean {
   return locationIncluded && status !== 'refused';
 }

@@ -36,7 +36,7 @@ export type RecordFlags = Partial<
   Pick<IncidentRecord, 'transmittedAtSteadyMs' | 'isDelivered' | 'isDismissed'>
 >;
 
-/** Signs and persists revisions. If a write fails, the user is told and the record stays in memory. */
+/** Signs and persists revisions. If a write fails, an error toast is shown and the record stays in memory. */
 export interface IncidentRecords {
   /** Oldest first. */
   getRecords: () => IncidentRecord[];
@@ -62,7 +62,7 @@ export interface IncidentRecordsDependencies {
   steadyClock: SteadyClock;
 }
 
-/** A closing "Safe" spreads by itself. Any other revision enters the mesh only through a broadcast. */
+/** A closing "Safe" is relayed without a broadcast. Any other revision enters the mesh only through one. */
 export function convertToStoredPacket({ packet, createdAtSteadyMs }: IncidentRevision): StoredPacket {
   return { packet, createdAtSteadyMs, isOwn: true, isOffered: getSequence(packet) === CLOSING_SEQUENCE };
 }

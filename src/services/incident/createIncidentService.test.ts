@@ -178,7 +178,7 @@ describe('an incident without a transmission for 72 h', () => {
 });
 
 describe('"Safe"', () => {
-  it('closes the entry after a flat battery of 7 h', async () => {
+  it('closes the entry after a power-off of 7 h', async () => {
     const [sender, helper] = createPhoneChain(2);
     const id = await sendByMesh(sender, 'Lost');
     await relaunchAfterHours([sender, helper], 7);

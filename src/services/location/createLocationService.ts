@@ -24,7 +24,7 @@ export interface LocationService extends Compass {
   loadLastKnownFix: () => Promise<void>;
   /** For a screen: runs the GPS receiver without a pause while the app is on screen. */
   startTracking: () => Unsubscribe;
-  /** For a transmission: continues while the device is locked, and obeys `setPowerSavingEnabled`. */
+  /** For a transmission: continues while the device is locked, and is subject to `setPowerSavingEnabled`. */
   startBackgroundTracking: () => Unsubscribe;
   setPowerSavingEnabled: (isEnabled: boolean) => void;
   requestPermission: () => Promise<PermissionStatus>;

@@ -85,7 +85,7 @@ describe('while the device is locked', () => {
 });
 
 describe('background updates', () => {
-  it('start when the app returns to the screen', async () => {
+  it('start when the app returns to the foreground', async () => {
     const { device, spies } = await startTransmission({ appStatus: 'background' });
     expect(spies.enableBackgroundUpdates).not.toHaveBeenCalled();
 

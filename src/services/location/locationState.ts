@@ -17,7 +17,10 @@ export interface LocationState {
 
 export type LocationProblemType = UnavailableStatus | 'searching' | 'stale' | 'approximate';
 
-/** Returns why the fix is missing or unreliable, or null. An unavailable source outranks a cached fix. */
+/**
+ * Returns why the fix is missing or unreliable, or null. An unavailable source takes precedence over a cached
+ * fix.
+ */
 export function getLocationProblemType(
   { status, fix }: LocationState,
   nowSteadyMs: number,

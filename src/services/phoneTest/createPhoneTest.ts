@@ -41,7 +41,7 @@ export interface PhoneTestState {
   isScanning: boolean;
 }
 
-/** One opening of the test, with a test id of its own. It stores nothing. */
+/** One test session, with its own test id. It stores nothing. */
 export interface PhoneTest {
   store: StoreApi<PhoneTestState>;
   signal: TestSignal;
@@ -136,7 +136,7 @@ export function createPhoneTest(dependencies: Dependencies): PhoneTest {
     const peerSignal = decodeTestQrContent(content);
     if (!peerSignal) return qrScanner.handleScan(content);
     recordArrival('qr', peerSignal, clock.getMonotonicMs() - scanStartedAtMonotonicMs);
-    // This phone's code returns, for the other phone to scan.
+    // Shows this phone's code again, for the other phone to scan.
     stopScanning();
   }
 

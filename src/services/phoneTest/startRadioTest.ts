@@ -22,7 +22,7 @@ function isMeshRunning({ status }: MeshState): boolean {
   return status === 'searching' || status === 'connected';
 }
 
-/** Exchanges test frames with linked peers, past the relay, until the returned function is called. */
+/** Exchanges test frames with linked peers, bypassing the relay, until the returned function is called. */
 export function startRadioTest({ clock, mesh, peerChannel, signal, onArrival }: Dependencies): () => void {
   let startedAtMonotonicMs = clock.getMonotonicMs();
 

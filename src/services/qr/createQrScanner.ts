@@ -71,7 +71,7 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
   let cancelPartTimeout: CancelTimer | undefined;
 
   function receivePayload(message: IncomingMessage): InboxDecision {
-    // The relay outlasts a deleted entry, and its signed revision takes precedence over the code.
+    // The relay keeps the packet of a deleted entry, and its signed revision takes precedence over the code.
     const stored = inbox.getEntry(message.id) ? undefined : relay.getPacket(message.id);
     const restoration =
       stored && inbox.receiveMessage(convertToMessage(stored.packet, stored.createdAtSteadyMs, 'qr'));

@@ -55,7 +55,7 @@ it.each(TEST_IDS)('does not stop a beacon that starts during the %s test', async
   expect(device.getState().torchPattern.durationsMs).toHaveLength(18);
 });
 
-it.each(TEST_IDS)('sends no message to a neighbour during the %s test', async (id) => {
+it.each(TEST_IDS)('sends no message to a peer during the %s test', async (id) => {
   const [phone, neighbour] = createPhoneChain(2);
 
   await startTest(id, phone);

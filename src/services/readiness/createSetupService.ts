@@ -10,7 +10,7 @@ type SosPermission = (typeof SOS_PERMISSIONS)[number];
 
 export type SetupStep = SosPermission | 'resetExemption' | 'senderTag' | 'contact';
 
-/** Decides when Home offers the guided set-up, and which steps it has. */
+/** Determines when Home shows the guided set-up, and which steps it has. */
 export interface SetupService {
   /** `promptedPermission` is the first missing permission that the user has not dismissed. */
   store: StoreApi<{ promptedPermission: SosPermission | null }>;

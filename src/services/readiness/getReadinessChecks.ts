@@ -43,7 +43,7 @@ export function getCheckedPermissions(platform: PhonePlatform): PermissionName[]
   return platform === 'android' ? [...names, 'resetExemption'] : names;
 }
 
-/** A peer on the platform transport does not make up for Bluetooth being off. */
+/** The check fails while Bluetooth is off, even with a peer on the platform transport. */
 function isMeshReady({ status, bluetoothStatus }: ReadinessInputs['mesh']): boolean {
   const isBluetoothBlocked = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
   return (status === 'searching' || status === 'connected') && !isBluetoothBlocked;

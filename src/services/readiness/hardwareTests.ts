@@ -16,7 +16,7 @@ const SPEAKER_TIMEOUT_MS = 5 * SECOND_MS;
 const MICROPHONE_DURATION_MS = 5 * SECOND_MS;
 /** −52 dBFS: below speech at arm's length. */
 const MIN_AUDIBLE_LEVEL = 0.3;
-/** One fading note, which nobody takes for a distress signal and no acoustic receiver decodes. */
+/** One fading note, which does not resemble a distress signal and which no acoustic receiver decodes. */
 const CHIME_PARTIALS = [
   { frequencyHz: 660, amplitude: 1, decaySeconds: 0.35 },
   { frequencyHz: 1320, amplitude: 0.4, decaySeconds: 0.2 },

@@ -100,7 +100,7 @@ describe('on the helper, a reply', () => {
     expect(getReplies(sender).map(({ kind }) => kind)).toEqual(['coming', 'reported']);
   });
 
-  it('switches the mesh on', async () => {
+  it('enables the mesh', async () => {
     const { helper, sendReply } = await deliverIncident();
     helper.services.settings.updateSettings({ meshEnabled: false });
 

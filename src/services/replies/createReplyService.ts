@@ -15,8 +15,8 @@ import type { SteadyClock } from '../time/createSteadyClock';
 import type { ReplyLog } from './createReplyLog';
 
 /**
- * A receiver shows its own translation of `text`. A version 1 phone shows every reply as "I'm coming" and
- * drops `v: 2`, so the second kind has that version.
+ * A receiver shows its own translation of `text`. A version 1 phone shows every reply as the kind `coming`
+ * and drops `v: 2`, so the kind `reported` has that version.
  */
 const REPLY_FIELDS: Record<ReplyKind, Pick<Packet, 'v' | 'text' | 'replyKind'>> = {
   coming: { v: 1, text: "I'm coming" },
@@ -25,9 +25,9 @@ const REPLY_FIELDS: Record<ReplyKind, Pick<Packet, 'v' | 'text' | 'replyKind'>> 
 
 export interface ReplyEvent {
   reply: Reply;
-  /** The reply answers an incident of this user, open or closed. */
+  /** `replyTo` is an incident of this user, open or closed. */
   isToOwnMessage: boolean;
-  /** It answers the open incident, so the user still waits for help. */
+  /** `replyTo` is the user's open incident. */
   isToOpenIncident: boolean;
 }
 

@@ -154,7 +154,7 @@ export function createQrCarousel(dependencies: QrCarouselDependencies): QrCarous
     }
     const stored = selectForwardedPacket(relay, entry, steadyClock.getSteadyMs());
     const entryLocation = entry.kind === 'distress' ? entry.location : null;
-    // A signed packet with `hops` 0 would claim to come directly from its sender.
+    // `hops` 0 on a signed packet means that it comes directly from its sender.
     const packet = { ...stored.packet, ttl: MAX_TTL, hops: Math.min(entry.hops + 1, MAX_TTL) };
     publishCodes(
       { ...entry, text: packet.text, location: entryLocation, isForwarded: true },

@@ -14,7 +14,7 @@ interface Draft {
   details: IncidentDetails;
 }
 
-/** Hands a message to the chosen channel. A QR code is shown by its screen, through `QrCarousel`. */
+/** Passes a message to the chosen channel. A QR code is shown by its screen, through `QrCarousel`. */
 export interface Sender {
   /** The composer's input, kept in memory so that leaving the screen does not lose it. */
   draftStore: StoreApi<Draft>;

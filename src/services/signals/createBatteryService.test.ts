@@ -11,7 +11,7 @@ async function startMonitoring(batteryPercent) {
   return { ...app, stopMonitoring };
 }
 
-/** Holds each level for ten minutes. */
+/** Keeps each level for ten minutes. */
 async function simulateLevels(device, levels) {
   for (const batteryPercent of levels) {
     device.setState({ batteryPercent });

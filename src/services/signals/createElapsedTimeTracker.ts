@@ -10,7 +10,7 @@ interface Dependencies {
   clock: Clock;
   player: Pick<PlaybackLease, 'getPositionMs' | 'seekTo'>;
   loopDurationMs: number;
-  /** The period of the pattern. A loop holds a whole number of them. */
+  /** The period of the pattern. A loop contains a whole number of them. */
   periodMs: number;
   /** Whether time advances by the clock while nothing plays. Returning playback then seeks to that time. */
   hasClockFallback: boolean;

@@ -99,7 +99,7 @@ describe('getElapsedMs', () => {
     expect(sound.getElapsedMs()).toBe(800);
   });
 
-  it('stands still during a call', async () => {
+  it('is constant during a call', async () => {
     const { sound, device } = await startPlaying(MORSE);
     await jest.advanceTimersByTimeAsync(1000);
 

@@ -127,7 +127,7 @@ describe('pauseTorch', () => {
 });
 
 describe('stopping', () => {
-  it('ends off when the release overtakes a slow start', async () => {
+  it('leaves the torch off when the release precedes the end of a slow start', async () => {
     const app = startSignals();
     app.ports.torch.playPattern = addLatency(app.ports.torch.playPattern, 300);
     const { lease, device } = await startTorch(app);

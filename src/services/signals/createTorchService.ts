@@ -144,7 +144,7 @@ export function createTorchService({ permissions, ports, t, toasts }: Dependenci
     }
   }
 
-  /** Brings the hardware to the state that the current owner, or the lack of one, asks for. */
+  /** Applies the current owner's pattern to the hardware, or switches the torch off without one. */
   async function updateTorch(): Promise<void> {
     cancelRetry?.();
     const startingOwner = owner;

@@ -51,7 +51,7 @@ describe('volume', () => {
     expect(device.getState().volume).toBe(0.2);
   });
 
-  it('stays where the user turned it during a signal', async () => {
+  it('keeps the level that the user set during a signal', async () => {
     const { audio, device } = await startPlayback();
 
     device.setState({ volume: 0.4 });

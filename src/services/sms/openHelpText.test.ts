@@ -10,7 +10,7 @@ async function composeText(phone: TestPhone) {
   return getSystemEvents(phone, 'sms')[0];
 }
 
-it('states who, what, the coordinates, accuracy, time, map link and battery level', async () => {
+it('contains the sender, text, coordinates, accuracy, time, map link and battery level', async () => {
   const phone = createTestPhone({ batteryPercent: 14 });
   phone.services.settings.updateSettings({ senderTag: 'Trail2' });
   phone.services.sender.setDetails({ personCount: 2, conditions: ['cannotWalk'], floor: null });
@@ -52,7 +52,7 @@ it('states that the location is unknown, in characters of the GSM alphabet', asy
   expect(body).toMatch(/^SOS - need help\nPosition unknown\n[\w ,:]+\nBattery 80%$/);
 });
 
-it('includes the location while the switch for nearby phones is off', async () => {
+it('includes the location while the location switch is off', async () => {
   const phone = createTestPhone();
   phone.services.settings.updateSettings({ locationIncluded: false });
   await phone.services.location.requestPermission();

@@ -32,7 +32,7 @@ async function readBatteryPercent({ errorReporter, ports }: Dependencies): Promi
   }
 }
 
-/** The location switch does not apply: it governs what anyone nearby can read, and the user sends this text. */
+/** Ignores `isLocationIncluded`, which controls broadcasts: the user chooses the recipient of an SMS. */
 function createBody(dependencies: Dependencies, batteryPercent: number | null): string {
   const { incident, localization, location, ports, steadyClock, t } = dependencies;
   const nowSteadyMs = steadyClock.getSteadyMs();

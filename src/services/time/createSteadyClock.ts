@@ -56,7 +56,7 @@ export function createSteadyClock(dependencies: Dependencies): SteadyClock {
     });
   }
 
-  // A correction of the wall clock must be on record before the next reboot, or it would count as elapsed time.
+  // A correction of the wall clock must be persisted before the next reboot, or it would count as elapsed time.
   appLifecycle.subscribe(() => {
     try {
       writeCheckpoint();

@@ -5,7 +5,7 @@ import type { AudioClip } from '../../../src/ports/AudioOutput';
 import { test as baseTest } from './fixtures';
 
 /**
- * Returns a `test` whose Chromium has a fake microphone that loops `clip`. A phone hears it with
+ * Returns a `test` whose Chromium has a fake microphone that loops `clip`. A phone captures it with
  * `peripherals: { microphoneSource: 'computer' }`.
  */
 export function createTestWithMicrophoneInput(clip: AudioClip) {

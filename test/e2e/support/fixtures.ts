@@ -10,7 +10,7 @@ interface PhoneSetup extends Pick<LaunchOptions, 'billingAccount' | 'peripherals
   device?: DeviceChanges;
   /** True by default. */
   isNoticeAcknowledged?: boolean;
-  /** Stores the entitlement on the phone, and makes the store account own it. */
+  /** Stores the entitlement on the phone, and makes the billing account own it. */
   isPro?: boolean;
 }
 

@@ -9,7 +9,7 @@ import type { TestHardware } from '../../support/createTestHardware';
 /** The 72 h of an incident, less the hour for which a killed app may not have recorded its transmission. */
 const MIN_LIFETIME_MS = 71 * HOUR_MS;
 
-/** One person's need for help, from the first distress message until "Safe", expiry or loss of the key. */
+/** One incident as the walk caused it, from the first distress message until "Safe", expiry or loss of the key. */
 export interface Emergency {
   phoneId: string;
   id: string;
@@ -19,7 +19,7 @@ export interface Emergency {
   isClosed: boolean;
 }
 
-/** What really happened, on the true clock. It takes no time or age from the app. */
+/** Records the walk's events on the true clock. It takes no time or age from the app. */
 export function createGroundTruth() {
   const emergenciesByIdPrefix = new Map<string, Emergency>();
   const emergenciesByText = new Map<string, Emergency>();
@@ -102,7 +102,7 @@ export function createGroundTruth() {
     findEmergency: ({ id, text }: { id: string; text: string }) =>
       emergenciesByIdPrefix.get(getIdPrefix(id)) ?? emergenciesByText.get(text),
     getSignedAtUnixMs: (id: string, sequence: number) => signedAtUnixMs.get(`${id} ${sequence}`),
-    /** Returns undefined if the phone is still there. */
+    /** Returns undefined if the phone is still at that latitude. */
     getDepartedAtUnixMs: (phoneId: string, lat: number) => departedAtUnixMs.get(getLocationKey(phoneId, lat)),
     isSafeDelivered: (phoneId: string, id: string) => safeIdsByPhoneId.get(phoneId)!.has(id),
   };

@@ -24,7 +24,7 @@ function scanCodes({ phone, services, otherPhone, pickBoolean }: WalkStep) {
     otherPhone.screenCleanups.push(qrCarousel.showIncident(kind));
   }
   const contents = qrCarousel.store.getState().codes.map(({ content }) => content);
-  // A short scan catches only the unsigned payload.
+  // A short scan reads only the unsigned payload.
   const isShortScan = pickBoolean(0.3);
   services.qrScanner.resetState();
   for (const content of contents) {

@@ -1,7 +1,7 @@
 import type { SavedQrCode } from '../../../core/qr/maker';
 import { useServices } from '../../shared/useServices';
 
-/** Returns a function that deletes a saved code, offers Undo, and returns whether it succeeded. */
+/** Returns a function that deletes a saved code, shows an undo toast, and returns whether it succeeded. */
 export function useDeleteCode(): (code: SavedQrCode) => boolean {
   const { savedQrCodes, t, toasts } = useServices();
   return (code) => {

@@ -19,7 +19,7 @@ function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): Rea
   const { alerts, inbox } = useServices();
   const hasAlert = useStore(alerts.store, ({ alert }) => isAlertOnlyFor(alert, entryId));
   const entry = useStore(inbox.store, () => inbox.getEntry(entryId));
-  // The alert of a new entry says the same.
+  // The alert of a new entry already shows this result.
   if (!entry || (isNew && hasAlert)) return null;
   return (
     <CardRow

@@ -7,7 +7,7 @@ import { encodePacketCode } from '../../../core/qr/packetCode';
 
 const PAYLOAD = 'SOS1|a1|Trail2|1718000000|Injured @46.56037,7.83851';
 
-/** The phone is on the free tier, and cannot reach the store. */
+/** The phone is on the free tier, and cannot reach the billing service. */
 function createScanningPhone(permission: 'granted' | 'refused' | 'undetermined' = 'granted') {
   const phone = createPhone({ isAirplaneModeOn: true });
   setFakePermission(phone.device, 'camera', permission);
@@ -78,14 +78,14 @@ describe('a running beacon', () => {
     return renderScanTab(phone);
   }
 
-  it('keeps the torch until the user agrees', async () => {
+  it('keeps the torch until the user confirms', async () => {
     const { device } = await renderWithBeacon();
 
     expect(device.getState().isCameraOpen).toBe(false);
     expect(device.getState().torchPattern).not.toBeNull();
   });
 
-  it('gives up the torch when the user agrees', async () => {
+  it('releases the torch when the user confirms', async () => {
     const { device } = await renderWithBeacon();
 
     await pressControl('Pause light and scan');
@@ -93,7 +93,7 @@ describe('a running beacon', () => {
     expect(device.getState()).toMatchObject({ isCameraOpen: true, torchPattern: null });
   });
 
-  it('gets the torch back in the background', async () => {
+  it('reacquires the torch in the background', async () => {
     const { device } = await renderWithBeacon();
     await pressControl('Pause light and scan');
 
@@ -102,7 +102,7 @@ describe('a running beacon', () => {
     expect(device.getState().torchPattern).not.toBeNull();
   });
 
-  it('gets the torch back when the user leaves the tab', async () => {
+  it('reacquires the torch when the user leaves the tab', async () => {
     const { device } = await renderWithBeacon();
     await pressControl('Pause light and scan');
 
@@ -140,7 +140,7 @@ describe('a scan', () => {
     expect(services.inbox.store.getState().entries).toEqual([]);
   });
 
-  it('of a known message says that it is in the inbox', async () => {
+  it('of a known message shows that it is in the inbox', async () => {
     const phone = createScanningPhone();
     phone.services.inbox.receiveMessage(createIncomingMessage({ id: 'a1', sequence: 1 }));
     const { scanCode } = await renderScanTab(phone);
@@ -169,7 +169,7 @@ describe('a scan', () => {
     expect(screen.getByText('46.56037 N 7.83851 E')).toBeOnTheScreen();
   });
 
-  it('is forgotten when the user leaves the tab', async () => {
+  it('is cleared when the user leaves the tab', async () => {
     const { scanCode, services } = await renderScanTab();
     await scanCode('SOS1P|a1|2/3|chunk');
 

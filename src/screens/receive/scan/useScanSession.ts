@@ -13,7 +13,7 @@ const RESULT_FEEDBACK = {
   'plain-text': { effect: 'selection', textKey: 'qr.scan.plainText' },
 } as const satisfies Record<ScanResult['outcome'], { effect: HapticEffect; textKey: string }>;
 
-/** Vibrates and speaks for each part and result. */
+/** Plays a haptic and makes a screen-reader announcement for each part and result. */
 function signalChange(
   services: ScreenServices,
   { progress, result }: QrScannerState,
