@@ -108,6 +108,8 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
     runCommand,
   } satisfies SimulatedPhone;
 
+  // A constant element: rendering `ExpoRoot` again would remount every screen when the language changes.
+  const app = <AppRoot services={services} />;
   return function Phone() {
     const language = useStore(services.localization.store, (state) => state.language);
     // react-native-web resolves start and end styles from the `dir` prop, which phones lack.
@@ -115,7 +117,7 @@ export async function launchPhone(phoneId: PhoneId): Promise<ComponentType> {
     return (
       <>
         <View {...browserProps} style={StyleSheet.absoluteFill}>
-          <AppRoot services={services} />
+          {app}
         </View>
         <SystemBars device={device} />
       </>
