@@ -1,4 +1,8 @@
-import { getLastHeardAtSteadyMs, getWaitingSinceSteadyMs, isInDirectRange } from '../core/inbox/entryStatus';
+import {
+  getLastContactAtSteadyMs,
+  getWaitingSinceSteadyMs,
+  isInDirectRange,
+} from '../core/inbox/entryStatus';
 import type { InboxEntry } from '../core/message/message';
 import type { AgeClock } from '../core/steadyTime';
 import { MINUTE_MS } from '../core/time';
@@ -37,8 +41,8 @@ export function describeEntryAge(t: Translate, clock: AgeClock, entry: InboxEntr
 
 /** Returns "In direct range now" or "Last heard 4 min ago", or null if the format lacks that time. */
 export function describeContact(t: Translate, clock: AgeClock, entry: InboxEntry): string | null {
-  const heardAtSteadyMs = getLastHeardAtSteadyMs(entry);
-  if (heardAtSteadyMs === null) return null;
+  const lastContactAtSteadyMs = getLastContactAtSteadyMs(entry);
+  if (lastContactAtSteadyMs === null) return null;
   if (isInDirectRange(entry, clock)) return t('inbox.inDirectRange');
-  return t('inbox.lastHeard', { age: describeAge(t, clock, heardAtSteadyMs) });
+  return t('inbox.lastHeard', { age: describeAge(t, clock, lastContactAtSteadyMs) });
 }

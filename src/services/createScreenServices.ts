@@ -10,7 +10,7 @@ import { createHardwareTester, type HardwareTester } from './readiness/createHar
 import { type VolumeReading, watchVolume } from './readiness/watchVolume';
 import { shareReport } from './report/shareReport';
 import type { Services } from './Services';
-import { openHelpText } from './sms/openHelpText';
+import { openDistressSms } from './sms/openDistressSms';
 import { createFeedbackService, type FeedbackService } from './system/createFeedbackService';
 import { createSystemAppService, type SystemAppService } from './system/createSystemAppService';
 
@@ -31,7 +31,7 @@ export interface ScreenServices extends Omit<Services, 'database' | 'peerChannel
   createPhoneTest: () => PhoneTest;
   eraseAllData: () => EraseOutcome;
   isStoragePersistent: () => boolean;
-  openHelpText: () => Promise<void>;
+  openDistressSms: () => Promise<void>;
   shareReport: (entries: ShareParameters[1], format: ShareParameters[2]) => ReturnType<typeof shareReport>;
   watchVolume: (onChange: (reading: VolumeReading) => void) => CancelTimer;
 }
@@ -53,7 +53,7 @@ export function createScreenServices(services: Services): ScreenServices {
     createPhoneTest: () => createPhoneTest(services),
     eraseAllData: () => eraseAllData(services),
     isStoragePersistent: storage.isPersistent,
-    openHelpText: () => openHelpText(services),
+    openDistressSms: () => openDistressSms(services),
     shareReport: (entries, format) => shareReport(services, entries, format),
     watchVolume: (onChange) => watchVolume({ clock, errorReporter, systemVolume }, onChange),
   };

@@ -8,7 +8,7 @@ const MARKER = 'PRIVATE';
 
 /** Returns a phone with `MARKER` in each kind of user text, a peer, and several running signals. */
 async function createUsedPhone() {
-  const [phone, neighbour] = createPhoneChain(2);
+  const [phone, peer] = createPhoneChain(2);
   const { services } = phone;
   await services.billing.purchasePro();
   await services.location.requestPermission();
@@ -23,7 +23,7 @@ async function createUsedPhone() {
   services.beacon.startBeacon();
   services.sender.sendMessage('acoustic', `${MARKER} SOUND`);
   services.marquee.startMarquee({ text: MARKER, speed: 3 });
-  neighbour.services.sender.sendMessage('mesh', `${MARKER} neighbour`);
+  peer.services.sender.sendMessage('mesh', `${MARKER} peer`);
   await jest.advanceTimersByTimeAsync(1000);
   const [entry] = services.database.getRows('SELECT id FROM InboxMessage');
   services.replies.sendReply(entry.id, 'coming');

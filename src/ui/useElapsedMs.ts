@@ -7,7 +7,7 @@ import { type FrameInfo, type SharedValue, useFrameCallback, useSharedValue } fr
  */
 export function useElapsedMs(getElapsedMs: (() => number) | null): SharedValue<number> {
   const elapsedMs = useSharedValue(0);
-  const anchor = useSharedValue<{ elapsedMs: number; timestampMs: number | null } | null>(null);
+  const anchor = useSharedValue<{ elapsedMs: number; frameTimestampMs: number | null } | null>(null);
 
   // Each value derives from the anchor rather than from the previous frame, so it cannot drift.
   const updateElapsedMs = useCallback(
@@ -15,8 +15,9 @@ export function useElapsedMs(getElapsedMs: (() => number) | null): SharedValue<n
       'worklet';
       const start = anchor.get();
       if (start === null) return;
-      if (start.timestampMs === null) anchor.set({ elapsedMs: start.elapsedMs, timestampMs: timestamp });
-      elapsedMs.set(start.elapsedMs + timestamp - (start.timestampMs ?? timestamp));
+      if (start.frameTimestampMs === null)
+        anchor.set({ elapsedMs: start.elapsedMs, frameTimestampMs: timestamp });
+      elapsedMs.set(start.elapsedMs + timestamp - (start.frameTimestampMs ?? timestamp));
     },
     [anchor, elapsedMs],
   );
@@ -24,7 +25,7 @@ export function useElapsedMs(getElapsedMs: (() => number) | null): SharedValue<n
 
   useEffect(() => {
     if (!getElapsedMs) return undefined;
-    anchor.set({ elapsedMs: getElapsedMs(), timestampMs: null });
+    anchor.set({ elapsedMs: getElapsedMs(), frameTimestampMs: null });
     frameCallback.setActive(true);
     return () => {
       frameCallback.setActive(false);

@@ -27,7 +27,7 @@ function recordFrames(durationMs) {
   act(() => {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {
       jest.advanceTimersByTime(SAMPLE_INTERVAL_MS);
-      frames.push({ timeMs: performance.now(), isOn: getAnimatedStyle(surface).opacity === 1 });
+      frames.push({ timeMonotonicMs: performance.now(), isOn: getAnimatedStyle(surface).opacity === 1 });
     }
   });
   return frames;
@@ -63,14 +63,14 @@ it('does not render for a flash', async () => {
 });
 
 it('does not drift in an hour', async () => {
-  const startedAtMs = await startMorse();
-  const [firstStartMs] = getEdgeTimesMs(recordFrames(MORSE_PERIOD_MS + 100));
+  const startedAtMonotonicMs = await startMorse();
+  const [firstStartMonotonicMs] = getEdgeTimesMs(recordFrames(MORSE_PERIOD_MS + 100));
 
-  advanceWithSlowFrames(startedAtMs + 530 * MORSE_PERIOD_MS - performance.now());
-  const [laterStartMs] = getEdgeTimesMs(recordFrames(MORSE_PERIOD_MS + 100));
+  advanceWithSlowFrames(startedAtMonotonicMs + 530 * MORSE_PERIOD_MS - performance.now());
+  const [laterStartMonotonicMs] = getEdgeTimesMs(recordFrames(MORSE_PERIOD_MS + 100));
 
-  expect(laterStartMs - firstStartMs).toBeGreaterThan(HOUR_MS);
-  expect(Math.abs(laterStartMs - firstStartMs - 530 * MORSE_PERIOD_MS)).toBeLessThanOrEqual(
+  expect(laterStartMonotonicMs - firstStartMonotonicMs).toBeGreaterThan(HOUR_MS);
+  expect(Math.abs(laterStartMonotonicMs - firstStartMonotonicMs - 530 * MORSE_PERIOD_MS)).toBeLessThanOrEqual(
     MORSE_TOLERANCE_MS,
   );
 });

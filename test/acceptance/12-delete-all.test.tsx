@@ -40,7 +40,7 @@ it('empties the inbox', async () => {
   expect(screen.getByText('No messages received')).toBeOnTheScreen();
 });
 
-it('locks pro until it is restored from the store', async () => {
+it('locks pro until the purchase is restored', async () => {
   const phone = createPhoneWithThreeMessages();
   await phone.services.billing.purchasePro();
   await deleteAllData(phone);
@@ -53,22 +53,22 @@ it('locks pro until it is restored from the store', async () => {
   expect(phone.services.billing.store.getState().isPro).toBe(true);
 });
 
-describe('with a neighbour that is still broadcasting', () => {
+describe('with a peer that is still broadcasting', () => {
   async function deleteDuringBroadcast() {
-    const [phone, neighbour] = createPhones(2);
-    neighbour.services.sender.sendMessage('mesh', 'Injured');
+    const [phone, peer] = createPhones(2);
+    peer.services.sender.sendMessage('mesh', 'Injured');
     await jest.advanceTimersByTimeAsync(1000);
     expect(phone.services.inbox.store.getState().unreadCount).toBe(1);
     await deleteAllData(phone);
-    return { phone, neighbour };
+    return { phone, peer };
   }
 
   it('stays off the mesh while the notice is shown', async () => {
-    const { neighbour } = await deleteDuringBroadcast();
+    const { peer } = await deleteDuringBroadcast();
 
     await advanceTime(30_000);
 
-    expect(neighbour.services.mesh.store.getState().peerCount).toBe(0);
+    expect(peer.services.mesh.store.getState().peerCount).toBe(0);
   });
 
   it('keeps the inbox empty after the mesh has reconnected', async () => {
@@ -82,12 +82,12 @@ describe('with a neighbour that is still broadcasting', () => {
     expect(screen.getByText('No messages received')).toBeOnTheScreen();
   });
 
-  it('still receives a new call for help', async () => {
-    const { phone, neighbour } = await deleteDuringBroadcast();
+  it('still receives a new distress message', async () => {
+    const { phone, peer } = await deleteDuringBroadcast();
     await pressControl('I understand');
 
-    neighbour.services.incident.closeIncident();
-    neighbour.services.sender.sendMessage('mesh', 'Lost');
+    peer.services.incident.closeIncident();
+    peer.services.sender.sendMessage('mesh', 'Lost');
     await advanceTime(2000);
 
     expect(phone.services.inbox.store.getState().unreadCount).toBe(1);

@@ -30,10 +30,10 @@ test('C, set to Japanese, shows the SOS in Japanese', async ({ openThreePhones }
 });
 
 test('C shows the distance and direction to A', async ({ openThreePhones }) => {
-  const locateAt = (lat: number) => ({
+  const createLocatedSetup = (lat: number) => ({
     device: { ...LOCATED.device, location: { lat, lon: 7.8, accuracyMeters: 8, altitudeMeters: null } },
   });
-  const { A, C } = await openThreePhones({ A: locateAt(46.503), C: locateAt(46.5) });
+  const { A, C } = await openThreePhones({ A: createLocatedSetup(46.503), C: createLocatedSetup(46.5) });
   await startBeacon(A);
 
   await openIncomingSos(C);

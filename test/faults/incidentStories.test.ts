@@ -35,7 +35,7 @@ async function forwardByMesh(phone: TestPhone) {
 }
 
 describe('an incident that was received by sound and forwarded', () => {
-  async function hearAndForward() {
+  async function receiveSoundAndForward() {
     const phones = createIsolatedSender();
     await sendBySound(phones.sender, phones.helper, 'Lost');
     await forwardByMesh(phones.helper);
@@ -43,7 +43,7 @@ describe('an incident that was received by sound and forwarded', () => {
   }
 
   it('stays one entry on the third phone when a revision is scanned', async () => {
-    const { sender, helper, third } = await hearAndForward();
+    const { sender, helper, third } = await receiveSoundAndForward();
 
     showByQr(sender, 'Injured');
     scanContents(helper, getCodeContents(sender));
@@ -53,7 +53,7 @@ describe('an incident that was received by sound and forwarded', () => {
   });
 
   it('is closed on the third phone by "Safe" by sound', async () => {
-    const { sender, helper, third } = await hearAndForward();
+    const { sender, helper, third } = await receiveSoundAndForward();
 
     await sendBySound(sender, helper, 'Safe');
     await advanceSeconds(3);
@@ -62,7 +62,7 @@ describe('an incident that was received by sound and forwarded', () => {
   });
 
   it('is closed on both phones by "Safe" by mesh 7 h later', async () => {
-    const { sender, helper, third } = await hearAndForward();
+    const { sender, helper, third } = await receiveSoundAndForward();
     await relaunchAfterHours([sender, helper, third], 7);
 
     setInRange(sender, helper, true);
@@ -83,7 +83,7 @@ describe('an incident that was received by sound and forwarded', () => {
   });
 
   it('makes no entry on its sender', async () => {
-    const { sender, helper } = await hearAndForward();
+    const { sender, helper } = await receiveSoundAndForward();
 
     setInRange(sender, helper, true);
     await advanceSeconds(15);
@@ -121,30 +121,30 @@ it('gives a new helper the real age of a location that was lost before a power-o
 });
 
 describe('after 31 days without a launch', () => {
-  async function returnAfterMonth() {
-    const [sender, relay, stranger] = createPhoneChain(3);
-    setInRange(relay, stranger, false);
+  async function relaunchAfterMonth() {
+    const [sender, relay, newPeer] = createPhoneChain(3);
+    setInRange(relay, newPeer, false);
     const id = await sendByMesh(sender, 'Lost');
     sender.device.setState({ location: null });
-    await relaunchAfterHours([sender, relay, stranger], 31 * 24);
-    setInRange(relay, stranger, true);
+    await relaunchAfterHours([sender, relay, newPeer], 31 * 24);
+    setInRange(relay, newPeer, true);
     await advanceSeconds(15);
-    return { id, sender, stranger };
+    return { id, sender, newPeer };
   }
 
   it('the relay causes no alert on a new peer', async () => {
-    const { stranger } = await returnAfterMonth();
+    const { newPeer } = await relaunchAfterMonth();
 
-    expect(getInboxEntries(stranger)).toEqual([]);
+    expect(getInboxEntries(newPeer)).toEqual([]);
   });
 
   it('the beacon opens an incident without the earlier id, text and location', async () => {
-    const { id, sender, stranger } = await returnAfterMonth();
+    const { id, sender, newPeer } = await relaunchAfterMonth();
 
     sender.services.beacon.startBeacon();
     await advanceSeconds(3);
 
-    expect(getInboxEntries(stranger)).toMatchObject([
+    expect(getInboxEntries(newPeer)).toMatchObject([
       { id: expect.not.stringMatching(id), text: 'SOS – need help', location: null },
     ]);
   });

@@ -27,11 +27,11 @@ function readSchema(database: Database) {
 /** Launches the app on the dump, a minute after it was taken, linked to a peer with an empty database. */
 async function launchOnDump() {
   jest.setSystemTime(new Date('2027-01-10T18:47:00Z'));
-  const [phone, neighbour] = createPhoneChain(2, { volume: 1 });
+  const [phone, peer] = createPhoneChain(2, { volume: 1 });
   phone.hardware.databaseFile = openDump();
   phone.restartApp();
   await advanceSeconds(2);
-  return { ...phone, neighbour };
+  return { ...phone, peer };
 }
 
 describe('the dump', () => {
@@ -150,12 +150,12 @@ describe('a launch on the dump', () => {
   });
 
   it('continues the incident when the beacon is resumed', async () => {
-    const { neighbour, services } = await launchOnDump();
+    const { peer, services } = await launchOnDump();
 
     services.beacon.resumeBeacon();
     await advanceSeconds(2);
 
-    expect(getInboxEntries(neighbour).filter(({ senderTag }) => senderTag === 'Trail2')).toMatchObject([
+    expect(getInboxEntries(peer).filter(({ senderTag }) => senderTag === 'Trail2')).toMatchObject([
       { id: OWN_MESSAGE_ID, kind: 'distress', startedAtSteadyMs: expect.closeTo(1799606763200, -4) },
     ]);
   });
@@ -167,22 +167,22 @@ describe('a launch on the dump', () => {
   });
 
   it('relays the stored packet with its age', async () => {
-    const { neighbour } = await launchOnDump();
+    const { peer } = await launchOnDump();
 
-    expect(getInboxEntries(neighbour)).toMatchObject([
+    expect(getInboxEntries(peer)).toMatchObject([
       { id: RECEIVED_MESSAGE_ID, hops: 1, sentAtSteadyMs: expect.closeTo(1799606760220, -4) },
     ]);
   });
 
   it('signs "Safe" with the stored key', async () => {
-    const { neighbour, services } = await launchOnDump();
+    const { peer, services } = await launchOnDump();
     services.sender.sendMessage('mesh', 'SOS – need help');
     await advanceSeconds(1);
 
     services.sender.sendMessage('mesh', 'Safe');
     await advanceSeconds(1);
 
-    expect(neighbour.services.inbox.getEntry(OWN_MESSAGE_ID)).toMatchObject({
+    expect(peer.services.inbox.getEntry(OWN_MESSAGE_ID)).toMatchObject({
       text: 'SOS – need help',
       kind: 'safe',
     });

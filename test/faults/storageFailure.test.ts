@@ -51,12 +51,12 @@ async function launchAfter(
   applyFault: (phone: TestPhone) => void,
   restartApp = (phone) => phone.restartApp(),
 ) {
-  const [phone, neighbour] = createPhoneChain(2);
+  const [phone, peer] = createPhoneChain(2);
   applyFault(phone);
   restartApp(phone);
   phone.services.settings.acknowledgeNotice();
   await advanceSeconds(1);
-  return { ...phone, neighbour };
+  return { ...phone, peer };
 }
 
 const getToast = ({ services }: TestPhone) => services.toasts.store.getState().toast;
@@ -103,15 +103,15 @@ describe.each<[string, (phone: TestPhone) => void]>([
   });
 
   it('runs every output of the beacon', async () => {
-    const { device, neighbour, services } = await launchAfter(applyFault);
+    const { device, peer, services } = await launchAfter(applyFault);
 
     services.beacon.startBeacon();
     await advanceSeconds(1);
 
-    expect({ ...device.getState(), neighbourEntries: getInboxEntries(neighbour) }).toMatchObject({
+    expect({ ...device.getState(), peerEntries: getInboxEntries(peer) }).toMatchObject({
       torchPattern: { durationsMs: MORSE_SOS_PATTERN },
       playbackTitle: 'Rescue whistle',
-      neighbourEntries: [{ text: 'SOS – need help' }],
+      peerEntries: [{ text: 'SOS – need help' }],
     });
   });
 });
@@ -159,11 +159,11 @@ describe('an unreadable file', () => {
 });
 
 describe('a full disk', () => {
-  async function receiveCallForHelp() {
+  async function receiveDistressMessage() {
     const phone = await launchAfter(fillDisk);
-    await phone.neighbour.services.location.requestPermission();
+    await phone.peer.services.location.requestPermission();
     await advanceSeconds(1);
-    phone.neighbour.services.sender.sendMessage('mesh', 'Injured');
+    phone.peer.services.sender.sendMessage('mesh', 'Injured');
     await advanceSeconds(21);
     return phone;
   }
@@ -173,14 +173,14 @@ describe('a full disk', () => {
   });
 
   it('does not hide a distress message', async () => {
-    expect(getInboxEntries(await receiveCallForHelp())[0]).toMatchObject({
+    expect(getInboxEntries(await receiveDistressMessage())[0]).toMatchObject({
       text: 'Injured',
       location: { lat: 46.55832, lon: 7.83521 },
     });
   });
 
   it('vibrates once for a distress message, however often it repeats', async () => {
-    expect(getSystemEvents(await receiveCallForHelp(), 'haptic')).toHaveLength(1);
+    expect(getSystemEvents(await receiveDistressMessage(), 'haptic')).toHaveLength(1);
   });
 });
 
@@ -205,7 +205,7 @@ describe('damage that occurs after the integrity check', () => {
   ])('to %s does not block the reception of a distress message', async (name) => {
     const phone = await launchWithDamage(name);
 
-    phone.neighbour.services.sender.sendMessage('mesh', 'Trapped');
+    phone.peer.services.sender.sendMessage('mesh', 'Trapped');
     await advanceSeconds(11);
 
     expect(getInboxEntries(phone)[0].text).toBe('Trapped');
@@ -213,7 +213,7 @@ describe('damage that occurs after the integrity check', () => {
 
   it('keeps a distress message that arrived earlier', async () => {
     const phone = await launchWithDamage('ReplyTarget');
-    phone.neighbour.services.sender.sendMessage('mesh', 'Trapped');
+    phone.peer.services.sender.sendMessage('mesh', 'Trapped');
     await advanceSeconds(1);
 
     phone.services.replies.loadReplies('message-1');

@@ -7,7 +7,7 @@ function selectOption(phone: Phone, name: string) {
   return phone.getByRole('radio', { name, exact: true }).click();
 }
 
-function holdToStop(phone: Phone) {
+function stopByLongPress(phone: Phone) {
   return phone.getByRole('button', { name: 'Hold to stop' }).click(LONG_PRESS);
 }
 
@@ -23,7 +23,7 @@ describeScreen('light-running-notes', { route: '/light?mode=morse' }, async (pho
   await captureState('light-running-flash-only');
 
   await phone.setDevice({ batteryPercent: 8, permissions: { camera: 'refused' } });
-  await holdToStop(phone);
+  await stopByLongPress(phone);
   await selectOption(phone, 'Strobe');
   await phone.setDevice({ appStatus: 'background' });
   await phone.setDevice({ appStatus: 'active' });

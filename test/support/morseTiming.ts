@@ -6,7 +6,7 @@ export const MORSE_PERIOD_MS = 6800;
 export const MORSE_TOLERANCE_MS = 20;
 
 export interface RecordedFrame {
-  timeMs: number;
+  timeMonotonicMs: number;
   isOn: boolean;
 }
 
@@ -14,9 +14,9 @@ export interface RecordedFrame {
 export function getEdgeTimesMs(frames: readonly RecordedFrame[]): number[] {
   const edgeTimesMs = frames
     .filter((frame, index) => index > 0 && frame.isOn !== frames[index - 1]?.isOn)
-    .map(({ timeMs }) => timeMs);
+    .map(({ timeMonotonicMs }) => timeMonotonicMs);
   const startIndex = edgeTimesMs.findIndex(
-    (timeMs, index) => timeMs - (edgeTimesMs[index - 1] ?? timeMs) > 1000,
+    (timeMonotonicMs, index) => timeMonotonicMs - (edgeTimesMs[index - 1] ?? timeMonotonicMs) > 1000,
   );
   return startIndex < 0 ? [] : edgeTimesMs.slice(startIndex);
 }

@@ -27,7 +27,7 @@ export function getWaitingSinceSteadyMs(entry: InboxEntry): number {
 }
 
 /** Returns the sender's last known transmission. An unsigned message may be a forwarded copy, so it gives null. */
-export function getLastHeardAtSteadyMs({
+export function getLastContactAtSteadyMs({
   sequence,
   sentAtSteadyMs,
   directContact,

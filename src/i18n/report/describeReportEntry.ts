@@ -1,5 +1,5 @@
 import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
-import { getEntryReference, getLastHeardAtSteadyMs } from '../../core/inbox/entryStatus';
+import { getEntryReference, getLastContactAtSteadyMs } from '../../core/inbox/entryStatus';
 import type { InboxEntry, MessageLocation } from '../../core/message/message';
 import { sanitizeText } from '../../core/message/text';
 import { MINUTE_MS } from '../../core/time';
@@ -51,13 +51,13 @@ function getLocationLines(context: ReportContext, { location, directContact }: I
 function getTimeLines(context: ReportContext, entry: InboxEntry): string[] {
   const { t } = context;
   const { startedAtSteadyMs, receivedAtSteadyMs } = entry;
-  const heardAtSteadyMs = getLastHeardAtSteadyMs(entry);
+  const lastContactAtSteadyMs = getLastContactAtSteadyMs(entry);
   const firstLine =
     startedAtSteadyMs === null
       ? `${t('report.received')}: ${formatReportTime(context, receivedAtSteadyMs)}`
       : `${t('inbox.rows.started')}: ${formatReportTime(context, startedAtSteadyMs)}`;
-  if (heardAtSteadyMs === null) return [firstLine];
-  return [firstLine, `${t('inbox.rows.lastHeard')}: ${formatReportTime(context, heardAtSteadyMs)}`];
+  if (lastContactAtSteadyMs === null) return [firstLine];
+  return [firstLine, `${t('inbox.rows.lastHeard')}: ${formatReportTime(context, lastContactAtSteadyMs)}`];
 }
 
 /** Returns the reference and the quoted text. */

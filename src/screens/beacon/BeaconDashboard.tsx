@@ -16,17 +16,23 @@ import { LocationCard } from '../shared/LocationCard';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { MeshLimitNote } from '../shared/MeshLimitNote';
 import { MessageCard } from '../shared/MessageCard';
-import { TextForHelpButton } from '../shared/TextForHelpButton';
+import { DistressSmsButton } from '../shared/DistressSmsButton';
 import { useOpenRevision } from '../shared/useOpenRevision';
 import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
-import { LatestReply, ReachSummary } from './BeaconStatus';
+import { LatestReply, DeliverySummary } from './BeaconStatus';
 import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
 import { ProblemCard } from './ProblemCard';
 import { useBeaconProblems } from './useBeaconProblems';
 
 /** The buttons that open `/beacon-signal` and that skip a gap of the power-saving rhythms. */
-function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffered: boolean }): ReactNode {
+function SignalActions({
+  plan,
+  hasFlashProblemCard,
+}: {
+  plan: BeaconPlan;
+  hasFlashProblemCard: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { beacon } = useServices();
   const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
@@ -37,7 +43,7 @@ function SignalActions({ plan, isFlashOffered }: { plan: BeaconPlan; isFlashOffe
       onPress={() => router.navigate('/beacon-signal')}
     />
   );
-  if (!plan.isPowerSavingEnabled) return isScreenLight && !isFlashOffered && screenButton;
+  if (!plan.isPowerSavingEnabled) return isScreenLight && !hasFlashProblemCard && screenButton;
   if (!plan.isLightEnabled && !plan.isWhistleEnabled) return screenButton;
   return (
     <Pair>
@@ -58,18 +64,18 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
 
   return (
     <>
-      <ReachSummary plan={plan} />
+      <DeliverySummary plan={plan} />
       <LatestReply replies={replies} hasCallAdvice={!isCompact || problems.length === 0} />
       <ProblemCard
         key={problems.map(({ id }) => id).join()}
         problems={problems}
         isBrief={isCompact && replies.length > 0}
       />
-      <SignalActions plan={plan} isFlashOffered={problems[0]?.id === 'screen-light'} />
+      <SignalActions plan={plan} hasFlashProblemCard={problems[0]?.id === 'screen-light'} />
       {revision && <MessageCard {...revision} />}
       <Pair>
         <AddDetailsButton />
-        <TextForHelpButton />
+        <DistressSmsButton />
       </Pair>
       <Column>
         <LightRow plan={plan} />

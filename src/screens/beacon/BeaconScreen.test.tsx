@@ -224,10 +224,10 @@ describe('power saving', () => {
     [20, true],
     [21, false],
     [null, false],
-  ])('at %s percent shows its button: %s', async (batteryPercent, isOffered) => {
+  ])('at %s percent shows its button: %s', async (batteryPercent, isButtonShown) => {
     await startBeacon({ batteryPercent });
 
-    expect(screen.queryByText('Save battery now') !== null).toBe(isOffered);
+    expect(screen.queryByText('Save battery now') !== null).toBe(isButtonShown);
   });
 
   it('dims the screen', async () => {

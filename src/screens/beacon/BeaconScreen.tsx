@@ -12,11 +12,11 @@ import { LongPressButton } from '../../ui/LongPressButton';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
 import { ElapsedTime } from '../shared/ElapsedTime';
-import { SafeOfferSheet } from '../shared/SafeOfferSheet';
+import { SafePromptSheet } from '../shared/SafePromptSheet';
 import { useOpenRevision } from '../shared/useOpenRevision';
 import { useServices } from '../shared/useServices';
 import { BeaconDashboard } from './BeaconDashboard';
-import { useSignalScreenWhen } from './useSignalScreenWhen';
+import { useSignalScreenNavigation } from './useSignalScreenNavigation';
 
 function returnHome(): void {
   router.dismissTo('/');
@@ -28,13 +28,13 @@ export function BeaconScreen(): ReactNode {
   const plan = useStore(beacon.store, (state) => state.plan);
   const isScreenLight = useStore(beacon.store, (state) => state.lightStatus === 'screen');
   const revision = useOpenRevision();
-  const [isSafeOffered, setIsSafeOffered] = useState(false);
-  useSignalScreenWhen(isScreenLight);
-  useSignalScreenWhen(plan?.isPowerSavingEnabled ?? false);
+  const [isSafeSheetOpen, setIsSafeSheetOpen] = useState(false);
+  useSignalScreenNavigation(isScreenLight);
+  useSignalScreenNavigation(plan?.isPowerSavingEnabled ?? false);
 
   function stopBeacon(): void {
     beacon.stopBeacon();
-    if (incident.store.getState().hasUnclosedIncident) setIsSafeOffered(true);
+    if (incident.store.getState().hasUnclosedIncident) setIsSafeSheetOpen(true);
     else returnHome();
   }
 
@@ -45,7 +45,9 @@ export function BeaconScreen(): ReactNode {
         actions={<Button label={t('common.backToHome')} onPress={returnHome} />}
       >
         <EmptyState icon={Radio} title={t('beacon.stopped')} body={t('beacon.stoppedBody')} />
-        {isSafeOffered && <SafeOfferSheet onDecline={returnHome} onSent={() => router.replace('/sending')} />}
+        {isSafeSheetOpen && (
+          <SafePromptSheet onDecline={returnHome} onSent={() => router.replace('/sending')} />
+        )}
       </AppScreen>
     );
   }

@@ -15,12 +15,12 @@ import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { ReplyCards } from '../shared/ReplyCards';
 import { useElapsedMsSince } from '../shared/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
-import { useReach } from './useReach';
+import { useDeliverySummary } from './useDeliverySummary';
 
 /** Shows the acknowledged peer count of the running broadcast. */
-export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
+export function DeliverySummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const isCompactHeight = useIsCompactHeight();
-  const { reachedCount, label, detail } = useReach();
+  const { acknowledgedPeerCount, label, detail } = useDeliverySummary();
   const isLit = useStore(
     useServices().beacon.store,
     ({ lightStatus }) => lightStatus === 'torch' || lightStatus === 'screen',
@@ -30,10 +30,10 @@ export function ReachSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   return (
     <Column gap={isCompactHeight ? 'sm' : 'md'}>
       <Row gap="md">
-        {reachedCount > 0 ? (
+        {acknowledgedPeerCount > 0 ? (
           <Column>
             <Text variant={isCompactHeight ? 'value' : 'display'} tone="accent">
-              {reachedCount}
+              {acknowledgedPeerCount}
             </Text>
           </Column>
         ) : (

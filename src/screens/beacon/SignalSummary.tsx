@@ -15,7 +15,7 @@ import { useServices } from '../shared/useServices';
 import { useBatterySummary } from './useBatterySummary';
 import { useBeaconProblems } from './useBeaconProblems';
 import { useNextSignalText } from './useNextSignalText';
-import { useReach } from './useReach';
+import { useDeliverySummary } from './useDeliverySummary';
 
 function NextSignal(): ReactNode {
   const text = useNextSignalText();
@@ -33,7 +33,7 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
   const { beacon, mesh } = useServices();
   const runningText = describeRunningOutputs(t, useStore(beacon.store), useStore(mesh.store));
-  const { reachedCount, label } = useReach();
+  const { acknowledgedPeerCount, label } = useDeliverySummary();
   const reply = useReplies(useOpenRevision()?.id).at(-1);
   const replyAge = useAgeText(reply?.createdAtSteadyMs ?? null);
   const problem = useBeaconProblems(plan).find(({ id }) => id !== 'screen-light');
@@ -45,7 +45,7 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="title" align="center" isHeading>
-        {reachedCount > 0 ? `${reachedCount} ${label}` : label}
+        {acknowledgedPeerCount > 0 ? `${acknowledgedPeerCount} ${label}` : label}
       </Text>
       {reply && (
         <Text weight="bold" tone="accent" align="center">

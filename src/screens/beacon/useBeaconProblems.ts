@@ -14,7 +14,7 @@ import { useMeshStatus } from '../shared/useMeshStatus';
 import { usePlaybackProblem } from '../shared/usePlaybackProblem';
 import { useServices } from '../shared/useServices';
 
-const POWER_SAVING_OFFER_PERCENT = 20;
+const POWER_SAVING_HINT_PERCENT = 20;
 
 /** In descending severity. Problems that the user cannot fix come last, so that they hide no other. */
 const PROBLEM_ORDER = [
@@ -73,8 +73,14 @@ function useSharedLocationProblem(): BeaconProblem | null {
   const problem = useLocationProblem();
   if (!problem || !isIncluded) return null;
   const { type, title, body, action } = problem;
-  const isWeak = type === 'searching' || type === 'stale' || type === 'approximate' || !action;
-  return { id: isWeak ? 'location-weak' : 'location-blocked', icon: LocateOff, title, text: body, action };
+  const isDegraded = type === 'searching' || type === 'stale' || type === 'approximate' || !action;
+  return {
+    id: isDegraded ? 'location-weak' : 'location-blocked',
+    icon: LocateOff,
+    title,
+    text: body,
+    action,
+  };
 }
 
 function useBatteryProblem({ isPowerSavingEnabled }: BeaconPlan): BeaconProblem | null {
@@ -85,7 +91,7 @@ function useBatteryProblem({ isPowerSavingEnabled }: BeaconPlan): BeaconProblem 
     isPowerSavingEnabled ||
     isCharging ||
     levelPercent === null ||
-    levelPercent > POWER_SAVING_OFFER_PERCENT
+    levelPercent > POWER_SAVING_HINT_PERCENT
   ) {
     return null;
   }

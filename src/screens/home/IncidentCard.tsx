@@ -13,7 +13,7 @@ import { CardRow } from '../../ui/CardRow';
 import { IconButton } from '../../ui/IconButton';
 import { Pair } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
-import { SafeOfferSheet } from '../shared/SafeOfferSheet';
+import { SafePromptSheet } from '../shared/SafePromptSheet';
 import { getMessageIcon } from '../shared/templateIcons';
 import { useAgeText } from '../shared/useAgeText';
 import { useMeshStatus } from '../shared/useMeshStatus';
@@ -90,7 +90,7 @@ function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNod
         <Button variant="primary" label={t('home.incident.resume')} onPress={resumeIncident} />
       </Pair>
       {isSafeSheetOpen && (
-        <SafeOfferSheet
+        <SafePromptSheet
           onDecline={() => setIsSafeSheetOpen(false)}
           onSent={() => router.navigate('/sending')}
         />

@@ -51,6 +51,6 @@ export function createTileRows(ids: readonly TileId[], isSingleColumn: boolean):
       isSingleColumn ? 1 : columnCount,
     ),
   );
-  const keepsOrder = rows.flatMap((row) => row.ids).every((id, index) => id === ids[index]);
-  return keepsOrder ? rows : splitIntoRows(ids, null, isSingleColumn ? 1 : CUSTOM_COLUMN_COUNT);
+  const isOrderPreserved = rows.flatMap((row) => row.ids).every((id, index) => id === ids[index]);
+  return isOrderPreserved ? rows : splitIntoRows(ids, null, isSingleColumn ? 1 : CUSTOM_COLUMN_COUNT);
 }

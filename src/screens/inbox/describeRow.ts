@@ -2,7 +2,7 @@ import type { LocationFix } from '../../core/geo/location';
 import type { Reply } from '../../core/incident/reply';
 import {
   getEntryReference,
-  getLastHeardAtSteadyMs,
+  getLastContactAtSteadyMs,
   getWaitingSinceSteadyMs,
   isEntryOpen,
   isInDirectRange,
@@ -52,14 +52,14 @@ function describeStatus({ t, clock }: RowContext, entry: InboxEntry, replies: re
     if (entry.sequence === 0) return t('inbox.unconfirmedSafe');
     return entry.text === TEMPLATE_TEXTS.safe ? '' : t('inbox.safeNow');
   }
-  const contactDelayMs = (getLastHeardAtSteadyMs(entry) ?? -Infinity) - getWaitingSinceSteadyMs(entry);
-  const isContactNotable =
+  const contactDelayMs = (getLastContactAtSteadyMs(entry) ?? -Infinity) - getWaitingSinceSteadyMs(entry);
+  const isContactShown =
     !entry.location || contactDelayMs >= MIN_CONTACT_DELAY_MS || isInDirectRange(entry, clock);
   const lines = [
     entry.progress !== 'open' && t(`inbox.progress.${entry.progress}`),
     entry.unconfirmedSafeAtSteadyMs !== null && t('inbox.unconfirmedSafe'),
     describeReplies(t, replies),
-    isEntryOpen(entry) && isContactNotable && describeContact(t, clock, entry),
+    isEntryOpen(entry) && isContactShown && describeContact(t, clock, entry),
   ];
   return lines.filter(Boolean).join('\n');
 }

@@ -12,7 +12,7 @@ import { Pair } from '../../ui/layout';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { AppScreen } from '../shared/AppScreen';
 import { CallButton } from '../shared/CallButton';
-import { TextForHelpButton } from '../shared/TextForHelpButton';
+import { DistressSmsButton } from '../shared/DistressSmsButton';
 import { useDisplayLock } from '../shared/useDisplayLock';
 import { type LocationProblem, useLocationProblem } from '../shared/useLocationProblem';
 import { useServices } from '../shared/useServices';
@@ -40,7 +40,7 @@ export function LocationScreen(): ReactNode {
       actions={
         <>
           <Pair>
-            <TextForHelpButton />
+            <DistressSmsButton />
             <CallButton />
           </Pair>
           {!fix && problem?.action && <Button variant="primary" {...problem.action} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLastHeardAtSteadyMs } from '../../core/inbox/entryStatus';
+import { getLastContactAtSteadyMs } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { SECOND_MS } from '../../core/time';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -34,7 +34,7 @@ function SenderTimeRow({ ts }: { ts: number }): ReactNode {
 export function MessageMetadata({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { batteryPercent, kind, location, ts } = entry;
-  const heardAtSteadyMs = getLastHeardAtSteadyMs(entry);
+  const lastContactAtSteadyMs = getLastContactAtSteadyMs(entry);
   return (
     <Column>
       {location && <LocationRows label={t('message.position')} location={location} />}
@@ -43,8 +43,8 @@ export function MessageMetadata({ entry }: { entry: InboxEntry }): ReactNode {
       )}
       <DetailRow label={t('message.cameBy')} value={describeChannel(t, entry)} />
       <TimeRow label={t('inbox.rows.started')} timeSteadyMs={entry.startedAtSteadyMs} />
-      <TimeRow label={t('inbox.rows.lastHeard')} timeSteadyMs={heardAtSteadyMs} />
-      {heardAtSteadyMs === null && ts !== null && <SenderTimeRow ts={ts} />}
+      <TimeRow label={t('inbox.rows.lastHeard')} timeSteadyMs={lastContactAtSteadyMs} />
+      {lastContactAtSteadyMs === null && ts !== null && <SenderTimeRow ts={ts} />}
       <TimeRow label={t('message.received')} timeSteadyMs={entry.receivedAtSteadyMs} />
     </Column>
   );

@@ -11,7 +11,7 @@ import { useFormatter } from '../shared/useFormatter';
 export const PLOT_MARGIN = 22;
 const MARK_RADIUS = 6;
 /** Above this count, overlapping marks are drawn as one, and only this many get an accuracy circle. */
-const CROWDED_MARK_COUNT = 60;
+const MAX_DETAILED_MARK_COUNT = 60;
 const EDGE_MARK_LENGTH = 10;
 const FONT_SIZE = 11;
 const BASELINE_OFFSET = 4;
@@ -33,7 +33,7 @@ function createPaths(
       paths.edge += `M${x} ${y}l${Math.round(x * edgeScale)} ${Math.round(y * edgeScale)}`;
       continue;
     }
-    if (accuracyRadius > MARK_RADIUS && index < CROWDED_MARK_COUNT)
+    if (accuracyRadius > MARK_RADIUS && index < MAX_DETAILED_MARK_COUNT)
       paths.accuracy += getCirclePath(x, y, accuracyRadius);
     paths[isStale ? 'stale' : 'fresh'] += getCirclePath(x, y, MARK_RADIUS);
   }
@@ -74,7 +74,7 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
   const { accentColor } = useTheme();
   const { formatDistance } = useFormatter();
   const radius = size / 2 - PLOT_MARGIN;
-  const drawnMarks = marks.length > CROWDED_MARK_COUNT ? thinMarks(marks, 3 * MARK_RADIUS) : marks;
+  const drawnMarks = marks.length > MAX_DETAILED_MARK_COUNT ? thinMarks(marks, 3 * MARK_RADIUS) : marks;
   const paths = createPaths(drawnMarks, radius);
 
   return (

@@ -12,7 +12,7 @@ import { LocationSwitchRow } from '../shared/LocationSwitchRow';
 import { LocationWarning } from '../shared/LocationWarning';
 import { MeshWarning } from '../shared/MeshWarning';
 import { ReplyCards } from '../shared/ReplyCards';
-import { SafeOfferSheet } from '../shared/SafeOfferSheet';
+import { SafePromptSheet } from '../shared/SafePromptSheet';
 import { useObservedBroadcast } from '../shared/useObservedBroadcast';
 import { useRepliesToOwnMessage } from '../shared/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
@@ -44,7 +44,7 @@ export function SendingScreen(): ReactNode {
       >
         <ReplyCards replies={replies} />
         <EmptyState icon={CircleStop} title={t('send.stoppedTitle')} body={body} />
-        {isSafeSheetOpen && <SafeOfferSheet onDecline={goBack} onSent={() => setIsSafeSheetOpen(false)} />}
+        {isSafeSheetOpen && <SafePromptSheet onDecline={goBack} onSent={() => setIsSafeSheetOpen(false)} />}
       </AppScreen>
     );
   }

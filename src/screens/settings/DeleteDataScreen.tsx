@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
 import { SafeDelivery } from './SafeDelivery';
-import { SafeOffer } from './SafeOffer';
+import { SafePromptScreen } from './SafePromptScreen';
 
 /** After a successful deletion the root layout replaces this screen with the notice. */
 export function DeleteDataScreen(): ReactNode {
@@ -30,7 +30,8 @@ export function DeleteDataScreen(): ReactNode {
     services.feedback.announceText(outcome === 'erased' ? successText : t(`failures.${outcome}.title`));
   }
 
-  if (hasUnclosedIncident && !isSafeSkipped) return <SafeOffer onSkip={() => setIsSafeSkipped(true)} />;
+  if (hasUnclosedIncident && !isSafeSkipped)
+    return <SafePromptScreen onSkip={() => setIsSafeSkipped(true)} />;
 
   return (
     <AppScreen

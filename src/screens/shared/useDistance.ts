@@ -12,9 +12,9 @@ export function useDistance(target: MessageLocation | null): DistanceDescription
   const formatter = useFormatter();
   const { location, steadyClock } = useServices();
   const fix = useStore(location.store, (state) => state.fix);
-  const describe = (): DistanceDescription | null =>
+  const getDescription = (): DistanceDescription | null =>
     fix && target && describeDistance({ t, formatter, clock: steadyClock }, fix, target);
   // Renders again when a caveat appears or its age changes.
-  useClockValue(() => describe()?.caveats.join());
-  return describe();
+  useClockValue(() => getDescription()?.caveats.join());
+  return getDescription();
 }

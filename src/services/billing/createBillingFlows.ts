@@ -96,8 +96,8 @@ export function createBillingFlows(
     }
 
     // The connection can drop after the payment has completed.
-    const mayBePaid = hasEarlierPurchase || result.reason === 'unreachable';
-    if (!mayBePaid) {
+    const isPaymentPossible = hasEarlierPurchase || result.reason === 'unreachable';
+    if (!isPaymentPossible) {
       errorReporter.tryWrite('deletePurchaseStartedAt', () =>
         deleteRecoveryValue(database, 'purchaseStartedAt'),
       );

@@ -93,8 +93,8 @@ export function createBillingService(dependencies: Dependencies): BillingService
 
   /** Calls the billing client only while a purchase is pending or unfinished. */
   async function resumePurchase(): Promise<void> {
-    const startedAt = readRecoveryValue(database, 'purchaseStartedAt');
-    if (startedAt === null || isTransactionInProgress()) return;
+    const startedAtUnixMs = readRecoveryValue(database, 'purchaseStartedAt');
+    if (startedAtUnixMs === null || isTransactionInProgress()) return;
     const result = await billingClient.fetchPurchase();
     if (!result.isOk) {
       errorReporter.logError('resumePurchase', result.cause);
@@ -105,8 +105,8 @@ export function createBillingService(dependencies: Dependencies): BillingService
       return;
     }
 
-    const isUnchanged = readRecoveryValue(database, 'purchaseStartedAt') === startedAt;
-    const hasExpired = Math.abs(clock.getUnixMs() - startedAt) > APPROVAL_WINDOW_MS;
+    const isUnchanged = readRecoveryValue(database, 'purchaseStartedAt') === startedAtUnixMs;
+    const hasExpired = Math.abs(clock.getUnixMs() - startedAtUnixMs) > APPROVAL_WINDOW_MS;
     if (!isUnchanged || !hasExpired) return;
     deleteRecoveryValue(database, 'purchaseStartedAt');
     entitlementWriter.setPaymentPending(false);

@@ -1,7 +1,7 @@
 import { launchBilling, startBilling } from '../../../test/support/startBilling';
 import { DAY_MS } from '../../core/time';
 
-async function relaunchWithFastStore(hardware) {
+async function relaunchWithoutBillingDelay(hardware) {
   hardware.billingAccount.setState({ responseDelayMs: 0, promptDurationMs: 0, callCount: 0 });
   return launchBilling(hardware);
 }
@@ -99,7 +99,7 @@ describe('a pending purchase', () => {
     account.setState({ purchaseState: 'none', nextPurchaseOutcome: 'cancelled' });
     await billing.purchasePro();
 
-    await relaunchWithFastStore(hardware);
+    await relaunchWithoutBillingDelay(hardware);
 
     expect(account.getState().callCount).toBe(1);
   });
@@ -116,7 +116,7 @@ describe('a pending purchase', () => {
       await jest.advanceTimersByTimeAsync(dayCount * DAY_MS);
       await launchBilling(hardware);
 
-      await relaunchWithFastStore(hardware);
+      await relaunchWithoutBillingDelay(hardware);
 
       expect(account.getState().callCount).toBe(expectedCallCount);
     },
@@ -156,7 +156,7 @@ describe('the launch after a crash', () => {
     const { account, billing, hardware } = await startBilling({ responseDelayMs: 1000 });
     void billing.purchasePro();
 
-    await relaunchWithFastStore(hardware);
+    await relaunchWithoutBillingDelay(hardware);
 
     expect(account.getState().callCount).toBe(0);
   });
@@ -166,7 +166,7 @@ describe('the launch after a crash', () => {
     void billing.purchasePro();
     await jest.advanceTimersByTimeAsync(500);
 
-    const { getState } = await relaunchWithFastStore(hardware);
+    const { getState } = await relaunchWithoutBillingDelay(hardware);
 
     expect(getState()).toMatchObject({ isPro: false, activity: 'idle', outcome: null });
   });
@@ -177,7 +177,7 @@ describe('the launch after a crash', () => {
     await jest.advanceTimersByTimeAsync(500);
     account.setState({ purchaseState: 'unfinished' });
 
-    const { getState } = await relaunchWithFastStore(hardware);
+    const { getState } = await relaunchWithoutBillingDelay(hardware);
 
     expect([getState().isPro, account.getState().purchaseState]).toEqual([true, 'owned']);
   });
@@ -186,7 +186,7 @@ describe('the launch after a crash', () => {
     const { account, hardware } = await purchaseWithFullDisk();
     hardware.device.setState({ isDiskFull: false });
 
-    const { getState } = await relaunchWithFastStore(hardware);
+    const { getState } = await relaunchWithoutBillingDelay(hardware);
 
     expect([getState().isPro, account.getState().purchaseState]).toEqual([true, 'owned']);
   });
@@ -199,7 +199,7 @@ describe('the launch after a crash', () => {
     void billing[method]();
     await jest.advanceTimersByTimeAsync(1500);
 
-    const { getState } = await relaunchWithFastStore(hardware);
+    const { getState } = await relaunchWithoutBillingDelay(hardware);
 
     expect([getState().isPro, account.getState().purchaseState]).toEqual([true, 'owned']);
   });
@@ -209,9 +209,9 @@ describe('the launch after a crash', () => {
     void billing.purchasePro();
     await jest.advanceTimersByTimeAsync(1500);
     account.setState({ purchaseState: 'owned' });
-    await relaunchWithFastStore(hardware);
+    await relaunchWithoutBillingDelay(hardware);
 
-    await relaunchWithFastStore(hardware);
+    await relaunchWithoutBillingDelay(hardware);
 
     expect(account.getState().callCount).toBe(0);
   });

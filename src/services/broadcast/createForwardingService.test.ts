@@ -149,8 +149,8 @@ describe('an unsigned entry', () => {
 
     await forwardEntries(carrier);
 
-    const reached = { progress: { acknowledgedPeerCount: 1 } };
-    expect(getBroadcasts(carrier)).toMatchObject([reached, reached]);
+    const acknowledgedBroadcast = { progress: { acknowledgedPeerCount: 1 } };
+    expect(getBroadcasts(carrier)).toMatchObject([acknowledgedBroadcast, acknowledgedBroadcast]);
   });
 
   it("runs alongside the user's own broadcast", async () => {

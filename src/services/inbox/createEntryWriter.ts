@@ -40,14 +40,16 @@ export function createEntryWriter(dependencies: Dependencies): EntryWriter {
   let cancelFlush: CancelTimer | undefined;
 
   function tryTransaction(write: () => void): boolean {
-    const commit = (): void => runTransaction(database, write);
-    hasWriteFailed = !(hasWriteFailed ? tryQuietly(commit) : errorReporter.tryWrite('saveInbox', commit));
+    const commitTransaction = (): void => runTransaction(database, write);
+    hasWriteFailed = !(hasWriteFailed
+      ? tryWithoutToast(commitTransaction)
+      : errorReporter.tryWrite('saveInbox', commitTransaction));
     return !hasWriteFailed;
   }
 
-  function tryQuietly(commit: () => void): boolean {
+  function tryWithoutToast(commitTransaction: () => void): boolean {
     try {
-      commit();
+      commitTransaction();
       return true;
     } catch (error) {
       errorReporter.logError('saveInbox', error);

@@ -18,33 +18,33 @@ function launchInbox(hardware = createTestHardware()) {
     hardware,
     getEntries,
     getIds: () => getEntries().map(({ id }) => id),
-    receive: (fields = {}, options = {}) =>
+    receiveMessage: (fields = {}, options = {}) =>
       services.inbox.receiveMessage(createIncomingMessage(fields), options),
-    relaunch: () => launchInbox(hardware),
+    relaunchInbox: () => launchInbox(hardware),
   };
 }
 
 describe('receiveMessage', () => {
   it('counts a new entry as unread and unreported', () => {
-    const { inbox, receive } = launchInbox();
+    const { inbox, receiveMessage } = launchInbox();
 
-    receive();
+    receiveMessage();
 
     expect(inbox.store.getState()).toMatchObject({ unreadCount: 1, unreportedCount: 1 });
   });
 
   it('stores SQL syntax as text', () => {
-    const { receive, relaunch } = launchInbox();
+    const { receiveMessage, relaunchInbox } = launchInbox();
 
-    receive({ text: "'); DROP TABLE InboxMessage; --" });
+    receiveMessage({ text: "'); DROP TABLE InboxMessage; --" });
 
-    expect(relaunch().getEntries()).toMatchObject([{ text: "'); DROP TABLE InboxMessage; --" }]);
+    expect(relaunchInbox().getEntries()).toMatchObject([{ text: "'); DROP TABLE InboxMessage; --" }]);
   });
 
   it('keeps the age of an entry when a wall clock error of 400 days is corrected', () => {
-    const { getEntries, hardware, receive, steadyClock } = launchInbox();
+    const { getEntries, hardware, receiveMessage, steadyClock } = launchInbox();
     hardware.device.setState({ wallClockOffsetMs: -400 * DAY_MS });
-    receive();
+    receiveMessage();
 
     hardware.device.setState({ wallClockOffsetMs: 0 });
     jest.advanceTimersByTime(MINUTE_MS);
@@ -60,73 +60,75 @@ describe('a message with an id prefix', () => {
     ['before the unsigned copy', [STATUS_FRAME, { id: FULL_ID, channel: 'qr' }]],
     ['after the unsigned copy', [{ id: FULL_ID, channel: 'qr' }, STATUS_FRAME]],
   ])('makes one entry with the full id if it arrives %s', (_order, messages) => {
-    const { receive, relaunch } = launchInbox();
+    const { receiveMessage, relaunchInbox } = launchInbox();
 
-    messages.forEach((fields) => receive(fields));
+    messages.forEach((fields) => receiveMessage(fields));
 
-    expect(relaunch().getEntries()).toMatchObject([{ id: FULL_ID, text: 'Injured', senderTag: 'Trail2' }]);
+    expect(relaunchInbox().getEntries()).toMatchObject([
+      { id: FULL_ID, text: 'Injured', senderTag: 'Trail2' },
+    ]);
   });
 
   it('still opens by the prefix after the full id has arrived', () => {
-    const { inbox, receive } = launchInbox();
-    receive(STATUS_FRAME);
+    const { inbox, receiveMessage } = launchInbox();
+    receiveMessage(STATUS_FRAME);
 
-    receive({ id: FULL_ID, sequence: 1 });
+    receiveMessage({ id: FULL_ID, sequence: 1 });
 
     expect(inbox.getEntry('7f3c01ab').id).toBe(FULL_ID);
   });
 
   it('does not merge two full ids', () => {
-    const { getIds, receive } = launchInbox();
+    const { getIds, receiveMessage } = launchInbox();
 
-    for (const id of [FULL_ID, '7f3c01ab-0000']) receive({ id });
+    for (const id of [FULL_ID, '7f3c01ab-0000']) receiveMessage({ id });
 
     expect(getIds()).toEqual(['7f3c01ab-0000', FULL_ID]);
   });
 
   it('is recognised as an own message from SentMessage', () => {
-    const { database, receive } = launchInbox();
+    const { database, receiveMessage } = launchInbox();
     database.run(
       `INSERT INTO SentMessage (id, text, channel, sentAt, status) VALUES (?, 'Lost', 'qr', 0, 'sent')`,
       [FULL_ID],
     );
 
-    expect(receive(STATUS_FRAME).outcome).toBe('own-message');
+    expect(receiveMessage(STATUS_FRAME).outcome).toBe('own-message');
   });
 
   it('is recognised as an own message from addOwnId', () => {
-    const { inbox, receive } = launchInbox();
+    const { inbox, receiveMessage } = launchInbox();
     inbox.addOwnId(FULL_ID);
 
-    expect(receive(STATUS_FRAME).outcome).toBe('own-message');
+    expect(receiveMessage(STATUS_FRAME).outcome).toBe('own-message');
   });
 
   it.each([0, MINUTE_MS])('is reported as deleted %i ms after the deletion', (delayMs) => {
-    const { inbox, receive } = launchInbox();
-    receive({ id: FULL_ID });
+    const { inbox, receiveMessage } = launchInbox();
+    receiveMessage({ id: FULL_ID });
     inbox.deleteEntry(FULL_ID);
     jest.advanceTimersByTime(delayMs);
 
-    expect(receive(STATUS_FRAME).outcome).toBe('deleted');
+    expect(receiveMessage(STATUS_FRAME).outcome).toBe('deleted');
   });
 
   it('takes over the text of the entry with replacedId', () => {
-    const { receive, relaunch } = launchInbox();
-    receive({ ...STATUS_FRAME, id: 'sound-1', text: 'HELP AT CAMP 2' });
+    const { receiveMessage, relaunchInbox } = launchInbox();
+    receiveMessage({ ...STATUS_FRAME, id: 'sound-1', text: 'HELP AT CAMP 2' });
 
-    receive({ ...STATUS_FRAME, location: LOCATION }, { replacedId: 'sound-1' });
+    receiveMessage({ ...STATUS_FRAME, location: LOCATION }, { replacedId: 'sound-1' });
 
-    expect(relaunch().getEntries()).toMatchObject([
+    expect(relaunchInbox().getEntries()).toMatchObject([
       { id: '7f3c01ab', text: 'HELP AT CAMP 2', location: LOCATION },
     ]);
   });
 
   it('removes the entry with replacedId if a signed entry exists', () => {
-    const { getEntries, receive } = launchInbox();
-    receive({ id: FULL_ID, sequence: 1 });
-    receive({ ...STATUS_FRAME, id: 'sound-1', text: 'Lost' });
+    const { getEntries, receiveMessage } = launchInbox();
+    receiveMessage({ id: FULL_ID, sequence: 1 });
+    receiveMessage({ ...STATUS_FRAME, id: 'sound-1', text: 'Lost' });
 
-    receive(STATUS_FRAME, { replacedId: 'sound-1' });
+    receiveMessage(STATUS_FRAME, { replacedId: 'sound-1' });
 
     expect(getEntries()).toMatchObject([{ id: FULL_ID, text: 'Injured' }]);
   });
@@ -136,7 +138,7 @@ describe('a full disk', () => {
   function receiveOnFullDisk() {
     const phone = launchInbox();
     phone.hardware.device.setState({ isDiskFull: true });
-    phone.receive();
+    phone.receiveMessage();
     return phone;
   }
 
@@ -145,23 +147,23 @@ describe('a full disk', () => {
   });
 
   it('shows one error toast for consecutive failures', () => {
-    const { receive, toasts } = receiveOnFullDisk();
+    const { receiveMessage, toasts } = receiveOnFullDisk();
     const firstToast = toasts.store.getState().toast;
 
-    receive({ id: 'second' });
+    receiveMessage({ id: 'second' });
 
     expect(firstToast.tone).toBe('error');
     expect(toasts.store.getState().toast).toBe(firstToast);
   });
 
   it('writes the entry within a minute after space is freed', () => {
-    const { hardware, relaunch } = receiveOnFullDisk();
+    const { hardware, relaunchInbox } = receiveOnFullDisk();
     jest.advanceTimersByTime(5 * MINUTE_MS);
 
     hardware.device.setState({ isDiskFull: false });
     jest.advanceTimersByTime(MINUTE_MS);
 
-    expect(relaunch().getIds()).toEqual(['message-1']);
+    expect(relaunchInbox().getIds()).toEqual(['message-1']);
   });
 });
 
@@ -194,14 +196,14 @@ describe('recordPacketCopy', () => {
 describe('deleteEntry', () => {
   function deleteFirstEntry() {
     const phone = launchInbox();
-    phone.receive({ id: 'first', sequence: 1 });
+    phone.receiveMessage({ id: 'first', sequence: 1 });
     phone.inbox.deleteEntry('first');
     return phone;
   }
 
   it('is undone for two consecutive deletions', () => {
-    const { getIds, inbox, receive } = deleteFirstEntry();
-    receive({ id: 'second' });
+    const { getIds, inbox, receiveMessage } = deleteFirstEntry();
+    receiveMessage({ id: 'second' });
     inbox.deleteEntry('second');
 
     inbox.undoDeletions();
@@ -210,8 +212,8 @@ describe('deleteEntry', () => {
   });
 
   it('is undone with a revision that arrived meanwhile', () => {
-    const { getEntries, inbox, receive } = deleteFirstEntry();
-    receive({ id: 'first', sequence: 2, text: 'Safe' });
+    const { getEntries, inbox, receiveMessage } = deleteFirstEntry();
+    receiveMessage({ id: 'first', sequence: 2, text: 'Safe' });
 
     inbox.undoDeletions();
 
@@ -228,31 +230,33 @@ describe('deleteEntry', () => {
   });
 
   it('is not reversed by a mesh revision after a restart', () => {
-    expect(deleteFirstEntry().relaunch().receive({ id: 'first', sequence: 2 }).outcome).toBe('deleted');
+    expect(deleteFirstEntry().relaunchInbox().receiveMessage({ id: 'first', sequence: 2 }).outcome).toBe(
+      'deleted',
+    );
   });
 
   it.each([0, 6000])('is reversed by a scan after %i ms', (delayMs) => {
-    const { receive, relaunch } = deleteFirstEntry();
+    const { receiveMessage, relaunchInbox } = deleteFirstEntry();
     jest.advanceTimersByTime(delayMs);
 
-    receive({ id: 'first', channel: 'qr' });
+    receiveMessage({ id: 'first', channel: 'qr' });
 
-    expect(relaunch().getIds()).toEqual(['first']);
+    expect(relaunchInbox().getIds()).toEqual(['first']);
   });
 
   it('accepts the id again 73 h after it was last seen', () => {
-    const { relaunch } = deleteFirstEntry();
+    const { relaunchInbox } = deleteFirstEntry();
     jest.setSystemTime(Date.now() + 73 * 60 * MINUTE_MS);
 
-    expect(relaunch().receive({ id: 'first' }).outcome).toBe('created');
+    expect(relaunchInbox().receiveMessage({ id: 'first' }).outcome).toBe('created');
   });
 });
 
 describe('a launch with 150 entries', () => {
   function relaunchWithEntries() {
-    const { receive, relaunch } = launchInbox();
-    for (let index = 0; index < 150; index++) receive({ id: `id-${index}` });
-    return relaunch();
+    const { receiveMessage, relaunchInbox } = launchInbox();
+    for (let index = 0; index < 150; index++) receiveMessage({ id: `id-${index}` });
+    return relaunchInbox();
   }
 
   it('reads the newest 20 at once and the rest in a later turn', () => {
@@ -265,21 +269,25 @@ describe('a launch with 150 entries', () => {
   });
 
   it('finds an entry that has not been read yet for its revision', () => {
-    expect(relaunchWithEntries().receive({ id: 'id-0', sequence: 1 }).outcome).toBe('updated');
+    expect(relaunchWithEntries().receiveMessage({ id: 'id-0', sequence: 1 }).outcome).toBe('updated');
   });
 });
 
 it('has the same entries after a restart, whatever was written', () => {
-  const write = fc.tuple(fc.constantFrom('receive', 'close', 'read', 'report', 'delete', 'undo'), fc.nat(5));
+  const write = fc.tuple(
+    fc.constantFrom('receiveMessage', 'close', 'read', 'report', 'delete', 'undo'),
+    fc.nat(5),
+  );
   const sortById = (entries) => [...entries].sort((first, second) => first.id.localeCompare(second.id));
 
   fc.assert(
     fc.property(fc.array(write, { minLength: 30 }), (writes) => {
-      const { getEntries, inbox, receive, relaunch } = launchInbox();
+      const { getEntries, inbox, receiveMessage, relaunchInbox } = launchInbox();
       const details = { personCount: 3, conditions: ['trapped'], floor: -1 };
       const operations = {
-        receive: (id, sequence) => receive({ id, sequence, details, batteryPercent: 9, location: LOCATION }),
-        close: (id, sequence) => receive({ id, sequence, text: 'Safe' }),
+        receiveMessage: (id, sequence) =>
+          receiveMessage({ id, sequence, details, batteryPercent: 9, location: LOCATION }),
+        close: (id, sequence) => receiveMessage({ id, sequence, text: 'Safe' }),
         read: inbox.markRead,
         report: (id) => inbox.setProgress([id], 'reported'),
         delete: inbox.deleteEntry,
@@ -288,7 +296,7 @@ it('has the same entries after a restart, whatever was written', () => {
 
       writes.forEach(([name, idIndex], writeIndex) => operations[name](`id-${idIndex}`, writeIndex + 1));
 
-      expect(sortById(relaunch().getEntries())).toEqual(sortById(getEntries()));
+      expect(sortById(relaunchInbox().getEntries())).toEqual(sortById(getEntries()));
     }),
     { seed: 1, numRuns: 15 },
   );

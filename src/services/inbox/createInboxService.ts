@@ -93,8 +93,8 @@ export function createInboxService(dependencies: Dependencies): InboxService {
     const listedEntry = cache.findEntry(message.id);
     const deletedEntry = deletedEntries.find(({ id }) => isSameIncident(id, message.id));
     const change = decideChange(message, listedEntry ?? deletedEntry);
-    const staysDeleted = deletedEntry !== undefined && message.channel !== 'qr';
-    const decision: InboxDecision = staysDeleted ? { outcome: 'deleted' } : change;
+    const isStillDeleted = deletedEntry !== undefined && message.channel !== 'qr';
+    const decision: InboxDecision = isStillDeleted ? { outcome: 'deleted' } : change;
     const changedEntry = decision.entry === listedEntry ? undefined : decision.entry;
 
     function writeRows(): void {
@@ -108,7 +108,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
 
     function publish(isSaved = true): void {
       deletedEntries = deletedEntries.filter((entry) => entry !== deletedEntry);
-      if (staysDeleted && change.entry) deletedEntries.push(change.entry);
+      if (isStillDeleted && change.entry) deletedEntries.push(change.entry);
       if (changedEntry && isSaved) cache.replaceEntry(listedEntry, changedEntry);
       if (changedEntry && !isSaved) {
         replaceEntry(listedEntry, changedEntry);

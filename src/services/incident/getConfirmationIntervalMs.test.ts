@@ -11,7 +11,7 @@ function isShownAsStale(helper) {
   return getFixQuality(fix, helper.services.steadyClock.getSteadyMs()).isStale;
 }
 
-async function startRescue(replyKind) {
+async function startIncidentWithReply(replyKind) {
   const [sender, , helper] = createPhoneChain(3);
   const id = await sendByMesh(sender, 'Injured');
   helper.services.replies.sendReply(id, replyKind);
@@ -39,7 +39,7 @@ describe('the location of a stationary sender', () => {
   });
 
   it('stays fresh two links away while a helper is coming', async () => {
-    const { helper } = await startRescue('coming');
+    const { helper } = await startIncidentWithReply('coming');
 
     const samples = [];
     for (let index = 0; index < 30; index += 1) {
@@ -51,13 +51,13 @@ describe('the location of a stationary sender', () => {
   });
 
   it('causes no revision once it is delivered while no helper is coming', async () => {
-    const { sender } = await startRescue('reported');
+    const { sender } = await startIncidentWithReply('reported');
 
     expect(await countRevisions(sender, 300)).toBe(0);
   });
 
   it('causes no revision after the fix is lost', async () => {
-    const { sender } = await startRescue('coming');
+    const { sender } = await startIncidentWithReply('coming');
 
     sender.device.setState({ location: null });
 
@@ -65,7 +65,7 @@ describe('the location of a stationary sender', () => {
   });
 
   it('is confirmed a third as often beside two other senders', async () => {
-    const { sender } = await startRescue('coming');
+    const { sender } = await startIncidentWithReply('coming');
     const { inbox, steadyClock } = sender.services;
 
     for (const id of ['first', 'second']) {

@@ -27,20 +27,20 @@ async function startRestingTransmission() {
 }
 
 /** Returns the fraction of a night for which the receiver is on. Each start takes `timeToFixMs` to a fix. */
-async function measureReceiverShare(location, timeToFixMs) {
+async function measureReceiverOnRatio(location, timeToFixMs) {
   const { device } = await startTransmission({ isPowerSavingEnabled: true, location });
-  let startedAtMs = Date.now();
+  let startedAtUnixMs = Date.now();
   let totalOnMs = 0;
   device.subscribe(({ isGpsRunning }, previousState) => {
     if (isGpsRunning === previousState.isGpsRunning) return;
-    if (!isGpsRunning) return void (totalOnMs += Date.now() - startedAtMs);
-    startedAtMs = Date.now();
+    if (!isGpsRunning) return void (totalOnMs += Date.now() - startedAtUnixMs);
+    startedAtUnixMs = Date.now();
     device.setState({ location: null });
     setTimeout(() => device.setState({ location }), timeToFixMs);
   });
   device.setState({ appStatus: 'background' });
   await advanceTime(NIGHT_MS);
-  return (totalOnMs + (device.getState().isGpsRunning ? Date.now() - startedAtMs : 0)) / NIGHT_MS;
+  return (totalOnMs + (device.getState().isGpsRunning ? Date.now() - startedAtUnixMs : 0)) / NIGHT_MS;
 }
 
 describe('while the device is locked', () => {
@@ -109,11 +109,11 @@ describe('background updates', () => {
 
 describe('with power saving', () => {
   it('runs the receiver for under 5% of a stationary night, at 12 s per fix', async () => {
-    expect(await measureReceiverShare(createLocation(0), 12_000)).toBeLessThan(0.05);
+    expect(await measureReceiverOnRatio(createLocation(0), 12_000)).toBeLessThan(0.05);
   });
 
   it('runs the receiver for under 20% of a night without a fix', async () => {
-    expect(await measureReceiverShare(null, 0)).toBeLessThan(0.2);
+    expect(await measureReceiverOnRatio(null, 0)).toBeLessThan(0.2);
   });
 
   it('reports the true age of a resting fix', async () => {

@@ -99,8 +99,8 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
       'entryId' in shownResult &&
       'entryId' in result &&
       shownResult.entryId === result.entryId;
-    const isNews = result.outcome === 'saved' && shownResult?.outcome !== 'saved';
-    if (isSameEntry ? isNews : !isEqualJson(result, shownResult)) store.setState({ result });
+    const isNewlySaved = result.outcome === 'saved' && shownResult?.outcome !== 'saved';
+    if (isSameEntry ? isNewlySaved : !isEqualJson(result, shownResult)) store.setState({ result });
   }
 
   function handleContent(content: string, seriesId?: string): void {

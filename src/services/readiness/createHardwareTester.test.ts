@@ -56,12 +56,12 @@ it.each(TEST_IDS)('does not stop a beacon that starts during the %s test', async
 });
 
 it.each(TEST_IDS)('sends no message to a peer during the %s test', async (id) => {
-  const [phone, neighbour] = createPhoneChain(2);
+  const [phone, peer] = createPhoneChain(2);
 
   await startTest(id, phone);
   await jest.advanceTimersByTimeAsync(15_000);
 
-  expect(neighbour.services.mesh.store.getState()).toMatchObject({ peerCount: 1, relayedMessageCount: 0 });
+  expect(peer.services.mesh.store.getState()).toMatchObject({ peerCount: 1, relayedMessageCount: 0 });
 });
 
 it('does not raise the volume for the speaker test', async () => {

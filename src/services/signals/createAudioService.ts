@@ -106,14 +106,14 @@ export function createAudioService({
 
   function getVolumePolicy(): VolumePolicy {
     if (!leases.getOwner()?.isVolumeRaised) return 'restore';
-    return store.getState().playbackStatus === 'playing' ? 'raise' : 'hold';
+    return store.getState().playbackStatus === 'playing' ? 'raise' : 'keep';
   }
 
   function publishVolumeStatus(volumeStatus: VolumeStatus): void {
     const state = store.getState();
     if (state.playbackStatus === null || state.volumeStatus === volumeStatus) return;
     // Before the volume is raised, a reading would show a warning that is about to disappear.
-    if (getVolumePolicy() !== 'hold') store.setState({ volumeStatus });
+    if (getVolumePolicy() !== 'keep') store.setState({ volumeStatus });
   }
 
   function startPlayback(client: PlaybackClient, onFinished: () => void): () => void {

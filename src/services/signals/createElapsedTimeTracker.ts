@@ -41,9 +41,9 @@ export function createElapsedTimeTracker({
   let offsetMs = 0;
 
   function getElapsedMs(): number {
-    const nowMs = clock.getMonotonicMs();
-    if (isPlaying || hasClockFallback) elapsedMs += nowMs - updatedAtMonotonicMs;
-    updatedAtMonotonicMs = nowMs;
+    const nowMonotonicMs = clock.getMonotonicMs();
+    if (isPlaying || hasClockFallback) elapsedMs += nowMonotonicMs - updatedAtMonotonicMs;
+    updatedAtMonotonicMs = nowMonotonicMs;
     const positionMs = isPlaying ? player.getPositionMs() : null;
     if (positionMs !== null) elapsedMs = alignToTarget(positionMs + offsetMs, loopDurationMs, elapsedMs);
     return elapsedMs;

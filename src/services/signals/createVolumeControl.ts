@@ -10,8 +10,8 @@ const MIN_FULL_VOLUME = 0.95;
 /** `external`: the sound is not on the loudspeaker. */
 export type VolumeStatus = 'full' | 'low' | 'external';
 
-/** `hold` neither raises nor restores. During a call, a change could reach the call's volume. */
-export type VolumePolicy = 'raise' | 'hold' | 'restore';
+/** `keep` neither raises nor restores. During a call, a change could reach the call's volume. */
+export type VolumePolicy = 'raise' | 'keep' | 'restore';
 
 export interface VolumeControl {
   /** Reads the route and the volume, applies the current policy and reports the result. */
@@ -69,7 +69,7 @@ export function createVolumeControl({ database, ports, getPolicy, onStatus }: De
   async function adjustVolume(): Promise<void> {
     const reading = await systemVolume.readVolume();
     const policy = getPolicy();
-    if (policy === 'hold') return;
+    if (policy === 'keep') return;
     if (policy === 'restore' || reading.route === 'external') await restoreVolume(reading);
     else await raiseVolume(reading);
   }

@@ -12,7 +12,7 @@ function startStopwatch({ wallClockOffsetMs = 0, ...options } = {}) {
     hardware,
     setWallClockOffset: (offsetMs) => hardware.device.setState({ wallClockOffsetMs: offsetMs }),
     sleep: (durationMs) => jest.setSystemTime(Date.now() + durationMs),
-    relaunch: () => ({ steadyClock } = createServices(hardware.createPorts())),
+    relaunchClock: () => ({ steadyClock } = createServices(hardware.createPorts())),
     getAgeMs: () => steadyClock.getSteadyMs() - startedAtSteadyMs,
     hasGap: () => steadyClock.hasGapSince(startedAtSteadyMs),
     hasGapSinceNow: () => steadyClock.hasGapSince(steadyClock.getSteadyMs()),
@@ -38,7 +38,7 @@ describe('within one boot', () => {
     stopwatch.setWallClockOffset(0);
     stopwatch.sleep(HOUR_MS);
 
-    stopwatch.relaunch();
+    stopwatch.relaunchClock();
 
     expect(stopwatch.getAgeMs()).toBe(HOUR_MS);
   });
@@ -47,7 +47,7 @@ describe('within one boot', () => {
     const stopwatch = startStopwatch({ bootId });
     stopwatch.sleep(31 * DAY_MS);
 
-    stopwatch.relaunch();
+    stopwatch.relaunchClock();
 
     expect([stopwatch.getAgeMs(), stopwatch.hasGap()]).toEqual([31 * DAY_MS, false]);
   });
@@ -59,7 +59,7 @@ describe('across a reboot', () => {
     stopwatch.sleep(31 * DAY_MS);
     stopwatch.hardware.rebootDevice();
 
-    stopwatch.relaunch();
+    stopwatch.relaunchClock();
 
     expect([stopwatch.getAgeMs(), stopwatch.hasGap()]).toEqual([31 * DAY_MS, false]);
   });
@@ -71,7 +71,7 @@ describe('across a reboot', () => {
     stopwatch.sleep(HOUR_MS);
     stopwatch.hardware.rebootDevice();
 
-    stopwatch.relaunch();
+    stopwatch.relaunchClock();
 
     expect(stopwatch.getAgeMs()).toBe(HOUR_MS);
   });
@@ -83,7 +83,7 @@ describe('across a reboot', () => {
       stopwatch.hardware.rebootDevice();
       stopwatch.setWallClockOffset(-400 * DAY_MS);
       stopwatch.sleep(5 * MINUTE_MS);
-      stopwatch.relaunch();
+      stopwatch.relaunchClock();
       return stopwatch;
     }
 

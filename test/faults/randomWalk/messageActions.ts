@@ -44,13 +44,13 @@ function deleteEntry(step: WalkStep) {
   else for (const id of [entry.id, getIdPrefix(entry.id)]) phone.inboxRecord.expectedIds.delete(id);
 }
 
-async function hearTransmission({ phone, services, stepIndex }: WalkStep) {
+async function receiveSound({ phone, services, stepIndex }: WalkStep) {
   void services.acousticListener.startListening();
   await jest.advanceTimersByTimeAsync(500);
   playIntoMicrophone(phone, encodeTransmission(`S${stepIndex}`));
 }
 
-async function hearOtherPhone({ phone, services, otherPhone, stepIndex, pickItem }: WalkStep) {
+async function receiveSoundFromOtherPhone({ phone, services, otherPhone, stepIndex, pickItem }: WalkStep) {
   void services.acousticListener.startListening();
   otherPhone.services.sender.sendMessage('acoustic', pickItem(['Lost', 'Safe', `S${stepIndex}`]));
   await jest.advanceTimersByTimeAsync(500);
@@ -85,8 +85,8 @@ export const MESSAGE_ACTIONS: Record<string, WalkAction> = {
   stopSending: [1, ({ services }) => services.acousticSender.stopSending()],
   startListening: [2, ({ services }) => void services.acousticListener.startListening()],
   stopListening: [2, ({ services }) => services.acousticListener.stopListening()],
-  hearTransmission: [0.2, hearTransmission],
-  hearOtherPhone: [0.3, hearOtherPhone],
+  receiveSound: [0.2, receiveSound],
+  receiveSoundFromOtherPhone: [0.3, receiveSoundFromOtherPhone],
   showCodes: [2, showCodes],
   scanCodes: [4, scanCodes],
   forwardEntry: [

@@ -40,7 +40,7 @@ function describeLocation(location: IncidentLocation, { t, formatter, clock, now
 }
 
 /** Returns the body of an SMS in the user's language, the most urgent line first. */
-export function composeHelpText(content: IncidentContent, context: Context): string {
+export function composeDistressSms(content: IncidentContent, context: Context): string {
   const { t, formatter, nowUnixMs } = context;
   const { senderTag, text, details, location, batteryPercent } = content;
   const lines = [

@@ -8,7 +8,7 @@ import { AppScreen } from '../shared/AppScreen';
 import { useServices } from '../shared/useServices';
 
 /** Precedes the deletion while an incident is unclosed, because deleting destroys the key that signs "Safe". */
-export function SafeOffer({ onSkip }: { onSkip: () => void }): ReactNode {
+export function SafePromptScreen({ onSkip }: { onSkip: () => void }): ReactNode {
   const { t } = useTranslation();
   const { sender } = useServices();
 

@@ -8,7 +8,7 @@ const MAX_START_AGE_MS = 3000;
  * Navigates to `/beacon-signal` when `isNeeded` becomes true while the screen is focused. At mount that
  * applies only to a beacon that has just started, so that reopening a running one shows its controls.
  */
-export function useSignalScreenWhen(isNeeded: boolean): void {
+export function useSignalScreenNavigation(isNeeded: boolean): void {
   const { beacon, clock } = useServices();
   const isFocused = useIsFocused();
   const isMounted = useRef(false);

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { useServices } from './useServices';
 
-export function TextForHelpButton(): ReactNode {
+export function DistressSmsButton(): ReactNode {
   const { t } = useTranslation();
-  const { openHelpText } = useServices();
-  return <Button icon={MessageSquareText} label={t('sms.textForHelp')} onPress={() => void openHelpText()} />;
+  const { openDistressSms } = useServices();
+  return (
+    <Button icon={MessageSquareText} label={t('sms.textForHelp')} onPress={() => void openDistressSms()} />
+  );
 }

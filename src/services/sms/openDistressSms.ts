@@ -1,6 +1,6 @@
 import { selectLocation } from '../../core/incident/revisionRule';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
-import { composeHelpText } from '../../i18n/composeHelpText';
+import { composeDistressSms } from '../../i18n/composeDistressSms';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
 import type { ErrorReporter } from '../createErrorReporter';
@@ -40,7 +40,7 @@ function createBody(dependencies: Dependencies, batteryPercent: number | null): 
     getOpenRevision(incident.store.getState())?.text ?? TEMPLATE_TEXTS.sos,
   );
   const latestLocation = selectLocation(content.location, location.store.getState().fix, nowSteadyMs);
-  return composeHelpText(
+  return composeDistressSms(
     { ...content, batteryPercent, location: latestLocation },
     {
       t,
@@ -52,7 +52,7 @@ function createBody(dependencies: Dependencies, batteryPercent: number | null): 
 }
 
 /** Opens the system's SMS composer. It reports only a failure, since no platform confirms delivery. Never rejects. */
-export async function openHelpText(dependencies: Dependencies): Promise<void> {
+export async function openDistressSms(dependencies: Dependencies): Promise<void> {
   const { errorReporter, ports, settings, t, toasts } = dependencies;
   const body = createBody(dependencies, await readBatteryPercent(dependencies));
   try {

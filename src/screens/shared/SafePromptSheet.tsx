@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Shown after a distress transmission stops. */
-export function SafeOfferSheet({ onDecline, onSent }: Props): ReactNode {
+export function SafePromptSheet({ onDecline, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const { incident, sender } = useServices();
   const isDelivered = useStore(incident.store, (state) => state.isDelivered);

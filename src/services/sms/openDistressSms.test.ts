@@ -3,10 +3,10 @@ import { createTestPhone, type TestPhone } from '../../../test/support/createTes
 import { getRevision, relaunchAfterHours, sendByMesh } from '../../../test/support/incidentPhones';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
 import { rebootWithResetClock } from '../../../test/support/rebootWithResetClock';
-import { openHelpText } from './openHelpText';
+import { openDistressSms } from './openDistressSms';
 
 async function composeText(phone: TestPhone) {
-  await openHelpText(phone.services);
+  await openDistressSms(phone.services);
   return getSystemEvents(phone, 'sms')[0];
 }
 
@@ -81,7 +81,7 @@ it('shows an error toast when the composer rejects', async () => {
   const { services } = createTestPhone();
   services.ports.systemApps.openSmsComposer = () => Promise.reject(new Error('no SMS service'));
 
-  await openHelpText(services);
+  await openDistressSms(services);
 
   expect(services.toasts.store.getState().toast.title).toBe('The text was not sent');
 });
