@@ -106,7 +106,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
       steadyClock.writeCheckpoint();
     }
 
-    function publish(isSaved = true): void {
+    function publishDecision(isSaved = true): void {
       deletedEntries = deletedEntries.filter((entry) => entry !== deletedEntry);
       if (isStillDeleted && change.entry) deletedEntries.push(change.entry);
       if (changedEntry && isSaved) cache.replaceEntry(listedEntry, changedEntry);
@@ -118,7 +118,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
       decisions.emit(decision);
     }
 
-    return { decision, writeRows, publish };
+    return { decision, writeRows, publish: publishDecision };
   }
 
   /** Gives the entry with `provisionalId` the id of `message`, or merges it into the entry that has that id. */

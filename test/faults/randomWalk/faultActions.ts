@@ -46,7 +46,7 @@ function setWallClock({ phone: { device }, pickItem }: WalkStep) {
   device.setState({ appStatus: 'active' });
 }
 
-/** Every app is closed for hours or days, and some batteries run flat. */
+/** Every app is closed for hours or days, and some phones power off. */
 function skipTime({ phones, pickBoolean, pickItem }: WalkStep) {
   for (const { hardware } of phones) hardware.createPorts();
   jest.setSystemTime(Date.now() + pickItem([3, 7, 7, 30, 48, 96, 31 * 24]) * HOUR_MS);
