@@ -5,7 +5,7 @@ import { AppRoot } from '../src/AppRoot';
 import { createServices } from '../src/services/createServices';
 import { createFakeBillingAccount, createFakeBillingClient } from './fakes/createFakeBillingClient';
 
-/** The app on a phone's real adapters, except that purchases need no store account. */
+/** The app on a phone's real adapters, except for a fake `BillingClient`. */
 export function createDeviceApp(): ComponentType {
   registerTimerTask();
   const ports = createDevicePorts();

@@ -35,7 +35,7 @@ async function writeSourceFile(filePath: string, contents: string): Promise<void
   await writeFile(filePath, contents);
 }
 
-/** Keeps the app's data on the phone: no backup, no device transfer and no network in release builds. */
+/** Disables backup and device transfer, and removes the INTERNET permission from release builds. */
 const withAndroidPrivacy: ConfigPlugin = (config) => {
   const configWithFiles = withDangerousMod(config, [
     'android',

@@ -13,7 +13,7 @@ const PAID_PURCHASE: Purchase = { state: 'purchased', transactionId: 'fake-trans
 export interface FakeBillingAccountState {
   /** `unfinished`: paid, but not yet confirmed by the app. Setting it approves a `pending` purchase. */
   purchaseState: 'none' | 'pending' | 'unfinished' | 'owned';
-  /** How the payment sheet closes. */
+  /** The outcome of the next `requestPurchase` call. */
   nextPurchaseOutcome: 'purchased' | 'pending' | 'cancelled' | 'failed' | 'unreachable';
   /** Null while the product is not for sale. */
   displayPrice: string | null;
@@ -22,11 +22,11 @@ export interface FakeBillingAccountState {
   responseDelayMs: number;
   /** How long the payment sheet or the password prompt stays open. */
   promptDurationMs: number;
-  /** The number of calls that the app made to the store. */
+  /** The number of `BillingClient` calls. */
   callCount: number;
 }
 
-/** The user's store account, as plain JSON. It outlives a restart and a reinstall. */
+/** The user's billing account, as plain JSON. It persists across a restart and a reinstall. */
 export type FakeBillingAccount = StoreApi<FakeBillingAccountState>;
 
 export function createFakeBillingAccount(state: Partial<FakeBillingAccountState> = {}): FakeBillingAccount {
@@ -43,7 +43,7 @@ export function createFakeBillingAccount(state: Partial<FakeBillingAccountState>
 }
 
 function createFailure(reason: BillingFailureReason): BillingFailure {
-  return { isOk: false, reason, cause: new Error(`the fake store returned "${reason}"`) };
+  return { isOk: false, reason, cause: new Error(`the fake BillingClient returned "${reason}"`) };
 }
 
 function getPurchase(account: FakeBillingAccount): Purchase | null {

@@ -33,7 +33,7 @@ it('shows nothing while the permission is undetermined', async () => {
   expect(device.getState()).toMatchObject({ notificationTitle: null, notificationSoundCount: 0 });
 });
 
-it('only sounds while the app is on screen', async () => {
+it('plays only the sound while the app is in the foreground', async () => {
   const { device, notifier } = createNotifier('active');
 
   await notifier.postNotification(distress);

@@ -3,7 +3,7 @@ import type { QrCamera, QrCameraProps } from '../../src/ports/QrCamera';
 import type { Unsubscribe } from '../../src/ports/Unsubscribe';
 import type { FakeDevice } from './fakeDevice';
 
-/** A camera without a picture. It reports each code that `subscribeToCodes` delivers while it is mounted. */
+/** A camera without a preview. It reports each code that `subscribeToCodes` delivers while it is mounted. */
 export function createFakeQrCamera(
   device: FakeDevice,
   subscribeToCodes: (listener: (content: string) => void) => Unsubscribe,

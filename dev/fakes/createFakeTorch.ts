@@ -2,7 +2,7 @@ import type { Clock } from '../../src/ports/Clock';
 import type { Torch } from '../../src/ports/Torch';
 import type { FakeDevice } from './fakeDevice';
 
-/** Clearing `hasTorch` or opening the camera during a pattern simulates the platform withdrawing the torch. */
+/** Clearing `hasTorch` or opening the camera during a pattern simulates a torch that becomes unavailable. */
 export function createFakeTorch(device: FakeDevice, clock: Clock): Torch {
   function isUsable(): boolean {
     const { hasTorch, isCameraOpen } = device.getState();

@@ -8,7 +8,7 @@ import type { SharedFile } from '../../src/ports/ShareSheet';
 import type { Preferences } from '../../src/ports/SystemPreferences';
 import type { VolumeReading } from '../../src/ports/SystemVolume';
 
-/** What a test or the control panel sets. */
+/** The inputs, which a test or the control panel sets. */
 export interface FakeDeviceInputs {
   platform: PhonePlatform;
   appStatus: AppStatus;
@@ -40,11 +40,11 @@ export interface FakeDeviceInputs {
   wallClockOffsetMs: number;
   /** In true Unix time. */
   bootedAtUnixMs: number;
-  /** A decimal number, or null on a device that withholds it. */
+  /** A decimal number, or null on a device that denies access to it. */
   bootId: string | null;
 }
 
-/** What the app did to the hardware. */
+/** The outputs, which the app sets through the ports. */
 export interface FakeDeviceOutputs {
   brightness: 'system' | 'maximum' | 'minimum';
   isKeptAwake: boolean;
@@ -66,7 +66,7 @@ export interface FakeDeviceOutputs {
 
 export type FakeDeviceState = FakeDeviceInputs & FakeDeviceOutputs;
 
-/** The state of one simulated phone's hardware and system settings. It outlives an app restart. */
+/** The state of one simulated phone's hardware and system settings. It persists across app restarts. */
 export type FakeDevice = StoreApi<FakeDeviceState>;
 
 export const DEFAULT_DEVICE_INPUTS: FakeDeviceInputs = {

@@ -40,7 +40,7 @@ export function createSimulatedPorts(
 }
 
 export function prepareSimulatedApp({ database, settings }: Pick<Services, 'database' | 'settings'>): void {
-  // A write-ahead log grows to 4 MB, which a thousand phones cannot afford in one process.
+  // A write-ahead log grows to 4 MB, which is too much memory for 1,000 phones in one process.
   database.execute('PRAGMA journal_mode = MEMORY');
   settings.acknowledgeNotice();
 }

@@ -5,7 +5,7 @@ import { createFakeDevice, type FakeDevice, type FakeDeviceInputs } from '../fak
 import type { LinkId, PhoneId } from './phoneIds';
 import { shareStore } from './shareStore';
 
-/** The conditions between the phones. */
+/** The state of the media that the phones share. */
 export interface Environment {
   links: Record<LinkId, boolean>;
   /** Bluetooth has no delays or failures. A phone reads this at its launch. */

@@ -140,7 +140,7 @@ describe('startPlayback', () => {
     expect(logger.logError).toHaveBeenCalledWith('setActiveForLockScreen', new Error('native error'));
   });
 
-  it('leaves the refusal during a call to iOS, and rejects on Android', async () => {
+  it('resolves during a call on iOS, and rejects on Android', async () => {
     mockCall.isActive = true;
 
     const [{ status }] = await Promise.allSettled([startPlayback()]);
@@ -213,7 +213,7 @@ describe('events', () => {
 });
 
 describe('resume', () => {
-  it('plays after another app took the audio device', async () => {
+  it('plays after an interruption by another app', async () => {
     const playback = await startInterruptedPlayback();
 
     playback.resume();
@@ -221,7 +221,7 @@ describe('resume', () => {
     expect(player.play).toHaveBeenCalledTimes(1);
   });
 
-  it('leaves the refusal during a call to iOS, and does not play on Android', async () => {
+  it('calls play during a call on iOS only', async () => {
     const playback = await startInterruptedPlayback();
     mockCall.isActive = true;
 
@@ -230,7 +230,7 @@ describe('resume', () => {
     expect(player.play).toHaveBeenCalledTimes({ ios: 1, android: 0 }[Platform.OS]);
   });
 
-  it('logs repeated refusals once', async () => {
+  it('logs repeated failures once', async () => {
     const playback = await startInterruptedPlayback();
     player.play.mockImplementation(throwNativeError);
 

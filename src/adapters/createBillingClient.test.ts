@@ -65,7 +65,7 @@ describe('connection', () => {
 });
 
 describe('fetchDisplayPrice', () => {
-  it("returns the store's text", async () => {
+  it("returns the platform's displayPrice", async () => {
     expect(await client.fetchDisplayPrice()).toEqual({ isOk: true, value: '4,99 €' });
   });
 
@@ -125,7 +125,7 @@ describe('requestPurchase', () => {
     expect(await result).toMatchObject({ isOk: false, reason: 'cancelled' });
   });
 
-  it('gives up when no event follows an empty result', async () => {
+  it('times out when no event follows an empty result', async () => {
     const result = client.requestPurchase();
 
     await jest.advanceTimersByTimeAsync(5000);
@@ -141,7 +141,7 @@ describe('requestPurchase', () => {
     ['developer-error', 'failed'],
     [undefined, 'failed'],
   ])('maps the error code %s to %s', async (code, reason) => {
-    const cause = Object.assign(new Error('store error'), { code });
+    const cause = Object.assign(new Error('billing error'), { code });
     Iap.requestPurchase.mockRejectedValue(cause);
 
     expect(await client.requestPurchase()).toEqual({ isOk: false, reason, cause });

@@ -22,10 +22,10 @@ function isProPurchase(storePurchase: Iap.Purchase): boolean {
   return storePurchase.productId === PRO_PRODUCT_ID;
 }
 
-/** Creates no native object until the first call that needs the store. */
+/** Creates no native object until the first call that needs a billing connection. */
 export function createBillingClient(clock: Clock): BillingClient {
   const unrequestedPurchases = createEmitter<Purchase>();
-  // `finishTransaction` needs the store's own purchase object.
+  // `finishTransaction` needs expo-iap's purchase object.
   const storePurchases = new Map<string, Iap.Purchase>();
   let activeRequest: PurchaseRequest | null = null;
   let hasListeners = false;
@@ -63,7 +63,7 @@ export function createBillingClient(clock: Clock): BillingClient {
       return { isOk: true, value: await operation() };
     } catch (error) {
       const failure = convertBillingError(error);
-      // The store may have dropped the connection.
+      // The billing service may have closed the connection.
       if (failure.reason === 'unreachable') isConnected = false;
       return failure;
     }
@@ -99,7 +99,7 @@ export function createBillingClient(clock: Clock): BillingClient {
     );
   }
 
-  /** The outcome arrives as an event, as the call's result, or both. The first one counts. */
+  /** The outcome arrives as an event, as the call's result, or both. The first one settles the request. */
   async function requestPurchase(): Promise<Purchase> {
     try {
       return await new Promise<Purchase>((resolve, reject) => {
@@ -121,7 +121,7 @@ export function createBillingClient(clock: Clock): BillingClient {
 
   async function finishPurchase(transactionId: string): Promise<void> {
     const purchase = storePurchases.get(transactionId);
-    if (!purchase) throw new Error(`transactionId "${transactionId}" was not reported by the store`);
+    if (!purchase) throw new Error(`transactionId "${transactionId}" was not reported by expo-iap`);
     if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
     await Iap.finishTransaction({ purchase, isConsumable: false });
   }

@@ -104,7 +104,7 @@ describe('the reserve', () => {
     expect(mockDisk.excludedUris).toEqual({ ios: ['file:///documents/reserve'], android: [] }[Platform.OS]);
   });
 
-  it('takes no space if it does not fit', () => {
+  it('leaves no file if the free space is insufficient', () => {
     mockDisk.freeByteCount = MEBIBYTE;
 
     launchCache();
@@ -113,7 +113,7 @@ describe('the reserve', () => {
     expect(logger.logError).toHaveBeenCalledWith('allocateDiskReserve', expect.any(Error));
   });
 
-  it('is kept while the disk has room for the clip', () => {
+  it('is kept while the free space is sufficient for the clip', () => {
     launchCache().writeClip(CLIP);
 
     expect(mockDisk.sizesByUri.has(RESERVE_URI)).toBe(true);
@@ -138,7 +138,7 @@ describe('on a full disk', () => {
     expect(mockDisk.sizesByUri.get(uri)).toBe(244);
   });
 
-  it('the reserve returns after the clip is deleted', () => {
+  it('the reserve is reallocated after the clip is deleted', () => {
     const { deleteFile } = launchCacheAndFillDisk().writeClip(CLIP);
 
     deleteFile();

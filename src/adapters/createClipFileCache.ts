@@ -14,7 +14,7 @@ export interface ClipFileCache {
   writeClip: (clip: AudioClip) => ClipFile;
 }
 
-/** expo-audio plays only files. A clip can hold a message, so its file must not outlast the playback. */
+/** expo-audio plays only files. A clip can encode a message, so its file is deleted when the playback ends. */
 export function createClipFileCache({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): ClipFileCache {
   const diskReserve = createDiskReserve({ clock, logger });
   const directory = new Directory(Paths.cache, 'playback');
@@ -47,7 +47,7 @@ export function createClipFileCache({ clock, logger }: Pick<Ports, 'clock' | 'lo
     }
   }
 
-  // Removes what a crash left behind.
+  // Deletes the clip files of a process that crashed.
   deleteEntry(directory);
   diskReserve.scheduleAllocation();
 

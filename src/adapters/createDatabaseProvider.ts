@@ -16,7 +16,7 @@ function wrapConnection(connection: SQLiteDatabase): Database {
 }
 
 export function createDatabaseProvider(logger: Logger): DatabaseProvider {
-  /** A failure must not cut the user off from their messages. The next launch tries again. */
+  /** The database must open even if the exclusion fails. The next launch retries it. */
   function excludeFromBackup(): void {
     try {
       BackupExclusionModule?.excludeDirectory(defaultDatabaseDirectory as string);

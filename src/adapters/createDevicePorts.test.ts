@@ -31,8 +31,8 @@ it.each([
   ['an audio player', Audio.createAudioPlayer],
   ['the audio session', Audio.setAudioModeAsync],
   ['the microphone', Audio.AudioModule.AudioStream],
-  ['the store', Iap.initConnection],
-  ['a store listener', Iap.purchaseUpdatedListener],
+  ['the billing connection', Iap.initConnection],
+  ['a purchase listener', Iap.purchaseUpdatedListener],
   ['the database', openDatabaseSync],
 ])('does not open %s', (_name, openResource) => {
   createDevicePorts();
@@ -44,7 +44,7 @@ it('names the platform', () => {
   expect(createDevicePorts().platform).toBe(Platform.OS);
 });
 
-it('takes random bytes from the native generator', () => {
+it('reads random bytes from the native generator', () => {
   expect(createDevicePorts().randomSource.getRandomBytes(3)).toEqual(Uint8Array.of(7, 7, 7));
 });
 

@@ -7,17 +7,17 @@ import { writeWholeFile } from './writeWholeFile';
 /** Exceeds the largest clip, the alpine distress signal, which takes 5.5 MiB. */
 const RESERVE_BYTE_COUNT = 8 * 1024 * 1024;
 
-/** Keeps the write out of the launch, and lets a released player close its deleted file. */
+/** Defers the write until after the launch, and lets a released player close its deleted file. */
 const ALLOCATION_DELAY_MS = 5000;
 
 export interface DiskReserve {
-  /** Allocates the reserve shortly, unless it is complete. A failure is logged. */
+  /** Schedules the allocation of the reserve, unless it is complete. A failure is logged. */
   scheduleAllocation: () => void;
-  /** Frees the reserved space. Returns false if none was held. */
+  /** Frees the reserved space. Returns false if none was allocated. */
   releaseSpace: () => boolean;
 }
 
-/** A file of zeros that makes room for a sound on a full disk. */
+/** A file of zeros that is deleted to free space for a clip on a full disk. */
 export function createDiskReserve({ clock, logger }: Pick<Ports, 'clock' | 'logger'>): DiskReserve {
   // Not in the cache, which the system clears when the disk fills up.
   const directory = new Directory(Paths.document, 'reserve');

@@ -42,7 +42,7 @@ it('restores the brightness from before the first override', async () => {
   expect(brightness).toBe({ ios: 0.4, android: 'system' }[Platform.OS]);
 });
 
-it("leaves the user's brightness alone once restored", async () => {
+it('does not change the brightness on a second restoreBrightness call', async () => {
   const display = createDisplay();
   await display.maximizeBrightness();
   await display.restoreBrightness();

@@ -142,7 +142,7 @@ describe('enableBackgroundUpdates', () => {
     );
   });
 
-  it('follows the watch with the task accuracy on iOS only', async () => {
+  it('changes the task accuracy with the watch on iOS only', async () => {
     await source.enableBackgroundUpdates(NOTIFICATION, jest.fn());
 
     const stopWatch = await source.watchLocation(jest.fn());

@@ -41,7 +41,7 @@ beforeEach(() => {
   AudioModule.AudioStream.mockReset().mockImplementation(() => stream);
 });
 
-it('asks for mono floats at 16 kHz', async () => {
+it('requests mono floats at 16 kHz', async () => {
   await startCapture();
 
   expect(AudioModule.AudioStream).toHaveBeenCalledWith({
@@ -85,7 +85,7 @@ it('restarts after one second without a buffer', async () => {
   expect(stream.start).toHaveBeenCalledTimes(2);
 });
 
-it('logs a failed restart and tries again', async () => {
+it('logs a failed restart and retries', async () => {
   await startCapture();
   stream.start.mockRejectedValueOnce(new Error('call in progress'));
 

@@ -7,7 +7,7 @@ import type { Ports } from '../ports/Ports';
 /** A low rate keeps decoding cheap. The device may choose another one, which each buffer states. */
 const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: 'float32' };
 
-/** The rate of an iPhone's audio hardware when no app has asked for another. */
+/** The rate of an iPhone's audio hardware when no app has requested another. */
 const HARDWARE_SAMPLE_RATE_HZ = 48_000;
 
 /** Buffers normally arrive every 100 ms. The stream reports no interruption; it only stops delivering. */
@@ -65,7 +65,7 @@ export function createMicrophone({ clock, logger }: Pick<Ports, 'clock' | 'logge
     function checkForStall(): void {
       checksSinceLastBuffer += 1;
       if (isRestarting || checksSinceLastBuffer < STALL_CHECK_COUNT) return;
-      // It fails for as long as a call holds the microphone. The next stall tries again.
+      // It fails while a call uses the microphone. The next stall retries it.
       restartStream().catch((error: unknown) => logger.logError('restartMicrophone', error));
     }
 

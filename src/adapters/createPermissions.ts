@@ -36,7 +36,7 @@ function createExpoHandler(
     getStatus: async () => toStatus(await getResponse()),
     requestPermission: async () => {
       const response = await requestResponse();
-      // iOS can answer `undetermined` without a prompt while Bluetooth is off.
+      // iOS can return `undetermined` without a prompt while Bluetooth is off.
       wasRefused = response.status === ExpoPermissionStatus.DENIED;
       return toStatus(response);
     },

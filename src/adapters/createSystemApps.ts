@@ -25,7 +25,7 @@ export function createSystemApps(): SystemApps {
   let isComposerOpen = false;
 
   async function openSmsComposer({ recipient, body }: SmsDraft): Promise<void> {
-    // iOS rejects the second request of a double tap, which is no failure for the user.
+    // iOS rejects the second request of a double tap, which must not be reported as a failure.
     if (isComposerOpen && Platform.OS === 'ios') return;
     isComposerOpen = true;
     try {

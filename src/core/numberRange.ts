@@ -15,7 +15,7 @@ export function listSteps(first: number, last: number, step: number): number[] {
   return Array.from({ length: Math.floor((last - first) / step) + 1 }, (_, index) => first + index * step);
 }
 
-/** Returns the neighbours of `value` in the ascending `steps`. Each is undefined at that end of the list. */
+/** Returns the elements adjacent to `value` in the ascending `steps`. Each is undefined at that end of the list. */
 export function getAdjacentSteps(
   steps: readonly number[],
   value: number,

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './time';
 
-/** A wall clock that falls short of the time since boot by more than this has been reset. */
+/** The wall clock has been reset if it advanced less than the time since boot by more than this. */
 const MAX_WALL_CLOCK_ERROR_MS = MINUTE_MS;
 
 /** The part of the steady clock that an age needs. */
@@ -15,7 +15,7 @@ export interface ClockReading {
   unixMs: number;
   /** The time since boot, including sleep. Null in a checkpoint of schema version 1. */
   bootMs: number | null;
-  /** Null if the system withholds it. */
+  /** Null if the system denies access to it. */
   bootId: string | null;
 }
 

@@ -21,7 +21,7 @@ export interface StoredLayout {
   hiddenTileIds: readonly string[];
 }
 
-/** Every other tile is needed in a rescue, or is the way back to the layout editor. */
+/** Every other tile is needed in a rescue, or navigates to the layout editor. */
 export function isTileHideable(id: TileId): boolean {
   return id === 'steady' || id === 'marquee';
 }

@@ -24,7 +24,7 @@ export interface AlertText {
 }
 
 export interface DistressDescription {
-  /** "Call for help" or "3 new calls for help". */
+  /** The title for one distress entry, or for their count. */
   heading: string;
   text: string;
   /** The distance and direction, or the reason that there is none. */

@@ -14,7 +14,7 @@ export function describeFloor(t: Translate, floor: number): string {
   return t(floor > 0 ? 'details.upperFloor' : 'details.basement', { level });
 }
 
-/** Returns the stated details in the reader's language, the gravest condition first. */
+/** Returns the stated details in the reader's language, the most severe condition first. */
 export function describeDetails(t: Translate, { personCount, conditions, floor }: IncidentDetails): string[] {
   const texts: string[] = conditions.map((condition) => t(`details.conditions.${condition}`)).reverse();
   if (personCount !== null) texts.push(describePersonCount(t, personCount));

@@ -27,7 +27,7 @@ export interface DistanceDescription {
   caveats: string[];
 }
 
-/** Returns what makes a location unreliable, such as "±2 km · 3 h ago", or '' if it is fresh and precise. */
+/** Describes a coarse or stale `location`, as in "±2 km · 3 h ago". Returns '' for any other. */
 function describeDefects({ t, formatter, clock }: DistanceContext, location: MessageLocation): string {
   const { accuracyMeters, locatedAtSteadyMs } = location;
   if (accuracyMeters === null && locatedAtSteadyMs === null) return t('inbox.distance.qualityUnknown');

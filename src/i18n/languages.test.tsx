@@ -72,7 +72,7 @@ describe('a template', () => {
     return { packets, receiver };
   }
 
-  it('travels in English', async () => {
+  it('is transmitted in English', async () => {
     const { packets } = await sendFromSpanishToJapanese();
 
     expect(packets[0]).toMatchObject({ text: 'SOS – need help' });

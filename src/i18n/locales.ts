@@ -5,7 +5,7 @@ export interface Locale {
   name: string;
   /** ISO 15924. */
   script: string;
-  /** The space-separated ISO 3166-1 codes of the countries in which a passer-by most likely reads it. */
+  /** The space-separated ISO 3166-1 codes of the countries for which it is the default language. */
   countryCodes: string;
   /** The platforms convert to capitals without the language's rules, which would turn its `i` into `I`. */
   hasDottedCapitalI?: true;

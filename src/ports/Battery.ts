@@ -1,5 +1,5 @@
 export interface BatteryReading {
-  /** An integer from 0 to 100, or null when the platform does not know. */
+  /** An integer from 0 to 100, or null if the level is unknown. */
   levelPercent: number | null;
   isCharging: boolean;
 }

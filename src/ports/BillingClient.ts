@@ -11,21 +11,21 @@ export type BillingFailureReason = 'cancelled' | 'already-owned' | 'not-for-sale
 export interface BillingFailure {
   isOk: false;
   reason: BillingFailureReason;
-  /** The store's own error, for the log. */
+  /** The platform's error, for the log. */
   cause: unknown;
 }
 
 export type BillingResult<Value> = { isOk: true; value: Value } | BillingFailure;
 
-/** The platform store. Every method except `subscribe` connects first. None rejects or has a timeout. */
+/** The platform's billing service. Every method except `subscribe` connects first. None rejects or has a timeout. */
 export interface BillingClient {
-  /** The price as the store formats it. */
+  /** The price as the billing service formats it. */
   fetchDisplayPrice: () => Promise<BillingResult<string>>;
   /** Null if the account has no purchase. iOS does not report a pending one. */
   fetchPurchase: () => Promise<BillingResult<Purchase | null>>;
   /** Shows the payment sheet and resolves when it closes. */
   requestPurchase: () => Promise<BillingResult<Purchase>>;
-  /** Refreshes the device's copy of the account's purchases. iOS may ask for a password. */
+  /** Refreshes the device's copy of the account's purchases. iOS may prompt for a password. */
   syncAccount: () => Promise<BillingResult<void>>;
   /** Confirms delivery, and may be repeated. Google refunds a purchase that is unfinished after 3 days. */
   finishPurchase: (transactionId: string) => Promise<BillingResult<void>>;

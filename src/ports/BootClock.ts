@@ -2,6 +2,6 @@
 export interface BootClock {
   /** The time since the device booted, including sleep. */
   getBootMs: () => number;
-  /** Equal across the launches of one boot and different after a reboot. Null if the system withholds it. */
+  /** Equal across the launches of one boot and different after a reboot. Null if the system denies access to it. */
   getBootId: () => string | null;
 }

@@ -22,7 +22,7 @@ export interface LocationSource {
   /** Runs the GPS receiver and reports only new readings. In the background it needs `enableBackgroundUpdates`. */
   watchLocation: (listener: (reading: LocationReading) => void) => Promise<Unsubscribe>;
   /**
-   * Lets `watchLocation` start and run while the app is in the background. Rejects unless the app is on screen.
+   * Lets `watchLocation` start and run while the app is in the background. Rejects unless the app is in the foreground.
    * Android shows `notification`. `onDelayedReading` receives occasional readings, possibly long after their timestamp.
    */
   enableBackgroundUpdates: (

@@ -14,7 +14,7 @@ export type MeshTransportEvent =
   | { type: 'peerLost'; peerId: string }
   | { type: 'payloadReceived'; peerId: string; bytes: Uint8Array };
 
-/** Links to nearby phones. A frame is at most 8 KiB and may be lost. */
+/** Links to peers. A frame is at most 8 KiB and may be lost. */
 export interface MeshTransport {
   /** Starts the radio, or checks its preconditions again if it is already started. Always reports a status. */
   startMesh: () => Promise<void>;

@@ -11,7 +11,7 @@ export type NotificationKind = 'distress' | 'update';
 export interface NotificationRequest extends NotificationText {
   kind: NotificationKind;
   /**
-   * When it sounds again, measured from the call: at most 5 values from 1,000 to 120,000. The repeats need no
+   * The delays from the call to each repeat: at most 5 values from 1,000 to 120,000. The repeats need no
    * JS timer, and end when the user opens or clears the notification.
    */
   repeatDelaysMs: readonly number[];
@@ -20,7 +20,7 @@ export interface NotificationRequest extends NotificationText {
 /** Local notifications with the system's sound, which obeys the silent switch and Do Not Disturb. */
 export interface Notifier {
   /**
-   * Replaces the notification of the same kind and its repeats. While the app is on screen it only sounds.
+   * Replaces the notification of the same kind and its repeats. In the foreground it plays only the sound.
    * Without the `notifications` permission it shows nothing, and on iOS makes no sound.
    */
   postNotification: (request: NotificationRequest) => Promise<void>;

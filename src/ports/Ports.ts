@@ -27,7 +27,7 @@ import type { Torch } from './Torch';
 
 export type PhonePlatform = 'ios' | 'android';
 
-/** Everything that the app needs from a device. Creating it opens no radio, audio, camera or store. */
+/** The app's interfaces to a device. Creating them opens no radio, audio, camera or billing connection. */
 export interface Ports {
   platform: PhonePlatform;
   appLifecycle: AppLifecycle;

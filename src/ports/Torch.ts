@@ -15,6 +15,6 @@ export interface Torch {
   ) => Promise<void>;
   /** Resolves with the torch off. */
   stopPattern: () => Promise<void>;
-  /** Reports a running pattern that ended because the platform withdrew the torch. */
+  /** Reports a running pattern that ended because the torch became unavailable. */
   subscribeToFailure: (listener: () => void) => Unsubscribe;
 }

@@ -12,7 +12,7 @@ function migrateRecoveryValues(values) {
   return database;
 }
 
-it('migrates the switches of a version 1 beacon', () => {
+it('migrates the settings of a version 1 beacon', () => {
   const database = migrateRecoveryValues({
     beaconStartedAt: 5,
     beaconLight: 0,

@@ -1,6 +1,6 @@
 import type { Database } from '../ports/Database';
 
-/** The user's switches. The row exists while the beacon runs, so that the next launch can resume it. */
+/** The user's beacon settings. The row exists while the beacon runs, so that the next launch can resume it. */
 export interface BeaconConfiguration {
   isLightEnabled: boolean;
   isWhistleEnabled: boolean;

@@ -15,7 +15,7 @@ function isReadFatal(error: unknown): boolean {
 }
 
 /**
- * Uses `file` until it proves unreadable, and from then on the result of `openFallback`. The statement that
+ * Uses `file` until an error shows that it is unreadable, and from then on the result of `openFallback`. The statement that
  * failed is repeated there, unless it is part of a transaction, which then fails as a whole.
  */
 export function createFailoverDatabase(file: Database, openFallback: (cause: unknown) => Database): Database {

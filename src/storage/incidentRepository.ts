@@ -22,7 +22,7 @@ interface IncidentRow {
   dismissed: number;
 }
 
-/** Returns the oldest first, and omits a row whose packet is damaged. */
+/** Returns the oldest first, and omits a row whose packet is corrupt. */
 export function readIncidents(database: Database): IncidentRecord[] {
   return database
     .getRows<IncidentRow>('SELECT * FROM Incident WHERE json_valid(packetJson) ORDER BY rowid')

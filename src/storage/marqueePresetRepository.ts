@@ -6,7 +6,7 @@ export function readMarqueePresets(database: Database): MarqueePreset[] {
   return database.getRows<MarqueePreset>('SELECT * FROM MarqueePreset ORDER BY rowid');
 }
 
-/** An existing `id` keeps its text and its position in the list. */
+/** An existing `id` keeps its text and its index in the list. */
 export function writeMarqueePreset(database: Database, { id, text, speed }: MarqueePreset): void {
   database.run(
     `INSERT INTO MarqueePreset (id, text, speed) VALUES (?, ?, ?)

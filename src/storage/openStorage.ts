@@ -9,11 +9,11 @@ export interface Storage {
   database: Database;
   /** False once the file has failed and `database` is in memory. */
   isPersistent: () => boolean;
-  /** Reports a failure of the open file, during the statement that met it. */
+  /** Reports a failure of the open file, during the statement that failed. */
   subscribeToFailover: Emitter<void>['subscribe'];
 }
 
-/** Omits the tables that grow with the mesh, so that launch does not slow down. Their damage causes a failover. */
+/** Omits the tables that grow with the mesh, so that launch does not slow down. Their corruption causes a failover. */
 const INTEGRITY_CHECK_SQL = `
   SELECT quick_check FROM sqlite_master AS tables, pragma_quick_check(tables.name)
   WHERE tables.type = 'table' AND tables.name NOT IN ('InboxMessage', 'Reply', 'SeenPacket', 'StoredPacket')
@@ -51,7 +51,7 @@ export function openStorage(databaseProvider: DatabaseProvider, logger: Logger):
   function openDatabase(): Database {
     try {
       const file = databaseProvider.openFileDatabase();
-      // The checks only read, so a corrupt file stays untouched.
+      // The checks only read, so a corrupt file is not modified.
       checkIntegrity(file);
       checkSchema(file, databaseProvider.openMemoryDatabase);
       return createFailoverDatabase(prepareDatabase(file), openFallback);

@@ -11,7 +11,7 @@ export interface Settings {
   emergencyNumber: string | null;
   /** The country in which `emergencyNumber` was chosen. */
   emergencyNumberCountryCode: string | null;
-  /** The recipient of "Text for help", in E.164 form. */
+  /** The recipient of the distress SMS, in E.164 form. */
   contactNumber: string | null;
   senderTag: string;
   meshEnabled: boolean;
@@ -52,7 +52,7 @@ const DEFAULT_SETTINGS: Settings = {
 const COLUMNS = `safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,
   contactNumber, senderTag, meshEnabled, locationIncluded, homeLayout, hiddenTileIds, dismissedPermissions`;
 
-/** A damaged list reads as empty, so that it costs no other setting. */
+/** A corrupt list reads as empty, so that the other settings still load. */
 export function readSettings(database: Database): Settings {
   const [row] = database.getRows<SettingsRow>(
     `SELECT safetyAckAt, noticeVersion, accentHex, emergencyNumber, emergencyNumberCountryCode,

@@ -9,7 +9,7 @@ interface Row {
   sourcePeerId: string | null;
 }
 
-/** A row whose JSON is damaged is skipped, so a peer sends the packet again. */
+/** A row whose JSON is corrupt is skipped, so a peer sends the packet again. */
 const INTACT_ROW = `iif(
   json_valid(json),
   json ->> 'id' = id AND json_type(json, '$.text') = 'text' AND json ->> 'ttl' BETWEEN 1 AND 5
@@ -63,7 +63,7 @@ export function deleteStoredPacket(database: Database, id: string): void {
   database.run('DELETE FROM StoredPacket WHERE id = ?', [id]);
 }
 
-/** The mark is in `SeenPacket`, which "Delete all data" keeps, so that no peer restores the user's own packets. */
+/** The mark is in `SeenPacket`, which `deleteUserRows` keeps, so that no peer restores the user's own packets. */
 export function markOwnPacketId(database: Database, id: string, nowSteadyMs: number): void {
   database.run(
     `INSERT INTO SeenPacket (id, firstSeenAt, lastSeenAt, own) VALUES (?1, ?2, ?2, 1)

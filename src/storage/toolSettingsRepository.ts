@@ -19,7 +19,7 @@ const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   marqueeSpeed: DEFAULT_MARQUEE_SPEED,
 };
 
-/** A damaged row reads as the defaults. */
+/** A corrupt row reads as the defaults. */
 export function readToolSettings(database: Database): ToolSettings {
   const [row] = database.getRows<{ json: string }>('SELECT json FROM ToolSettings WHERE json_valid(json)');
   return { ...DEFAULT_TOOL_SETTINGS, ...(row && (JSON.parse(row.json) as Partial<ToolSettings>)) };

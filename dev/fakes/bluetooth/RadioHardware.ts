@@ -4,7 +4,7 @@ import type { FakeDevice } from '../fakeDevice';
 import type { Station } from './createFakeBluetoothMedium';
 import type { LinkModel } from './linkModel';
 
-/** What the parts of a running fake radio share. */
+/** The shared dependencies of a running fake radio's components. */
 export interface RadioHardware {
   /** Its timers also run while the app is suspended. */
   clock: Clock;

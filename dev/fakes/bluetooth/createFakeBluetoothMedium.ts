@@ -42,7 +42,7 @@ export interface Station {
 
 /** Carries messages between fake radios in range of each other, without delay. */
 export interface FakeBluetoothMedium {
-  /** Detaches the previous station of `phoneId`, whose peers see its service disappear. */
+  /** Detaches the previous station of `phoneId`, which removes its service for its peers. */
   attachStation: (phoneId: string) => Station;
   setInRange: (firstId: string, secondId: string, isInRange: boolean) => void;
   transmitMessage: (message: AirMessage) => void;

@@ -12,9 +12,9 @@ interface Connection {
   linkId: string;
   deviceId: string;
   isCentral: boolean;
-  /** Null until an attempt hears an advertisement from `deviceId`. */
+  /** Null until an attempt receives an advertisement from `deviceId`. */
   phoneId: string | null;
-  /** A `lost` connection carries nothing, and the app does not know it yet. */
+  /** A `lost` connection drops every chunk, and its `linkClosed` event is still pending. */
   state: 'connecting' | 'open' | 'lost';
   maxChunkBytes: number;
   pendingChunk: { resolve: () => void; reject: (error: Error) => void } | null;
@@ -23,7 +23,7 @@ interface Connection {
 export interface FakeConnections extends Pick<BluetoothRadio, 'closeLink' | 'openLink' | 'sendChunk'> {
   /** Includes attempts. */
   getLinkIds: () => string[];
-  /** Forgets the connections without a callback. */
+  /** Removes the connections without a callback. */
   stopConnections: () => void;
 }
 

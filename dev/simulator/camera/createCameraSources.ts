@@ -33,7 +33,7 @@ function openWebcam(): CameraSource {
   };
 }
 
-/** Also starts to answer other phones' cameras with the code that this phone shows. */
+/** Also responds to the frame requests of other phones with this phone's QR code. */
 export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peripherals>): CameraSources {
   const channel = openChannel<ScreenMessage>('screens');
 
@@ -45,7 +45,7 @@ export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peri
   function openOtherPhones(): CameraSource {
     let urls: Partial<Record<PhoneId, string>> = {};
     return {
-      // Returns an answer to the previous request. If two phones show a code, the first by id is in view.
+      // Returns a response to the previous request. If two phones show a code, the first by id is in view.
       captureFrame: async () => {
         const url = urls.A ?? urls.B ?? urls.C;
         urls = {};

@@ -61,7 +61,7 @@ function Reading({ label, value }: { label: string; value: string | null }): Rea
   );
 }
 
-/** Shows what the app did to the phone's hardware. */
+/** Shows the phone's `FakeDeviceOutputs`. */
 export function PhoneOutputs({ phone }: PhoneProps): ReactNode {
   const state = useStore(phone.device);
   const lastSystemEvent = useStore(phone.peripherals, (peripherals) => peripherals.lastSystemEvent);

@@ -48,7 +48,7 @@ export function createBroadcastRadio(
         break;
       case 'presence':
         proxyRadios.get(message.phoneId)?.setPresence(message.platform);
-        // This phone's previous window announced its absence while closing.
+        // This phone's previous window broadcast a null presence while closing.
         if (message.phoneId === phoneId && !message.platform && presence) announcePresence(presence);
         break;
       case 'frame':

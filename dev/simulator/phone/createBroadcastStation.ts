@@ -26,7 +26,7 @@ export function createBroadcastStation(phoneId: PhoneId, environment: StoreApi<E
   });
   channel.subscribe((message) => {
     if (message.senderId !== phoneId) medium.transmitMessage(message);
-    // A window that has just launched knows no advertisement, and this phone's previous window withdraws it.
+    // Resends the advertisement: a `reset` comes from a new window, which lacks it, or from this phone's previous one.
     if (message.payload.type === 'reset' && advertisementMessage) channel.emit(advertisementMessage);
   });
   applyLinks(environment.getState());

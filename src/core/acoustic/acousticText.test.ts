@@ -30,7 +30,7 @@ describe('composeAcousticText', () => {
     );
   });
 
-  it('leaves out a location that does not fit', () => {
+  it('omits a location that does not fit', () => {
     expect(composeAcousticText('HELP AT CAMP 22', COORDINATES)).toEqual({
       isValid: true,
       text: 'HELP AT CAMP 22',
@@ -38,7 +38,7 @@ describe('composeAcousticText', () => {
     });
   });
 
-  it('leaves out a location that is out of range', () => {
+  it('omits a location that is out of range', () => {
     expect(composeAcousticText('SOS – need help', { lat: 91, lon: 0 })).toEqual({
       isValid: true,
       text: 'SOS - need help',

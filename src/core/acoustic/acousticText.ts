@@ -7,7 +7,7 @@ import { findUnsupportedCharacter, MAX_FRAME_TEXT_LENGTH } from './frameText';
 export const MAX_ACOUSTIC_TEXT_LENGTH = MAX_FRAME_TEXT_LENGTH;
 
 const SOS_TEXT = 'SOS - need help';
-/** The full template would leave no room for a location. */
+/** The full template with a location suffix would exceed the length limit. */
 const SOS_TEXT_BEFORE_LOCATION = 'SOS';
 
 export type ComposedAcousticText =

@@ -5,7 +5,7 @@ function getContentKey(overrides) {
   return createBeaconLoop('rescue-whistle', createTestStatus(overrides)).contentKey;
 }
 
-it('has three blasts, the frame and 10 s of quiet within 30 s', () => {
+it('has three blasts, the frame and 10 s of silence within 30 s', () => {
   expect(getBeaconPattern('rescue-whistle')).toEqual([2000, 1000, 2000, 1000, 2000, 300, 11_550, 10_050]);
 });
 

@@ -11,7 +11,7 @@ import { getStatusFrameTones, STATUS_FRAME_DURATION_MS } from './status/statusFr
 import { advanceAges, encodeStatusPayload, type Status } from './status/statusPayload';
 import { synthesizeTones } from './synthesizeTones';
 
-/** `alpine-distress` is the battery-saving pattern, and `short-whistle` the one for a nearly flat battery. */
+/** `alpine-distress` is the battery-saving pattern, and `short-whistle` the one for a critically low battery. */
 export type BeaconWhistleId = 'rescue-whistle' | 'alpine-distress' | 'short-whistle';
 
 const WHISTLE_PATTERNS: Record<BeaconWhistleId, Pattern> = {
@@ -20,10 +20,10 @@ const WHISTLE_PATTERNS: Record<BeaconWhistleId, Pattern> = {
   'short-whistle': [800, 1000, 800, 1000, 800, 12_000],
 };
 
-/** The quiet in which the user can hear an answer. */
+/** The minimum silence per period, which lets the user listen for rescuers. */
 const MIN_QUIET_MS = 10_050;
 
-/** One period of the beacon's sound: the whistle's blasts, the status frame, then quiet. */
+/** One period of the beacon's sound: the whistle's blasts, the status frame, then silence. */
 export interface BeaconLoop {
   /** The status frame is the last on interval. */
   pattern: Pattern;
@@ -46,7 +46,7 @@ export function getBeaconPattern(whistleId: BeaconWhistleId): Pattern {
 
 /**
  * Renders nothing until `renderClip` is called. The ages in `status` are those at the start of the period, and
- * the loop is true for that period only: call this again before each one, and compare `contentKey`.
+ * the loop is valid for that period only: call this again before each one, and compare `contentKey`.
  * Without a `status` the frame's interval is silent.
  */
 export function createBeaconLoop(whistleId: BeaconWhistleId, status: Status | null): BeaconLoop {

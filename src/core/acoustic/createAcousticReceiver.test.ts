@@ -116,7 +116,7 @@ describe('transmissions', () => {
     expect(events.slice(-2)).toEqual([MESSAGE, { type: 'anonymous-text', text: TEXT }]);
   });
 
-  it('falls back to the basic frame when the long-range frame is cut off', () => {
+  it('falls back to the basic frame when the long-range frame is truncated', () => {
     const clip = createClip('both');
     clip.samples.fill(0, 0.7 * 16_000, 3.15 * 16_000);
 

@@ -37,11 +37,11 @@ export type ReceiverEvent =
 export interface AcousticReceiver {
   /** Takes mono samples at any level. The length and the rate, at least 8 kHz, may change between calls. */
   pushSamples: (samples: Float32Array, sampleRateHz: number) => void;
-  /** Reports the text or the failure that still waits for a later frame. Call when the input ends. */
+  /** Reports the text or the failure that is pending until a later frame. Call when the input ends. */
   finishInput: () => void;
 }
 
-/** Listens for all three frame formats. All time is counted in samples, and events fire inside `pushSamples`. */
+/** Decodes all three frame formats. All time is counted in samples, and events fire inside `pushSamples`. */
 export function createAcousticReceiver(listener: (event: ReceiverEvent) => void): AcousticReceiver {
   const levelMeter = createLevelMeter((level) => listener({ type: 'level', level }));
   const tracker = createTransmissionTracker(handleTransmissionEvent);

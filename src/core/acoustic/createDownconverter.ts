@@ -50,7 +50,7 @@ export function createDownconverter(onBlock: (block: Float64Array) => void): Dow
       realSum += sample * (real[tap] ?? 0);
       imaginarySum += sample * (imaginary[tap] ?? 0);
     }
-    // One NaN would otherwise stay in the noise estimate for ever.
+    // One NaN would otherwise propagate to every later noise estimate.
     const isSumFinite = Number.isFinite(realSum);
     block[blockOffset++] = isSumFinite ? realSum : 0;
     block[blockOffset++] = isSumFinite ? imaginarySum : 0;

@@ -11,11 +11,11 @@ export type TransmissionEvent =
   /** `endsAtMs` is the end of the transmission's basic frame, which may still be playing. */
   { type: 'message'; text: string; endsAtMs: number } | { type: 'failure' };
 
-/** Turns the results of the text frames into at most one event per transmission. Times are on the sample clock. */
+/** Converts the results of the text frames to at most one event per transmission. Times are on the sample clock. */
 export interface TransmissionTracker {
   handleLongRangeResult: (result: LongRangeFrameResult, nowMs: number) => void;
   handleBasicResult: (result: BasicFrameResult, nowMs: number) => void;
-  /** Reports a failed long-range frame once its basic frame is overdue. */
+  /** Reports a failed long-range frame once the deadline for its basic frame has passed. */
   checkTimeout: (nowMs: number) => void;
   /** Reports a failed long-range frame without waiting for its basic frame. */
   reportPendingFailure: (nowMs: number) => void;

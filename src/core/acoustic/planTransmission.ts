@@ -22,7 +22,7 @@ import type { ToneSequence } from './synthesizeTones';
 const MAX_DURATION_MS =
   getTransmissionDurationMs('x'.repeat(MAX_ACOUSTIC_TEXT_LENGTH)) + FRAME_GAP_MS + STATUS_FRAME_DURATION_MS;
 
-/** One transmission by Send or Pass on: the text frames, then the status frame. */
+/** One transmission of an own or a forwarded message: the text frames, then the status frame. */
 export interface TransmissionPlan {
   /** The text of the text frames. Null if they cannot carry the message, so that only the status frame plays. */
   frameText: string | null;
@@ -31,7 +31,7 @@ export interface TransmissionPlan {
   frames: ToneSequence[];
 }
 
-/** The text frames carry no accuracy and no age, so their reader takes any coordinates for precise and current. */
+/** The text frames carry no accuracy and no age, so a receiver treats any coordinates as precise and current. */
 function isLocationUnqualified({ accuracyMeters, ageMs }: StatusLocation): boolean {
   // Coordinates that arrived without either value are forwarded in the same form.
   if (ageMs === null) return accuracyMeters === null;
@@ -56,7 +56,7 @@ export function planTransmission(
   return { frameText, status, frames: [...textFrames, getStatusFrameTones(status)] };
 }
 
-/** Returns a key that changes when the reader's message would, and not when only its ages would. */
+/** Returns a key that changes when the decoded message would, and not when only its ages would. */
 export function getContentKey(source: StatusSource): string {
   const status = createStatus(source, 0);
   const location = status.location && { ...status.location, ageMs: null };

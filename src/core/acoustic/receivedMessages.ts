@@ -10,14 +10,14 @@ import type { Status } from './status/statusPayload';
 const ANONYMOUS_ID_PREFIX = 'sound-';
 /** The same text from within this distance is from the same sender, whose fix has drifted. */
 const MAX_DRIFT_METERS = 30;
-/** After this time the same text is taken for another sender's, so that an old entry cannot hide a new one. */
+/** After this time the same text is attributed to another sender, so that an old entry cannot hide a new one. */
 const MAX_MATCH_AGE_MS = DAY_MS;
 
 interface KnownMessage extends Pick<InboxEntry, 'kind' | 'text'> {
   location: Coordinates | null;
 }
 
-/** Returns whether the text is typed or located. Many people could have sent a template without a location. */
+/** Returns whether the text is typed or has a location. A template without one does not identify a sender. */
 export function isDistinctive({ text, coordinates }: ParsedAcousticText): boolean {
   return coordinates !== null || findTemplateId(text) === undefined;
 }
@@ -27,7 +27,7 @@ export function isSameMessage(received: ParsedAcousticText, known: KnownMessage)
   const location = known.kind === 'safe' ? null : known.location;
   if (received.coordinates && location)
     return getDistanceMeters(received.coordinates, location) <= MAX_DRIFT_METERS;
-  // A typed text may leave no room for the location that its status frame carries.
+  // A typed text may be too long for a location suffix, so that only its status frame has the location.
   return findTemplateId(received.text) === undefined || (!received.coordinates && !location);
 }
 
@@ -53,7 +53,7 @@ export function convertAnonymousText(
   const received = parseAcousticText(frameText);
   const { text, coordinates } = received;
   const [repeatedEntry] = findMatchingEntries(received, entries, nowSteadyMs);
-  // The id is reproducible, so that a deleted entry stays deleted, but only for the day.
+  // The id is reproducible, so that a deleted entry stays deleted, but it changes each day.
   const dayIndex = Math.floor(nowSteadyMs / MAX_MATCH_AGE_MS);
   return {
     ...UNSIGNED_MESSAGE_DEFAULTS,
@@ -96,7 +96,7 @@ export function convertStatus(
   };
 }
 
-/** Returns the id of the entry that an earlier transmission made, when only its text frames decoded. */
+/** Returns the id of the entry that an earlier transmission created, when only its text frames decoded. */
 export function findAnonymousEntryId(
   status: Status,
   frameText: string | null,

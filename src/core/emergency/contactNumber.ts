@@ -12,7 +12,7 @@ export function parseContactNumber(input: string, regionCode: string | null): Pa
   if (!parsed.isValid) return parsed;
   const digits = parsed.phoneNumber;
   const region = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
-  // People also write the international prefix as 00 in a region whose own prefix differs.
+  // Accepts 00 as the international prefix, also in a region whose own prefix differs.
   const candidates = [digits, digits.replace(/^00/, '+')].map((text) =>
     parsePhoneNumberFromString(text, region),
   );

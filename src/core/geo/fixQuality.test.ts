@@ -16,7 +16,7 @@ describe('getFixQuality', () => {
     expect(getFixQuality({ accuracyMeters, measuredAtSteadyMs: 0 }, 0).isApproximate).toBe(isApproximate);
   });
 
-  it('gives a fix from the future the age 0', () => {
+  it('clamps the age of a fix with a future timestamp to 0', () => {
     expect(getFixQuality({ accuracyMeters: 8, measuredAtSteadyMs: 5000 }, 0).ageMs).toBe(0);
   });
 });

@@ -13,7 +13,7 @@ export interface FixQuality {
   isApproximate: boolean;
 }
 
-/** The one rule by which a location or a distance is qualified, for the user's fix and for a sender's. */
+/** Classifies the age and the accuracy of a location, for both this phone's fix and a sender's. */
 export function getFixQuality(
   { accuracyMeters, measuredAtSteadyMs }: Pick<LocationFix, 'accuracyMeters' | 'measuredAtSteadyMs'>,
   nowSteadyMs: number,

@@ -8,13 +8,13 @@ it('returns the distance and the compass point', () => {
   expect(position).toMatchObject({ distanceMeters: 340, compassPoint: 'north-east', isVeryClose: false });
 });
 
-it('is very close within the error of the two positions', () => {
+it('sets isVeryClose within the combined error of the two locations', () => {
   const position = getRelativePosition(ORIGIN, { ...ORIGIN, lat: 46.55842, accuracyMeters: 12 });
 
   expect(position).toMatchObject({ distanceMeters: 11, isVeryClose: true });
 });
 
-it('is not very close merely because a position is inaccurate', () => {
+it('does not set isVeryClose beyond 30 m for an inaccurate location', () => {
   const position = getRelativePosition(ORIGIN, { ...ORIGIN, lat: 46.56, accuracyMeters: 2000 });
 
   expect(position.isVeryClose).toBe(false);

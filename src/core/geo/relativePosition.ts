@@ -3,7 +3,7 @@ import type { MeasuredCoordinates } from './location';
 
 /** The error that is assumed for a location of unknown accuracy: a typical fix under open sky. */
 const DEFAULT_ACCURACY_METERS = 10;
-/** A larger error does not make a distance "very close", however uncertain the bearing is. */
+/** Above this distance `isVeryClose` is false, however large the error is. */
 const MAX_CLOSE_DISTANCE_METERS = 30;
 
 export interface RelativePosition {

@@ -7,7 +7,7 @@ import { getOffset, type Offset } from './getOffset';
 export const PLOT_RANGES_METERS = [
   50, 100, 200, 300, 500, 1000, 1500, 2000, 3000, 5000, 7000, 10_000, 20_000, 50_000, 100_000,
 ];
-/** The initial range leaves out the farthest tenth, so that one distant entry does not hide all others. */
+/** The initial range excludes the farthest 10% of the entries, so that one distant entry does not hide all others. */
 const INITIAL_COVERAGE_RATIO = 0.9;
 
 /** Greater than the number of cells across a plot. */

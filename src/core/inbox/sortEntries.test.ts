@@ -13,7 +13,7 @@ function getSortedIds(order, messages, origin = ORIGIN) {
   return sortEntries(entries, order, origin).map(({ id }) => id);
 }
 
-it('sorts by the gravest condition, then by the template', () => {
+it('sorts by the most severe condition, then by the template', () => {
   const ids = getSortedIds('urgency', [
     { id: 'lost', text: 'Lost' },
     { id: 'several', details: createDetails('children', 'trapped', 'cannotWalk', 'bleeding') },
@@ -35,7 +35,7 @@ it('sorts by distance, with the entries without a location last', () => {
   expect(ids).toEqual(['near', 'far', 'unlocated']);
 });
 
-it.each(['waiting', 'urgency', 'distance'])('puts the longest waiting first among equals by %s', (order) => {
+it.each(['waiting', 'urgency', 'distance'])('breaks a tie by the earliest start in the order %s', (order) => {
   const ids = getSortedIds(order, [
     { id: 'received' },
     { id: 'carried', sentAtSteadyMs: 2000 },

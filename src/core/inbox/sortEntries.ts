@@ -19,7 +19,7 @@ function getSortKey(entry: InboxEntry, order: SortOrder, origin: Coordinates | n
     : UNKNOWN_DISTANCE_METERS;
 }
 
-/** Returns the most urgent, nearest or longest waiting entry first. Among equals, the longest waiting is first. */
+/** Sorts by descending urgency, ascending distance or ascending start time. The start time breaks a tie. */
 export function sortEntries(
   entries: readonly InboxEntry[],
   order: SortOrder,

@@ -3,7 +3,7 @@ import type { Coordinates } from '../geo/location';
 import type { MessageLocation } from '../message/message';
 
 /**
- * Returns the coordinates for a format without a fix age, whose reader would take stale ones for current.
+ * Returns the coordinates for a format without a fix age, whose receiver would treat stale ones as current.
  * A location of unknown age is returned as it was received.
  */
 export function getFreshCoordinates(

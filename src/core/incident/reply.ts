@@ -1,6 +1,6 @@
 import { INCIDENT_LIFETIME_MS } from './revisionRule';
 
-/** `coming`: "I'm coming". `reported`: "I told emergency services". */
+/** `coming`: the author is travelling to the sender. `reported`: the author has notified emergency services. */
 export type ReplyKind = 'coming' | 'reported';
 
 export interface Reply {
@@ -16,7 +16,7 @@ export interface Reply {
   isDelivered: boolean;
 }
 
-/** `expired`: no peer acknowledged it while the mesh carried it. */
+/** `expired`: no peer acknowledged it within its packet's lifetime. */
 export type ReplyStatus = 'waiting' | 'delivered' | 'expired';
 
 /** Applies to the user's own replies. */

@@ -36,7 +36,7 @@ function hasMoved(sent: IncidentLocation, latest: IncidentLocation): boolean {
 }
 
 /**
- * Returns `sent`, with the time of `latest` if that measured the same place. Returns `latest` if it
+ * Returns `sent`, with the time of `latest` if that measured the same location. Returns `latest` if it
  * contradicts `sent` by a distance that causes no revision.
  */
 export function confirmLocation(sent: IncidentLocation, latest: IncidentLocation | null): IncidentLocation {

@@ -1,7 +1,7 @@
 import type { ReplyKind } from '../incident/reply';
 import type { InboxEntry } from './message';
 
-/** `entry` is the most urgent of `entryCount` distress entries that the user has not seen. */
+/** `entry` is the most urgent of `entryCount` distress entries that are unread. */
 export interface DistressAlert {
   type: 'distress';
   entry: InboxEntry;

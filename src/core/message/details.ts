@@ -5,12 +5,12 @@ export const CONDITIONS = ['children', 'trapped', 'cannotWalk', 'bleeding', 'unc
 
 export type Condition = (typeof CONDITIONS)[number];
 
-/** The maximum stands for that count or more. */
+/** The maximum represents that count or more. */
 export const PERSON_COUNT_RANGE: NumberRange = { min: 1, max: 15 };
-/** 0 is the ground floor, and negative values are below it. Each limit stands for that floor or beyond. */
+/** 0 is the ground floor, and negative values are below it. Each limit represents that floor or beyond. */
 export const FLOOR_RANGE: NumberRange = { min: -5, max: 57 };
 
-/** The optional facts of an incident. Null means that the sender did not state the value. */
+/** The optional attributes of an incident. Null means that the sender did not state the value. */
 export interface IncidentDetails {
   personCount: number | null;
   /** In the order of `CONDITIONS`. */

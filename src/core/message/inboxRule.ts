@@ -51,7 +51,7 @@ function classifyChange(entry: InboxEntry, mergedEntry: InboxEntry): InboxDecisi
   return { outcome: 'updated', entry: mergedEntry };
 }
 
-/** Decides what a message from any channel changes in the inbox. */
+/** Returns the inbox change for a message from any channel. */
 export function decideInboxChange(incomingMessage: IncomingMessage, context: InboxContext): InboxDecision {
   if (context.isOwnMessage) return { outcome: 'own-message' };
   const message = sanitizeMessage(incomingMessage);

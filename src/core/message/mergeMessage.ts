@@ -109,9 +109,9 @@ function applyUnsignedDistress(entry: InboxEntry, message: IncomingMessage, time
     location: selectLocation(entry, message, time),
   };
   if (hasEarlierTimestamp(message, entry)) return filledEntry;
-  // Without `ts` the order is uncertain, and a distress message must not stay hidden behind "Safe".
+  // Without `ts` the order is unknown, so a distress message takes precedence over "Safe".
   if (message.ts === null && entry.kind === 'distress' && hasEarlierLocation(message, entry, time)) {
-    // A status frame rounds its age up, so the same fix seems earlier in a later frame.
+    // A status frame rounds its age up, so a later frame can give the same fix an earlier time.
     if (hasSameCoordinates(message, entry)) return addContent(filledEntry, message);
     return { ...filledEntry, details: selectKnownDetails(entry, message) };
   }
@@ -132,7 +132,7 @@ function hasSameCoordinates({ location }: IncomingMessage, entry: InboxEntry): b
   return getDistanceMeters(location, entry.location) <= MAX_ROUNDING_METERS;
 }
 
-/** For a `message` that may be earlier or later than `entry`: applies what it states, and removes nothing. */
+/** For a `message` that may be earlier or later than `entry`: applies its non-null fields, and clears none. */
 function addContent(entry: InboxEntry, { text, details }: IncomingMessage): InboxEntry {
   const { personCount, conditions, floor } = details ?? EMPTY_DETAILS;
   return {
@@ -159,7 +159,7 @@ function applyUnsignedSafe(entry: InboxEntry, message: IncomingMessage, nowStead
   return { ...entry, kind: 'safe', ts: message.ts ?? entry.ts, unconfirmedSafeAtSteadyMs };
 }
 
-/** Returns `entry` with what `message`, which belongs to the same incident, adds to it. */
+/** Merges `message` into `entry`. Both belong to the same incident. */
 export function mergeMessage(entry: InboxEntry, message: IncomingMessage, time: ReceptionTime): InboxEntry {
   if (message.sequence > entry.sequence) return applySignedRevision(entry, message);
   if (message.sequence > 0) return entry;

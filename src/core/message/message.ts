@@ -51,7 +51,7 @@ export const UNSIGNED_MESSAGE_DEFAULTS = {
   location: null,
 } satisfies Partial<IncomingMessage>;
 
-/** What this phone's user has done about an entry. It is never transmitted. */
+/** The local handling state of an entry. It is never transmitted. */
 export type EntryProgress = 'open' | 'reported' | 'done';
 
 /** The last reception without a relay in between. */

@@ -7,7 +7,7 @@ const LOST_SCORE = 1;
 const UNSPECIFIED_SCORE = 2;
 const INJURED_SCORE = 3;
 
-/** Each weight exceeds the sum of all lower ones, so the gravest condition decides the order. */
+/** Each weight exceeds the sum of all lower ones, so the most severe condition decides the order. */
 const CONDITION_WEIGHTS: Record<Condition, number> = {
   children: 4,
   cannotWalk: 8,

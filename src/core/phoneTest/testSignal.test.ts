@@ -30,7 +30,7 @@ describe('the radio frame', () => {
     expect(decodeTestFrame(encodeTestFrame({ signal, elapsedMs: 20 }))).toEqual({ signal, elapsedMs: 20 });
   });
 
-  it('is no frame of the relay', () => {
+  it('does not decode as a relay frame', () => {
     expect(decodeFrame(encodeTestFrame({ signal: SIGNAL, elapsedMs: 0 }))).toEqual({ kind: 'malformed' });
   });
 

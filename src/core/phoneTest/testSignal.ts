@@ -15,7 +15,7 @@ const PLATFORM_NAMES = { android: 'Android', ios: 'iPhone' } as const;
 const QR_PREFIX = 'Test, not an emergency - ';
 const PHONE_NAME_PATTERN = /^(Android|iPhone) (\d{4})$/;
 
-/** All that a phone test reveals of a phone. */
+/** The only data that a phone test transmits. */
 export interface TestSignal {
   platform: keyof typeof PLATFORM_NAMES;
   /** Four decimal digits, random for each opening of the test. */

@@ -15,7 +15,7 @@ function createAssemblerWithFirstPart() {
 }
 
 describe('addPart', () => {
-  it('reports which parts it holds', () => {
+  it('reports the numbers of the stored parts', () => {
     const assembler = createPartAssembler();
     assembler.addPart(createPart(3, 'three', { partCount: 3 }), 0);
 

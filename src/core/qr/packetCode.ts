@@ -25,7 +25,7 @@ export function createPacketCodes(packet: Packet): QrCode[] {
   if (partCount === 1) return [createQrCode(content, 'M')];
   if (partCount > MAX_PART_COUNT) return [];
 
-  // The digest keeps the parts of two revisions apart.
+  // The digest distinguishes the parts of two revisions.
   const digest = base32nopad.encode(sha256(new TextEncoder().encode(content)).slice(0, DIGEST_BYTE_COUNT));
   const chunkLength = Math.ceil(content.length / partCount);
   return Array.from({ length: partCount }, (_, index) => {
@@ -34,7 +34,7 @@ export function createPacketCodes(packet: Packet): QrCode[] {
   });
 }
 
-/** Returns null unless `content` holds a valid packet. It does not verify the signature. */
+/** Returns null unless `content` encodes a valid packet. It does not verify the signature. */
 export function decodePacketCode(content: string): Packet | null {
   const code = content.trim();
   if (!code.startsWith(CODE_PREFIX)) return null;

@@ -48,7 +48,7 @@ describe('createMessageCodes', () => {
   it.each([
     [300, 1],
     [301, 2],
-  ])('turns a payload of %d bytes into %d codes', (byteCount, codeCount) => {
+  ])('splits a payload of %d bytes into %d codes', (byteCount, codeCount) => {
     const text = '遭'.repeat(90) + 'x'.repeat(byteCount - 280);
 
     expect(createContents({ ...MESSAGE, text })).toHaveLength(codeCount);
@@ -83,7 +83,7 @@ describe('createMessageCodes', () => {
 });
 
 describe('encodePayload', () => {
-  it('keeps the fields apart when a forwarded tag contains the separator', () => {
+  it('preserves the field boundaries when a forwarded tag contains the separator', () => {
     expect(encodePayload({ ...MESSAGE, senderTag: 'A|B' })).toBe('SOS1|a|A¦B|0|Lost');
   });
 });

@@ -63,12 +63,12 @@ export function getMaxRateHz(colorHex: string): number {
   return isSaturatedRed(colorHex) ? MAX_SATURATED_RED_RATE_HZ : LIGHT_RATE_RANGE_HZ.max;
 }
 
-/** Returns the rates that a slider offers for a colour. */
+/** Returns the selectable rates for a colour. */
 export function listRatesHz(colorHex: string): number[] {
   return listSteps(LIGHT_RATE_RANGE_HZ.min, getMaxRateHz(colorHex), RATE_STEP_HZ);
 }
 
-/** Fills in the defaults and limits the rate to what the colour allows. */
+/** Applies the defaults and clamps the rate to the colour's maximum. */
 export function resolveLightSettings({
   mode,
   colorHex = DEFAULT_LIGHT_COLOR_HEX,

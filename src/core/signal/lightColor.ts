@@ -2,7 +2,7 @@ const MAX_CHANNEL = 255;
 const SECTOR_DEGREES = 60;
 const SECTOR_COUNT = 6;
 
-/** An HSV colour whose value is always full, so that no light is too dark to be seen. */
+/** An HSV colour whose value is fixed at 100%, so that every colour has full brightness. */
 export interface LightColor {
   /** From 0 to below 360. */
   hueDegrees: number;

@@ -21,7 +21,7 @@ describe('getMarqueeRaster', () => {
     expect(getMarqueeRaster('SOS', 100, 3)).toEqual({ fontSizePoints: 120, scale: 1 });
   });
 
-  it('leaves room for accents and descenders', () => {
+  it('reserves height for accents and descenders', () => {
     expect(getMarqueeRaster('Équipe', 100, 3).fontSizePoints).toBe(82);
   });
 

@@ -83,7 +83,7 @@ describe.each(SIGNALS)('the loop of %j', (signal) => {
     expect(measureBandLevelDb(samples, 9000, 12_000)).toBeLessThan(-60);
   });
 
-  it('holds a whole number of periods', () => {
+  it('contains a whole number of periods', () => {
     const periodCount = samples.length / SAMPLES_PER_MS / getPeriodMs(getSignalPattern(signal));
 
     expect(periodCount).toBeCloseTo(Math.round(periodCount), 4);

@@ -62,7 +62,7 @@ function getDefinition(signal: SoundSignal): SoundDefinition {
     case 'tone':
       return {
         pattern: [SECOND_MS],
-        // One second holds whole cycles of any integer frequency.
+        // One second contains whole cycles of any integer frequency.
         renderPulse: createPeriodicRenderer(createTone(signal.frequencyHz), SECOND_MS),
         minLoopDurationMs: TONE_LOOP_MS,
       };

@@ -97,7 +97,7 @@ export const SOUNDS: Record<SoundId, SoundDefinition> = {
   },
   'animal-deterrent': {
     pattern: [700, 150, 200, 100, 200, 900, 1100, 350, 200, 1400, 700, 100, 200, 2100],
-    // Modulation at 70 Hz is heard as roughness.
+    // Modulation at 70 Hz is perceived as roughness.
     renderPulse: createPeriodicRenderer(
       createModulatedTone({ centerHz: 2700, deviationHz: 1500, rateHz: 70 }),
       100,

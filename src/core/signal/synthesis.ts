@@ -67,7 +67,7 @@ export function createTransientRenderer(waveform: Waveform): PulseRenderer {
 
 /**
  * Computes `periodMs` of samples and copies them, which keeps long pulses fast without a JIT.
- * `periodMs` must hold a whole number of samples and of the waveform's cycles.
+ * `periodMs` must contain a whole number of samples and of the waveform's cycles.
  */
 export function createPeriodicRenderer(waveform: Waveform, periodMs: number): PulseRenderer {
   return (durationMs, sampleRateHz = SAMPLE_RATE_HZ) => {

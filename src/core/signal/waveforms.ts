@@ -30,7 +30,7 @@ export function createLinearSweep(startHz: number, endHz: number, durationMs: nu
   return (timeSeconds) => Math.cos(TWO_PI * timeSeconds * (startHz + (hzPerSecond * timeSeconds) / 2));
 }
 
-/** The phase is continuous if `intervalMs` holds whole cycles of both tones. */
+/** The phase is continuous if `intervalMs` contains whole cycles of both tones. */
 export function createAlternatingTones(firstHz: number, secondHz: number, intervalMs: number): Waveform {
   return (timeSeconds) => {
     const intervalIndex = Math.floor((timeSeconds * SECOND_MS) / intervalMs);

@@ -68,7 +68,7 @@ describe('composeTextReport', () => {
     ]);
   });
 
-  it('labels what an unsigned copy does not state', () => {
+  it('labels the fields that an unsigned copy lacks', () => {
     const lines = getLines({ location: { ...LOCATION, accuracyMeters: null, locatedAtSteadyMs: null } });
 
     expect(lines.slice(5)).toEqual([

@@ -11,7 +11,7 @@ export function StoreSection({ phone: { billingAccount, peripherals, sendCommand
 
   function setProStored(value: boolean): void {
     peripherals.setState({ isProStored: value });
-    // The store account must agree, or the app's next check would revoke or restore the entitlement.
+    // `billingAccount` must match, or the app's next check would revoke or restore the entitlement.
     billingAccount.setState({ purchaseState: value ? 'owned' : 'none' });
     sendCommand({ type: 'restart', launchOptions: { isProStored: value } });
   }

@@ -5,7 +5,7 @@ import type { DecoderProfile } from '../treeCode/DecoderProfile';
 import { convertToShares, getToneScore } from '../treeCode/toneScores';
 import { decodeValues, getValueCount } from './longRangeFrame';
 
-/** The text length is trusted once a path has gained this much since the sync tones. */
+/** The text length is accepted once a path's score has risen by this many nats since the sync tones. */
 const MIN_LENGTH_SCORE_GAIN = 6;
 
 export interface DecoderStatus {

@@ -16,9 +16,9 @@ const PROFILE: DecoderProfile = {
 };
 
 const MAX_DECODER_COUNT = 4;
-/** Decoders that start within this many rows of each other compete for the same frame. */
+/** Decoders that start within this many rows of each other belong to the same frame. */
 const SAME_FRAME_ROW_COUNT = 8;
-/** A decoder this far behind a competitor, in nats, is dropped. */
+/** A decoder is dropped if another of the same frame scores this many nats more. */
 const MAX_DECODER_DEFICIT = 12;
 /** The score at which a frame counts as detected, so that it shows progress and can fail. */
 const DETECTION_SCORE = 26;

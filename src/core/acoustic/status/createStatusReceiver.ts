@@ -4,7 +4,7 @@ import type { FrameReceiver, StatusFrameResult } from '../FrameReceiver';
 import { createFrameCollector, isDetected } from './createFrameCollector';
 import { decodeFrame, type Frame, type Steps } from './decodeFrame';
 
-/** A beacon with a nearly flat battery sends its frame every 30 minutes. */
+/** A beacon with a critically low battery sends its frame every 30 minutes. */
 const MAX_STORED_AGE_MS = 35 * MINUTE_MS;
 const MAX_STORED_FRAME_COUNT = 8;
 const MAX_ALIGNMENT_COUNT = 4;

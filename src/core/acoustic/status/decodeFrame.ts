@@ -7,7 +7,7 @@ import { STATUS_PROFILE } from './statusProfile';
 
 /** An earlier frame is added if it is at least this similar, in nats. */
 const MIN_SIMILARITY = 1;
-/** The newest frame alone must give this much evidence for a result, in nats, so that none is out of date. */
+/** The newest frame alone must give this much evidence for a result, in nats, so that no result is stale. */
 const MIN_CONFIRMATION_SCORE = 10;
 /** The CRC checks between two yields. */
 const PATHS_PER_STEP = 32;

@@ -39,7 +39,7 @@ function computeCrcBits(payloadBits: string): string {
 
 /**
  * Returns the CRC, then the payload. With the CRC first, frames that differ in any field differ in nearly
- * every tone, so the receiver can tell which of them to add up.
+ * every tone, so the receiver can select the frames to sum.
  */
 export function encodeStatusValues(status: StatusContent): number[] {
   const payloadBits = encodeStatusPayload(status);

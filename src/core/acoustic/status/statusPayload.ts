@@ -23,7 +23,7 @@ export interface Status {
 
 export type StatusContent = Status | TestSignal;
 
-/** In each of these tables the index is the code on the air, so the order never changes. */
+/** In each of these tables the index is the transmitted code, so the order never changes. */
 const TEMPLATE_CODES: readonly (TemplateId | null)[] = ['sos', 'injured', 'lost', 'safe', null];
 const PHONE_TEST_TEMPLATE_CODE = 7;
 const ACCURACY_LIMITS_METERS = [10, 25, 50, 100, 500, 2000, 10_000];

@@ -14,6 +14,6 @@ export interface DecoderProfile {
   /** Alignments that are tried for each frame without and with the echo model. */
   directCandidateCount: number;
   echoCandidateCount: number;
-  /** A path this far below the best one, in nats, is dropped even when the beam has room. */
+  /** A path this far below the best one, in nats, is dropped even when the beam is not full. */
   maxScoreDeficit: number;
 }

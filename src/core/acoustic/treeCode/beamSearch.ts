@@ -2,7 +2,7 @@ import type { DecoderProfile } from './DecoderProfile';
 import { getNextState, getTone, INITIAL_STATE } from './treeCode';
 
 const BEAM_WIDTH = 256;
-/** A search has lost the frame when its best score falls this far below its peak, in nats. */
+/** A search fails when its best score falls this far below its peak, in nats. */
 const MAX_SCORE_DROP = 18;
 
 /** One hypothesis of the values of a frame so far, as a linked list from the last value to the first. */

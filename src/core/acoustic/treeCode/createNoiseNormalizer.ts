@@ -1,6 +1,6 @@
 /** The local level of a column is the mean energy within this distance in the same row. */
 const NEIGHBOR_RADIUS_COLUMNS = 16;
-/** The columns that a tone itself fills, which the local level leaves out. */
+/** The columns that a tone itself fills, which the local level excludes. */
 const GUARD_RADIUS_COLUMNS = 2;
 /** Fraction by which the background level follows the local level in each row. */
 const BACKGROUND_RATE = 0.04;

@@ -5,7 +5,7 @@ export const BANDWIDTH_HZ = 2500;
 
 export const INITIAL_STATE = 0;
 
-/** The parameters in which the long-range frame and the status frame differ on the air. */
+/** The coding parameters in which the long-range frame and the status frame differ. */
 export interface TreeCode {
   symbolDurationMs: number;
   /** A multiple of every radix. */

@@ -1,4 +1,4 @@
-// Version 1 kept each switch in a `RecoveryValue` row, and a missing row meant the default.
+// Version 1 stored each setting in a `RecoveryValue` row, and a missing row meant the default.
 export const BEACON_MIGRATION = `
   CREATE TABLE BeaconConfiguration (
     id INTEGER PRIMARY KEY CHECK (id = 1),

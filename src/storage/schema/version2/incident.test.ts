@@ -51,7 +51,7 @@ it('marks a stopped version 1 message as dismissed', async () => {
   expect(phone.services.incident.store.getState().isDismissed).toBe(true);
 });
 
-it('removes the location of a version 1 message if the switch is off', async () => {
+it('removes the location of a version 1 message if location sharing is disabled', async () => {
   const { phone } = await launchOnDump('UPDATE Settings SET locationIncluded = 0;');
 
   expect(getRevision(phone).location).toBeNull();

@@ -13,7 +13,7 @@ function migrateDump(sql = '') {
   return { database, packets: readStoredPackets(database, '', 100) };
 }
 
-it("keeps every stored packet, and offers all but the user's distress message", () => {
+it("keeps every stored packet, and sets isOffered on all but the user's distress message", () => {
   expect(
     migrateDump().packets.map(({ packet, isOwn, isOffered }) => [packet.text, isOwn, isOffered]),
   ).toEqual([

@@ -1,4 +1,4 @@
-// Version 1 offered every packet except the user's own distress messages, and did not mark own replies as seen.
+// Version 1 relayed every packet except the user's own distress messages, and did not mark own replies as seen.
 export const MESH_MIGRATION = `
   DROP INDEX StoredPacketOwner;
   ALTER TABLE StoredPacket RENAME COLUMN createdAtMs TO createdAtSteadyMs;
