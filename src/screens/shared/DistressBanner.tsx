@@ -35,7 +35,7 @@ export function DistressBanner({ alert, onOpen }: { alert: DistressAlert; onOpen
   const { isTextLarge } = useTheme();
   const isCompact = useIsCompactLayout();
   const { heading, text, distance, detailLines } = useDescription(alert);
-  // Large text leaves room for about three lines, which go to the message and the distance.
+  // About three lines of large text fit, so only the message and the distance are shown.
   const hasHeading = !isTextLarge || alert.entryCount > 1;
   return (
     <EmergencyBanner onOpen={onOpen} onDismiss={alerts.dismissAlert}>

@@ -32,7 +32,7 @@ export interface OutputDependencies {
 interface BeaconOutputs {
   light: TimedOutput;
   whistle: TimedOutput;
-  /** Applies the store's plan to every output. One that throws is logged, and the others still change. */
+  /** Applies the plan in `store` to every output. One that throws is logged, and the others still change. */
   applyPlan: () => void;
 }
 

@@ -8,7 +8,7 @@ export type LeaseChannel = Channel | 'beacon';
 export interface LeaseRequest {
   channel: LeaseChannel;
   /**
-   * Called when the kind of the revision changes or the incident is erased, before the store changes.
+   * Called when the kind of the revision changes or the incident is erased, before `store` changes.
    * The lease is already released, and the holder must stop transmitting.
    */
   onEnd: () => void;
@@ -50,7 +50,7 @@ export interface IncidentService {
   closeIncident: () => IncidentRevision;
   dismissIncident: () => void;
   /**
-   * Throws unless the store has a revision. While a distress lease exists the incident does not expire,
+   * Throws unless `store` has a revision. While a distress lease exists the incident does not expire,
    * and its revisions follow the location and the battery level.
    */
   acquireLease: (request: LeaseRequest) => TransmissionLease;

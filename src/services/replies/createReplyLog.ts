@@ -20,7 +20,7 @@ export interface ReplyState {
 /** The replies that this phone sent or received. It does not depend on the relay, which depends on it. */
 export interface ReplyLog {
   store: StoreApi<ReplyState>;
-  /** Returns the replies to `messageId`, and keeps them in the store from now on. */
+  /** Returns the replies to `messageId`, and keeps them in `store` from now on. */
   loadReplies: (messageId: string) => readonly Reply[];
   /** Prepares adding or replacing `reply`. */
   prepareChange: (reply: Reply) => PendingChange;

@@ -14,7 +14,7 @@ const MAX_STOP_ATTEMPT_COUNT = 3;
 
 export type TorchAvailability = 'unknown' | 'available' | 'no-flash' | 'camera-refused';
 
-/** `unavailable`: the store has the reason. `failed`: the platform refused or withdrew it; it is retried. */
+/** `unavailable`: `store` has the reason. `failed`: the platform refused or withdrew it; it is retried. */
 export type TorchStatus = 'running' | 'unavailable' | 'failed';
 
 export interface TorchClient extends LeaseClient {

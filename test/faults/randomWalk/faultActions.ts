@@ -52,7 +52,7 @@ function skipTime({ phones, pickBoolean, pickItem }: WalkStep) {
   jest.setSystemTime(Date.now() + pickItem([3, 7, 7, 30, 48, 96, 31 * 24]) * HOUR_MS);
   for (const { hardware } of phones) if (pickBoolean()) hardware.rebootDevice();
   phones.forEach(restartApp);
-  // A phone forgets an id 72 h after it last received it.
+  // A seen id expires 72 h after the phone last received it.
   for (const { inboxRecord } of phones) inboxRecord.recentIds.clear();
 }
 
