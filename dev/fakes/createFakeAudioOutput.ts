@@ -15,11 +15,15 @@ export function createFakeAudioOutput(
     let request = initialRequest;
     const getDurationMs = (): number => (request.clip.samples.length / request.clip.sampleRateHz) * 1000;
     let pausedPositionMs = 0;
-    let activeRun: { originMs: number; stopEmission: () => void; cancelFinish?: CancelTimer } | null = null;
+    let activeRun: {
+      originMonotonicMs: number;
+      stopEmission: () => void;
+      cancelFinish?: CancelTimer;
+    } | null = null;
 
     function getPositionMs(): number {
       if (!activeRun) return pausedPositionMs;
-      const elapsedMs = clock.getMonotonicMs() - activeRun.originMs;
+      const elapsedMs = clock.getMonotonicMs() - activeRun.originMonotonicMs;
       return request.isLooping ? elapsedMs % getDurationMs() : Math.min(elapsedMs, getDurationMs());
     }
 
@@ -33,7 +37,7 @@ export function createFakeAudioOutput(
 
     function continuePlayback(): void {
       activeRun = {
-        originMs: clock.getMonotonicMs() - pausedPositionMs,
+        originMonotonicMs: clock.getMonotonicMs() - pausedPositionMs,
         stopEmission: emitClip(request, pausedPositionMs),
       };
       if (!request.isLooping) {

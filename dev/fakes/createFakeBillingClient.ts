@@ -79,7 +79,7 @@ export function createFakeBillingClient({ account, clock, isOffline }: Options):
     return account.getState().isReachable && !isOffline();
   }
 
-  async function callStore<Value>(
+  async function callBillingService<Value>(
     delayName: 'responseDelayMs' | 'promptDurationMs',
     getResult: () => BillingResult<Value>,
   ): Promise<BillingResult<Value>> {
@@ -93,20 +93,21 @@ export function createFakeBillingClient({ account, clock, isOffline }: Options):
 
   return {
     fetchDisplayPrice: () =>
-      callStore('responseDelayMs', () => {
+      callBillingService('responseDelayMs', () => {
         const { displayPrice } = account.getState();
         return displayPrice === null ? createFailure('not-for-sale') : { isOk: true, value: displayPrice };
       }),
-    fetchPurchase: () => callStore('responseDelayMs', () => ({ isOk: true, value: getPurchase(account) })),
+    fetchPurchase: () =>
+      callBillingService('responseDelayMs', () => ({ isOk: true, value: getPurchase(account) })),
     requestPurchase: async () => {
       isPaymentSheetOpen = true;
-      const result = await callStore('promptDurationMs', () => closePaymentSheet(account));
+      const result = await callBillingService('promptDurationMs', () => closePaymentSheet(account));
       isPaymentSheetOpen = false;
       return result;
     },
-    syncAccount: () => callStore('promptDurationMs', () => ({ isOk: true, value: undefined })),
+    syncAccount: () => callBillingService('promptDurationMs', () => ({ isOk: true, value: undefined })),
     finishPurchase: () =>
-      callStore('responseDelayMs', () => {
+      callBillingService('responseDelayMs', () => {
         if (account.getState().purchaseState === 'unfinished') account.setState({ purchaseState: 'owned' });
         return { isOk: true, value: undefined };
       }),

@@ -15,7 +15,7 @@ jest.mock('expo-iap', () => ({
   restorePurchases: jest.fn(),
 }));
 
-const STORE_PURCHASE = { id: 'transaction-1', productId: 'pro_unlock', purchaseState: 'purchased' };
+const NATIVE_PURCHASE = { id: 'transaction-1', productId: 'pro_unlock', purchaseState: 'purchased' };
 const PURCHASE = { state: 'purchased', transactionId: 'transaction-1' };
 
 const emitPurchase = (purchase) => Iap.purchaseUpdatedListener.mock.calls[0][0](purchase);
@@ -27,7 +27,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   Iap.initConnection.mockResolvedValue(true);
   Iap.fetchProducts.mockResolvedValue([{ id: 'pro_unlock', displayPrice: '4,99 €' }]);
-  Iap.getAvailablePurchases.mockResolvedValue([STORE_PURCHASE]);
+  Iap.getAvailablePurchases.mockResolvedValue([NATIVE_PURCHASE]);
   Iap.requestPurchase.mockResolvedValue([]);
   client = createBillingClient(createSystemClock());
 });
@@ -82,27 +82,30 @@ describe('fetchDisplayPrice', () => {
 describe('fetchPurchase', () => {
   it.each([
     ['no purchase', [], null],
-    ['another product', [{ ...STORE_PURCHASE, productId: 'other' }], null],
-    ['a pending purchase', [{ ...STORE_PURCHASE, purchaseState: 'pending' }], { state: 'pending' }],
-    ['an unknown state', [{ ...STORE_PURCHASE, purchaseState: 'unknown' }], { state: 'pending' }],
+    ['another product', [{ ...NATIVE_PURCHASE, productId: 'other' }], null],
+    ['a pending purchase', [{ ...NATIVE_PURCHASE, purchaseState: 'pending' }], { state: 'pending' }],
+    ['an unknown state', [{ ...NATIVE_PURCHASE, purchaseState: 'unknown' }], { state: 'pending' }],
     [
       'a paid purchase after a pending one',
-      [{ ...STORE_PURCHASE, purchaseState: 'pending' }, STORE_PURCHASE],
+      [{ ...NATIVE_PURCHASE, purchaseState: 'pending' }, NATIVE_PURCHASE],
       PURCHASE,
     ],
-  ])('maps %s', async (_name, storePurchases, expectedValue) => {
-    Iap.getAvailablePurchases.mockResolvedValue(storePurchases);
+  ])('maps %s', async (_name, nativePurchases, expectedValue) => {
+    Iap.getAvailablePurchases.mockResolvedValue(nativePurchases);
 
     expect(await client.fetchPurchase()).toEqual({ isOk: true, value: expectedValue });
   });
 });
 
 describe('requestPurchase', () => {
-  it.each([[STORE_PURCHASE], [[STORE_PURCHASE]]])('returns the purchase in the result %j', async (result) => {
-    Iap.requestPurchase.mockResolvedValue(result);
+  it.each([[NATIVE_PURCHASE], [[NATIVE_PURCHASE]]])(
+    'returns the purchase in the result %j',
+    async (result) => {
+      Iap.requestPurchase.mockResolvedValue(result);
 
-    expect(await client.requestPurchase()).toEqual({ isOk: true, value: PURCHASE });
-  });
+      expect(await client.requestPurchase()).toEqual({ isOk: true, value: PURCHASE });
+    },
+  );
 
   it('returns the purchase in an event, without reporting it to subscribers', async () => {
     const listener = jest.fn();
@@ -110,7 +113,7 @@ describe('requestPurchase', () => {
     const result = client.requestPurchase();
     await jest.advanceTimersByTimeAsync(0);
 
-    emitPurchase(STORE_PURCHASE);
+    emitPurchase(NATIVE_PURCHASE);
 
     expect(await result).toEqual({ isOk: true, value: PURCHASE });
     expect(listener).not.toHaveBeenCalled();
@@ -159,7 +162,7 @@ describe('requestPurchase', () => {
     Iap.requestPurchase.mockRejectedValue({ code: 'deferred-payment' });
     await client.requestPurchase();
 
-    emitPurchase(STORE_PURCHASE);
+    emitPurchase(NATIVE_PURCHASE);
 
     expect(listener.mock.calls).toEqual([[PURCHASE]]);
   });
@@ -171,11 +174,11 @@ describe('finishPurchase', () => {
 
     await client.finishPurchase('transaction-1');
 
-    expect(Iap.finishTransaction).toHaveBeenCalledWith({ purchase: STORE_PURCHASE, isConsumable: false });
+    expect(Iap.finishTransaction).toHaveBeenCalledWith({ purchase: NATIVE_PURCHASE, isConsumable: false });
   });
 
   it('skips a purchase that Google has acknowledged', async () => {
-    Iap.getAvailablePurchases.mockResolvedValue([{ ...STORE_PURCHASE, isAcknowledgedAndroid: true }]);
+    Iap.getAvailablePurchases.mockResolvedValue([{ ...NATIVE_PURCHASE, isAcknowledgedAndroid: true }]);
     await client.fetchPurchase();
 
     expect(await client.finishPurchase('transaction-1')).toMatchObject({ isOk: true });

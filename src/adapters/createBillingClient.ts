@@ -18,30 +18,30 @@ interface PurchaseRequest {
   reject: (error: unknown) => void;
 }
 
-function isProPurchase(storePurchase: Iap.Purchase): boolean {
-  return storePurchase.productId === PRO_PRODUCT_ID;
+function isProPurchase(nativePurchase: Iap.Purchase): boolean {
+  return nativePurchase.productId === PRO_PRODUCT_ID;
 }
 
 /** Creates no native object until the first call that needs a billing connection. */
 export function createBillingClient(clock: Clock): BillingClient {
   const unrequestedPurchases = createEmitter<Purchase>();
   // `finishTransaction` needs expo-iap's purchase object.
-  const storePurchases = new Map<string, Iap.Purchase>();
+  const nativePurchases = new Map<string, Iap.Purchase>();
   let activeRequest: PurchaseRequest | null = null;
   let hasListeners = false;
   let isConnected = false;
 
-  function registerPurchase(storePurchase: Iap.Purchase): Purchase {
+  function registerPurchase(nativePurchase: Iap.Purchase): Purchase {
     // The state `unknown` must neither grant nor remove pro.
-    if (storePurchase.purchaseState !== 'purchased') return { state: 'pending' };
-    storePurchases.set(storePurchase.id, storePurchase);
-    return { state: 'purchased', transactionId: storePurchase.id };
+    if (nativePurchase.purchaseState !== 'purchased') return { state: 'pending' };
+    nativePurchases.set(nativePurchase.id, nativePurchase);
+    return { state: 'purchased', transactionId: nativePurchase.id };
   }
 
   function addListeners(): void {
-    Iap.purchaseUpdatedListener((storePurchase) => {
-      if (!isProPurchase(storePurchase)) return;
-      const purchase = registerPurchase(storePurchase);
+    Iap.purchaseUpdatedListener((nativePurchase) => {
+      if (!isProPurchase(nativePurchase)) return;
+      const purchase = registerPurchase(nativePurchase);
       if (activeRequest) activeRequest.resolve(purchase);
       else unrequestedPurchases.emit(purchase);
     });
@@ -50,16 +50,16 @@ export function createBillingClient(clock: Clock): BillingClient {
     hasListeners = true;
   }
 
-  async function connectToStore(): Promise<void> {
+  async function connectToBillingService(): Promise<void> {
     if (!hasListeners) addListeners();
     if (isConnected) return;
     isConnected = await Iap.initConnection();
     if (!isConnected) throw createBillingError(Iap.ErrorCode.InitConnection, 'initConnection returned false');
   }
 
-  async function callStore<Value>(operation: () => Promise<Value>): Promise<BillingResult<Value>> {
+  async function callBillingService<Value>(operation: () => Promise<Value>): Promise<BillingResult<Value>> {
     try {
-      await connectToStore();
+      await connectToBillingService();
       return { isOk: true, value: await operation() };
     } catch (error) {
       const failure = convertBillingError(error);
@@ -88,9 +88,9 @@ export function createBillingClient(clock: Clock): BillingClient {
       type: 'in-app',
       request: { apple: { sku: PRO_PRODUCT_ID }, google: { skus: [PRO_PRODUCT_ID] } },
     });
-    const storePurchase = [result ?? []].flat().find(isProPurchase);
-    if (storePurchase) {
-      resolve(registerPurchase(storePurchase));
+    const nativePurchase = [result ?? []].flat().find(isProPurchase);
+    if (nativePurchase) {
+      resolve(registerPurchase(nativePurchase));
       return;
     }
     clock.startTimeout(
@@ -120,18 +120,18 @@ export function createBillingClient(clock: Clock): BillingClient {
   }
 
   async function finishPurchase(transactionId: string): Promise<void> {
-    const purchase = storePurchases.get(transactionId);
+    const purchase = nativePurchases.get(transactionId);
     if (!purchase) throw new Error(`transactionId "${transactionId}" was not reported by expo-iap`);
     if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
     await Iap.finishTransaction({ purchase, isConsumable: false });
   }
 
   return {
-    fetchDisplayPrice: () => callStore(fetchDisplayPrice),
-    fetchPurchase: () => callStore(fetchPurchase),
-    requestPurchase: () => callStore(requestPurchase),
-    syncAccount: () => callStore(syncAccount),
-    finishPurchase: (transactionId) => callStore(() => finishPurchase(transactionId)),
+    fetchDisplayPrice: () => callBillingService(fetchDisplayPrice),
+    fetchPurchase: () => callBillingService(fetchPurchase),
+    requestPurchase: () => callBillingService(requestPurchase),
+    syncAccount: () => callBillingService(syncAccount),
+    finishPurchase: (transactionId) => callBillingService(() => finishPurchase(transactionId)),
     subscribe: unrequestedPurchases.subscribe,
   };
 }

@@ -33,7 +33,7 @@ function describeLocation(location: IncidentLocation, { t, formatter, clock, now
     accuracyMeters === null ? t('common.position.unknownAccuracy') : formatter.formatAccuracy(accuracyMeters);
   return [
     `${formatDecimalDegrees(location).text} (${accuracy})`,
-    // The age is stated too, because the wall clock may be wrong after a flat battery.
+    // The age is stated too, because the wall clock may be wrong after the battery was depleted.
     clock.hasGapSince(locatedAtSteadyMs) ? age : `${formatter.formatDateTime(locatedAtUnixMs)} (${age})`,
     `https://maps.google.com/?q=${lat.toFixed(COORDINATE_DECIMAL_COUNT)},${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`,
   ];

@@ -1,6 +1,6 @@
 import { getFixQuality } from '../core/geo/fixQuality';
 import type { LocationFix } from '../core/geo/location';
-import { getRelativePosition, type RelativePosition } from '../core/geo/relativePosition';
+import { getRelativeLocation, type RelativeLocation } from '../core/geo/relativeLocation';
 import type { MessageLocation } from '../core/message/message';
 import type { AgeClock } from '../core/steadyTime';
 import type { Formatter } from './createFormatter';
@@ -18,7 +18,7 @@ export interface DistanceContext {
 }
 
 export interface DistanceDescription {
-  position: RelativePosition;
+  relativeLocation: RelativeLocation;
   /** False if the errors of the two locations exceed their distance, so that the bearing is noise. */
   hasDirection: boolean;
   /** "340 m north-east", "About 564 m south-west", "Within 2.6 km" or "Very close". */
@@ -63,14 +63,14 @@ export function describeDistance(
   senderLocation: MessageLocation,
 ): DistanceDescription {
   const { t, formatter } = context;
-  const position = getRelativePosition(fix, senderLocation);
-  const { distanceMeters, compassPoint, isVeryClose } = position;
+  const relativeLocation = getRelativeLocation(fix, senderLocation);
+  const { distanceMeters, compassPoint, isWithinError } = relativeLocation;
   const caveats = getCaveats(context, fix, senderLocation);
   const errorMeters = Math.hypot(fix.accuracyMeters ?? 0, senderLocation.accuracyMeters ?? 0);
-  const hasDirection = !isVeryClose && distanceMeters > errorMeters;
+  const hasDirection = !isWithinError && distanceMeters > errorMeters;
 
   function getText(): string {
-    if (isVeryClose && errorMeters <= MAX_CLOSE_ERROR_METERS) return t('location.veryClose');
+    if (isWithinError && errorMeters <= MAX_CLOSE_ERROR_METERS) return t('location.veryClose');
     if (!hasDirection) {
       return t('inbox.distance.within', { distance: formatter.formatDistance(distanceMeters + errorMeters) });
     }
@@ -80,5 +80,5 @@ export function describeDistance(
     });
   }
 
-  return { position, hasDirection, text: getText(), caveats };
+  return { relativeLocation, hasDirection, text: getText(), caveats };
 }

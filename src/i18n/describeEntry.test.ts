@@ -8,25 +8,32 @@ import { describeDetails } from './describeDetails';
 import { describeDistance } from './describeDistance';
 import { describeContact, describeEntryAge } from './describeEntryTime';
 
-const NOW_MS = 100 * DAY_MS;
-const CLOCK = { getSteadyMs: () => NOW_MS, hasGapSince: () => false };
+const NOW_STEADY_MS = 100 * DAY_MS;
+const CLOCK = { getSteadyMs: () => NOW_STEADY_MS, hasGapSince: () => false };
 
 const getTranslate = () => createServices(createTestHardware().createPorts()).t;
-const receiveMinutesAgo = (fields) => createEntry(createIncomingMessage(fields), NOW_MS - 5 * MINUTE_MS);
+const receiveMinutesAgo = (fields) =>
+  createEntry(createIncomingMessage(fields), NOW_STEADY_MS - 5 * MINUTE_MS);
 
 describe('describeEntryAge', () => {
   it.each([
-    ['1 day ago', { sequence: 9, startedAtSteadyMs: NOW_MS - 30 * HOUR_MS, sentAtSteadyMs: NOW_MS }],
+    [
+      '1 day ago',
+      { sequence: 9, startedAtSteadyMs: NOW_STEADY_MS - 30 * HOUR_MS, sentAtSteadyMs: NOW_STEADY_MS },
+    ],
     ['received 5 min ago', { channel: 'qr' }],
-    ['at least 3 h ago', { sentAtSteadyMs: NOW_MS - 3 * HOUR_MS }],
-    ['2 h ago', { text: 'Safe', sequence: 2, startedAtSteadyMs: 0, sentAtSteadyMs: NOW_MS - 2 * HOUR_MS }],
+    ['at least 3 h ago', { sentAtSteadyMs: NOW_STEADY_MS - 3 * HOUR_MS }],
+    [
+      '2 h ago',
+      { text: 'Safe', sequence: 2, startedAtSteadyMs: 0, sentAtSteadyMs: NOW_STEADY_MS - 2 * HOUR_MS },
+    ],
     ['received 5 min ago', { text: 'Safe', channel: 'acoustic' }],
   ])('returns "%s" for %j', (expectedText, fields) => {
     expect(describeEntryAge(getTranslate(), CLOCK, receiveMinutesAgo(fields))).toBe(expectedText);
   });
 
   it('returns a lower bound after an unmeasured gap', () => {
-    const entry = receiveMinutesAgo({ startedAtSteadyMs: NOW_MS - HOUR_MS });
+    const entry = receiveMinutesAgo({ startedAtSteadyMs: NOW_STEADY_MS - HOUR_MS });
 
     expect(describeEntryAge(getTranslate(), { ...CLOCK, hasGapSince: () => true }, entry)).toBe(
       'at least 1 h ago',
@@ -39,24 +46,26 @@ describe('describeContact', () => {
     [30_000, 'In direct range now'],
     [120_000, 'Last heard 2 min ago'],
   ])('describes a direct contact %i ms ago as "%s"', (ageMs, expectedText) => {
-    const directContact = { heardAtSteadyMs: NOW_MS - ageMs, receiverLocation: null };
+    const directContact = { contactAtSteadyMs: NOW_STEADY_MS - ageMs, receiverLocation: null };
     const entry = { ...receiveMinutesAgo({ sequence: 1, sentAtSteadyMs: 0 }), directContact };
 
     expect(describeContact(getTranslate(), CLOCK, entry)).toBe(expectedText);
   });
 
   it('returns null for an unsigned copy', () => {
-    expect(describeContact(getTranslate(), CLOCK, receiveMinutesAgo({ sentAtSteadyMs: NOW_MS }))).toBeNull();
+    expect(
+      describeContact(getTranslate(), CLOCK, receiveMinutesAgo({ sentAtSteadyMs: NOW_STEADY_MS })),
+    ).toBeNull();
   });
 });
 
 describe('describeDistance', () => {
-  const FIX = { lat: 0, lon: 0, accuracyMeters: 8, altitudeMeters: null, measuredAtSteadyMs: NOW_MS };
-  const LOCATION = { lat: 0.005, lon: 0, accuracyMeters: 8, locatedAtSteadyMs: NOW_MS };
+  const FIX = { lat: 0, lon: 0, accuracyMeters: 8, altitudeMeters: null, measuredAtSteadyMs: NOW_STEADY_MS };
+  const LOCATION = { lat: 0.005, lon: 0, accuracyMeters: 8, locatedAtSteadyMs: NOW_STEADY_MS };
 
   it.each([
     ['557 m north', {}, {}],
-    ['About 557 m north; Their position: 3 h ago', { locatedAtSteadyMs: NOW_MS - 3 * HOUR_MS }, {}],
+    ['About 557 m north; Their position: 3 h ago', { locatedAtSteadyMs: NOW_STEADY_MS - 3 * HOUR_MS }, {}],
     ['Within 2.6 km; Their position: ±2 km', { accuracyMeters: 2000 }, {}],
     ['Within 2 km; Their position: ±2 km', { lat: 0, accuracyMeters: 2000 }, {}],
     [
@@ -67,7 +76,7 @@ describe('describeDistance', () => {
     [
       'About 557 m north; Your position: ±300 m · 1 h ago',
       {},
-      { accuracyMeters: 300, measuredAtSteadyMs: NOW_MS - HOUR_MS },
+      { accuracyMeters: 300, measuredAtSteadyMs: NOW_STEADY_MS - HOUR_MS },
     ],
     ['Very close', { lat: 0.00005 }, {}],
   ])('returns "%s"', (expectedText, locationFields, fixFields) => {

@@ -39,7 +39,7 @@ export function describeEntryAge(t: Translate, clock: AgeClock, entry: InboxEntr
     : describeReceptionAge(t, clock, receivedAtSteadyMs);
 }
 
-/** Returns "In direct range now" or "Last heard 4 min ago", or null if the format lacks that time. */
+/** Describes a current direct contact, or else the age of the last contact. Returns null if that is unknown. */
 export function describeContact(t: Translate, clock: AgeClock, entry: InboxEntry): string | null {
   const lastContactAtSteadyMs = getLastContactAtSteadyMs(entry);
   if (lastContactAtSteadyMs === null) return null;

@@ -15,7 +15,7 @@ import {
 
 /** 1.5 km north of the fake device. */
 const SENDER_LOCATION = { lat: 46.5718, lon: 7.83521, accuracyMeters: 12, locatedAtSteadyMs: null };
-const SENT_AT_MS = new Date(2024, 5, 10, 15, 4).getTime();
+const SENT_AT_STEADY_MS = new Date(2024, 5, 10, 15, 4).getTime();
 
 function createPreferences(languageTags, isMetric = true) {
   return { preferences: { ...DEFAULT_DEVICE_INPUTS.preferences, languageTags, isMetric } };
@@ -25,7 +25,7 @@ function renderMessage(languageTag, isMetric = true) {
   const phone = createPhone(createPreferences([languageTag], isMetric));
   setFakePermission(phone.device, 'location', 'granted');
   phone.services.inbox.receiveMessage(
-    createIncomingMessage({ location: SENDER_LOCATION, sentAtSteadyMs: SENT_AT_MS }),
+    createIncomingMessage({ location: SENDER_LOCATION, sentAtSteadyMs: SENT_AT_STEADY_MS }),
   );
   return renderApp('/message?id=message-1', phone);
 }

@@ -35,7 +35,7 @@ export function selectLanguage(languageTags: readonly string[]): LanguageSelecti
 
 /** Returns English for a country whose language the app lacks. */
 export function getCountryLanguage(countryCode: string): Language {
-  const isSpokenThere = (language: Language): boolean =>
+  const isCountryLanguage = (language: Language): boolean =>
     getLocale(language).countryCodes.split(' ').includes(countryCode);
-  return LANGUAGES.find(isSpokenThere) ?? DEFAULT_LANGUAGE;
+  return LANGUAGES.find(isCountryLanguage) ?? DEFAULT_LANGUAGE;
 }

@@ -20,10 +20,10 @@ const INTEGRITY_CHECK_SQL = `
 `;
 
 function checkIntegrity(database: Database): void {
-  const damage = database
+  const corruption = database
     .getRows<{ quick_check: string }>(INTEGRITY_CHECK_SQL)
     .find((row) => row.quick_check !== 'ok');
-  if (damage) throw new Error(`PRAGMA quick_check returned "${damage.quick_check}"`);
+  if (corruption) throw new Error(`PRAGMA quick_check returned "${corruption.quick_check}"`);
 }
 
 function prepareDatabase(database: Database): Database {

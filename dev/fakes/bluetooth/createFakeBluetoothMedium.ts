@@ -11,7 +11,7 @@ export interface Advertisement {
   isInOverflowArea: boolean;
 }
 
-export type AirPayload =
+export type MediumPayload =
   | { type: 'advertise'; advertisement: Advertisement | null }
   /** Ends every link of the sender. */
   | { type: 'reset'; reason: LinkCloseReason }
@@ -21,19 +21,19 @@ export type AirPayload =
   | { type: 'chunk'; linkId: string; bytes: Uint8Array }
   | { type: 'acknowledge'; linkId: string };
 
-export interface AirMessage {
+export interface MediumMessage {
   senderId: string;
   /** Null addresses every phone. */
   receiverId: string | null;
-  payload: AirPayload;
+  payload: MediumPayload;
 }
 
-export type StationEvent = AirMessage | 'range-changed';
+export type StationEvent = MediumMessage | 'range-changed';
 
 /** One process's attachment to the medium. */
 export interface Station {
   phoneId: string;
-  sendPayload: (receiverId: string | null, payload: AirPayload) => void;
+  sendPayload: (receiverId: string | null, payload: MediumPayload) => void;
   isInRange: (phoneId: string) => boolean;
   /** Returns the advertisements in range, by phone id. */
   getAdvertisements: () => [string, Advertisement][];
@@ -45,15 +45,15 @@ export interface FakeBluetoothMedium {
   /** Detaches the previous station of `phoneId`, which removes its service for its peers. */
   attachStation: (phoneId: string) => Station;
   setInRange: (firstId: string, secondId: string, isInRange: boolean) => void;
-  transmitMessage: (message: AirMessage) => void;
-  subscribeToMessages: Emitter<AirMessage>['subscribe'];
+  transmitMessage: (message: MediumMessage) => void;
+  subscribeToMessages: Emitter<MediumMessage>['subscribe'];
 }
 
 export function createFakeBluetoothMedium(): FakeBluetoothMedium {
   const stationEvents = new Map<string, Emitter<StationEvent>>();
   const idsInRange = new Map<string, Set<string>>();
   const advertisements = new Map<string, Advertisement | null>();
-  const messages = createEmitter<AirMessage>();
+  const messages = createEmitter<MediumMessage>();
 
   function getIdsInRange(phoneId: string): Set<string> {
     const ids = idsInRange.get(phoneId) ?? new Set();
@@ -61,7 +61,7 @@ export function createFakeBluetoothMedium(): FakeBluetoothMedium {
     return ids;
   }
 
-  function transmitMessage(message: AirMessage): void {
+  function transmitMessage(message: MediumMessage): void {
     const { senderId, receiverId, payload } = message;
     if (payload.type === 'advertise') advertisements.set(senderId, payload.advertisement);
     if (payload.type === 'reset') advertisements.delete(senderId);

@@ -1,5 +1,5 @@
 import type { BluetoothRadio, LinkCloseReason } from '../../../src/ports/BluetoothRadio';
-import type { AirPayload, StationEvent } from './createFakeBluetoothMedium';
+import type { MediumPayload, StationEvent } from './createFakeBluetoothMedium';
 import type { RadioHardware } from './RadioHardware';
 
 /** The limit of older Android phones. */
@@ -132,7 +132,7 @@ export function createFakeConnections(
     });
   }
 
-  function acceptConnection(phoneId: string, request: Extract<AirPayload, { type: 'connect' }>): void {
+  function acceptConnection(phoneId: string, request: Extract<MediumPayload, { type: 'connect' }>): void {
     const { linkId, centralAddress: deviceId, maxChunkBytes } = request;
     if (request.serviceUuid !== config.serviceUuid || isFull()) {
       return station.sendPayload(phoneId, {
@@ -155,7 +155,7 @@ export function createFakeConnections(
     station.sendPayload(phoneId, { type: 'accept', linkId });
   }
 
-  function receiveLinkPayload(phoneId: string, payload: Extract<AirPayload, { linkId: string }>): void {
+  function receiveLinkPayload(phoneId: string, payload: Extract<MediumPayload, { linkId: string }>): void {
     const { linkId } = payload;
     const connection = connections.get(linkId);
     if (payload.type === 'connect') return acceptConnection(phoneId, payload);

@@ -35,8 +35,8 @@ export function createLoudspeaker(device: FakeDevice, environment: StoreApi<Envi
     };
   }
 
-  function playToMicrophones(sound: Sound, startedAtMs: number): () => void {
-    const getPositionMs = (): number => sound.positionMs + performance.now() - startedAtMs;
+  function playToMicrophones(sound: Sound, startedAtMonotonicMs: number): () => void {
+    const getPositionMs = (): number => sound.positionMs + performance.now() - startedAtMonotonicMs;
     const unsubscribe = channel.subscribe(({ type }) => {
       if (type !== 'microphoneOpened') return;
       channel.emit({ type: 'playing', sound: { ...sound, positionMs: getPositionMs() } });
@@ -54,7 +54,7 @@ export function createLoudspeaker(device: FakeDevice, environment: StoreApi<Envi
   }
 
   return ({ clip, isLooping }, positionMs) => {
-    const startedAtMs = performance.now();
+    const startedAtMonotonicMs = performance.now();
     const { audioRoute, volume } = device.getState();
     const sound: Sound = {
       id: createUuid(),
@@ -64,7 +64,8 @@ export function createLoudspeaker(device: FakeDevice, environment: StoreApi<Envi
       positionMs,
     };
     const stopOnComputer = playOnComputer(sound);
-    const stopAtMicrophones = audioRoute === 'loudspeaker' ? playToMicrophones(sound, startedAtMs) : null;
+    const stopAtMicrophones =
+      audioRoute === 'loudspeaker' ? playToMicrophones(sound, startedAtMonotonicMs) : null;
     return () => {
       stopOnComputer();
       stopAtMicrophones?.();

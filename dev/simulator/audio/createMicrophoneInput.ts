@@ -29,11 +29,11 @@ export function createMicrophoneInput({
       if (message.type === 'playing') mixer.addSound(message.sound);
       if (message.type === 'stopped') mixer.endSound(message.soundId, message.positionMs);
     });
-    let renderedUntilMs = performance.now();
+    let renderedUntilMonotonicMs = performance.now();
     const timer = setInterval(() => {
       // A late timer delivers every buffer that is due, so the stream stays in real time.
-      const bufferCount = Math.floor((performance.now() - renderedUntilMs) / BUFFER_DURATION_MS);
-      renderedUntilMs += bufferCount * BUFFER_DURATION_MS;
+      const bufferCount = Math.floor((performance.now() - renderedUntilMonotonicMs) / BUFFER_DURATION_MS);
+      renderedUntilMonotonicMs += bufferCount * BUFFER_DURATION_MS;
       for (let index = 0; index < bufferCount; index += 1) {
         listener(mixer.renderBuffer(environment.getState().noiseLevel), MICROPHONE_SAMPLE_RATE_HZ);
       }

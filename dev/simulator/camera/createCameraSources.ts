@@ -37,7 +37,7 @@ function openWebcam(): CameraSource {
 export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peripherals>): CameraSources {
   const channel = openChannel<ScreenMessage>('screens');
 
-  async function sendPicture(): Promise<void> {
+  async function sendQrImage(): Promise<void> {
     const url = await rasterizeQrCode();
     if (url) channel.emit({ type: 'picture', phoneId, url });
   }
@@ -69,7 +69,7 @@ export function createCameraSources(phoneId: PhoneId, peripherals: StoreApi<Peri
   }
 
   channel.subscribe(({ type }) => {
-    if (type === 'request') void sendPicture();
+    if (type === 'request') void sendQrImage();
   });
 
   return { phones: openOtherPhones, image: openImage, webcam: openWebcam };

@@ -6,7 +6,7 @@ import type { PhoneProps, SimulatorProps } from './PhoneConnection';
 import { AudioSection, CameraSection } from './sections/mediaSections';
 import { FrameSection, RadioSection } from './sections/meshSections';
 import { BatterySection, LocationSection } from './sections/sensorSections';
-import { StoreSection } from './sections/StoreSection';
+import { BillingSection } from './sections/BillingSection';
 import { PermissionSection, PreferenceSection, SystemSection } from './sections/systemSections';
 
 const MAX_NOISE_PERCENT = 50;
@@ -63,7 +63,7 @@ function PhoneControls({ phone }: PhoneProps): ReactNode {
       <PreferenceSection phone={phone} />
       <AudioSection phone={phone} />
       <CameraSection phone={phone} />
-      <StoreSection phone={phone} />
+      <BillingSection phone={phone} />
       <FrameSection phone={phone} />
     </section>
   );

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import {
-  type AirMessage,
+  type MediumMessage,
   createFakeBluetoothMedium,
   type Station,
 } from '../../fakes/bluetooth/createFakeBluetoothMedium';
@@ -10,9 +10,9 @@ import type { Environment } from '../sharedStores';
 
 /** Attaches a phone to its window's Bluetooth medium, which exchanges every message with the other windows. */
 export function createBroadcastStation(phoneId: PhoneId, environment: StoreApi<Environment>): Station {
-  const channel = openChannel<AirMessage>('bluetooth');
+  const channel = openChannel<MediumMessage>('bluetooth');
   const medium = createFakeBluetoothMedium();
-  let advertisementMessage: AirMessage | null = null;
+  let advertisementMessage: MediumMessage | null = null;
 
   function applyLinks({ links }: Environment): void {
     for (const { id, phoneIds } of LINKS) medium.setInRange(phoneIds[0], phoneIds[1], links[id]);

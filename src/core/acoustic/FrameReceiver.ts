@@ -13,8 +13,8 @@ export type LongRangeFrameResult =
   | { type: 'failed'; textLength: number; remainingMs: number };
 
 export type StatusFrameResult =
-  /** `endedAtMs` is on the sample clock. */
-  | { type: 'decoded'; status: StatusContent; endedAtMs: number }
+  /** `endedAtSampleMs` is on the sample clock. */
+  | { type: 'decoded'; status: StatusContent; endedAtSampleMs: number }
   /** The frame is kept, and will be added to its next repeat. */
   | { type: 'faint' };
 

@@ -21,7 +21,7 @@ const WHISTLE_PATTERNS: Record<BeaconWhistleId, Pattern> = {
 };
 
 /** The minimum silence per period, which lets the user listen for rescuers. */
-const MIN_QUIET_MS = 10_050;
+const MIN_SILENCE_MS = 10_050;
 
 /** One period of the beacon's sound: the whistle's blasts, the status frame, then silence. */
 export interface BeaconLoop {
@@ -35,12 +35,12 @@ export interface BeaconLoop {
 /** The frame takes the start of the whistle's final silence, which grows only if too little would remain. */
 export function getBeaconPattern(whistleId: BeaconWhistleId): Pattern {
   const pattern = WHISTLE_PATTERNS[whistleId];
-  const remainingQuietMs = (pattern.at(-1) ?? 0) - FRAME_GAP_MS - STATUS_FRAME_DURATION_MS;
+  const remainingSilenceMs = (pattern.at(-1) ?? 0) - FRAME_GAP_MS - STATUS_FRAME_DURATION_MS;
   return [
     ...pattern.slice(0, -1),
     FRAME_GAP_MS,
     STATUS_FRAME_DURATION_MS,
-    Math.max(MIN_QUIET_MS, remainingQuietMs),
+    Math.max(MIN_SILENCE_MS, remainingSilenceMs),
   ];
 }
 

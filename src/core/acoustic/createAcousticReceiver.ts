@@ -50,7 +50,7 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
   const basicReceiver = createBasicReceiver();
   const statusReceiver = createStatusReceiver();
   const downconverter = createDownconverter(handleBlock);
-  let nowMs = 0;
+  let nowSampleMs = 0;
   let reportedRatio: number | null = null;
 
   function handleTransmissionEvent(event: TransmissionEvent): void {
@@ -58,18 +58,18 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
       listener(event);
       return;
     }
-    matcher.handleText(event.text, event.endsAtMs);
+    matcher.handleText(event.text, event.endsAtSampleMs);
     listener({ type: 'message', text: event.text });
   }
 
-  function handleStatusContent(content: StatusContent, endedAtMs: number): void {
-    if (!isTestSignal(content)) return matcher.handleStatus(content, endedAtMs);
-    const durationMs = STATUS_FRAME_DURATION_MS + COLLECTION_DELAY_MS + nowMs - endedAtMs;
+  function handleStatusContent(content: StatusContent, endedAtSampleMs: number): void {
+    if (!isTestSignal(content)) return matcher.handleStatus(content, endedAtSampleMs);
+    const durationMs = STATUS_FRAME_DURATION_MS + COLLECTION_DELAY_MS + nowSampleMs - endedAtSampleMs;
     listener({ type: 'test-signal', signal: content, durationMs });
   }
 
   function reportProgress(): void {
-    const basicProgress = tracker.isBasicFrameRedundant(nowMs) ? null : basicReceiver.getProgress();
+    const basicProgress = tracker.isBasicFrameRedundant(nowSampleMs) ? null : basicReceiver.getProgress();
     const progress = longRangeReceiver.getProgress() ?? basicProgress ?? statusReceiver.getProgress();
     const ratio = progress === null ? null : Math.round(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
     if (ratio === reportedRatio) return;
@@ -78,17 +78,18 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
   }
 
   function handleBlock(block: Float64Array): void {
-    nowMs += BLOCK_DURATION_MS;
+    nowSampleMs += BLOCK_DURATION_MS;
     const longRangeResult = longRangeReceiver.pushBlock(block);
     const basicResult = basicReceiver.pushBlock(block);
     const statusResult = statusReceiver.pushBlock(block);
     reportProgress();
-    if (longRangeResult) tracker.handleLongRangeResult(longRangeResult, nowMs);
-    if (basicResult) tracker.handleBasicResult(basicResult, nowMs);
-    if (statusResult?.type === 'decoded') handleStatusContent(statusResult.status, statusResult.endedAtMs);
+    if (longRangeResult) tracker.handleLongRangeResult(longRangeResult, nowSampleMs);
+    if (basicResult) tracker.handleBasicResult(basicResult, nowSampleMs);
+    if (statusResult?.type === 'decoded')
+      handleStatusContent(statusResult.status, statusResult.endedAtSampleMs);
     if (statusResult?.type === 'faint') listener({ type: 'faint' });
-    if (reportedRatio === null) tracker.checkTimeout(nowMs);
-    if (statusReceiver.getProgress() === null) matcher.checkTimeout(nowMs);
+    if (reportedRatio === null) tracker.checkTimeout(nowSampleMs);
+    if (statusReceiver.getProgress() === null) matcher.checkTimeout(nowSampleMs);
   }
 
   return {
@@ -97,7 +98,7 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
       levelMeter.pushSamples(samples, sampleRateHz);
     },
     finishInput: () => {
-      tracker.reportPendingFailure(nowMs);
+      tracker.reportPendingFailure(nowSampleMs);
       matcher.reportPendingText();
     },
   };

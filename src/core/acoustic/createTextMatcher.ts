@@ -17,11 +17,11 @@ export type MatchEvent =
 
 /** Matches each decoded text with the status frame that follows it. Times are on the sample clock. */
 export interface TextMatcher {
-  /** `endsAtMs` is the end of the text's basic frame. */
-  handleText: (text: string, endsAtMs: number) => void;
-  handleStatus: (status: Status, endedAtMs: number) => void;
+  /** `endsAtSampleMs` is the end of the text's basic frame. */
+  handleText: (text: string, endsAtSampleMs: number) => void;
+  handleStatus: (status: Status, endedAtSampleMs: number) => void;
   /** Call only while no status frame is in progress. */
-  checkTimeout: (nowMs: number) => void;
+  checkTimeout: (nowSampleMs: number) => void;
   reportPendingText: () => void;
 }
 
@@ -33,7 +33,7 @@ function isTextConsistent(receivedText: string, { templateId, location }: Status
 }
 
 export function createTextMatcher(onEvent: (event: MatchEvent) => void): TextMatcher {
-  let pending: { text: string; statusStartsAtMs: number } | null = null;
+  let pending: { text: string; statusStartsAtSampleMs: number } | null = null;
 
   function reportPendingText(): void {
     const text = pending?.text;
@@ -41,24 +41,24 @@ export function createTextMatcher(onEvent: (event: MatchEvent) => void): TextMat
     if (text !== undefined) onEvent({ type: 'anonymous-text', text });
   }
 
-  function takeMatchingText(status: Status, endedAtMs: number): string | null {
+  function takeMatchingText(status: Status, endedAtSampleMs: number): string | null {
     if (!pending) return null;
-    const { text, statusStartsAtMs } = pending;
-    const timingErrorMs = Math.abs(endedAtMs - STATUS_FRAME_DURATION_MS - statusStartsAtMs);
+    const { text, statusStartsAtSampleMs } = pending;
+    const timingErrorMs = Math.abs(endedAtSampleMs - STATUS_FRAME_DURATION_MS - statusStartsAtSampleMs);
     if (timingErrorMs > END_TOLERANCE_MS || !isTextConsistent(text, status)) return null;
     pending = null;
     return text;
   }
 
   return {
-    handleText: (text, endsAtMs) => {
+    handleText: (text, endsAtSampleMs) => {
       reportPendingText();
-      pending = { text, statusStartsAtMs: endsAtMs + FRAME_GAP_MS };
+      pending = { text, statusStartsAtSampleMs: endsAtSampleMs + FRAME_GAP_MS };
     },
-    handleStatus: (status, endedAtMs) =>
-      onEvent({ type: 'status', status, text: takeMatchingText(status, endedAtMs) }),
-    checkTimeout: (nowMs) => {
-      if (pending && nowMs >= pending.statusStartsAtMs + DETECTION_DELAY_MS) reportPendingText();
+    handleStatus: (status, endedAtSampleMs) =>
+      onEvent({ type: 'status', status, text: takeMatchingText(status, endedAtSampleMs) }),
+    checkTimeout: (nowSampleMs) => {
+      if (pending && nowSampleMs >= pending.statusStartsAtSampleMs + DETECTION_DELAY_MS) reportPendingText();
     },
     reportPendingText,
   };

@@ -8,67 +8,68 @@ const FAILURE_SUPPRESSION_MS = 7000;
 const END_TOLERANCE_MS = 500;
 
 export type TransmissionEvent =
-  /** `endsAtMs` is the end of the transmission's basic frame, which may still be playing. */
-  { type: 'message'; text: string; endsAtMs: number } | { type: 'failure' };
+  /** `endsAtSampleMs` is the end of the transmission's basic frame, which may still be playing. */
+  { type: 'message'; text: string; endsAtSampleMs: number } | { type: 'failure' };
 
 /** Converts the results of the text frames to at most one event per transmission. Times are on the sample clock. */
 export interface TransmissionTracker {
-  handleLongRangeResult: (result: LongRangeFrameResult, nowMs: number) => void;
-  handleBasicResult: (result: BasicFrameResult, nowMs: number) => void;
+  handleLongRangeResult: (result: LongRangeFrameResult, nowSampleMs: number) => void;
+  handleBasicResult: (result: BasicFrameResult, nowSampleMs: number) => void;
   /** Reports a failed long-range frame once the deadline for its basic frame has passed. */
-  checkTimeout: (nowMs: number) => void;
+  checkTimeout: (nowSampleMs: number) => void;
   /** Reports a failed long-range frame without waiting for its basic frame. */
-  reportPendingFailure: (nowMs: number) => void;
+  reportPendingFailure: (nowSampleMs: number) => void;
   /** Returns whether the basic frame of an already decoded transmission is still playing. */
-  isBasicFrameRedundant: (nowMs: number) => boolean;
+  isBasicFrameRedundant: (nowSampleMs: number) => boolean;
 }
 
-function getBasicFrameEndMs(longRangeEndMs: number, textLength: number): number {
-  return longRangeEndMs + FRAME_GAP_MS + getBasicFrameDurationMs(textLength);
+function getBasicFrameEndSampleMs(longRangeEndSampleMs: number, textLength: number): number {
+  return longRangeEndSampleMs + FRAME_GAP_MS + getBasicFrameDurationMs(textLength);
 }
 
 export function createTransmissionTracker(onEvent: (event: TransmissionEvent) => void): TransmissionTracker {
   let lastText = '';
-  let lastDecodedAtMs = -Infinity;
-  let redundantUntilMs = -Infinity;
-  let failureDeadlineMs = Infinity;
+  let lastDecodedAtSampleMs = -Infinity;
+  let redundantUntilSampleMs = -Infinity;
+  let failureDeadlineSampleMs = Infinity;
 
-  const isBasicFrameRedundant = (nowMs: number): boolean => nowMs <= redundantUntilMs;
+  const isBasicFrameRedundant = (nowSampleMs: number): boolean => nowSampleMs <= redundantUntilSampleMs;
 
-  function reportMessage(text: string, nowMs: number, endsAtMs: number): void {
+  function reportMessage(text: string, nowSampleMs: number, endsAtSampleMs: number): void {
     lastText = text;
-    lastDecodedAtMs = nowMs;
-    failureDeadlineMs = Infinity;
-    onEvent({ type: 'message', text, endsAtMs });
+    lastDecodedAtSampleMs = nowSampleMs;
+    failureDeadlineSampleMs = Infinity;
+    onEvent({ type: 'message', text, endsAtSampleMs });
   }
 
-  function reportFailure(nowMs: number): void {
-    failureDeadlineMs = Infinity;
-    if (nowMs - lastDecodedAtMs > FAILURE_SUPPRESSION_MS) onEvent({ type: 'failure' });
+  function reportFailure(nowSampleMs: number): void {
+    failureDeadlineSampleMs = Infinity;
+    if (nowSampleMs - lastDecodedAtSampleMs > FAILURE_SUPPRESSION_MS) onEvent({ type: 'failure' });
   }
 
   return {
-    handleLongRangeResult: (result, nowMs) => {
+    handleLongRangeResult: (result, nowSampleMs) => {
       if (result.type === 'failed') {
-        const deadlineMs =
-          getBasicFrameEndMs(nowMs + result.remainingMs, result.textLength) + END_TOLERANCE_MS;
-        failureDeadlineMs = Math.min(failureDeadlineMs, deadlineMs);
+        const deadlineSampleMs =
+          getBasicFrameEndSampleMs(nowSampleMs + result.remainingMs, result.textLength) + END_TOLERANCE_MS;
+        failureDeadlineSampleMs = Math.min(failureDeadlineSampleMs, deadlineSampleMs);
         return;
       }
-      const endsAtMs = getBasicFrameEndMs(nowMs, result.text.length);
-      redundantUntilMs = endsAtMs + END_TOLERANCE_MS;
-      reportMessage(result.text, nowMs, endsAtMs);
+      const endsAtSampleMs = getBasicFrameEndSampleMs(nowSampleMs, result.text.length);
+      redundantUntilSampleMs = endsAtSampleMs + END_TOLERANCE_MS;
+      reportMessage(result.text, nowSampleMs, endsAtSampleMs);
     },
-    handleBasicResult: (result, nowMs) => {
-      if (result.type === 'failed') reportFailure(nowMs);
-      else if (isBasicFrameRedundant(nowMs) && result.text === lastText) lastDecodedAtMs = nowMs;
-      else reportMessage(result.text, nowMs, nowMs);
+    handleBasicResult: (result, nowSampleMs) => {
+      if (result.type === 'failed') reportFailure(nowSampleMs);
+      else if (isBasicFrameRedundant(nowSampleMs) && result.text === lastText)
+        lastDecodedAtSampleMs = nowSampleMs;
+      else reportMessage(result.text, nowSampleMs, nowSampleMs);
     },
-    checkTimeout: (nowMs) => {
-      if (nowMs >= failureDeadlineMs) reportFailure(nowMs);
+    checkTimeout: (nowSampleMs) => {
+      if (nowSampleMs >= failureDeadlineSampleMs) reportFailure(nowSampleMs);
     },
-    reportPendingFailure: (nowMs) => {
-      if (failureDeadlineMs < Infinity) reportFailure(nowMs);
+    reportPendingFailure: (nowSampleMs) => {
+      if (failureDeadlineSampleMs < Infinity) reportFailure(nowSampleMs);
     },
     isBasicFrameRedundant,
   };

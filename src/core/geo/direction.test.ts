@@ -6,15 +6,15 @@ import {
   getRotationDegrees,
 } from './direction';
 
-const HELPER = { lat: 46.55832, lon: 7.83521 };
+const RECEIVER = { lat: 46.55832, lon: 7.83521 };
 const SENDER = { lat: 46.56037, lon: 7.83851 };
 const WEST_OF_ANTIMERIDIAN = { lat: 0, lon: 179.9995 };
 const EAST_OF_ANTIMERIDIAN = { lat: 0, lon: -179.9995 };
 
 describe('getDistanceMeters', () => {
   it.each([
-    [HELPER, SENDER, 340],
-    [HELPER, HELPER, 0],
+    [RECEIVER, SENDER, 340],
+    [RECEIVER, RECEIVER, 0],
     [WEST_OF_ANTIMERIDIAN, EAST_OF_ANTIMERIDIAN, 111],
   ])('measures %j to %j as %d m', (origin, destination, meters) => {
     expect(getDistanceMeters(origin, destination)).toBe(meters);
@@ -23,8 +23,8 @@ describe('getDistanceMeters', () => {
 
 describe('getBearingDegrees', () => {
   it.each([
-    [HELPER, SENDER, 48],
-    [SENDER, HELPER, 228],
+    [RECEIVER, SENDER, 48],
+    [SENDER, RECEIVER, 228],
     [WEST_OF_ANTIMERIDIAN, EAST_OF_ANTIMERIDIAN, 90],
   ])('points from %j to %j at %d°', (origin, destination, degrees) => {
     expect(getBearingDegrees(origin, destination)).toBeCloseTo(degrees, 0);

@@ -9,7 +9,7 @@ import { SECOND_MS } from '../time';
 const DIRECT_RANGE_TIMEOUT_MS = 35 * SECOND_MS;
 const REFERENCE_DIGIT_COUNT = 6;
 
-/** An open entry needs help, and the user has not marked it as done. */
+/** Returns true for a distress entry whose `progress` is not `done`. */
 export function isEntryOpen({ kind, progress }: InboxEntry): boolean {
   return kind === 'distress' && progress !== 'done';
 }
@@ -32,8 +32,8 @@ export function getLastContactAtSteadyMs({
   sentAtSteadyMs,
   directContact,
 }: InboxEntry): number | null {
-  if (sequence === 0 || sentAtSteadyMs === null) return directContact?.heardAtSteadyMs ?? null;
-  return Math.max(sentAtSteadyMs, directContact?.heardAtSteadyMs ?? -Infinity);
+  if (sequence === 0 || sentAtSteadyMs === null) return directContact?.contactAtSteadyMs ?? null;
+  return Math.max(sentAtSteadyMs, directContact?.contactAtSteadyMs ?? -Infinity);
 }
 
 /** Keeps the location of the previous contact unless `fix` is fresh. */
@@ -43,16 +43,19 @@ export function createDirectContact(
   nowSteadyMs: number,
 ): DirectContact {
   if (!fix || getFixQuality(fix, nowSteadyMs).isStale) {
-    return { heardAtSteadyMs: nowSteadyMs, receiverLocation: entry.directContact?.receiverLocation ?? null };
+    return {
+      contactAtSteadyMs: nowSteadyMs,
+      receiverLocation: entry.directContact?.receiverLocation ?? null,
+    };
   }
   const { lat, lon, accuracyMeters, measuredAtSteadyMs } = fix;
   return {
-    heardAtSteadyMs: nowSteadyMs,
+    contactAtSteadyMs: nowSteadyMs,
     receiverLocation: { lat, lon, accuracyMeters, locatedAtSteadyMs: measuredAtSteadyMs },
   };
 }
 
 export function isInDirectRange({ directContact }: InboxEntry, clock: AgeClock): boolean {
-  if (!directContact || clock.hasGapSince(directContact.heardAtSteadyMs)) return false;
-  return clock.getSteadyMs() - directContact.heardAtSteadyMs <= DIRECT_RANGE_TIMEOUT_MS;
+  if (!directContact || clock.hasGapSince(directContact.contactAtSteadyMs)) return false;
+  return clock.getSteadyMs() - directContact.contactAtSteadyMs <= DIRECT_RANGE_TIMEOUT_MS;
 }

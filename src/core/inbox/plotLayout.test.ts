@@ -14,19 +14,19 @@ import {
 } from './plotLayout';
 
 const DEGREES_PER_METER = 1 / 111_319.5;
-const NOW_MS = 1_000_000;
+const NOW_STEADY_MS = 1_000_000;
 
 function createPoints(...offsets) {
   const entries = offsets.map(({ east = 0, north = 0, ...fields }, index) => {
     const coordinates = { lat: north * DEGREES_PER_METER, lon: east * DEGREES_PER_METER };
-    const location = { ...coordinates, accuracyMeters: 100, locatedAtSteadyMs: NOW_MS, ...fields };
-    return createEntry(createIncomingMessage({ id: `id-${index}`, location }), NOW_MS);
+    const location = { ...coordinates, accuracyMeters: 100, locatedAtSteadyMs: NOW_STEADY_MS, ...fields };
+    return createEntry(createIncomingMessage({ id: `id-${index}`, location }), NOW_STEADY_MS);
   });
   return projectEntries(entries, { lat: 0, lon: 0 });
 }
 
 const getMarks = (...offsets) =>
-  createMarks(createPoints(...offsets), { rangeMeters: 1000, radius: 100 }, NOW_MS);
+  createMarks(createPoints(...offsets), { rangeMeters: 1000, radius: 100 }, NOW_STEADY_MS);
 
 it('projects to the distance and bearing of geolib, also across the antimeridian', () => {
   const coordinates = fc.record({
@@ -59,9 +59,12 @@ it('clamps a mark beyond the range to the edge', () => {
   expect(getMarks({ east: -3000, north: -4000 })).toMatchObject([{ x: -60, y: 80, isClamped: true }]);
 });
 
-it.each([NOW_MS - 600_000, null])('marks a location with the time %j as stale', (locatedAtSteadyMs) => {
-  expect(getMarks({ locatedAtSteadyMs })[0].isStale).toBe(true);
-});
+it.each([NOW_STEADY_MS - 600_000, null])(
+  'marks a location with the time %j as stale',
+  (locatedAtSteadyMs) => {
+    expect(getMarks({ locatedAtSteadyMs })[0].isStale).toBe(true);
+  },
+);
 
 it.each([
   [1, 100_000],

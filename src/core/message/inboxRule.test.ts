@@ -4,14 +4,24 @@ import { decideInboxChange } from './inboxRule';
 import { TEMPLATE_TEXTS } from './templates';
 
 const TS = 1718000000;
-const NOW_MS = (TS + 3600) * 1000;
-const LOCATION = { lat: 46.560372, lon: 7.838506, accuracyMeters: 8, locatedAtSteadyMs: NOW_MS - 60_000 };
+const NOW_STEADY_MS = (TS + 3600) * 1000;
+const LOCATION = {
+  lat: 46.560372,
+  lon: 7.838506,
+  accuracyMeters: 8,
+  locatedAtSteadyMs: NOW_STEADY_MS - 60_000,
+};
 const TRAPPED = { personCount: 2, conditions: ['trapped'], floor: null };
 
 const createBareLocation = (lat) => ({ lat, lon: 7.83851, accuracyMeters: null, locatedAtSteadyMs: null });
 
 function decideChange(messageFields, context = {}) {
-  const defaults = { isSeen: false, isOwnMessage: false, nowSteadyMs: NOW_MS, nowUnixMs: NOW_MS };
+  const defaults = {
+    isSeen: false,
+    isOwnMessage: false,
+    nowSteadyMs: NOW_STEADY_MS,
+    nowUnixMs: NOW_STEADY_MS,
+  };
   return decideInboxChange(createIncomingMessage(messageFields), { ...defaults, ...context });
 }
 
@@ -24,7 +34,7 @@ describe('a message without an entry', () => {
   it('creates an unread entry with the time of reception', () => {
     expect(decideChange({})).toMatchObject({
       outcome: 'created',
-      entry: { kind: 'distress', receivedAtSteadyMs: NOW_MS, sentAtSteadyMs: null, isRead: false },
+      entry: { kind: 'distress', receivedAtSteadyMs: NOW_STEADY_MS, sentAtSteadyMs: null, isRead: false },
     });
   });
 
@@ -184,7 +194,7 @@ describe('unsigned distress messages', () => {
 
   describe('that state an earlier time for the same fix', () => {
     const stored = { ts: null, text: 'Lost', details: TRAPPED, location: LOCATION };
-    const repeat = { ts: null, location: { ...LOCATION, locatedAtSteadyMs: NOW_MS - 600_000 } };
+    const repeat = { ts: null, location: { ...LOCATION, locatedAtSteadyMs: NOW_STEADY_MS - 600_000 } };
 
     it('add their text and details', () => {
       const details = { personCount: null, conditions: ['bleeding'], floor: 3 };
@@ -244,12 +254,12 @@ describe('an unsigned "Safe"', () => {
   it('is only a note on a signed entry', () => {
     expect(receiveAll({ sequence: 1 }, SAFE)).toMatchObject({
       outcome: 'updated',
-      entry: { kind: 'distress', unconfirmedSafeAtSteadyMs: NOW_MS },
+      entry: { kind: 'distress', unconfirmedSafeAtSteadyMs: NOW_STEADY_MS },
     });
   });
 
   it('is no longer noted after a later signed revision', () => {
-    const { entry } = receiveAll({ sequence: 1 }, SAFE, { sequence: 2, sentAtSteadyMs: NOW_MS + 1 });
+    const { entry } = receiveAll({ sequence: 1 }, SAFE, { sequence: 2, sentAtSteadyMs: NOW_STEADY_MS + 1 });
 
     expect(entry.unconfirmedSafeAtSteadyMs).toBeNull();
   });

@@ -50,14 +50,14 @@ describe('splitLocationSuffix', () => {
   });
 
   it('recovers any text, and coordinates to five decimals', () => {
-    const degrees = (max) =>
+    const createDegreesArbitrary = (max) =>
       fc.oneof(fc.constantFrom(0, -0, max, -max), fc.double({ min: -max, max, noNaN: true }));
     const texts = fc
       .string({ unit: fc.constantFrom(...'a|@ ,.-1遭🆘') })
       .filter((text) => text.trim() !== '');
 
     fc.assert(
-      fc.property(texts, degrees(90), degrees(180), (text, lat, lon) => {
+      fc.property(texts, createDegreesArbitrary(90), createDegreesArbitrary(180), (text, lat, lon) => {
         const result = splitLocationSuffix(appendLocationSuffix(text, { lat, lon }));
 
         expect(result.text).toBe(text);

@@ -56,7 +56,7 @@ export type EntryProgress = 'open' | 'reported' | 'done';
 
 /** The last reception without a relay in between. */
 export interface DirectContact {
-  heardAtSteadyMs: number;
+  contactAtSteadyMs: number;
   /** This phone's location at the last such reception for which it had a fresh fix. */
   receiverLocation: MessageLocation | null;
 }

@@ -6,19 +6,23 @@ import { MINUTE_MS } from '../../core/time';
 import { createI18n } from '../createI18n';
 import { composeGpxReport, composeTextReport } from './composeReport';
 
-const NOW_MS = Date.UTC(2027, 0, 10, 10, 43);
+const NOW_STEADY_MS = Date.UTC(2027, 0, 10, 10, 43);
 const LOCATION = {
   lat: 46.56037,
   lon: -7.83851,
   accuracyMeters: 11.2,
-  locatedAtSteadyMs: NOW_MS - 3 * MINUTE_MS,
+  locatedAtSteadyMs: NOW_STEADY_MS - 3 * MINUTE_MS,
 };
-const DIRECT_CONTACT = { heardAtSteadyMs: NOW_MS, receiverLocation: LOCATION };
-const clock = { getSteadyMs: () => NOW_MS, hasGapSince: () => false, convertToUnixMs: (timeMs) => timeMs };
+const DIRECT_CONTACT = { contactAtSteadyMs: NOW_STEADY_MS, receiverLocation: LOCATION };
+const clock = {
+  getSteadyMs: () => NOW_STEADY_MS,
+  hasGapSince: () => false,
+  convertToUnixMs: (timeMs) => timeMs,
+};
 const context = { t: createI18n('en').t, clock, utcOffsetMinutes: 60 };
 
 function createContent(fields = {}, omittedCount = 0) {
-  const entry = createEntry(createIncomingMessage({ id: '00075e61', location: LOCATION }), NOW_MS);
+  const entry = createEntry(createIncomingMessage({ id: '00075e61', location: LOCATION }), NOW_STEADY_MS);
   return { entries: [{ ...entry, ...fields }], omittedCount };
 }
 
@@ -50,8 +54,8 @@ describe('composeTextReport', () => {
       sequence: 1,
       details: { personCount: 2, conditions: ['bleeding'], floor: null },
       batteryPercent: 14,
-      startedAtSteadyMs: NOW_MS - 50 * MINUTE_MS,
-      sentAtSteadyMs: NOW_MS - MINUTE_MS,
+      startedAtSteadyMs: NOW_STEADY_MS - 50 * MINUTE_MS,
+      sentAtSteadyMs: NOW_STEADY_MS - MINUTE_MS,
     });
 
     expect(lines).toEqual([
@@ -83,7 +87,7 @@ describe('composeTextReport', () => {
   });
 
   it('marks a time before a clock gap as an upper bound', () => {
-    const lines = getLines({}, { clock: { ...clock, hasGapSince: (timeMs) => timeMs < NOW_MS } });
+    const lines = getLines({}, { clock: { ...clock, hasGapSince: (timeMs) => timeMs < NOW_STEADY_MS } });
 
     expect(lines).toContain('Position: 46.56037 N 7.83851 W (+/-12 m, 2027-01-10 11:40 or earlier)');
   });

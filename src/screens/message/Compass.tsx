@@ -18,12 +18,12 @@ const COMPACT_DIAL_SIZE = 216;
 /** A longer distance, such as "1,250 km", would touch the arrow. */
 const MAX_LARGE_DISTANCE_LENGTH = 6;
 
-export function Compass({ position, hasDirection, text, caveats }: DistanceDescription): ReactNode {
+export function Compass({ relativeLocation, hasDirection, text, caveats }: DistanceDescription): ReactNode {
   const { t } = useTranslation();
   const { isTextLarge } = useTheme();
   const isCompact = useIsCompactHeight();
   const formatter = useFormatter();
-  const { distanceMeters, bearingDegrees, compassPoint } = position;
+  const { distanceMeters, bearingDegrees, compassPoint } = relativeLocation;
   const { dialDegrees, arrowDegrees, hasHeading } = useCompassRotation(bearingDegrees);
 
   const distance = `${caveats.length > 0 ? '~' : ''}${formatter.formatDistance(distanceMeters)}`;

@@ -39,8 +39,8 @@ it('gives the distance and direction from the sound alone', async () => {
     location.store.getState().fix,
     getInboxEntries(searcher)[0].location,
   );
-  expect(distance).toMatchObject({ position: { compassPoint: 'south' }, caveats: [] });
-  expect(distance.position.distanceMeters).toBeCloseTo(300, -1);
+  expect(distance).toMatchObject({ relativeLocation: { compassPoint: 'south' }, caveats: [] });
+  expect(distance.relativeLocation.distanceMeters).toBeCloseTo(300, -1);
 });
 
 it('closes the one entry when the mesh copy and "Safe" follow the sound', async () => {

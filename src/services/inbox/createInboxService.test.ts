@@ -179,7 +179,7 @@ describe('recordPacketCopy', () => {
 
   it('stores the time and the own location for a signed copy with hops 0', () => {
     expect(recordCopy(0)).toEqual({
-      heardAtSteadyMs: Date.now(),
+      contactAtSteadyMs: Date.now(),
       receiverLocation: { ...LOCATION, locatedAtSteadyMs: Date.now() },
     });
   });

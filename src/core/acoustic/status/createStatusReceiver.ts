@@ -13,7 +13,7 @@ const STEPS_PER_BLOCK = 2;
 
 interface StoredFrame {
   frame: Frame;
-  endedAtMs: number;
+  endedAtSampleMs: number;
 }
 
 /** Decodes each frame after its end, and keeps those that fail, to add them to later repeats. */
@@ -22,27 +22,29 @@ export function createStatusReceiver(): FrameReceiver<StatusFrameResult> {
   const jobs: { steps: Steps<StatusFrameResult | null>; isDetected: boolean }[] = [];
   /** Newest first. */
   let storedFrames: StoredFrame[] = [];
-  let nowMs = 0;
+  let nowSampleMs = 0;
 
-  function* processFrame(frame: Frame, endedAtMs: number): Steps<StatusFrameResult | null> {
-    storedFrames = storedFrames.filter((stored) => endedAtMs - stored.endedAtMs <= MAX_STORED_AGE_MS);
+  function* processFrame(frame: Frame, endedAtSampleMs: number): Steps<StatusFrameResult | null> {
+    storedFrames = storedFrames.filter(
+      (stored) => endedAtSampleMs - stored.endedAtSampleMs <= MAX_STORED_AGE_MS,
+    );
     const decoded = yield* decodeFrame(
       frame.slice(0, MAX_ALIGNMENT_COUNT),
       storedFrames.map((stored) => stored.frame),
     );
     if (decoded) {
       storedFrames = storedFrames.filter((stored) => !decoded.addedFrames.includes(stored.frame));
-      return { type: 'decoded', status: decoded.status, endedAtMs };
+      return { type: 'decoded', status: decoded.status, endedAtSampleMs };
     }
-    const storedFrame = { frame: frame.slice(0, MAX_STORED_ALIGNMENT_COUNT), endedAtMs };
+    const storedFrame = { frame: frame.slice(0, MAX_STORED_ALIGNMENT_COUNT), endedAtSampleMs };
     storedFrames = [storedFrame, ...storedFrames].slice(0, MAX_STORED_FRAME_COUNT);
     return frame.some(isDetected) ? { type: 'faint' } : null;
   }
 
   function pushBlock(block: Float64Array): StatusFrameResult | null {
-    nowMs += BLOCK_DURATION_MS;
+    nowSampleMs += BLOCK_DURATION_MS;
     const frame = collector.pushBlock(block);
-    if (frame) jobs.push({ steps: processFrame(frame, nowMs), isDetected: frame.some(isDetected) });
+    if (frame) jobs.push({ steps: processFrame(frame, nowSampleMs), isDetected: frame.some(isDetected) });
     for (let stepIndex = 0; stepIndex < STEPS_PER_BLOCK; stepIndex++) {
       const step = jobs[0]?.steps.next();
       if (!step?.done) continue;

@@ -1,5 +1,5 @@
 /** The local level of a column is the mean energy within this distance in the same row. */
-const NEIGHBOR_RADIUS_COLUMNS = 16;
+const LOCAL_RADIUS_COLUMNS = 16;
 /** The columns that a tone itself fills, which the local level excludes. */
 const GUARD_RADIUS_COLUMNS = 2;
 /** Fraction by which the background level follows the local level in each row. */
@@ -21,7 +21,7 @@ function accumulateEnergies(energies: Float64Array, totals: Float64Array): void 
   const lastColumn = energies.length - 1;
   let total = 0;
   for (let index = 1, length = totals.length; index < length; index++) {
-    const column = index - 1 - NEIGHBOR_RADIUS_COLUMNS;
+    const column = index - 1 - LOCAL_RADIUS_COLUMNS;
     const distance = column < 0 ? -column : column;
     total += energies[distance > lastColumn ? 2 * lastColumn - distance : distance] ?? 0;
     totals[index] = total;
@@ -29,13 +29,13 @@ function accumulateEnergies(energies: Float64Array, totals: Float64Array): void 
 }
 
 export function createNoiseNormalizer(columnCount: number): NoiseNormalizer {
-  const totals = new Float64Array(columnCount + 2 * NEIGHBOR_RADIUS_COLUMNS + 1);
+  const totals = new Float64Array(columnCount + 2 * LOCAL_RADIUS_COLUMNS + 1);
   const backgroundLevels = new Float64Array(columnCount);
 
   // The limits are comparisons, because a call of Math.min or Math.max is slow without a JIT.
   return (energies) => {
-    const sideLength = NEIGHBOR_RADIUS_COLUMNS - GUARD_RADIUS_COLUMNS;
-    const upperOffset = NEIGHBOR_RADIUS_COLUMNS + GUARD_RADIUS_COLUMNS + 1;
+    const sideLength = LOCAL_RADIUS_COLUMNS - GUARD_RADIUS_COLUMNS;
+    const upperOffset = LOCAL_RADIUS_COLUMNS + GUARD_RADIUS_COLUMNS + 1;
     accumulateEnergies(energies, totals);
     for (let column = 0; column < columnCount; column++) {
       const upperStart = column + upperOffset;

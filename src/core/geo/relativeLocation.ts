@@ -3,21 +3,21 @@ import type { MeasuredCoordinates } from './location';
 
 /** The error that is assumed for a location of unknown accuracy: a typical fix under open sky. */
 const DEFAULT_ACCURACY_METERS = 10;
-/** Above this distance `isVeryClose` is false, however large the error is. */
+/** Above this distance `isWithinError` is false, however large the error is. */
 const MAX_CLOSE_DISTANCE_METERS = 30;
 
-export interface RelativePosition {
+export interface RelativeLocation {
   distanceMeters: number;
   bearingDegrees: number;
   compassPoint: CompassPoint;
   /** The distance is short and within the error of the two locations, so the bearing is noise. */
-  isVeryClose: boolean;
+  isWithinError: boolean;
 }
 
-export function getRelativePosition(
+export function getRelativeLocation(
   origin: MeasuredCoordinates,
   destination: MeasuredCoordinates,
-): RelativePosition {
+): RelativeLocation {
   const distanceMeters = getDistanceMeters(origin, destination);
   const bearingDegrees = getBearingDegrees(origin, destination);
   const errorMeters = Math.hypot(
@@ -28,6 +28,6 @@ export function getRelativePosition(
     distanceMeters,
     bearingDegrees,
     compassPoint: getCompassPoint(bearingDegrees),
-    isVeryClose: distanceMeters <= Math.min(errorMeters, MAX_CLOSE_DISTANCE_METERS),
+    isWithinError: distanceMeters <= Math.min(errorMeters, MAX_CLOSE_DISTANCE_METERS),
   };
 }

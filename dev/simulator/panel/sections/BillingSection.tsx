@@ -5,7 +5,9 @@ import type { PhoneProps } from '../PhoneConnection';
 
 const MAX_DELAY_SECONDS = 30;
 
-export function StoreSection({ phone: { billingAccount, peripherals, sendCommand } }: PhoneProps): ReactNode {
+export function BillingSection({
+  phone: { billingAccount, peripherals, sendCommand },
+}: PhoneProps): ReactNode {
   const account = useStore(billingAccount);
   const isProStored = useStore(peripherals, (state) => state.isProStored);
 
