@@ -1,13 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollCue } from './ScrollCue';
 import { colors, sizes, spacing } from './tokens';
@@ -32,17 +24,7 @@ export function Screen({ header, children, alert, notices, footer, hasOwnScroll 
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
-  const { viewportHeight } = scrollArea;
-  const [contentHeight, setContentHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
-  // A line above the footer shows that the content continues below it.
-  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
-
-  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    scrollProps.onScroll?.(event);
-    setIsScrolled(event.nativeEvent.contentOffset.y > 0);
-  }
+  const { scrollArea, scrollProps, isOverflowing, isCueVisible } = useScrollArea(scrollViewRef);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -51,21 +33,16 @@ export function Screen({ header, children, alert, notices, footer, hasOwnScroll 
         {hasOwnScroll ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <View style={styles.fill}>
+          <View style={[styles.fill, styles.aboveDivider]}>
             <ScrollView
               {...scrollProps}
               ref={scrollViewRef}
-              onScroll={handleScroll}
-              indicatorStyle="white"
-              keyboardShouldPersistTaps="handled"
-              persistentScrollbar
-              onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
               style={styles.fill}
               contentContainerStyle={styles.content}
             >
               <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
             </ScrollView>
-            {isOverflowing && !isScrolled && <ScrollCue />}
+            {isCueVisible && <ScrollCue />}
           </View>
         )}
         <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>
@@ -88,6 +65,7 @@ export function Screen({ header, children, alert, notices, footer, hasOwnScroll 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  aboveDivider: { zIndex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
   bottom: { flexShrink: 1, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
   notices: { flexGrow: 0 },

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { colors, spacing } from './tokens';
 
-export const SCROLL_CUE_HEIGHT = 20;
+const HEIGHT = 14;
+/** The cue is centred on the edge, so it covers this much of its parent. */
+export const SCROLL_CUE_OVERLAP = HEIGHT / 2;
 
 /** Marks the bottom edge of its parent, whose content continues below it. */
 export function ScrollCue(): ReactNode {
@@ -18,12 +20,12 @@ export function ScrollCue(): ReactNode {
 const styles = StyleSheet.create({
   cue: {
     position: 'absolute',
-    bottom: -spacing.xs,
+    bottom: -SCROLL_CUE_OVERLAP,
     alignSelf: 'center',
-    height: SCROLL_CUE_HEIGHT,
+    height: HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    borderRadius: SCROLL_CUE_HEIGHT / 2,
+    borderRadius: HEIGHT / 2,
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Column } from './layout';
+import { ScrollCue } from './ScrollCue';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { colors, doubleTapGuardsMs, radii, sizes, spacing } from './tokens';
@@ -38,7 +39,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const notices = useContext(SheetNoticesContext);
   const scrollViewRef = useRef<ScrollView>(null);
-  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
+  const { scrollArea, scrollProps, isOverflowing, isCueVisible } = useScrollArea(scrollViewRef);
   return (
     <Modal
       transparent
@@ -62,21 +63,20 @@ export function Sheet({
             onAccessibilityEscape={onClose}
             style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
           >
-            <ScrollView
-              {...scrollProps}
-              ref={scrollViewRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              <Column gap="sm">
-                <Text variant="headline" isHeading>
-                  {title}
-                </Text>
-                {body !== undefined && <Text tone="secondary">{body}</Text>}
-              </Column>
-              <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
-            </ScrollView>
-            <View style={styles.actions}>
+            <View style={styles.scrollArea}>
+              {' '}
+              <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
+                <Column gap="sm">
+                  <Text variant="headline" isHeading>
+                    {title}
+                  </Text>
+                  {body !== undefined && <Text tone="secondary">{body}</Text>}
+                </Column>
+                <ScrollAreaContext value={scrollArea}>{children}</ScrollAreaContext>
+              </ScrollView>
+              {isCueVisible && <ScrollCue />}
+            </View>
+            <View style={[styles.actions, isOverflowing && styles.dividedActions]}>
               {notices}
               {actions}
             </View>
@@ -99,11 +99,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  scrollArea: { flexShrink: 1, zIndex: 1 },
   content: {
     gap: spacing.lg,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
   actions: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  dividedActions: { boxShadow: `0 -1px 0 ${colors.border}` },
 });

@@ -53,7 +53,7 @@ export const textVariants = {
   detail: { fontSize: 13, lineHeight: 19, maxFontScale: 2, letterSpacing: 0, weight: 'regular' },
   compact: { fontSize: 14, lineHeight: 20, maxFontScale: 2, letterSpacing: 0, weight: 'bold' },
   body: { fontSize: 15, lineHeight: 22, maxFontScale: 2, letterSpacing: 0, weight: 'regular' },
-  action: { fontSize: 16, lineHeight: 21, maxFontScale: 1.5, letterSpacing: 0.6, weight: 'bold' },
+  action: { fontSize: 16, lineHeight: 21, maxFontScale: 1.5, letterSpacing: 0.2, weight: 'bold' },
   title: { fontSize: 18, lineHeight: 24, maxFontScale: 1.7, letterSpacing: 0, weight: 'bold' },
   headline: { fontSize: 22, lineHeight: 28, maxFontScale: 1.5, letterSpacing: 0, weight: 'bold' },
   largeHeadline: { fontSize: 32, lineHeight: 40, maxFontScale: 1.15, letterSpacing: 0, weight: 'bold' },

@@ -2,6 +2,7 @@ import { createContext, type RefObject, useMemo, useRef, useState } from 'react'
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { getRevealDistance } from './getRevealDistance';
 import { useTheme } from './theme';
+import { spacing } from './tokens';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
@@ -13,11 +14,23 @@ interface ScrollArea {
 
 export const ScrollAreaContext = createContext<ScrollArea | null>(null);
 
-/** Returns the value of `ScrollAreaContext` for a scroll view, and the props that the scroll view needs. */
-export function useScrollArea(scrollViewRef: RefObject<ScrollView | null>): [ScrollArea, ScrollViewProps] {
+interface ScrollState {
+  /** The value of `ScrollAreaContext`. */
+  scrollArea: ScrollArea;
+  scrollProps: ScrollViewProps;
+  isOverflowing: boolean;
+  /** True while overflowing content is at its top. */
+  isCueVisible: boolean;
+}
+
+/** Tracks a scroll view, which must receive `scrollProps`. */
+export function useScrollArea(scrollViewRef: RefObject<ScrollView | null>): ScrollState {
   const { isMotionReduced } = useTheme();
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const offsetY = useRef(0);
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
 
   const scrollArea = useMemo(() => {
     function revealView(view: View): void {
@@ -33,14 +46,21 @@ export function useScrollArea(scrollViewRef: RefObject<ScrollView | null>): [Scr
     return { viewportHeight, revealView };
   }, [isMotionReduced, scrollViewRef, viewportHeight]);
 
-  return [
+  return {
     scrollArea,
-    {
+    isOverflowing,
+    isCueVisible: isOverflowing && !isScrolled,
+    scrollProps: {
+      indicatorStyle: 'white',
+      keyboardShouldPersistTaps: 'handled',
+      persistentScrollbar: true,
       scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
       onScroll: ({ nativeEvent }) => {
         offsetY.current = nativeEvent.contentOffset.y;
+        setIsScrolled(offsetY.current > 0);
       },
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
+      onContentSizeChange: (_width, height) => setContentHeight(height),
     },
-  ];
+  };
 }

@@ -82,3 +82,23 @@ test('a tap on a mark of the plot opens its message', async ({ openPhone }) => {
 
   await expect(phone.getByText('north · 000°')).toBeVisible();
 });
+
+test('a right-to-left row reveals Delete at the left edge after a swipe to the right', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ route: '/inbox' });
+  await phone.setDevice({ preferences: { languageTags: ['ar-EG'] } });
+  await phone.receiveMessage({ text: 'North gate' });
+  const row = phone.getByTestId('inbox-list').getByRole('button', { name: /North gate/ });
+  const { x, y } = (await row.boundingBox())!;
+  const deleteButton = phone.getByRole('button', { name: 'حذف', exact: true });
+
+  await phone.page.mouse.move(x + 40, y + 10);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + 200, y + 10, { steps: 8 });
+  await phone.page.mouse.up();
+
+  expect((await deleteButton.boundingBox())!.x).toBeLessThan(x);
+  await deleteButton.click();
+  await expect(row).toBeHidden();
+});

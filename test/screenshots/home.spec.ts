@@ -49,9 +49,12 @@ describeScreen(
   { device: { permissions: { camera: 'granted' } } },
   async (phone, { browserErrors }) => {
     await phone.evaluate(({ services }) => {
-      services.ports.QrCamera = () => {
-        throw new Error('deliberate render failure');
-      };
+      // Only the viewfinder reads this property during a render.
+      Object.defineProperty(services.qrScanner, 'handleScan', {
+        get() {
+          throw new Error('deliberate render failure');
+        },
+      });
     });
     await phone.getByRole('button', { name: /^Receive/ }).click();
     await phone.getByRole('tab', { name: 'Scan QR' }).click();

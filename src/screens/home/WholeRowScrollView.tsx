@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SCROLL_CUE_HEIGHT, ScrollCue } from '../../ui/ScrollCue';
+import { SCROLL_CUE_OVERLAP, ScrollCue } from '../../ui/ScrollCue';
 import { sizes, spacing } from '../../ui/tokens';
 import { getWholeRowHeight } from './getWholeRowHeight';
 
@@ -37,7 +37,7 @@ export function WholeRowScrollView({ header, rows, rowGap, onRowSpaceChange }: P
         indicatorStyle="white"
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-        style={isClipped && { maxHeight: getWholeRowHeight(heights, viewportHeight - SCROLL_CUE_HEIGHT) }}
+        style={isClipped && { maxHeight: getWholeRowHeight(heights, viewportHeight - SCROLL_CUE_OVERLAP) }}
         contentContainerStyle={styles.content}
       >
         <View

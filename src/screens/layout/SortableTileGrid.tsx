@@ -28,7 +28,7 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   const { isMotionReduced, isTextLarge, playHaptic } = useTheme();
   const columnCount = isTextLarge ? 1 : COLUMN_COUNT;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [scrollArea, scrollProps] = useScrollArea(scrollViewRef);
+  const { scrollArea, scrollProps } = useScrollArea(scrollViewRef);
 
   function dropTile({ data, toIndex }: SortableGridDragEndParams<TileId>): void {
     const id = data[toIndex];
@@ -38,12 +38,7 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   }
 
   return (
-    <Animated.ScrollView
-      {...scrollProps}
-      ref={scrollViewRef}
-      indicatorStyle="white"
-      contentContainerStyle={styles.content}
-    >
+    <Animated.ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
       <Text variant="detail" tone="secondary">
         {t('settings.layout.hint')}
       </Text>
