@@ -6,6 +6,9 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Gives `text` its own direction, and keeps it from reordering the line around it. */
 export function isolateText(text: string): string {
+  // A first-strong isolate skips nested isolates, so another level would make a joined line left-to-right.
+  const isComposed = text.startsWith(FIRST_STRONG_ISOLATE) && text.endsWith(POP_DIRECTIONAL_ISOLATE);
+  if (isComposed && hasRightToLeftText(text)) return text;
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 

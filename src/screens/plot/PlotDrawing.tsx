@@ -5,7 +5,6 @@ import { getEntryReference } from '../../core/inbox/entryStatus';
 import { getLabelY, type PlotMark, selectLabelledMarks, thinMarks } from '../../core/inbox/plotLayout';
 import { useTheme } from '../../ui/theme';
 import { colors, fontFamilies } from '../../ui/tokens';
-import { useFormatter } from '../shared/useFormatter';
 
 /** Between the outer ring and the edge of the drawing. */
 export const PLOT_MARGIN = 22;
@@ -44,17 +43,16 @@ interface LabelProps {
   x: number;
   y: number;
   text: string;
-  color: string;
 }
 
-function PlotLabel({ x, y, text, color }: LabelProps): ReactNode {
+function PlotLabel({ x, y, text }: LabelProps): ReactNode {
   return (
     <SvgText
       transform={`translate(${x} ${y + BASELINE_OFFSET})`}
       textAnchor="middle"
       fontSize={FONT_SIZE}
       fontFamily={fontFamilies.bold}
-      fill={color}
+      fill={colors.text}
     >
       {text}
     </SvgText>
@@ -72,7 +70,6 @@ interface Props {
 export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Props): ReactNode {
   const { t } = useTranslation();
   const { accentColor } = useTheme();
-  const { formatDistance } = useFormatter();
   const radius = size / 2 - PLOT_MARGIN;
   const drawnMarks = marks.length > MAX_DETAILED_MARK_COUNT ? thinMarks(marks, 3 * MARK_RADIUS) : marks;
   const paths = createPaths(drawnMarks, radius);
@@ -82,13 +79,7 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
       <Circle r={radius} fill={colors.surface} stroke={colors.outline} />
       <Circle r={radius / 2} fill="none" stroke={colors.border} />
       <Path d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} stroke={colors.divider} />
-      <PlotLabel x={0} y={-radius - LABEL_BOX.height} text={t('message.northLetter')} color={colors.text} />
-      <PlotLabel
-        x={0}
-        y={radius + LABEL_BOX.height}
-        text={formatDistance(rangeMeters)}
-        color={colors.secondaryText}
-      />
+      <PlotLabel x={0} y={-radius - LABEL_BOX.height} text={t('message.northLetter')} />
       <Path
         d={paths.accuracy}
         fill={accentColor}
@@ -105,7 +96,6 @@ export function PlotDrawing({ size, rangeMeters, marks, ownAccuracyMeters }: Pro
           x={mark.x}
           y={getLabelY(mark, LABEL_BOX.height)}
           text={getEntryReference(mark.entry.id)}
-          color={colors.text}
         />
       ))}
       {ownAccuracyMeters !== null && (
