@@ -26,7 +26,7 @@ interface Assembly {
   scannedAtMonotonicMs: number;
 }
 
-/** A part that contradicts the stored ones belongs to another payload with the same id, and must not be combined with them. */
+/** A part that contradicts the stored ones belongs to another payload with the same id. */
 function canAddPart({ chunks, scannedAtMonotonicMs }: Assembly, part: QrPart, monotonicMs: number): boolean {
   if (monotonicMs - scannedAtMonotonicMs >= PART_TIMEOUT_MS || chunks.length !== part.partCount) return false;
   const storedChunk = chunks[part.partNumber - 1];

@@ -7,7 +7,7 @@ import type { WalkPhone } from './createWalkPhone';
 
 /** The errors that the fakes raise for the faults of the walk. */
 const INJECTED_ERROR =
-  /disk is full|a call holds the audio|torch is absent|microphone permission|fake store returned/;
+  /disk is full|a call holds the audio|torch is absent|microphone permission|fake BillingClient returned/;
 
 const MAX_ROW_COUNT = 10_000;
 
