@@ -14,9 +14,11 @@ import { CompassDial } from './CompassDial';
 import { useCompassRotation } from './useCompassRotation';
 
 const DIAL_SIZE = 288;
-const COMPACT_DIAL_SIZE = 216;
+const COMPACT_DIAL_SIZE = 200;
 /** A longer distance, such as "1,250 km", would touch the arrow. */
 const MAX_LARGE_DISTANCE_LENGTH = 6;
+/** Such as the isolates around a number in a right-to-left text. */
+const ZERO_WIDTH_CHARACTERS = /\p{Cf}/gu;
 
 export function Compass({ relativeLocation, hasDirection, text, caveats }: DistanceDescription): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +31,8 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
   const distance = `${caveats.length > 0 ? '~' : ''}${formatter.formatDistance(distanceMeters)}`;
   const [largeVariant, smallVariant] = isCompact
     ? (['largeHeadline', 'title'] as const)
-    : (['value', 'headline'] as const);
+    : (['value', 'largeHeadline'] as const);
+  const isDistanceShort = distance.replace(ZERO_WIDTH_CHARACTERS, '').length <= MAX_LARGE_DISTANCE_LENGTH;
   const isDirectionInside = !isCompact && !isTextLarge;
   const direction = (
     <Text variant="label" tone="secondary" align="center">
@@ -46,6 +49,8 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
           {caveat}
         </Text>
       ))}
+      {/* Above the dial, it stays in view when the actions cover the lower half of the dial. */}
+      {!isDirectionInside && direction}
       <View accessible role="img" aria-label={text}>
         <Direction direction="ltr">
           <CompassDial
@@ -54,14 +59,11 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
             arrowDegrees={arrowDegrees}
             hasArrow={hasDirection}
           >
-            <Text variant={distance.length <= MAX_LARGE_DISTANCE_LENGTH ? largeVariant : smallVariant}>
-              {distance}
-            </Text>
+            <Text variant={isDistanceShort ? largeVariant : smallVariant}>{distance}</Text>
             {isDirectionInside && direction}
           </CompassDial>
         </Direction>
       </View>
-      {!isDirectionInside && direction}
       {(!hasDirection || !hasHeading) && (
         <Text variant="detail" tone="secondary" align="center">
           {t(hasDirection ? 'message.noCompass' : 'message.veryCloseBody')}
