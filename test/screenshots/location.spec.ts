@@ -24,6 +24,8 @@ describeScreen(
     await captureState('location-approximate');
 
     await phone.setDevice({ location: null });
+    // The status change publishes the tracker's fix, which would replace the injected one.
+    await phone.getByText('Live', { exact: true }).waitFor({ state: 'hidden' });
     await phone.evaluate(({ services }) =>
       services.location.store.setState({
         fix: {

@@ -1,10 +1,12 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { QrCode } from '../../core/qr/qrCode';
 import { Button } from '../../ui/Button';
+import { ScrollCue } from '../../ui/ScrollCue';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes, spacing } from '../../ui/tokens';
+import { useScrollArea } from '../../ui/useScrollArea';
 import { AppScreen } from '../shared/AppScreen';
 import { goBack } from '../shared/goBack';
 import { CodeCarousel } from './CodeCarousel';
@@ -23,7 +25,9 @@ interface Props extends Pick<ComponentProps<typeof AppScreen>, 'actions' | 'chil
 export function CodeScreen({ codes, text, reservedHeight = 0, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const [viewportHeight, setViewportHeight] = useState(height);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { scrollArea, scrollProps, isCueVisible } = useScrollArea(scrollViewRef);
+  const viewportHeight = scrollArea.viewportHeight || height;
   const size = Math.floor(
     Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight - reservedHeight)),
   );
@@ -40,15 +44,11 @@ export function CodeScreen({ codes, text, reservedHeight = 0, actions, children 
         </>
       }
     >
-      <ScrollView
-        indicatorStyle="white"
-        persistentScrollbar
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
         <CodeCarousel key={codes.length} codes={codes} size={size} text={text} />
         {children}
       </ScrollView>
+      {isCueVisible && <ScrollCue />}
     </AppScreen>
   );
 }

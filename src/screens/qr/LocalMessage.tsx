@@ -1,3 +1,4 @@
+import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { IncidentDetails } from '../../core/message/details';
@@ -10,8 +11,10 @@ import { getCountryLanguage } from '../../i18n/selectLanguage';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { Card } from '../../ui/Card';
 import { Direction } from '../../ui/Direction';
-import { Column } from '../../ui/layout';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useServices } from '../shared/useServices';
 
 /** Returns the language of the current country, or null if it is unknown or the user's own. */
@@ -34,15 +37,19 @@ interface Props {
 /** The message in `language`, for a local helper to read. */
 export function LocalMessage({ language, text, details }: Props): ReactNode {
   const { t } = useMemo(() => createI18n(language), [language]);
+  const isCompact = useIsCompactLayout();
   const templateText = findTemplateId(text) ? text : TEMPLATE_TEXTS.sos;
   const detailText = joinDetails(...describeDetails(t, details));
   return (
     <Direction direction={isRightToLeft(language) ? 'rtl' : 'ltr'}>
       <Card isHighlighted>
         <Column gap="xs">
-          <Text variant="headline" align="center">
-            {translateMessageText(t, templateText)}
-          </Text>
+          <Row gap="sm" justify="center">
+            <Icon icon={Languages} tone="accent" />
+            <Text variant={isCompact ? 'title' : 'headline'} align="center">
+              {translateMessageText(t, templateText)}
+            </Text>
+          </Row>
           {detailText !== '' && <Text align="center">{detailText}</Text>}
         </Column>
       </Card>
