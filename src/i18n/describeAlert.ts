@@ -60,7 +60,7 @@ export function describeDistressAlert(
     heading: entryCount === 1 ? t('alerts.distress') : t('alerts.severalMessages', { count: entryCount }),
     text: translateMessageText(t, entry.text),
     distance,
-    detailLines: [...caveats, sender, joinDetails(...describeDetails(t, entry.details))].filter(Boolean),
+    detailLines: [...caveats, joinDetails(...describeDetails(t, entry.details)), sender].filter(Boolean),
   };
 }
 

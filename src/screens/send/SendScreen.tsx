@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { AppScreen } from '../shared/AppScreen';
 import { CHANNEL_ICONS, CHANNELS, getSendingRoute } from '../shared/channels';
 import { LocationSwitchRow } from '../shared/LocationSwitchRow';
@@ -24,6 +25,7 @@ export function SendScreen(): ReactNode {
   const { t } = useTranslation();
   const { location, sender } = useServices();
   const [channel, setChannel] = useState<Channel>('mesh');
+  const isCompactHeight = useIsCompactHeight();
   const composer = useComposer(channel);
 
   useFocusEffect(location.startTracking);
@@ -37,6 +39,22 @@ export function SendScreen(): ReactNode {
     sender.sendMessage(channel, composer.text);
     router.push(getSendingRoute(channel, getMessageKind(composer.text)));
   }
+
+  const channelSection = (
+    <Section title={t('send.sendBy')}>
+      <SegmentedControl
+        label={t('send.sendBy')}
+        segments={CHANNELS.map((value) => ({
+          value,
+          label: t(`common.channels.${value}`),
+          icon: CHANNEL_ICONS[value],
+        }))}
+        value={channel}
+        onChange={setChannel}
+      />
+      <ChannelNotes channel={channel} />
+    </Section>
+  );
 
   return (
     <AppScreen
@@ -52,25 +70,15 @@ export function SendScreen(): ReactNode {
       }
     >
       <MessageChoices composer={composer} />
+      {/* On a short screen, the rows below would push the channel choice out of view. */}
+      {isCompactHeight && channelSection}
       <Column>
         {composer.templateId !== 'safe' && <DetailsRow />}
         <SenderTagRow hasIcon />
         {composer.templateId !== 'safe' && <LocationSwitchRow />}
       </Column>
       {composer.templateId !== 'safe' && <LocationWarning />}
-      <Section title={t('send.sendBy')}>
-        <SegmentedControl
-          label={t('send.sendBy')}
-          segments={CHANNELS.map((value) => ({
-            value,
-            label: t(`common.channels.${value}`),
-            icon: CHANNEL_ICONS[value],
-          }))}
-          value={channel}
-          onChange={setChannel}
-        />
-        <ChannelNotes channel={channel} />
-      </Section>
+      {!isCompactHeight && channelSection}
     </AppScreen>
   );
 }

@@ -56,11 +56,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  corners: { position: 'absolute', inset: spacing.xxl + spacing.lg },
+  corners: { position: 'absolute', inset: '16%' },
   status: {
     position: 'absolute',
     top: spacing.md,
-    left: spacing.md,
+    start: spacing.md,
     borderRadius: radii.badge,
     backgroundColor: colors.background,
   },
