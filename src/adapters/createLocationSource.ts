@@ -79,7 +79,9 @@ export function createLocationSource(logger: Logger): LocationSource {
 
   async function watchLocation(onReading: (reading: LocationReading) => void): Promise<Unsubscribe> {
     const listener = createLiveListener(await getLastKnownPositionAsync(), onReading);
-    let nativeWatch: Promise<LocationSubscription | void> = Promise.resolve(await openNativeWatch(listener));
+    let nativeWatch: Promise<LocationSubscription | undefined> = Promise.resolve(
+      await openNativeWatch(listener),
+    );
     const closeNativeWatch = (): Promise<void> => nativeWatch.then((subscription) => subscription?.remove());
 
     // Android pauses the watches that are open when the activity pauses, and rejects new task options in
@@ -88,7 +90,10 @@ export function createLocationSource(logger: Logger): LocationSource {
       if (Platform.OS !== 'android' || appState !== 'background' || !task.isRunning()) return;
       nativeWatch = closeNativeWatch()
         .then(() => openNativeWatch(listener))
-        .catch((error: unknown) => logger.logError('watchLocation', error));
+        .catch((error: unknown) => {
+          logger.logError('watchLocation', error);
+          return undefined;
+        });
     });
     liveListener = listener;
     task.setReceiverEnabled(true);

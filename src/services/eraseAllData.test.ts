@@ -1,5 +1,4 @@
-import { IDLE_DEVICE_OUTPUTS } from '../../dev/fakes/fakeDevice';
-import { setFakePermission } from '../../dev/fakes/fakeDevice';
+import { IDLE_DEVICE_OUTPUTS, setFakePermission } from '../../dev/fakes/fakeDevice';
 import { createIncomingMessage } from '../../test/support/createIncomingMessage';
 import { createPhoneChain, createTestPhone } from '../../test/support/createTestPhone';
 import { eraseAllData } from './eraseAllData';

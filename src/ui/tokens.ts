@@ -44,7 +44,7 @@ export type FontWeight = keyof typeof fontFamilies;
 export const systemFontWeights = { regular: '400', bold: '700', extraBold: '800' } as const;
 
 /** The advance width of every Latin glyph, as a fraction of the font size. */
-export const GLYPH_WIDTH_RATIO = 0.6;
+const GLYPH_WIDTH_RATIO = 0.6;
 
 /** Reading text scales to 200%. Text that is large already scales less, so that its words still fit a line. */
 export const textVariants = {
@@ -69,4 +69,10 @@ const COMPLEX_SCRIPT_LINE_HEIGHT_RATIO = 1.55;
 /** Adds height for the marks that a complex script stacks above and below its letters. */
 export function getComplexScriptLineHeight(variant: TextVariant): number {
   return textVariants[variant].fontSize * COMPLEX_SCRIPT_LINE_HEIGHT_RATIO;
+}
+
+/** Returns the advance width of a Latin character at the system's `fontScale`. */
+export function getCharacterWidth(variant: TextVariant, fontScale: number): number {
+  const { fontSize, maxFontScale, letterSpacing } = textVariants[variant];
+  return fontSize * Math.min(fontScale, maxFontScale) * GLYPH_WIDTH_RATIO + letterSpacing;
 }

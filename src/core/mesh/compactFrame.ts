@@ -65,6 +65,7 @@ function parseTtlUpdate(tuple: unknown[]): TtlUpdate | null {
 
 export function decodeCompactFrame(bytes: Uint8Array): Frame | null {
   const frameType = bytes[0];
+  if (frameType === undefined) return null;
   const body = bytes.subarray(1);
   switch (frameType) {
     case FRAME_TYPES.packet: {

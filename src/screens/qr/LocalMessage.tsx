@@ -22,7 +22,7 @@ export function useLocalLanguage(): Language | null {
   const { country, localization } = useServices();
   const countryCode = useStore(country.store, (state) => state.countryCode);
   const userLanguage = useStore(localization.store, (state) => state.language);
-  useEffect(country.refreshCountry, [country]);
+  useEffect(() => country.refreshCountry(), [country]);
   const language = countryCode === null ? null : getCountryLanguage(countryCode);
   return language === userLanguage ? null : language;
 }

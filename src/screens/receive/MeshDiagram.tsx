@@ -27,7 +27,12 @@ function PhoneOutline({ centerX, frame: { top, width, height }, color }: PhoneOu
   const homeBarY = top + height - width / 5;
   return (
     <G stroke={color}>
-      <Rect x={centerX - width / 2} y={top} width={width} height={height} rx={width / 5} />
+      <Rect
+        transform={[{ translateX: centerX - width / 2 }, { translateY: top }]}
+        width={width}
+        height={height}
+        rx={width / 5}
+      />
       <Line x1={centerX - width / 6} x2={centerX + width / 6} y1={homeBarY} y2={homeBarY} />
     </G>
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { FormattedCoordinates } from '../../core/geo/coordinateFormats';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { GLYPH_WIDTH_RATIO, sizes, spacing, textVariants } from '../../ui/tokens';
+import { getCharacterWidth, sizes, spacing } from '../../ui/tokens';
 import { useServices } from './useServices';
 
 /** The screen margin, and the padding and border of a card. */
@@ -26,9 +26,7 @@ export function CoordinateLines({ coordinates, largestVariant = 'headline', alig
   const characterCount = Math.max(...coordinates.lines.map((line) => line.length));
 
   function fitsWidth(variant: Variant): boolean {
-    const { fontSize, maxFontScale, letterSpacing } = textVariants[variant];
-    const characterWidth = fontSize * Math.min(fontScale, maxFontScale) * GLYPH_WIDTH_RATIO + letterSpacing;
-    return characterCount * characterWidth <= availableWidth;
+    return characterCount * getCharacterWidth(variant, fontScale) <= availableWidth;
   }
 
   const variant = VARIANTS.slice(VARIANTS.indexOf(largestVariant)).find(fitsWidth) ?? 'action';
