@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsRightToLeft } from './Direction';
 import { type Tone, useToneColor } from './theme';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Decorative: the text or the control beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 'medium', tone = 'primary' }: Props): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, size = 'medium', tone = 'primary' }: Props): ReactNode {
   const color = useToneColor(tone);
   const isMirrored = useIsRightToLeft() && DIRECTIONAL_ICONS.includes(Glyph);
   return (
@@ -28,7 +28,7 @@ export function Icon({ icon: Glyph, size = 'medium', tone = 'primary' }: Props):
       <Glyph size={ICON_SIZES[size]} color={color} strokeWidth={sizes.iconStrokeWidth} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextStyle } from 'react-native';
 import { getScriptClass } from '../core/script';
 import { createRightToLeftParagraph } from '../i18n/isolateText';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** Adapts the font, spacing and case to the script of its text, which need not be that of the app's language. */
-export function Text({
+export const Text = memo(function Text({
   children,
   variant = 'body',
   tone = 'primary',
@@ -63,7 +63,7 @@ export function Text({
       {isRightToLeft && typeof children === 'string' ? createRightToLeftParagraph(children) : children}
     </NativeText>
   );
-}
+});
 
 function joinStrings(children: ReactNode): string {
   return Children.toArray(children)

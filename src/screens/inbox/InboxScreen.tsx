@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Antenna from 'lucide-react-native/icons/antenna';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useCallback, useMemo } from 'react';
@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Pair, Row } from '../../ui/layout';
 import { ShareButton } from '../report/ShareButton';
 import { AppScreen } from '../shared/AppScreen';
+import { FocusEffect } from '../shared/FocusEffect';
 import { useServices } from '../shared/useServices';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxList } from './InboxList';
@@ -49,12 +50,10 @@ export function InboxScreen(): ReactNode {
   const openEntries = useMemo(() => entries.filter(isEntryOpen), [entries]);
   const isEmpty = entries.length === 0;
 
-  useFocusEffect(
-    useCallback(() => {
-      // A reply to the user's own message has no entry, so the list does not replace its alert.
-      if (alerts.store.getState().alert?.type !== 'reply') alerts.dismissAlert();
-    }, [alerts]),
-  );
+  const dismissEntryAlert = useCallback(() => {
+    // A reply to the user's own message has no entry, so the list does not replace its alert.
+    if (alerts.store.getState().alert?.type !== 'reply') alerts.dismissAlert();
+  }, [alerts]);
 
   return (
     <AppScreen
@@ -78,6 +77,7 @@ export function InboxScreen(): ReactNode {
         )
       }
     >
+      <FocusEffect effect={dismissEntryAlert} />
       {isEmpty ? <EmptyInbox /> : <InboxList entries={entries} openEntries={openEntries} />}
     </AppScreen>
   );

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,23 +6,26 @@ import { SORT_ORDERS } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { sizes, spacing } from '../../ui/tokens';
+import { FocusEffect } from '../shared/FocusEffect';
 import { OwnLocationCallout } from '../shared/OwnLocationCallout';
 import { useServices } from '../shared/useServices';
 
 /** The sort order. It also runs the GPS receiver while the list has a distance to show. */
-export function ListControls({ openEntries }: { openEntries: readonly InboxEntry[] }): ReactNode {
+export const ListControls = memo(function ListControls({
+  openEntries,
+}: {
+  openEntries: readonly InboxEntry[];
+}): ReactNode {
   const { t } = useTranslation();
   const { inbox, location } = useServices();
   const sortOrder = useStore(inbox.store, (state) => state.sortOrder);
   const hasLocatedEntry = openEntries.some((entry) => entry.location !== null);
 
-  useFocusEffect(
-    useCallback(() => (hasLocatedEntry ? location.startTracking() : undefined), [hasLocatedEntry, location]),
-  );
-
-  if (openEntries.length < 2) return null;
+  const tracking = hasLocatedEntry && <FocusEffect effect={location.startTracking} />;
+  if (openEntries.length < 2) return tracking;
   return (
     <View style={styles.controls}>
+      {tracking}
       <SegmentedControl
         label={t('inbox.sortBy')}
         segments={SORT_ORDERS.map((value) => ({ value, label: t(`inbox.sortOrders.${value}`) }))}
@@ -33,7 +35,7 @@ export function ListControls({ openEntries }: { openEntries: readonly InboxEntry
       {sortOrder === 'distance' && hasLocatedEntry && <OwnLocationCallout />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },

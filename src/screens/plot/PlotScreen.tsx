@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useMemo } from 'react';
@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { AppScreen } from '../shared/AppScreen';
+import { FocusEffect } from '../shared/FocusEffect';
 import { OwnLocationCallout } from '../shared/OwnLocationCallout';
 import { useOrigin } from '../shared/useOrigin';
 import { useServices } from '../shared/useServices';
@@ -23,8 +24,6 @@ export function PlotScreen(): ReactNode {
   const ownOrigin = useOrigin();
   const firstLocation = openEntries.find((entry) => entry.location !== null)?.location;
 
-  useFocusEffect(location.startTracking);
-
   return (
     <AppScreen
       title={t('inbox.plot.title')}
@@ -32,6 +31,7 @@ export function PlotScreen(): ReactNode {
         <Button icon={List} label={t('inbox.plot.showList')} onPress={() => router.dismissTo('/inbox')} />
       }
     >
+      <FocusEffect effect={location.startTracking} />
       {firstLocation ? (
         <>
           <OwnLocationCallout />

@@ -25,6 +25,11 @@ interface Props {
   ownActivity?: ActivityId;
 }
 
+/** Reads the focus here, so that a change of focus does not render the whole screen. */
+function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
+}
+
 /** A screen with the app's header, and with toasts, alerts and running activities above its actions. */
 export function AppScreen({
   title,
@@ -35,7 +40,6 @@ export function AppScreen({
   hasOwnScroll,
   ownActivity,
 }: Props): ReactNode {
-  const isFocused = useIsFocused();
   // Home is not opened by a tap, and its SOS button must respond from the first frame.
   const [wasPushed] = useState(() => router.canGoBack());
   return (
@@ -45,14 +49,16 @@ export function AppScreen({
           <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
         }
         hasOwnScroll={hasOwnScroll}
-        alert={isFocused && <AlertOutlet />}
+        alert={
+          <WhileFocused>
+            <AlertOutlet />
+          </WhileFocused>
+        }
         notices={
-          isFocused && (
-            <>
-              <ToastOutlet />
-              <ActivityBar ownActivity={ownActivity} />
-            </>
-          )
+          <WhileFocused>
+            <ToastOutlet />
+            <ActivityBar ownActivity={ownActivity} />
+          </WhileFocused>
         }
         footer={actions}
       >
