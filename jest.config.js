@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'geolib',
   'lucide-react-native',
   'pure-rand',
+  'qr/',
   'standard-navigation',
   'uuid',
 ];

@@ -13,10 +13,10 @@ it('names the font and every direct dependency once', () => {
   expect(licences.flatMap(({ names }) => names).sort()).toEqual(expectedNames.sort());
 });
 
-it('holds the copyright notice of a bundled indirect dependency', () => {
-  const licence = findLicence('qrcode', ['node_modules/qrcode/lib/browser.js']);
+it('contains the copyright notice of a bundled indirect dependency', () => {
+  const licence = findLicence('nanoid', ['node_modules/nanoid/non-secure/index.js']);
 
-  expect(licence.paragraphs).toContain('Copyright (c) 2012 Ryan Day');
+  expect(licence.paragraphs).toContain('Copyright 2017 Andrey Sitnik <andrey@sitnik.ru>');
 });
 
 it('attributes a module of a nested installation to the innermost package', () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 /** Returns the content of the one code that the rendered screen shows. */
 export function getVisibleCodeContent(): string {
-  return screen.getByTestId('qr-code').findByType(QRCode).props.value;
+  let element = screen.getByTestId('qr-code');
+  while (!element.props.code) element = element.parent!;
+  return element.props.code.content;
 }

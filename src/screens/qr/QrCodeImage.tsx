@@ -1,6 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
+import { drawQrCode } from '../../core/qr/drawQrCode';
 import type { QrCode } from '../../core/qr/qrCode';
 import { colors, radii } from '../../ui/tokens';
 
@@ -14,6 +15,11 @@ interface Props {
 
 /** A hidden code stays mounted, so that it is encoded once. */
 export const QrCodeImage = memo(function QrCodeImage({ code, size, label, isVisible }: Props): ReactNode {
+  const { content, errorCorrectionLevel } = code;
+  const { widthModules, path } = useMemo(
+    () => drawQrCode({ content, errorCorrectionLevel }),
+    [content, errorCorrectionLevel],
+  );
   return (
     <View
       accessible
@@ -22,14 +28,9 @@ export const QrCodeImage = memo(function QrCodeImage({ code, size, label, isVisi
       testID="qr-code"
       style={[styles.code, !isVisible && styles.hidden]}
     >
-      <QRCode
-        value={code.content}
-        size={size}
-        ecl={code.errorCorrectionLevel}
-        quietZone={size * code.quietZoneRatio}
-        color={colors.background}
-        backgroundColor={colors.white}
-      />
+      <Svg width={size} height={size} viewBox={`0 0 ${widthModules} ${widthModules}`}>
+        <Path d={path} stroke={colors.background} strokeWidth={1} />
+      </Svg>
     </View>
   );
 });

@@ -1,9 +1,7 @@
-import { render } from '@testing-library/react-native';
 import fc from 'fast-check';
 import jsQR from 'jsqr';
-import QRCode from 'react-native-qrcode-svg';
-import { Path } from 'react-native-svg';
 import { createSignedPacket } from '../../../test/support/meshPackets';
+import { drawQrCode } from './drawQrCode';
 import { createNumberedCodes } from './maker';
 import { createPacketCodes } from './packetCode';
 import { createMessageCodes } from './payload';
@@ -13,34 +11,18 @@ const WIDTH_POINTS = 288;
 /** The lowest pixel density of a supported phone. */
 const PIXELS_PER_POINT = 2;
 
-/** Returns the library's drawing: one horizontal stroke for each run of dark modules. */
-function renderCode({ content, errorCorrectionLevel, quietZoneRatio }) {
-  const quietZone = WIDTH_POINTS * quietZoneRatio;
-  const view = render(
-    <QRCode value={content} size={WIDTH_POINTS} ecl={errorCorrectionLevel} quietZone={quietZone} />,
-  );
-  const { d: path, strokeWidth: moduleSize } = view.UNSAFE_getByType(Path).props;
-  view.unmount();
-  return { path, moduleSize, quietZone };
+function parseRuns(path) {
+  return [...path.matchAll(/M(\d+) (\d+)\.5H(\d+)/g)].map((match) => match.slice(1).map(Number));
 }
 
 function scanCode(code, widthPixels = WIDTH_POINTS * PIXELS_PER_POINT) {
-  const { path, moduleSize, quietZone } = renderCode(code);
-  const convertToPixels = (value) =>
-    Math.round(((value + quietZone) / (WIDTH_POINTS + 2 * quietZone)) * widthPixels);
+  const { path, widthModules } = drawQrCode(code);
+  const convertToPixels = (modules) => Math.round((modules / widthModules) * widthPixels);
   const pixels = new Uint8ClampedArray(widthPixels * widthPixels * 4).fill(255);
-  for (const match of path.matchAll(/M(\S+) (\S+) L(\S+)/g)) {
-    const [left, middle, right] = match.slice(1).map(Number);
-    for (
-      let row = convertToPixels(middle - moduleSize / 2);
-      row < convertToPixels(middle + moduleSize / 2);
-      row++
-    ) {
-      pixels.fill(
-        0,
-        (row * widthPixels + convertToPixels(left)) * 4,
-        (row * widthPixels + convertToPixels(right)) * 4,
-      );
+  for (const [left, top, right] of parseRuns(path)) {
+    for (let row = convertToPixels(top); row < convertToPixels(top + 1); row++) {
+      const rowStart = row * widthPixels;
+      pixels.fill(0, (rowStart + convertToPixels(left)) * 4, (rowStart + convertToPixels(right)) * 4);
     }
   }
   return jsQR(pixels, widthPixels, widthPixels, { inversionAttempts: 'dontInvert' })?.data;
@@ -90,13 +72,12 @@ it.each(SAMPLES)(
   'fits 500 code points of %s in one code that decodes at four pixels a module',
   (_script, sample) => {
     const code = createQrCode(repeatToLength(sample, 500));
-    const { moduleSize, quietZone } = renderCode(code);
 
-    expect(scanCode(code, Math.round((4 * (WIDTH_POINTS + 2 * quietZone)) / moduleSize))).toBe(code.content);
+    expect(scanCode(code, 4 * drawQrCode(code).widthModules)).toBe(code.content);
   },
 );
 
-it('leaves a quiet zone of four to six modules around any content', () => {
+it('leaves a quiet zone of four modules around any content', () => {
   const contents = fc
     .constantFrom('0123456789', 'SOS 12', 'aB1 |', 'abc', '遭🆘')
     .chain((characters) =>
@@ -105,10 +86,10 @@ it('leaves a quiet zone of four to six modules around any content', () => {
 
   fc.assert(
     fc.property(contents, (content) => {
-      const { moduleSize, quietZone } = renderCode(createQrCode(content));
+      const { path, widthModules } = drawQrCode(createQrCode(content));
+      const edges = parseRuns(path).flatMap(([left, top, right]) => [left, top, right, top + 1]);
 
-      expect(quietZone / moduleSize).toBeGreaterThan(3.999);
-      expect(quietZone / moduleSize).toBeLessThan(6);
+      expect([Math.min(...edges), widthModules - Math.max(...edges)]).toEqual([4, 4]);
     }),
     { seed: 1, numRuns: 50 },
   );
