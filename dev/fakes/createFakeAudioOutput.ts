@@ -66,7 +66,10 @@ export function createFakeAudioOutput(
 
     return {
       getPositionMs,
-      seekTo: (positionMs) => Promise.resolve(moveToPosition(positionMs)),
+      seekTo: (positionMs) => {
+        moveToPosition(positionMs);
+        return Promise.resolve();
+      },
       replaceClip: (clip) => {
         request = { ...request, clip };
         moveToPosition(0);
