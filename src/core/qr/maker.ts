@@ -1,6 +1,6 @@
 import { countCodePoints, type ParsedText, parseMultilineText } from '../message/text';
 import type { QrPart } from './payload';
-import { createQrCodeSeries, type QrCode } from './qrCode';
+import { createQrCodeSeries, MAX_CODE_BYTE_COUNT, type QrCode } from './qrCode';
 import { countUtf8Bytes } from './utf8';
 
 /** In code points. At 4 bytes each, the text still fits one code, whose capacity is 2,953 bytes. */
@@ -42,6 +42,7 @@ export function createNumberedCodes(text: string): QrCode[] {
 
 /** Returns null unless `content` is a part from `createNumberedCodes`. */
 export function decodeNumberedPart(content: string): QrPart | null {
+  if (countUtf8Bytes(content) > MAX_CODE_BYTE_COUNT) return null;
   const [, partNumber, partCount, chunk] = NUMBERED_PART_PATTERN.exec(content) ?? [];
   if (chunk === undefined || countUtf8Bytes(chunk) < MIN_CHUNK_BYTE_COUNT) return null;
   if (Number(partNumber) > Number(partCount)) return null;

@@ -1,7 +1,7 @@
 import { countUtf8Bytes, splitIntoChunks } from './utf8';
 
 /** The size limit of a message's code and of each numbered part, header included. */
-const MAX_CODE_BYTE_COUNT = 300;
+export const MAX_CODE_BYTE_COUNT = 300;
 
 /** How long the carousel shows each code. */
 export const CODE_DISPLAY_MS = 2000;

@@ -221,6 +221,15 @@ describe('a maker text in parts', () => {
 
     expect(getState().result).toEqual({ outcome: 'plain-text', text: '1/2 price' });
   });
+
+  it('is not confused with a text above the size of a part that starts with a fraction', () => {
+    const { showCodes, getState } = createScanner();
+    const text = `1/2 ${'a'.repeat(297)}`;
+
+    showCodes([text]);
+
+    expect(getState().result).toEqual({ outcome: 'plain-text', text });
+  });
 });
 
 describe('parts', () => {
