@@ -17,8 +17,8 @@ const DIAL_SIZE = 288;
 const COMPACT_DIAL_SIZE = 200;
 /** A longer distance, such as "1,250 km", would touch the arrow. */
 const MAX_LARGE_DISTANCE_LENGTH = 6;
-/** Such as the isolates around a number in a right-to-left text. */
-const ZERO_WIDTH_CHARACTERS = /\p{Cf}/gu;
+/** Bidirectional isolates and combining marks. */
+const ZERO_WIDTH_CHARACTERS = /[\p{Cf}\p{M}]/gu;
 
 export function Compass({ relativeLocation, hasDirection, text, caveats }: DistanceDescription): ReactNode {
   const { t } = useTranslation();
