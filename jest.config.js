@@ -1,7 +1,5 @@
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
-  '@shopify/flash-list',
+/** ES modules without Flow, JSX or worklets. */
+const PLAIN_PACKAGES = [
   '@formatjs',
   '@noble',
   '@scure',
@@ -13,8 +11,14 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'pure-rand',
   'qr/',
-  'standard-navigation',
   'uuid',
+];
+const TRANSFORMED_PACKAGES = [
+  ...PLAIN_PACKAGES,
+  '@?react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  'standard-navigation',
 ];
 
 const sharedOptions = {
@@ -25,6 +29,13 @@ const sharedOptions = {
     '/node_modules/@react-native/babel-preset/',
   ],
 };
+
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+/** The code that needs none of Babel's React Native transforms. SWC compiles it many times faster. */
+const PLAIN_CODE_PATTERNS = [
+  `/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?js$`,
+  '^(?!.*/node_modules/).*/(dev|src/(core|i18n|ports|services|storage))/.+\\.ts$',
+];
 
 const BOTH_PLATFORMS_TEST_MATCH = [
   '<rootDir>/src/adapters/**/*.test.{ts,tsx}',
@@ -37,7 +48,7 @@ function createPlatformProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: Object.fromEntries(PLAIN_CODE_PATTERNS.map((pattern) => [pattern, SWC_TRANSFORM])),
     testMatch,
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setUpFakeTimers.ts',
@@ -56,7 +67,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: { '\\.(ts|m?js)$': SWC_TRANSFORM },
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/', '<rootDir>/benchmarks/night/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakeTimers.ts'],

@@ -6,6 +6,8 @@ import { setUpTests } from 'react-native-reanimated';
 const FLUSH_DURATION_MS = 50;
 
 setUpTests();
+// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 // Under Jest, Reanimated registers and removes its frame callbacks in timers, which must run in that order.
 afterEach(async () => {
