@@ -32,7 +32,7 @@ export function reduceModuloP(value: bigint): bigint {
   return result < P ? result : result - P;
 }
 
-function multiply(first: bigint, second: bigint): bigint {
+function multiplyModuloP(first: bigint, second: bigint): bigint {
   return reduceModuloP(first * second);
 }
 
@@ -45,27 +45,28 @@ function squareRepeatedly(value: bigint, squareCount: number): bigint {
 /** Returns `value` to the power of 2^`bitCount` − 1. */
 function raiseToAllOnes(value: bigint, bitCount: number): bigint {
   if (bitCount === 1) return value;
-  if (bitCount % 2 === 1) return multiply(squareRepeatedly(raiseToAllOnes(value, bitCount - 1), 1), value);
+  if (bitCount % 2 === 1)
+    return multiplyModuloP(squareRepeatedly(raiseToAllOnes(value, bitCount - 1), 1), value);
   const halfPower = raiseToAllOnes(value, bitCount / 2);
-  return multiply(squareRepeatedly(halfPower, bitCount / 2), halfPower);
+  return multiplyModuloP(squareRepeatedly(halfPower, bitCount / 2), halfPower);
 }
 
 /** Returns a square root of `u` / `v`, if one exists. */
 function computeRatioRoot(u: bigint, v: bigint): { isValid: boolean; value: bigint } {
   const uv3 = reduceModuloP(u * v * v * v);
-  const uv7 = multiply(uv3, squareRepeatedly(v, 2));
+  const uv7 = multiplyModuloP(uv3, squareRepeatedly(v, 2));
   // The exponent (P − 5) / 8 is (2^250 − 1) × 4 + 1.
-  const candidate = multiply(uv3, multiply(squareRepeatedly(raiseToAllOnes(uv7, 250), 2), uv7));
+  const candidate = multiplyModuloP(uv3, multiplyModuloP(squareRepeatedly(raiseToAllOnes(uv7, 250), 2), uv7));
   const vx2 = reduceModuloP(v * candidate * candidate);
   if (vx2 === u) return { isValid: true, value: candidate };
-  return { isValid: vx2 === reduceModuloP(-u), value: multiply(candidate, SQRT_MINUS_ONE) };
+  return { isValid: vx2 === reduceModuloP(-u), value: multiplyModuloP(candidate, SQRT_MINUS_ONE) };
 }
 
 /** Fermat's little theorem. The exponent P − 2 is (2^250 − 1) × 32 + 11. */
-function invert(value: bigint): bigint {
+function invertModuloP(value: bigint): bigint {
   if (value === 0n) throw new RangeError('value must not be 0');
-  const eleventhPower = multiply(squareRepeatedly(value, 3), raiseToAllOnes(value, 2));
-  return multiply(squareRepeatedly(raiseToAllOnes(value, 250), 5), eleventhPower);
+  const eleventhPower = multiplyModuloP(squareRepeatedly(value, 3), raiseToAllOnes(value, 2));
+  return multiplyModuloP(squareRepeatedly(raiseToAllOnes(value, 250), 5), eleventhPower);
 }
 
 function createField(): IField<bigint> {
@@ -75,7 +76,7 @@ function createField(): IField<bigint> {
     add: (first, second) => reduceModuloP(first + second),
     sub: (first, second) => reduceModuloP(first - second),
     mul: (first, second) => reduceModuloP(first * (second as bigint)),
-    inv: invert,
+    inv: invertModuloP,
     sqr: (value) => reduceModuloP(value * value),
   };
   return Object.setPrototypeOf(overrides, Field(P, { isLE: true })) as IField<bigint>;

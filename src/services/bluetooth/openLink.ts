@@ -47,7 +47,7 @@ export function openLink(event: LinkOpenedEvent, dependencies: Dependencies): Li
     maxChunkBytes,
     radio,
     timers,
-    onFailure: () => disconnect('lost'),
+    onFailure: () => disconnectLink('lost'),
   });
   const cancelHelloTimeout = timers.startTimeout(() => closeLink('other'), HELLO_TIMEOUT_MS);
   let peerId: string | null = null;
@@ -61,14 +61,14 @@ export function openLink(event: LinkOpenedEvent, dependencies: Dependencies): Li
     onEnd(reason);
   }
 
-  function disconnect(reason: LinkEndReason): void {
+  function disconnectLink(reason: LinkEndReason): void {
     radio.closeLink(linkId);
     endLink(reason);
   }
 
   function closeLink(reason: CloseReason): void {
     if (hasEnded) return;
-    if (isCentral && reason === 'other') return disconnect(reason);
+    if (isCentral && reason === 'other') return disconnectLink(reason);
     // A peripheral cannot disconnect, and only `close` carries the reason.
     void writer.writeFrame({ type: 'close', reason }).then(() => radio.closeLink(linkId));
     endLink(reason);
@@ -87,7 +87,7 @@ export function openLink(event: LinkOpenedEvent, dependencies: Dependencies): Li
     const bytes = assembler.addChunk(chunk);
     const frame = bytes && decodeLinkFrame(bytes);
     if (frame?.type === 'hello') receiveHello(frame.identity);
-    if (frame?.type === 'close') disconnect(frame.reason);
+    if (frame?.type === 'close') disconnectLink(frame.reason);
     if (frame?.type === 'data' && peerId !== null) onData(peerId, frame.bytes);
   }
 
