@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLightColor, type LightColor, parseLightColor } from '../../core/signal/lightColor';
+import { Direction } from '../../ui/Direction';
 import { FormSheet } from '../../ui/FormSheet';
 import { Section } from '../../ui/Section';
 import { Slider } from '../../ui/Slider';
@@ -48,11 +49,11 @@ export function ColorPickerSheet({ initialColorHex, onSelect, onClose }: Props):
         </View>
       </View>
       <Section title={t('light.colour.hue')} badge={hueText} gap="xs">
-        <View style={styles.hueScale}>
+        <Direction direction="ltr" style={styles.hueScale}>
           {HUE_SCALE.map((backgroundColor) => (
             <View key={backgroundColor} style={[styles.hueStep, { backgroundColor }]} />
           ))}
-        </View>
+        </Direction>
         <Slider
           label={t('light.colour.hue')}
           steps={HUES_DEGREES}
