@@ -15,5 +15,7 @@ it('refuses a link that ends before it starts', () => {
 });
 
 it("refuses a text that is not a template's", () => {
-  expect(() => parseTrace(createTraceJson([]).replace('[0,0]', '[0,0,"Hello"]'))).toThrow('messages[0][2] must be');
+  expect(() => parseTrace(createTraceJson([]).replace('[0,0]', '[0,0,"Hello"]'))).toThrow(
+    'messages[0][2] must be',
+  );
 });

@@ -4,14 +4,14 @@ import type { PermissionName } from '../ports/Permissions';
 import type { PhonePlatform } from '../ports/Ports';
 import type { QrCamera } from '../ports/QrCamera';
 import { type AutomaticListening, createAutomaticListening } from './acoustic/createAutomaticListening';
-import { eraseAllData, type EraseOutcome } from './eraseAllData';
+import { createFeedbackService, type FeedbackService } from './feedback/createFeedbackService';
 import { createPhoneTest, type PhoneTest } from './phoneTest/createPhoneTest';
 import { createHardwareTester, type HardwareTester } from './readiness/createHardwareTester';
 import { type VolumeReading, watchVolume } from './readiness/watchVolume';
 import { shareReport } from './report/shareReport';
 import type { Services } from './Services';
+import { eraseAllData, type EraseOutcome } from './settings/eraseAllData';
 import { openDistressSms } from './sms/openDistressSms';
-import { createFeedbackService, type FeedbackService } from './system/createFeedbackService';
 import { createSystemAppService, type SystemAppService } from './system/createSystemAppService';
 
 export type { CancelTimer, Clock, PermissionName };

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { getScriptClass, hasRightToLeftText } from '../core/script';
 import {
   getMarqueeOffsetPoints,
   getMarqueeRaster,
   type MarqueeSpeed,
   MAX_RASTER_WIDTH_PIXELS,
 } from '../core/signal/marquee';
-import { getScriptClass, hasRightToLeftText } from '../core/script';
 import { Direction } from './Direction';
 import { colors, fontFamilies } from './tokens';
 

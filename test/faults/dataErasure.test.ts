@@ -1,5 +1,5 @@
 import { createServices } from '../../src/services/createServices';
-import { eraseAllData } from '../../src/services/eraseAllData';
+import { eraseAllData } from '../../src/services/settings/eraseAllData';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createIncomingMessage } from '../support/createIncomingMessage';
 import { createTestHardware } from '../support/createTestHardware';

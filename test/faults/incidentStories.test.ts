@@ -1,4 +1,4 @@
-import { eraseAllData } from '../../src/services/eraseAllData';
+import { eraseAllData } from '../../src/services/settings/eraseAllData';
 import { getLastPlayedClip, playIntoMicrophone } from '../support/acousticChannel';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createPhoneChain, type TestPhone } from '../support/createTestPhone';

@@ -1,4 +1,4 @@
-import { eraseAllData } from '../../src/services/eraseAllData';
+import { eraseAllData } from '../../src/services/settings/eraseAllData';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createPhoneChain, createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { sendByMesh } from '../support/incidentPhones';

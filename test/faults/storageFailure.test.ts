@@ -1,6 +1,6 @@
 import { MORSE_SOS_PATTERN } from '../../src/core/signal/distressPatterns';
 import { createServices } from '../../src/services/createServices';
-import { eraseAllData } from '../../src/services/eraseAllData';
+import { eraseAllData } from '../../src/services/settings/eraseAllData';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createIncomingMessage } from '../support/createIncomingMessage';
 import { createPhoneChain, createTestPhone, type TestPhone } from '../support/createTestPhone';

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { LINKS } from '../phoneIds';
 import { Section, Slider, Toggle } from './controls';
 import type { PhoneProps, SimulatorProps } from './PhoneConnection';
+import { BillingSection } from './sections/BillingSection';
 import { AudioSection, CameraSection } from './sections/mediaSections';
 import { FrameSection, RadioSection } from './sections/meshSections';
 import { BatterySection, LocationSection } from './sections/sensorSections';
-import { BillingSection } from './sections/BillingSection';
 import { PermissionSection, PreferenceSection, SystemSection } from './sections/systemSections';
 
 const MAX_NOISE_PERCENT = 50;

@@ -1,5 +1,5 @@
 import { isRightToLeft } from '../../../src/i18n/locales';
-import type { LocalizationService } from '../../../src/services/createLocalizationService';
+import type { LocalizationService } from '../../../src/services/settings/createLocalizationService';
 
 /** A phone selects fonts and line breaks by the app's language. A page needs these attributes for it. */
 export function emulateLanguage({ store }: LocalizationService): void {

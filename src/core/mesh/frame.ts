@@ -1,6 +1,6 @@
 import { decodeCompactFrame } from './compactFrame';
-import { decodeJsonFrame } from './jsonFrame';
 import type { Frame } from './frameTypes';
+import { decodeJsonFrame } from './jsonFrame';
 
 const MAX_FRAME_BYTES = 8192;
 

@@ -10,12 +10,12 @@ import { Button } from '../../ui/Button';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
-import { FlashSurface } from '../shared/FlashSurface';
-import { FullScreen } from '../shared/FullScreen';
-import { goBack } from '../shared/goBack';
-import { StopHint } from '../shared/StopHint';
-import { useDisplayLock } from '../shared/useDisplayLock';
-import { useScreenLight } from '../shared/useScreenLight';
+import { FullScreen } from '../shared/frame/FullScreen';
+import { goBack } from '../shared/frame/goBack';
+import { FlashSurface } from '../shared/signal/FlashSurface';
+import { StopHint } from '../shared/signal/StopHint';
+import { useDisplayLock } from '../shared/signal/useDisplayLock';
+import { useScreenLight } from '../shared/signal/useScreenLight';
 import { useServices } from '../shared/useServices';
 import { SignalSummary } from './SignalSummary';
 

@@ -12,8 +12,8 @@ import { RowContent } from '../../ui/RowContent';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { ReplyCards } from '../shared/ReplyCards';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { ReplyCards } from '../shared/message/ReplyCards';
+import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
 import { useDeliverySummary } from './useDeliverySummary';
 

@@ -8,14 +8,14 @@ import { describeRunningOutputs } from '../../services/beacon/runningOutputs';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { useAgeText } from '../shared/useAgeText';
-import { useOpenRevision } from '../shared/useOpenRevision';
-import { useReplies } from '../shared/useReplies';
+import { useOpenRevision } from '../shared/incident/useOpenRevision';
+import { useReplies } from '../shared/message/useReplies';
+import { useAgeText } from '../shared/time/useAgeText';
 import { useServices } from '../shared/useServices';
 import { useBatterySummary } from './useBatterySummary';
 import { useBeaconProblems } from './useBeaconProblems';
-import { useNextSignalText } from './useNextSignalText';
 import { useDeliverySummary } from './useDeliverySummary';
+import { useNextSignalText } from './useNextSignalText';
 
 function NextSignal(): ReactNode {
   const text = useNextSignalText();

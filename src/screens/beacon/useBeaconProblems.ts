@@ -8,10 +8,10 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
-import { useAllowPermission } from '../shared/useAllowPermission';
-import { useLocationProblem } from '../shared/useLocationProblem';
-import { useMeshStatus } from '../shared/useMeshStatus';
-import { usePlaybackProblem } from '../shared/usePlaybackProblem';
+import { useLocationProblem } from '../shared/location/useLocationProblem';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
+import { useAllowPermission } from '../shared/readiness/useAllowPermission';
+import { usePlaybackProblem } from '../shared/signal/usePlaybackProblem';
 import { useServices } from '../shared/useServices';
 
 const POWER_SAVING_HINT_PERCENT = 20;

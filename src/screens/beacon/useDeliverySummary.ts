@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 import { useServices } from '../shared/useServices';
 
 interface DeliveryDescription {

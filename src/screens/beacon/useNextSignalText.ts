@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../core/time';
 import { formatElapsedTime } from '../../i18n/formatTime';
-import { useClockValue } from '../shared/useClockValue';
+import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 
 /** A shorter gap lies between two pulses of one signal. */

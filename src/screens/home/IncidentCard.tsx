@@ -13,12 +13,12 @@ import { CardRow } from '../../ui/CardRow';
 import { IconButton } from '../../ui/IconButton';
 import { Pair } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
-import { SafePromptSheet } from '../shared/SafePromptSheet';
-import { getMessageIcon } from '../shared/templateIcons';
-import { useAgeText } from '../shared/useAgeText';
-import { useMeshStatus } from '../shared/useMeshStatus';
-import { useOpenRevision } from '../shared/useOpenRevision';
-import { useReplies } from '../shared/useReplies';
+import { SafePromptSheet } from '../shared/incident/SafePromptSheet';
+import { useOpenRevision } from '../shared/incident/useOpenRevision';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
+import { getMessageIcon } from '../shared/message/templateIcons';
+import { useReplies } from '../shared/message/useReplies';
+import { useAgeText } from '../shared/time/useAgeText';
 import { useServices } from '../shared/useServices';
 
 /** Returns the incident's age and state, and its latest reply on a second line. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 
 export function MeshBadge(): ReactNode {
   const { t } = useTranslation();

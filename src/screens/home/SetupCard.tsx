@@ -11,7 +11,7 @@ import { RowContent } from '../../ui/RowContent';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { useOpenRevision } from '../shared/useOpenRevision';
+import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';
 
 /** Opens the guided set-up while a permission of an SOS is missing. An open incident hides it. */

@@ -37,14 +37,15 @@ function SosButtonContent({ title, detail }: { title: string; detail: string }):
 
 export function SosButton(): ReactNode {
   const { t } = useTranslation();
-  const { beacon } = useServices();
+  const { beacon, clock } = useServices();
   const { accentColor } = useTheme();
   const isBeaconOn = useStore(beacon.store, (state) => state.plan !== null);
   const style = [styles.button, !useIsCompactHeight() && styles.tallButton, { backgroundColor: accentColor }];
 
   function startBeacon(): void {
     beacon.startBeacon();
-    router.navigate('/beacon');
+    // The outputs start in promise callbacks, which would otherwise wait for the beacon screen to render.
+    clock.startTimeout(() => router.navigate('/beacon'), 0);
   }
 
   if (isBeaconOn) {

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing, textVariants } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { TILE_REGISTRY } from '../shared/tileRegistry';
+import { TILE_REGISTRY } from '../shared/frame/tileRegistry';
 import { TILE_GROUPS } from './tileRows';
 
 const ICON_TONES = { signal: 'accent', message: 'primary', other: 'secondary' } as const;

@@ -2,8 +2,8 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
-import { MeshWarning } from '../shared/MeshWarning';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { MeshWarning } from '../shared/mesh/MeshWarning';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 
 export function EmptyInbox(): ReactNode {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { StatusDot } from '../../ui/StatusDot';
 import { SwipeableRow } from '../../ui/SwipeableRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { getMessageIcon } from '../shared/templateIcons';
-import { useReplies } from '../shared/useReplies';
+import { getMessageIcon } from '../shared/message/templateIcons';
+import { useReplies } from '../shared/message/useReplies';
 import { describeRow, type RowContext } from './describeRow';
 
 interface Props {

@@ -6,8 +6,8 @@ import { SORT_ORDERS } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { sizes, spacing } from '../../ui/tokens';
-import { FocusEffect } from '../shared/FocusEffect';
-import { OwnLocationCallout } from '../shared/OwnLocationCallout';
+import { FocusEffect } from '../shared/frame/FocusEffect';
+import { OwnLocationCallout } from '../shared/location/OwnLocationCallout';
 import { useServices } from '../shared/useServices';
 
 /** The sort order. It also runs the GPS receiver while the list has a distance to show. */

@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';
-import { useMutedMinuteCount } from '../shared/useMutedMinuteCount';
+import { useMutedMinuteCount } from '../shared/alerts/useMutedMinuteCount';
 import { useServices } from '../shared/useServices';
 
 export function MuteButton(): ReactNode {

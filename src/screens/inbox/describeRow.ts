@@ -1,5 +1,4 @@
 import type { LocationFix } from '../../core/geo/location';
-import type { Reply } from '../../core/incident/reply';
 import {
   getEntryReference,
   getLastContactAtSteadyMs,
@@ -7,6 +6,7 @@ import {
   isEntryOpen,
   isInDirectRange,
 } from '../../core/inbox/entryStatus';
+import type { Reply } from '../../core/incident/reply';
 import type { InboxEntry } from '../../core/message/message';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { MINUTE_MS } from '../../core/time';
@@ -16,7 +16,7 @@ import { describeContact, describeEntryAge } from '../../i18n/describeEntryTime'
 import { joinDetails } from '../../i18n/joinDetails';
 import type { Translate } from '../../i18n/Translate';
 import { translateMessageText } from '../../i18n/translateMessageText';
-import { describeChannel } from '../shared/describeEntry';
+import { describeChannel } from '../shared/message/describeEntry';
 
 /** A last transmission this soon after the start adds nothing to the age in the row. */
 const MIN_CONTACT_DELAY_MS = 10 * MINUTE_MS;

@@ -12,7 +12,7 @@ import { useTheme } from '../../ui/theme';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
-import { TILE_REGISTRY } from '../shared/tileRegistry';
+import { TILE_REGISTRY } from '../shared/frame/tileRegistry';
 import type { LayoutEditor } from './useLayoutEditor';
 
 interface Props {

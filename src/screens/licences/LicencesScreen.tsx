@@ -5,7 +5,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/frame/AppScreen';
 import licences from './licences.json';
 
 type Licence = (typeof licences)[number];

@@ -8,7 +8,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { colors, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
 import { ColorDot } from './ColorDot';
 import { ColorPickerSheet } from './ColorPickerSheet';
 

@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 import { ColorSection } from './ColorSection';
 import { LowBatteryHint } from './LowBatteryHint';

@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
-import { FlashSurface } from '../shared/FlashSurface';
-import { FullScreen } from '../shared/FullScreen';
-import { StopHint } from '../shared/StopHint';
+import { FullScreen } from '../shared/frame/FullScreen';
+import { FlashSurface } from '../shared/signal/FlashSurface';
+import { StopHint } from '../shared/signal/StopHint';
+import { useSignalLifetime } from '../shared/signal/useSignalLifetime';
 import { useServices } from '../shared/useServices';
-import { useSignalLifetime } from '../shared/useSignalLifetime';
 import { TorchStatus } from './TorchStatus';
 import { useLowBatteryPercent } from './useLowBatteryPercent';
 

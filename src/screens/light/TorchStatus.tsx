@@ -9,8 +9,8 @@ import { Column } from '../../ui/layout';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { ElapsedTime } from '../shared/ElapsedTime';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { ElapsedTime } from '../shared/time/ElapsedTime';
+import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 
 /** The content of the dark screen while the torch is the only output. */
 export function TorchStatus({ session }: { session: LightSession }): ReactNode {

@@ -9,7 +9,7 @@ import {
 } from '../../core/signal/light';
 import type { LightPreset } from '../../core/signal/presets';
 import type { TorchAvailability } from '../../services/signals/createTorchService';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 
 export type LightOutput = 'screen' | 'torch' | 'both';

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { CoordinateLines } from '../shared/CoordinateLines';
+import { CoordinateLines } from '../shared/location/CoordinateLines';
 import { useServices } from '../shared/useServices';
 
 interface Props {

@@ -5,7 +5,7 @@ import type { LocationFix } from '../../core/geo/location';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useFixAgeText } from '../shared/useFixAgeText';
+import { useFixAgeText } from '../shared/location/useFixAgeText';
 import { useFormatter } from '../shared/useFormatter';
 import { CoordinateCard } from './CoordinateCard';
 

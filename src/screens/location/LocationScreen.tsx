@@ -10,11 +10,11 @@ import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { Pair } from '../../ui/layout';
 import { StatusBadge } from '../../ui/StatusBadge';
-import { AppScreen } from '../shared/AppScreen';
-import { CallButton } from '../shared/CallButton';
-import { DistressSmsButton } from '../shared/DistressSmsButton';
-import { useDisplayLock } from '../shared/useDisplayLock';
-import { type LocationProblem, useLocationProblem } from '../shared/useLocationProblem';
+import { CallButton } from '../shared/call/CallButton';
+import { DistressSmsButton } from '../shared/call/DistressSmsButton';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { type LocationProblem, useLocationProblem } from '../shared/location/useLocationProblem';
+import { useDisplayLock } from '../shared/signal/useDisplayLock';
 import { useServices } from '../shared/useServices';
 import { FixDetails } from './FixDetails';
 

@@ -2,9 +2,9 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { LockedRow } from '../shared/LockedRow';
-import { PresetList } from '../shared/PresetList';
-import { useProGate } from '../shared/useProGate';
+import { LockedRow } from '../shared/billing/LockedRow';
+import { useProGate } from '../shared/billing/useProGate';
+import { PresetList } from '../shared/signal/PresetList';
 import { useServices } from '../shared/useServices';
 import type { MarqueeSetup } from './useMarqueeSetup';
 

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { ScrollingText } from '../../ui/ScrollingText';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
 
 const ASPECT_RATIO = 2.2;

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { ScrollingText } from '../../ui/ScrollingText';
 import { useTheme } from '../../ui/theme';
-import { FullScreen } from '../shared/FullScreen';
-import { StopHint } from '../shared/StopHint';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { FullScreen } from '../shared/frame/FullScreen';
+import { StopHint } from '../shared/signal/StopHint';
+import { useSignalLifetime } from '../shared/signal/useSignalLifetime';
+import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
-import { useSignalLifetime } from '../shared/useSignalLifetime';
 
 const HINT_HEIGHTS = { regular: 44, largeText: 60 };
 

@@ -5,7 +5,7 @@ import type { ParsedText } from '../../core/message/text';
 import { type MarqueeSpeed, parseMarqueeText } from '../../core/signal/marquee';
 import type { MarqueePreset } from '../../core/signal/presets';
 import { describeTextError } from '../../i18n/describeTextError';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 
 export type MarqueeMessage = 'sos' | 'help' | 'custom';

@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { CHANNEL_ICONS, CHANNELS, getForwardingRoute } from '../shared/channels';
+import { CHANNEL_ICONS, CHANNELS, getForwardingRoute } from '../shared/message/channels';
 import { useServices } from '../shared/useServices';
 
 interface ChannelOption {

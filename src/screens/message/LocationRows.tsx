@@ -5,10 +5,10 @@ import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { MessageLocation } from '../../core/message/message';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
-import { useAgeText } from '../shared/useAgeText';
-import { useCoordinatesText } from '../shared/useCoordinatesText';
-import { useServices } from '../shared/useServices';
+import { useCoordinatesText } from '../shared/location/useCoordinatesText';
+import { useAgeText } from '../shared/time/useAgeText';
 import { useFormatter } from '../shared/useFormatter';
+import { useServices } from '../shared/useServices';
 
 export function LocationRows({ label, location }: { label: string; location: MessageLocation }): ReactNode {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import type { InboxEntry } from '../../core/message/message';
 import { Button } from '../../ui/Button';
 import { Pair } from '../../ui/layout';
 import { Toast } from '../../ui/Toast';
-import { CallButton } from '../shared/CallButton';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { CallButton } from '../shared/call/CallButton';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 import { ForwardSheet } from './ForwardSheet';
 import { useOwnReply } from './useOwnReply';
 

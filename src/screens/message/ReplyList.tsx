@@ -7,9 +7,9 @@ import { describeReply } from '../../i18n/describeAlert';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useAgeText } from '../shared/useAgeText';
-import { useClockValue } from '../shared/useClockValue';
-import { useReplies } from '../shared/useReplies';
+import { useReplies } from '../shared/message/useReplies';
+import { useAgeText } from '../shared/time/useAgeText';
+import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 import { OWN_REPLY_KEYS } from './useOwnReply';
 

@@ -11,8 +11,8 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
-import { CHANNEL_ICONS } from '../shared/channels';
-import { getMessageIcon } from '../shared/templateIcons';
+import { CHANNEL_ICONS } from '../shared/message/channels';
+import { getMessageIcon } from '../shared/message/templateIcons';
 
 const ENDPOINT_SIZE = 64;
 const LINK_WIDTH = 3;

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { MessageLocation } from '../../core/message/message';
-import { OwnLocationCallout } from '../shared/OwnLocationCallout';
-import { useDisplayLock } from '../shared/useDisplayLock';
-import { useDistance } from '../shared/useDistance';
+import { OwnLocationCallout } from '../shared/location/OwnLocationCallout';
+import { useDistance } from '../shared/location/useDistance';
+import { useDisplayLock } from '../shared/signal/useDisplayLock';
 import { useServices } from '../shared/useServices';
 import { Compass } from './Compass';
 

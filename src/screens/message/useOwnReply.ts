@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getReplyStatus, type ReplyKind, type ReplyStatus } from '../../core/incident/reply';
 import { useTheme } from '../../ui/theme';
-import { useClockValue } from '../shared/useClockValue';
-import { useReplies } from '../shared/useReplies';
+import { useReplies } from '../shared/message/useReplies';
+import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 
 export const OWN_REPLY_KEYS = { coming: 'inbox.ownReply', reported: 'inbox.ownReport' } as const;

@@ -9,7 +9,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { SafetyNotice } from '../shared/SafetyNotice';
+import { SafetyNotice } from '../shared/readiness/SafetyNotice';
 import { useServices } from '../shared/useServices';
 
 export function NoticeScreen(): ReactNode {

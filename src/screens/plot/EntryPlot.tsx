@@ -21,7 +21,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/tokens';
-import { useClockValue } from '../shared/useClockValue';
+import { useClockValue } from '../shared/time/useClockValue';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 import { PLOT_MARGIN, PlotDrawing } from './PlotDrawing';

@@ -9,7 +9,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
-import { useFixSummary } from '../shared/useFixSummary';
+import { useFixSummary } from '../shared/location/useFixSummary';
 import { useServices } from '../shared/useServices';
 
 function LegendRow({

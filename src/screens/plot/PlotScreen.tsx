@@ -9,10 +9,10 @@ import { sortEntries } from '../../core/inbox/sortEntries';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
-import { FocusEffect } from '../shared/FocusEffect';
-import { OwnLocationCallout } from '../shared/OwnLocationCallout';
-import { useOrigin } from '../shared/useOrigin';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { FocusEffect } from '../shared/frame/FocusEffect';
+import { OwnLocationCallout } from '../shared/location/OwnLocationCallout';
+import { useOrigin } from '../shared/location/useOrigin';
 import { useServices } from '../shared/useServices';
 import { EntryPlot } from './EntryPlot';
 

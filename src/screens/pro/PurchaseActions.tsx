@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
-import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
+import { BillingOutcomeCallout } from '../shared/billing/BillingOutcomeCallout';
 import { useServices } from '../shared/useServices';
 
 /** Renders no purchase button until the billing service has returned the price. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { QrCode } from '../../core/qr/qrCode';
 import { joinDetails } from '../../i18n/joinDetails';
 import { Column } from '../../ui/layout';
+import { QrCodeImage } from '../shared/message/QrCodeImage';
 import { PartIndicator } from './PartIndicator';
-import { QrCodeImage } from './QrCodeImage';
 import { useCarouselStep } from './useCarouselStep';
 
 interface Props {

@@ -7,8 +7,8 @@ import { ScrollCue } from '../../ui/ScrollCue';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes, spacing } from '../../ui/tokens';
 import { useScrollArea } from '../../ui/useScrollArea';
-import { AppScreen } from '../shared/AppScreen';
-import { goBack } from '../shared/goBack';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { goBack } from '../shared/frame/goBack';
 import { CodeCarousel } from './CodeCarousel';
 
 /** Below this width the densest part has modules under 2 points wide, so the code scrolls instead. */

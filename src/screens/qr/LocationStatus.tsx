@@ -10,10 +10,10 @@ import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { CoordinateLines } from '../shared/CoordinateLines';
-import { LocationWarning } from '../shared/LocationWarning';
-import { useLocationProblem } from '../shared/useLocationProblem';
-import { useSentLocationText } from '../shared/useSentLocationText';
+import { CoordinateLines } from '../shared/location/CoordinateLines';
+import { LocationWarning } from '../shared/location/LocationWarning';
+import { useLocationProblem } from '../shared/location/useLocationProblem';
+import { useSentLocationText } from '../shared/location/useSentLocationText';
 import { useServices } from '../shared/useServices';
 
 function MissingLocation({ text }: { text: string }): ReactNode {

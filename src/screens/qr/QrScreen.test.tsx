@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import { getRevision } from '../../../test/support/incidentPhones';
 import { getVisibleCodeContent } from '../../../test/support/qrCodes';

@@ -4,9 +4,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PermissionCheck, ReadinessCheck } from '../../services/readiness/getReadinessChecks';
-import { useAllowPermission } from '../shared/useAllowPermission';
-import { useCountryName, useEmergencyNumbers } from '../shared/useEmergencyNumbers';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { useCountryName, useEmergencyNumbers } from '../shared/call/useEmergencyNumbers';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
+import { useAllowPermission } from '../shared/readiness/useAllowPermission';
 import { useServices } from '../shared/useServices';
 import { ActionRow, type RowAction } from './ActionRow';
 

@@ -4,8 +4,8 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
-import { useReadinessChecks } from '../shared/useReadinessChecks';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { useReadinessChecks } from '../shared/readiness/useReadinessChecks';
 import { CheckRow } from './CheckRow';
 import { HardwareTests } from './HardwareTests';
 

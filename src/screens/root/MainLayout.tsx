@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BeaconFlashFrame } from '../shared/BeaconFlashFrame';
+import { BeaconFlashFrame } from '../shared/signal/BeaconFlashFrame';
 import { useStackOptions } from './useStackOptions';
 
 export function MainLayout(): ReactNode {

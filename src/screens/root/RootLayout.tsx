@@ -2,7 +2,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { isNoticeAcknowledged } from '../../services/createSettingsService';
+import { isNoticeAcknowledged } from '../../services/settings/createSettingsService';
 import { useServices } from '../shared/useServices';
 import { useStackOptions } from './useStackOptions';
 

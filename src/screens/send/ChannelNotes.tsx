@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../core/message/message';
 import { Callout } from '../../ui/Callout';
-import { MeshLimitNote } from '../shared/MeshLimitNote';
-import { MeshWarning } from '../shared/MeshWarning';
+import { MeshLimitNote } from '../shared/mesh/MeshLimitNote';
+import { MeshWarning } from '../shared/mesh/MeshWarning';
 import { useServices } from '../shared/useServices';
 
 function AcousticNotes(): ReactNode {

@@ -6,7 +6,7 @@ import { describeDetails } from '../../i18n/describeDetails';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { type DetailsFormValue, DetailsSheet } from '../shared/details/DetailsSheet';
-import { useOpenRevision } from '../shared/useOpenRevision';
+import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';
 
 export function DetailsRow(): ReactNode {

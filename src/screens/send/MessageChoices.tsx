@@ -9,8 +9,8 @@ import { ChoiceCard } from '../../ui/ChoiceCard';
 import { Field } from '../../ui/Field';
 import { Column, Pair } from '../../ui/layout';
 import { Section } from '../../ui/Section';
-import { TEMPLATE_ICONS } from '../shared/templateIcons';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
+import { TEMPLATE_ICONS } from '../shared/message/templateIcons';
 import type { Composer } from './useComposer';
 
 function FreeTextInput({ composer }: { composer: Composer }): ReactNode {

@@ -8,7 +8,7 @@ import { countCodePoints, normalizeText, type ParsedText, type TextError } from 
 import { describeTextError } from '../../i18n/describeTextError';
 import type { Translate } from '../../i18n/Translate';
 import { convertToWireText } from '../../i18n/translateMessageText';
-import { useOpenRevision } from '../shared/useOpenRevision';
+import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';
 
 export interface Composer {

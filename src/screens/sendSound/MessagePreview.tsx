@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getStatusText } from '../../core/acoustic/receivedMessages';
 import type { TransmissionPlan } from '../../core/acoustic/planTransmission';
+import { getStatusText } from '../../core/acoustic/receivedMessages';
 import type { StatusLocation } from '../../core/acoustic/status/statusPayload';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { describeDetails } from '../../i18n/describeDetails';
@@ -11,7 +11,7 @@ import { translateMessageText } from '../../i18n/translateMessageText';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { useCoordinatesText } from '../shared/useCoordinatesText';
+import { useCoordinatesText } from '../shared/location/useCoordinatesText';
 import { useFormatter } from '../shared/useFormatter';
 
 function LocationLines({ location }: { location: StatusLocation }): ReactNode {

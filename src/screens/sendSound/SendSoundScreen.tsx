@@ -10,9 +10,9 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
-import { goBack } from '../shared/goBack';
-import { PlaybackWarning } from '../shared/PlaybackWarning';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { goBack } from '../shared/frame/goBack';
+import { PlaybackWarning } from '../shared/signal/PlaybackWarning';
 import { useServices } from '../shared/useServices';
 import { TransmissionCard } from './TransmissionCard';
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { TransmissionPlan } from '../../core/acoustic/planTransmission';
 import { Card } from '../../ui/Card';
 import { StatusLabel } from '../../ui/StatusLabel';
-import { LabelledProgress } from '../shared/LabelledProgress';
+import { LabelledProgress } from '../shared/signal/LabelledProgress';
 import { useServices } from '../shared/useServices';
 import { MessagePreview } from './MessagePreview';
 import { ToneChart } from './ToneChart';

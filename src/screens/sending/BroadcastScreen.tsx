@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
 import { LongPressButton } from '../../ui/LongPressButton';
-import { AppScreen } from '../shared/AppScreen';
-import { ElapsedTime } from '../shared/ElapsedTime';
-import type { ActivityId } from '../shared/useActivities';
+import { AppScreen } from '../shared/frame/AppScreen';
+import type { ActivityId } from '../shared/frame/useActivities';
+import { ElapsedTime } from '../shared/time/ElapsedTime';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
-import { MeshLimitNote } from '../shared/MeshLimitNote';
-import { PeerCount } from '../shared/PeerCount';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { MeshLimitNote } from '../shared/mesh/MeshLimitNote';
+import { PeerCount } from '../shared/mesh/PeerCount';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 import { DeliverySteps } from './DeliverySteps';
 import { RepeatCountdown } from './RepeatCountdown';
 

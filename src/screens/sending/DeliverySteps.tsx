@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
-import { useMeshStatus } from '../shared/useMeshStatus';
+import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 
 interface Step {
   title: string;

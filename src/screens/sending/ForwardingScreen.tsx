@@ -11,14 +11,14 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { AppScreen } from '../shared/AppScreen';
-import { goBack } from '../shared/goBack';
-import { MeshWarning } from '../shared/MeshWarning';
-import { getMessageIcon } from '../shared/templateIcons';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { goBack } from '../shared/frame/goBack';
+import { MeshWarning } from '../shared/mesh/MeshWarning';
+import { MessageCard } from '../shared/message/MessageCard';
+import { getMessageIcon } from '../shared/message/templateIcons';
 import { useServices } from '../shared/useServices';
 import { BroadcastScreen } from './BroadcastScreen';
 import { DeliveryProgress } from './DeliveryProgress';
-import { MessageCard } from '../shared/MessageCard';
 
 function BroadcastList({ broadcasts }: { broadcasts: readonly ForwardedBroadcast[] }): ReactNode {
   const { t } = useTranslation();

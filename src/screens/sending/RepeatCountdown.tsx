@@ -6,8 +6,8 @@ import { SECOND_MS } from '../../core/time';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { useClockValue } from '../shared/useClockValue';
-import { useElapsedMsSince } from '../shared/useElapsedMsSince';
+import { useClockValue } from '../shared/time/useClockValue';
+import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 
 export function RepeatCountdown({ nextRepeatAtMonotonicMs }: { nextRepeatAtMonotonicMs: number }): ReactNode {
   const { t } = useTranslation();

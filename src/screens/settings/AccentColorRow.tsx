@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 
 function AccentColorOptions(): ReactNode {

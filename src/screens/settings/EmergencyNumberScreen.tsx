@@ -9,10 +9,10 @@ import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { AppScreen } from '../shared/AppScreen';
 import { CountryRow } from '../shared/call/CountryRow';
 import { CountrySheet } from '../shared/call/CountrySheet';
-import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
+import { useEmergencyNumbers } from '../shared/call/useEmergencyNumbers';
+import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 import { PhoneNumberSheet } from './PhoneNumberSheet';
 

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { Statement } from '../../ui/Statement';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 
 export function PrivacyScreen(): ReactNode {

@@ -9,8 +9,8 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { colors } from '../../ui/tokens';
-import { BillingOutcomeCallout } from '../shared/BillingOutcomeCallout';
-import { useProGate } from '../shared/useProGate';
+import { BillingOutcomeCallout } from '../shared/billing/BillingOutcomeCallout';
+import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 import { AccentColorRow } from './AccentColorRow';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Callout } from '../../ui/Callout';
-import { MeshWarning } from '../shared/MeshWarning';
-import { useObservedBroadcast } from '../shared/useObservedBroadcast';
+import { MeshWarning } from '../shared/mesh/MeshWarning';
+import { useObservedBroadcast } from '../shared/mesh/useObservedBroadcast';
 import { useServices } from '../shared/useServices';
 
 /** Shows whether a peer acknowledged the running "Safe", so that the user can wait for that before deleting. */

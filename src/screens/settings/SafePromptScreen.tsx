@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 
 /** Precedes the deletion while an incident is unclosed, because deleting destroys the key that signs "Safe". */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppScreen } from '../shared/AppScreen';
-import { SafetyNotice } from '../shared/SafetyNotice';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { SafetyNotice } from '../shared/readiness/SafetyNotice';
 
 export function SafetyNoticeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { AppScreen } from '../shared/AppScreen';
-import { SenderTagRow } from '../shared/SenderTagRow';
-import { useEmergencyNumbers } from '../shared/useEmergencyNumbers';
-import { useReadinessChecks } from '../shared/useReadinessChecks';
-import { ContactRow } from '../shared/ContactRow';
+import { ContactRow } from '../shared/call/ContactRow';
+import { useEmergencyNumbers } from '../shared/call/useEmergencyNumbers';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { SenderTagRow } from '../shared/incident/SenderTagRow';
+import { useReadinessChecks } from '../shared/readiness/useReadinessChecks';
 import { MeshSwitch } from './MeshSwitch';
 import { ProSection } from './ProSection';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { AppScreen } from '../shared/AppScreen';
-import { goBack } from '../shared/goBack';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { goBack } from '../shared/frame/goBack';
 import { useServices } from '../shared/useServices';
 import { StepScreen } from './StepScreen';
 

@@ -15,10 +15,10 @@ import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { SegmentedProgress } from '../../ui/SegmentedProgress';
-import { AppScreen } from '../shared/AppScreen';
-import { ContactSheet } from '../shared/ContactRow';
-import { SenderTagSheet } from '../shared/SenderTagRow';
-import { useAllowPermission } from '../shared/useAllowPermission';
+import { ContactSheet } from '../shared/call/ContactRow';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { SenderTagSheet } from '../shared/incident/SenderTagRow';
+import { useAllowPermission } from '../shared/readiness/useAllowPermission';
 import { useServices } from '../shared/useServices';
 
 const STEP_ICONS: Record<SetupStep, LucideIcon> = {

@@ -11,8 +11,8 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, sizes } from '../../ui/tokens';
-import { useClockValue } from '../shared/useClockValue';
-import { usePlaybackElapsedMs } from '../shared/usePlaybackElapsedMs';
+import { usePlaybackElapsedMs } from '../shared/signal/usePlaybackElapsedMs';
+import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 
 /** A longer silence shows a countdown, so that the user does not mistake it for a failure. */

@@ -8,9 +8,9 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { doubleTapGuardsMs } from '../../ui/tokens';
-import { AppScreen } from '../shared/AppScreen';
-import { PlaybackWarning } from '../shared/PlaybackWarning';
-import { useProGate } from '../shared/useProGate';
+import { useProGate } from '../shared/billing/useProGate';
+import { AppScreen } from '../shared/frame/AppScreen';
+import { PlaybackWarning } from '../shared/signal/PlaybackWarning';
 import { useServices } from '../shared/useServices';
 import { SoundRow } from './SoundRow';
 

@@ -12,10 +12,10 @@ import { MINUTE_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { DisplayService } from '../createDisplayService';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { PermissionService } from '../createPermissionService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { AudioService } from '../signals/createAudioService';
+import type { DisplayService } from '../system/createDisplayService';
+import type { PermissionService } from '../system/createPermissionService';
 import { createReceptionWriter, type ReceptionWriterDependencies } from './createReceptionWriter';
 
 /** Longer than one period of the power-saving loop, so that `faint` lasts until the next repeat. */

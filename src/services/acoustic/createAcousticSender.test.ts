@@ -1,8 +1,8 @@
+import { getLastPlayedClip } from '../../../test/support/acousticChannel';
 import { advanceSeconds, flushPromises } from '../../../test/support/advanceSeconds';
 import { createTestPhone } from '../../../test/support/createTestPhone';
 import { createTestStatus } from '../../../test/support/createTestStatus';
 import { getInboxEntries } from '../../../test/support/phoneQueries';
-import { getLastPlayedClip } from '../../../test/support/acousticChannel';
 import { rebootWithResetClock } from '../../../test/support/rebootWithResetClock';
 import { renderFrames } from '../../core/acoustic/encodeTransmission';
 import { createReceptionWriter } from './createReceptionWriter';

@@ -8,7 +8,7 @@ import type { TextError } from '../../core/message/text';
 import type { AgeClock } from '../../core/steadyTime';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { InboxService } from '../inbox/InboxService';
 import type { IncidentService, TransmissionLease } from '../incident/IncidentService';
 import type { AudioService } from '../signals/createAudioService';

@@ -1,7 +1,7 @@
 import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
-import type { PermissionService } from '../createPermissionService';
 import type { AudioService } from '../signals/createAudioService';
+import type { PermissionService } from '../system/createPermissionService';
 import type { AcousticListener } from './createAcousticListener';
 
 /** The rules by which the microphone opens and closes without a tap. */

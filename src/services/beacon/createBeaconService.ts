@@ -9,13 +9,13 @@ import {
   readBeaconConfiguration,
   writeBeaconConfiguration,
 } from '../../storage/beaconRepository';
-import type { BackgroundTimerService } from '../createBackgroundTimerService';
 import { getOpenRevision } from '../incident/IncidentService';
 import type { MeshService } from '../mesh/createMeshService';
 import type { ReplyService } from '../replies/createReplyService';
 import type { BatteryService } from '../signals/createBatteryService';
 import type { LightService } from '../signals/createLightService';
 import type { SoundService } from '../signals/createSoundService';
+import type { BackgroundTimerService } from '../system/createBackgroundTimerService';
 import type { BeaconPlan, BeaconState } from './beaconState';
 import { createBeaconOutputs, type OutputDependencies } from './createBeaconOutputs';
 import { startOutputAnnouncer } from './runningOutputs';

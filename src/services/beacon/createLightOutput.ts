@@ -2,8 +2,8 @@ import { BEACON_LIGHT_PATTERNS } from '../../core/signal/beaconRhythm';
 import { getRemainingGapMs } from '../../core/signal/pattern';
 import { SECOND_MS } from '../../core/time';
 import type { CancelTimer, Clock } from '../../ports/Clock';
-import type { DisplayService, ReleaseLock } from '../createDisplayService';
 import type { TorchLease, TorchService } from '../signals/createTorchService';
+import type { DisplayService, ReleaseLock } from '../system/createDisplayService';
 import { type BeaconPlan, hasSameTiming, type LightStatus, type TimedOutput } from './beaconState';
 
 /** In a longer gap the backlight and the frame callback would drain the battery for a black screen. */

@@ -1,6 +1,6 @@
 import type { PhonePlatform } from '../../ports/Ports';
-import type { DisplayService, ReleaseLock } from '../createDisplayService';
 import type { LocationService } from '../location/createLocationService';
+import type { DisplayService, ReleaseLock } from '../system/createDisplayService';
 import type { BeaconOutput, BeaconState } from './beaconState';
 
 interface Dependencies {

@@ -6,7 +6,7 @@ import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
 import { hasProEntitlement } from '../../storage/entitlementRepository';
 import { deleteRecoveryValue, readRecoveryValue } from '../../storage/recoveryRepository';
-import type { ToastService } from '../createToastService';
+import type { ToastService } from '../feedback/createToastService';
 import type { BillingDependencies } from './BillingDependencies';
 import {
   type BillingActivity,

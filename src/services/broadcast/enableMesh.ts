@@ -1,4 +1,4 @@
-import type { SettingsService } from '../createSettingsService';
+import type { SettingsService } from '../settings/createSettingsService';
 
 /** A request to send by mesh overrides the `meshEnabled` setting. */
 export function enableMesh(settings: SettingsService): void {

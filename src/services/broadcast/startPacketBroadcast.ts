@@ -3,9 +3,9 @@ import { REPEAT_INTERVAL_MS } from '../../core/mesh/relayRules';
 import { isExpired } from '../../core/mesh/storageRules';
 import { getMessageKind } from '../../core/message/templates';
 import type { Clock } from '../../ports/Clock';
-import type { DisplayService, ReleaseLock } from '../createDisplayService';
-import type { SettingsService } from '../createSettingsService';
 import type { MeshRelay } from '../relay/MeshRelay';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { DisplayService, ReleaseLock } from '../system/createDisplayService';
 import type { SteadyClock } from '../time/createSteadyClock';
 import { enableMesh } from './enableMesh';
 

@@ -1,7 +1,7 @@
 import { DEFAULT_DEVICE_INPUTS, setFakePermission } from '../../../dev/fakes/fakeDevice';
 import { createTestHardware } from '../../../test/support/createTestHardware';
 import { createServices } from '../createServices';
-import { eraseAllData } from '../eraseAllData';
+import { eraseAllData } from '../settings/eraseAllData';
 
 const DAY_MS = 86_400_000;
 const FUJI = { lat: 35.3606, lon: 138.7274, accuracyMeters: 8, altitudeMeters: null };

@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { findCountryByCoordinates, findCountryByTimeZone } from '../../core/geo/country';
 import { DAY_MS, SECOND_MS } from '../../core/time';
 import type { AppLifecycle } from '../../ports/AppLifecycle';
@@ -10,10 +10,10 @@ import {
   readCountryChoice,
   writeCountryChoice,
 } from '../../storage/countryChoiceRepository';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { LocalizationService } from '../createLocalizationService';
-import type { SettingsService } from '../createSettingsService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { LocationService } from '../location/createLocationService';
+import type { LocalizationService } from '../settings/createLocalizationService';
+import type { SettingsService } from '../settings/createSettingsService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** Defers the indexing of the borders until after the launch, during which the cached fix arrives. */

@@ -9,9 +9,9 @@ import { HOUR_MS } from '../../core/time';
 import { describeAlert } from '../../i18n/describeAlert';
 import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type { CancelTimer } from '../../ports/Clock';
-import type { LocalizationService } from '../createLocalizationService';
 import type { LocationService } from '../location/createLocationService';
 import type { ReplyEvent, ReplyService } from '../replies/createReplyService';
+import type { LocalizationService } from '../settings/createLocalizationService';
 import { type AlertSignalDependencies, createAlertSignals } from './createAlertSignals';
 import type { InboxService } from './InboxService';
 

@@ -6,7 +6,7 @@ import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { HapticEffect, Haptics } from '../../ports/Haptics';
 import type { NotificationKind, Notifier } from '../../ports/Notifier';
 import type { ScreenReader } from '../../ports/ScreenReader';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** Within this time of a signal, a further alert of the same type causes no signal of its own. */

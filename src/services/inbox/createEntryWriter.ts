@@ -4,7 +4,7 @@ import type { Database } from '../../ports/Database';
 import { deleteInboxEntry, writeInboxEntry } from '../../storage/inboxRepository';
 import { runTransaction } from '../../storage/runTransaction';
 import { markPacketSeen } from '../../storage/seenPacketRepository';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { PendingChange } from '../relay/createChangeCommitter';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { EntryCache } from './createEntryCache';

@@ -4,7 +4,7 @@ import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { runTransaction } from '../../storage/runTransaction';
 import { deletePacketsSeenBefore, isPacketSeen, markPacketSeen } from '../../storage/seenPacketRepository';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** An id must be retained longer than peers store its packets, or a copy would restore a deleted entry. */

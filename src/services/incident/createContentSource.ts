@@ -8,11 +8,11 @@ import type { Battery } from '../../ports/Battery';
 import type { Clock } from '../../ports/Clock';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
 import type { Settings } from '../../storage/settingsRepository';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { PermissionService } from '../createPermissionService';
-import type { SettingsService } from '../createSettingsService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { LocationService } from '../location/createLocationService';
 import type { LocationState } from '../location/locationState';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { PermissionService } from '../system/createPermissionService';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { IncidentChanges } from './IncidentService';
 

@@ -6,8 +6,8 @@ import {
 } from '../../core/incident/revision';
 import { KEY_LIFETIME_MS } from '../../core/incident/revisionRule';
 import { getSequence, MAX_SEQUENCE, type StoredPacket } from '../../core/mesh/packet';
-import { isExpired } from '../../core/mesh/storageRules';
 import { SECRET_KEY_BYTE_COUNT, signPacket } from '../../core/mesh/signature';
+import { isExpired } from '../../core/mesh/storageRules';
 import { convertToUnixSeconds, SECOND_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
@@ -19,7 +19,7 @@ import {
   writeIncident,
 } from '../../storage/incidentRepository';
 import { runTransaction } from '../../storage/runTransaction';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { InboxService } from '../inbox/InboxService';
 import type { MeshRelay } from '../relay/MeshRelay';
 import type { SteadyClock } from '../time/createSteadyClock';

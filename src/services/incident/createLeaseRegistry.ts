@@ -6,7 +6,7 @@ import {
   stopInterruptedSentMessages,
   writeSentMessage,
 } from '../../storage/sentMessageRepository';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { LeaseChannel, LeaseRequest, TransmissionLease } from './IncidentService';
 
 /** The running transmissions of the current revision. It keeps their `SentMessage` row up to date. */

@@ -1,8 +1,8 @@
 import { createEmitter } from '../../core/createEmitter';
 import type { LocationSource } from '../../ports/LocationSource';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { PermissionService } from '../createPermissionService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { PermissionService } from '../system/createPermissionService';
 import { createWatchController } from './createWatchController';
 
 export interface Compass {

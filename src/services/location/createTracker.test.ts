@@ -1,5 +1,5 @@
-import { getLocationProblemType } from './locationState';
 import { advanceTime, createService } from '../../../test/support/createTestLocationService';
+import { getLocationProblemType } from './locationState';
 
 const MINUTE_MS = 60_000;
 const NIGHT_MS = 600 * MINUTE_MS;

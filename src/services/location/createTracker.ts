@@ -2,7 +2,7 @@ import { SECOND_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
 import type { Clock } from '../../ports/Clock';
 import type { LocationReading, LocationSource } from '../../ports/LocationSource';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 import { createDutyCycle } from './createDutyCycle';
 import type { FixSelector } from './createFixSelector';

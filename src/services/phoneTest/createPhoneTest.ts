@@ -15,12 +15,12 @@ import type { Ports } from '../../ports/Ports';
 import type { AcousticListener } from '../acoustic/createAcousticListener';
 import { startTransmissionPlayback, type TransmissionPlayback } from '../acoustic/startTransmissionPlayback';
 import type { BeaconService } from '../beacon/createBeaconService';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { PermissionService } from '../createPermissionService';
-import type { MeshService } from '../mesh/createMeshService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { PeerChannel } from '../mesh/createCompositeTransport';
+import type { MeshService } from '../mesh/createMeshService';
 import type { QrScanner } from '../qr/createQrScanner';
 import type { AudioService } from '../signals/createAudioService';
+import type { PermissionService } from '../system/createPermissionService';
 import { startRadioTest } from './startRadioTest';
 
 /** Per channel. Further phones are ignored, so that a faulty peer cannot fill the screen. */

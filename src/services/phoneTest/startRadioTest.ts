@@ -2,8 +2,8 @@ import { decodeTestFrame, encodeTestFrame, type TestSignal } from '../../core/ph
 import { SECOND_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
-import type { MeshService } from '../mesh/createMeshService';
 import type { PeerChannel } from '../mesh/createCompositeTransport';
+import type { MeshService } from '../mesh/createMeshService';
 import type { MeshState } from '../mesh/meshState';
 
 /** Test frames are not acknowledged, so the repeat replaces a lost one. */

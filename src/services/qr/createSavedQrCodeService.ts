@@ -4,8 +4,8 @@ import { parseMakerText, type SavedQrCode } from '../../core/qr/maker';
 import type { Database } from '../../ports/Database';
 import type { Ports } from '../../ports/Ports';
 import { deleteSavedQrCode, readSavedQrCodes, writeSavedQrCode } from '../../storage/savedQrRepository';
-import type { ErrorReporter } from '../createErrorReporter';
-import { createRandomId } from '../createRandomId';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import { createRandomId } from '../utilities/createRandomId';
 
 type SaveCodeResult =
   | { outcome: 'saved'; code: SavedQrCode }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { PermissionService } from '../createPermissionService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { PermissionService } from '../system/createPermissionService';
 import {
   HARDWARE_TESTS,
   type HardwareTestDependencies,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhonePlatform } from '../../ports/Ports';
-import type { PermissionService } from '../createPermissionService';
-import type { SettingsService } from '../createSettingsService';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { PermissionService } from '../system/createPermissionService';
 
 /** In the order of the set-up. The torch needs no camera permission, but a refusal disables it. */
 const SOS_PERMISSIONS = ['location', 'nearby', 'notifications', 'camera'] as const;

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { SECOND_MS } from '../../core/time';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { SystemVolume, VolumeReading } from '../../ports/SystemVolume';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 
 export type { VolumeReading };
 

@@ -1,6 +1,6 @@
 import type { Database } from '../../ports/Database';
 import { runTransaction } from '../../storage/runTransaction';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 
 /** A decision that has not taken effect yet. */
 export interface PendingChange {

@@ -17,7 +17,7 @@ import {
   readStoredPackets,
   writeStoredPacket,
 } from '../../storage/storedPacketRepository';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { SteadyClock } from '../time/createSteadyClock';
 import type { PendingChange } from './createChangeCommitter';
 import { createDeadlineTimer } from './createDeadlineTimer';

@@ -5,7 +5,7 @@ import { REPEAT_INTERVAL_MS } from '../../core/mesh/relayRules';
 import type { CancelTimer } from '../../ports/Clock';
 import type { MeshTransport } from '../../ports/MeshTransport';
 import type { RandomSource } from '../../ports/RandomSource';
-import { createEventQueue } from '../createEventQueue';
+import { createEventQueue } from '../utilities/createEventQueue';
 import {
   type CommitterDependencies,
   createChangeCommitter,

@@ -7,10 +7,10 @@ import { HOUR_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { deleteOrphanedReplies, readReplies, writeReply } from '../../storage/replyRepository';
-import type { ErrorReporter } from '../createErrorReporter';
-import { createEventQueue } from '../createEventQueue';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { PendingChange } from '../relay/createChangeCommitter';
 import type { SteadyClock } from '../time/createSteadyClock';
+import { createEventQueue } from '../utilities/createEventQueue';
 
 export interface ReplyState {
   /** In order of arrival. A message is absent until its replies are loaded. */

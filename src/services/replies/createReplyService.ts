@@ -6,12 +6,12 @@ import { convertToUnixSeconds } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { RandomSource } from '../../ports/RandomSource';
 import { enableMesh } from '../broadcast/enableMesh';
-import type { ErrorReporter } from '../createErrorReporter';
-import { createRandomId } from '../createRandomId';
-import type { SettingsService } from '../createSettingsService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import { getOpenRevision, type IncidentService } from '../incident/IncidentService';
 import type { MeshRelay } from '../relay/MeshRelay';
+import type { SettingsService } from '../settings/createSettingsService';
 import type { SteadyClock } from '../time/createSteadyClock';
+import { createRandomId } from '../utilities/createRandomId';
 import type { ReplyLog } from './createReplyLog';
 
 /**

@@ -2,7 +2,7 @@ import { createBenchmarkMessages } from '../../../benchmarks/inbox/createBenchma
 import { createTestPhone } from '../../../test/support/createTestPhone';
 import { getSystemEvents } from '../../../test/support/phoneQueries';
 import { createEntry } from '../../core/message/mergeMessage';
-import { eraseAllData } from '../eraseAllData';
+import { eraseAllData } from '../settings/eraseAllData';
 import { shareReport } from './shareReport';
 
 const createEntries = (entryCount) =>

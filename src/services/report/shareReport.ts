@@ -3,8 +3,8 @@ import { type ReportFormat, selectReportEntries } from '../../core/report/report
 import { composeGpxReport, composeTextReport, type ReportContent } from '../../i18n/report/composeReport';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { ToastService } from '../createToastService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { ToastService } from '../feedback/createToastService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** Android passes shared text in a transaction of at most 1 MB, with several UTF-16 copies of the text. */

@@ -11,12 +11,12 @@ import { SECOND_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
 import type { Unsubscribe } from '../../ports/Unsubscribe';
 import { selectForwardedPacket } from '../broadcast/selectForwardedPacket';
-import type { DisplayService } from '../createDisplayService';
 import type { InboxService } from '../inbox/InboxService';
 import { convertToStoredPacket } from '../incident/createIncidentRecords';
 import type { IncidentService, IncidentState } from '../incident/IncidentService';
 import type { LocationService } from '../location/createLocationService';
 import type { MeshRelay } from '../relay/MeshRelay';
+import type { DisplayService } from '../system/createDisplayService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** The codes are built for the end of this interval, so that a scan never understates an age. */

@@ -8,7 +8,7 @@ import {
 import type { Pattern } from '../../core/signal/pattern';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { DisplayService, ReleaseLock } from '../createDisplayService';
+import type { DisplayService, ReleaseLock } from '../system/createDisplayService';
 import type { TorchLease, TorchService } from './createTorchService';
 
 export interface LightRequest extends LightSettings {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MarqueeSpeed } from '../../core/signal/marquee';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { DisplayService, ReleaseLock } from '../createDisplayService';
+import type { DisplayService, ReleaseLock } from '../system/createDisplayService';
 
 export interface MarqueeSession {
   text: string;

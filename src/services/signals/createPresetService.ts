@@ -8,8 +8,8 @@ import type { Ports } from '../../ports/Ports';
 import { deleteRow, type PresetTable } from '../../storage/deleteRow';
 import { insertLightPreset, readLightPresets } from '../../storage/lightPresetRepository';
 import { readMarqueePresets, writeMarqueePreset } from '../../storage/marqueePresetRepository';
-import type { ErrorReporter } from '../createErrorReporter';
-import { createRandomId } from '../createRandomId';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import { createRandomId } from '../utilities/createRandomId';
 
 /** Both lists are oldest first. */
 export interface PresetState {

@@ -13,7 +13,7 @@ import { SECOND_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 import type { AudioService, PlaybackLease } from './createAudioService';
 import { createElapsedTimeTracker, type ElapsedTimeTracker } from './createElapsedTimeTracker';
 import type { PlaybackStatus } from './startRecoveringPlayback';

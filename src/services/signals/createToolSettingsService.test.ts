@@ -1,5 +1,5 @@
 import { createTestPhone } from '../../../test/support/createTestPhone';
-import { eraseAllData } from '../eraseAllData';
+import { eraseAllData } from '../settings/eraseAllData';
 
 it('restores the last values after a restart', () => {
   const phone = createTestPhone();

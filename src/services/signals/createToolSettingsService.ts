@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CancelTimer, Clock } from '../../ports/Clock';
 import type { Database } from '../../ports/Database';
 import { readToolSettings, type ToolSettings, writeToolSettings } from '../../storage/toolSettingsRepository';
-import type { ErrorReporter } from '../createErrorReporter';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
 
 /** A dragged slider causes at most one write per interval. */
 const WRITE_INTERVAL_MS = 500;

@@ -3,9 +3,9 @@ import type { Pattern } from '../../core/signal/pattern';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { PermissionService } from '../createPermissionService';
-import { createSerialQueue } from '../createSerialQueue';
-import type { ToastService } from '../createToastService';
+import type { ToastService } from '../feedback/createToastService';
+import type { PermissionService } from '../system/createPermissionService';
+import { createSerialQueue } from '../utilities/createSerialQueue';
 import { createLeaseStack, type LeaseClient } from './createLeaseStack';
 
 const START_RETRY_DELAY_MS = 5000;

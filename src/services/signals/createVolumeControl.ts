@@ -2,7 +2,7 @@ import type { Database } from '../../ports/Database';
 import type { Ports } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
 import { deleteRecoveryValue, readRecoveryValue, writeRecoveryValue } from '../../storage/recoveryRepository';
-import { createSerialQueue } from '../createSerialQueue';
+import { createSerialQueue } from '../utilities/createSerialQueue';
 
 const RECOVERY_KEY = 'volumePercentBeforeSignal';
 const MIN_FULL_VOLUME = 0.95;

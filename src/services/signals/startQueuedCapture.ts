@@ -1,6 +1,6 @@
 import type { MicrophoneCapture, SampleListener } from '../../ports/Microphone';
 import type { Ports } from '../../ports/Ports';
-import type { EnqueueTask } from '../createSerialQueue';
+import type { EnqueueTask } from '../utilities/createSerialQueue';
 
 export interface CaptureCallbacks {
   onSamples: SampleListener;

@@ -1,7 +1,7 @@
 import type { AudioClip, Playback, PlaybackEvent } from '../../ports/AudioOutput';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { EnqueueTask } from '../createSerialQueue';
+import type { EnqueueTask } from '../utilities/createSerialQueue';
 
 const RESUME_INTERVAL_MS = 1000;
 const RESTART_DELAY_MS = 2000;

@@ -3,12 +3,12 @@ import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { composeDistressSms } from '../../i18n/composeDistressSms';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { LocalizationService } from '../createLocalizationService';
-import type { SettingsService } from '../createSettingsService';
-import type { ToastService } from '../createToastService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { ToastService } from '../feedback/createToastService';
 import { getOpenRevision, type IncidentService } from '../incident/IncidentService';
 import type { LocationService } from '../location/createLocationService';
+import type { LocalizationService } from '../settings/createLocalizationService';
+import type { SettingsService } from '../settings/createSettingsService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 interface Dependencies {

@@ -1,8 +1,8 @@
 import type { Translate } from '../../i18n/Translate';
 import type { Clipboard } from '../../ports/Clipboard';
 import type { MapMarker, SettingsPage, SystemApps } from '../../ports/SystemApps';
-import type { ErrorReporter } from '../createErrorReporter';
-import type { ToastService } from '../createToastService';
+import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { ToastService } from '../feedback/createToastService';
 
 /** Every failure is logged. All methods but `openDialer` also show it in a toast. */
 export interface SystemAppService {

@@ -1,4 +1,4 @@
-import { eraseAllData } from '../../../src/services/eraseAllData';
+import { eraseAllData } from '../../../src/services/settings/eraseAllData';
 import type { WalkAction, WalkStep } from './WalkAction';
 
 async function eraseData({ phone, services }: WalkStep) {

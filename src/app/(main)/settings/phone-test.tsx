@@ -1,1 +1,1 @@
-export { PhoneTestScreen as default } from '../../../screens/phoneTest/PhoneTestScreen';
+export { PhoneTestScreen as default } from '../../../screens/receive/phoneTest/PhoneTestScreen';

@@ -1,7 +1,7 @@
+import { EMPTY_DETAILS } from '../../message/details';
 import { getIdPrefix } from '../../message/idPrefix';
 import type { InboxEntry } from '../../message/message';
 import { findTemplateId, getWireText } from '../../message/templates';
-import { EMPTY_DETAILS } from '../../message/details';
 import type { AgeClock } from '../../steadyTime';
 import type { Status } from './statusPayload';
 

@@ -15,7 +15,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Field } from '../../../ui/Field';
 import { Section } from '../../../ui/Section';
 import { sizes, spacing } from '../../../ui/tokens';
-import { AppScreen } from '../../shared/AppScreen';
+import { AppScreen } from '../../shared/frame/AppScreen';
 import { useServices } from '../../shared/useServices';
 import { DiscardGuard } from './DiscardGuard';
 import { SavedCodeRow } from './SavedCodeRow';

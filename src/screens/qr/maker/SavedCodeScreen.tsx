@@ -7,8 +7,8 @@ import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
-import { goBack } from '../../shared/goBack';
-import { useDisplayLock } from '../../shared/useDisplayLock';
+import { goBack } from '../../shared/frame/goBack';
+import { useDisplayLock } from '../../shared/signal/useDisplayLock';
 import { CodeScreen } from '../CodeScreen';
 import { useDeleteCode } from './useDeleteCode';
 

@@ -9,7 +9,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Pair } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { useAllowPermission } from '../../shared/useAllowPermission';
+import { useAllowPermission } from '../../shared/readiness/useAllowPermission';
 import { useServices } from '../../shared/useServices';
 import { ScanProgress } from './ScanProgress';
 import { ScanResultCard } from './ScanResultCard';

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
-import type { HapticEffect } from '../../../services/system/createFeedbackService';
 import type { ScreenServices } from '../../../services/createScreenServices';
+import type { HapticEffect } from '../../../services/feedback/createFeedbackService';
 import type { QrScannerState, ScanResult } from '../../../services/qr/createQrScanner';
 import { useServices } from '../../shared/useServices';
 

@@ -11,10 +11,10 @@ import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { useEmergencyNumbers } from '../useEmergencyNumbers';
 import { useServices } from '../useServices';
 import { CountryRow } from './CountryRow';
 import { CasualtyCoordinates, OwnCoordinates } from './DispatcherCoordinates';
+import { useEmergencyNumbers } from './useEmergencyNumbers';
 
 interface Props {
   mainNumber: EmergencyNumber;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { hasListedNumbers } from '../../../core/emergency/emergencyNumbers';
 import { CardRow } from '../../../ui/CardRow';
-import { useCountryName } from '../useEmergencyNumbers';
 import { useServices } from '../useServices';
+import { useCountryName } from './useEmergencyNumbers';
 
 export function CountryRow({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -11,11 +11,11 @@ import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { CoordinateLines } from '../CoordinateLines';
-import { useAgeText } from '../useAgeText';
-import { useFixSummary } from '../useFixSummary';
+import { CoordinateLines } from '../location/CoordinateLines';
+import { useFixSummary } from '../location/useFixSummary';
+import { useLocationProblem } from '../location/useLocationProblem';
+import { useAgeText } from '../time/useAgeText';
 import { useFormatter } from '../useFormatter';
-import { useLocationProblem } from '../useLocationProblem';
 import { useServices } from '../useServices';
 
 interface Props {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { encodeDetails } from '../../../core/message/details';
 import { Button } from '../../../ui/Button';
-import { useOpenRevision } from '../useOpenRevision';
+import { useOpenRevision } from '../incident/useOpenRevision';
 import { IncidentDetailsSheet } from './IncidentDetailsSheet';
 
 /** Renders nothing without an open incident. */

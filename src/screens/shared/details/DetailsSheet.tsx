@@ -19,7 +19,7 @@ import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
-import { TEMPLATE_ICONS } from '../templateIcons';
+import { TEMPLATE_ICONS } from '../message/templateIcons';
 import { Chip, ChipGroup } from './Chip';
 import { Stepper } from './Stepper';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useOpenRevision } from '../useOpenRevision';
+import { useOpenRevision } from '../incident/useOpenRevision';
 import { useServices } from '../useServices';
 import { type DetailsFormValue, DetailsSheet } from './DetailsSheet';
 

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { isMeshProblem, type MeshStatus } from '../../../services/mesh/meshState';
+import { useServices } from '../useServices';
+
+interface StatusText {
+  title: string;
+  body: string;
+  /** The action that starts the mesh, if the user has one. */
+  action?: { label: string; onPress: () => void };
+}
+
+interface MeshStatusDescription extends StatusText {
+  status: MeshStatus;
+  peerCount: number;
+  /** The mesh is searching or connected. */
+  isRunning: boolean;
+  /** Why the mesh, or Bluetooth beside a connected platform transport, does not run. */
+  warning: StatusText | null;
+}
+
+export function useMeshStatus(): MeshStatusDescription {
+  const { t } = useTranslation();
+  const { mesh, permissions, platform, settings } = useServices();
+  const { openSettings } = useServices().systemApps;
+  const status = useStore(mesh.store, (state) => state.status);
+  const peerCount = useStore(mesh.store, (state) => state.peerCount);
+  const bluetoothStatus = useStore(mesh.store, (state) => state.bluetoothStatus);
+  const canPrompt = useStore(permissions.store, (state) => state.nearby === 'undetermined');
+  const isRunning = status === 'searching' || status === 'connected';
+
+  const actions: Partial<Record<MeshStatus, StatusText['action']>> = {
+    off: { label: t('mesh.turnOn'), onPress: () => settings.updateSettings({ meshEnabled: true }) },
+    'permission-refused': canPrompt
+      ? { label: t('mesh.allow'), onPress: mesh.retryStart }
+      : { label: t('common.openSettings'), onPress: () => openSettings('app') },
+    'bluetooth-off': { label: t('mesh.turnOnBluetooth'), onPress: () => openSettings('bluetooth') },
+    'location-off': { label: t('mesh.turnOnLocation'), onPress: () => openSettings('location') },
+    failed: { label: t('common.tryAgain'), onPress: mesh.retryStart },
+  };
+
+  function describeStatus(value: MeshStatus): StatusText {
+    return {
+      title:
+        value === 'connected' ? t('mesh.phonesInRange', { count: peerCount }) : t(`mesh.titles.${value}`),
+      body:
+        value === 'permission-refused' ? t(`mesh.bodies.${value}.${platform}`) : t(`mesh.bodies.${value}`),
+      action: actions[value],
+    };
+  }
+
+  function getWarning(): StatusText | null {
+    if (!isRunning) return describeStatus(status);
+    const isFixable = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
+    return isFixable ? describeStatus(bluetoothStatus) : null;
+  }
+
+  return { ...describeStatus(status), status, peerCount, isRunning, warning: getWarning() };
+}

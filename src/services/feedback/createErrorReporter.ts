@@ -1,0 +1,48 @@
+import type { Translate } from '../../i18n/Translate';
+import type { Logger } from '../../ports/Logger';
+import type { ToastService } from './createToastService';
+
+export interface ErrorReporter {
+  /** Runs a database write. On failure it logs the error, shows an error toast and returns false. */
+  tryWrite: (operation: string, write: () => void) => boolean;
+  /** Logs the rejection of a device call that has no consequence for the user to act on. */
+  logRejection: (operation: string, promise: Promise<unknown>) => void;
+  logError: Logger['logError'];
+  /** Shows an error toast for a failed database file, after which data is kept in memory only. */
+  reportFailover: () => void;
+}
+
+interface Dependencies {
+  logger: Logger;
+  toasts: ToastService;
+  t: Translate;
+}
+
+export function createErrorReporter({ logger, toasts, t }: Dependencies): ErrorReporter {
+  return {
+    tryWrite: (operation, write) => {
+      try {
+        write();
+        return true;
+      } catch (error) {
+        logger.logError(operation, error);
+        toasts.showToast({
+          tone: 'error',
+          title: t('common.saveFailed'),
+          detail: t('common.saveFailedDetail'),
+        });
+        return false;
+      }
+    },
+    logRejection: (operation, promise) => {
+      promise.catch((error: unknown) => logger.logError(operation, error));
+    },
+    logError: logger.logError,
+    reportFailover: () =>
+      toasts.showToast({
+        tone: 'error',
+        title: t('home.storageFailed'),
+        detail: t('home.storageFailedDetail'),
+      }),
+  };
+}
