@@ -13,7 +13,7 @@ export interface DecodingResult {
   cpuMs: number;
 }
 
-export function splitIntoBuffers({ samples, sampleRateHz }: Recording): Float32Array[] {
+function splitIntoBuffers({ samples, sampleRateHz }: Recording): Float32Array[] {
   const bufferLength = Math.ceil(sampleRateHz / BUFFERS_PER_SECOND);
   const buffers = Array.from({ length: Math.ceil(samples.length / bufferLength) }, (_, index) =>
     samples.subarray(index * bufferLength, (index + 1) * bufferLength),

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../time';
 
 export const MAX_PEER_COUNT = 6;
-export const MAX_OUTGOING_LINK_COUNT = 4;
+const MAX_OUTGOING_LINK_COUNT = 4;
 
 /** Time for `hello`, the summaries and the first packets. */
 const MIN_IDLE_LINK_AGE_MS = 5 * SECOND_MS;

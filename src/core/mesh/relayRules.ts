@@ -27,7 +27,7 @@ export interface Transmission extends Route {
 
 const ORIGIN_ROUTE: Route = { ttl: MAX_TTL, hops: 0 };
 
-export function getAgeMs({ createdAtSteadyMs }: StoredPacket, nowSteadyMs: number): number {
+function getAgeMs({ createdAtSteadyMs }: StoredPacket, nowSteadyMs: number): number {
   return Math.max(0, nowSteadyMs - createdAtSteadyMs);
 }
 

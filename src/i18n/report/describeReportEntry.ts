@@ -12,7 +12,7 @@ const DOUBLE_QUOTES = /["“”„‟＂]/g;
 const DATE_AND_MINUTE_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 /** Keeps a sender's text on one line and inside its quotes, so that it cannot imitate a field of the report. */
-export function quoteSenderText(text: string): string {
+function quoteSenderText(text: string): string {
   return `"${sanitizeText(text).replace(BIDI_CONTROLS, '').replace(DOUBLE_QUOTES, "'")}"`;
 }
 

@@ -47,7 +47,7 @@ export function expectNoUnderstatedAge(phone: WalkPhone) {
   expect(getInboxEntries(phone).flatMap((entry) => findUnderstatedAges(phone, entry))).toEqual([]);
 }
 
-export function getEntriesWithDeliveredSafe(phone: WalkPhone) {
+function getEntriesWithDeliveredSafe(phone: WalkPhone) {
   const { groundTruth, hardware } = phone;
   return getInboxEntries(phone).filter(({ id }) => groundTruth.isSafeDelivered(hardware.phoneId, id));
 }
