@@ -10,7 +10,7 @@ export interface Formatter {
   formatShortLength: (meters: number) => string;
   /** Such as `±8 m`. */
   formatAccuracy: (meters: number) => string;
-  formatDateTime: (timeMs: number) => string;
+  formatDateTime: (unixMs: number) => string;
 }
 
 /** Coordinates, phone numbers and counts have these digits in every language. */
@@ -35,7 +35,7 @@ export function createFormatter(t: Translate, locale: string, isMetric: boolean)
     formatDistance: (meters) => formatLength(convertToDistanceUnit(meters, isMetric)),
     formatShortLength: (meters) => formatLength(convertToSmallUnit(meters, isMetric)),
     formatAccuracy: (meters) => `±${formatLength(convertToSmallUnit(meters, isMetric))}`,
-    formatDateTime: (timeMs) => {
+    formatDateTime: (unixMs) => {
       dateTimeFormat ??= new Intl.DateTimeFormat(locale, {
         ...LATIN_DIGITS,
         day: 'numeric',
@@ -43,7 +43,7 @@ export function createFormatter(t: Translate, locale: string, isMetric: boolean)
         hour: 'numeric',
         minute: '2-digit',
       });
-      return dateTimeFormat.format(timeMs);
+      return dateTimeFormat.format(unixMs);
     },
   };
 }

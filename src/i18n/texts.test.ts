@@ -74,7 +74,12 @@ describe.each(TRANSLATIONS)('the $language texts', ({ texts }) => {
   });
 });
 
-it.each([{ language: 'en', texts: englishTexts }, ...TRANSLATIONS])(
+/** A language whose words do not vary with the count has no plural suffixes. i18next then uses the bare key. */
+const INFLECTED_TRANSLATIONS = TRANSLATIONS.filter(({ texts }) =>
+  Object.keys(texts).some((key) => PLURAL_SUFFIX.test(key)),
+);
+
+it.each([{ language: 'en', texts: englishTexts }, ...INFLECTED_TRANSLATIONS])(
   'has exactly the CLDR plural forms of $language',
   ({ language, texts }) => {
     createI18n(language);
@@ -88,6 +93,19 @@ it.each([{ language: 'en', texts: englishTexts }, ...TRANSLATIONS])(
     expect(new Set(pluralKeys)).toEqual(new Set(expectedKeys));
   },
 );
+
+it.each(LANGUAGES)('has a text for every count in %s', (language) => {
+  const { exists } = createI18n(language);
+  const pluralKeys = Object.keys(englishTexts)
+    .filter((key) => key.endsWith('_other'))
+    .map(removePluralSuffix);
+
+  const missingKeys = pluralKeys.filter((key) =>
+    [0, 1, 2, 5, 11, 100].some((count) => !exists(key, { count })),
+  );
+
+  expect(missingKeys).toEqual([]);
+});
 
 const NON_LATIN_TRANSLATIONS = TRANSLATIONS.filter(({ language }) => getLocale(language).script !== 'Latn');
 
