@@ -14,6 +14,7 @@ import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { navigateAfterOutput } from '../shared/frame/navigateAfterOutput';
 import { useServices } from '../shared/useServices';
 
 function SosButtonContent({ title, detail }: { title: string; detail: string }): ReactNode {
@@ -44,8 +45,7 @@ export function SosButton(): ReactNode {
 
   function startBeacon(): void {
     beacon.startBeacon();
-    // The outputs start in promise callbacks, which would otherwise wait for the beacon screen to render.
-    clock.startTimeout(() => router.navigate('/beacon'), 0);
+    navigateAfterOutput(clock, '/beacon');
   }
 
   if (isBeaconOn) {

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { AppScreen } from '../shared/frame/AppScreen';
+import { navigateAfterOutput } from '../shared/frame/navigateAfterOutput';
 import { SenderTagRow } from '../shared/incident/SenderTagRow';
 import { LocationSwitchRow } from '../shared/location/LocationSwitchRow';
 import { LocationWarning } from '../shared/location/LocationWarning';
@@ -23,7 +24,7 @@ import { useComposer } from './useComposer';
 
 export function SendScreen(): ReactNode {
   const { t } = useTranslation();
-  const { location, sender } = useServices();
+  const { clock, location, sender } = useServices();
   const [channel, setChannel] = useState<Channel>('mesh');
   const isCompactHeight = useIsCompactHeight();
   const composer = useComposer(channel);
@@ -37,7 +38,7 @@ export function SendScreen(): ReactNode {
     }
     Keyboard.dismiss();
     sender.sendMessage(channel, composer.text);
-    router.push(getSendingRoute(channel, getMessageKind(composer.text)));
+    navigateAfterOutput(clock, getSendingRoute(channel, getMessageKind(composer.text)));
   }
 
   const channelSection = (
