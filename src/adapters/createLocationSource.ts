@@ -116,7 +116,10 @@ export function createLocationSource(logger: Logger): LocationSource {
     enableBackgroundUpdates: (notification, onDelayedReading) =>
       task.startTask(notification, (location) => {
         // iOS runs the task at once. Android schedules it as a job, which the system can defer.
-        if (Platform.OS === 'ios' && liveListener) return liveListener(location);
+        if (Platform.OS === 'ios' && liveListener) {
+          liveListener(location);
+          return;
+        }
         const reading = convertLocation(location);
         if (reading) onDelayedReading(reading);
       }),

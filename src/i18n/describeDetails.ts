@@ -16,7 +16,7 @@ export function describeFloor(t: Translate, floor: number): string {
 
 /** Returns the stated details in the reader's language, the most severe condition first. */
 export function describeDetails(t: Translate, { personCount, conditions, floor }: IncidentDetails): string[] {
-  const texts: string[] = conditions.map((condition) => t(`details.conditions.${condition}`)).reverse();
+  const texts = conditions.map((condition) => t(`details.conditions.${condition}`)).reverse();
   if (personCount !== null) texts.push(describePersonCount(t, personCount));
   if (floor !== null) texts.push(describeFloor(t, floor));
   return texts;

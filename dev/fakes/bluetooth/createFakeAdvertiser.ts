@@ -44,8 +44,10 @@ export function createFakeAdvertiser(hardware: RadioHardware): FakeAdvertiser {
     cancelRotation?.();
     serviceData = model.shouldInjectFault('advertising-error') ? null : data;
     rotateAddress();
-    if (!serviceData)
-      return emitEvent({ type: 'radioFailed', operation: 'advertise', errorCode: INTERNAL_ERROR_CODE });
+    if (!serviceData) {
+      emitEvent({ type: 'radioFailed', operation: 'advertise', errorCode: INTERNAL_ERROR_CODE });
+      return;
+    }
     const isRotationFast = !isIos && model.shouldInjectFault('fast-address-rotation');
     cancelRotation = clock.startInterval(
       rotateAddress,

@@ -64,7 +64,10 @@ export function createFakeConnections(
   function completeSetup({ linkId, phoneId, state, maxChunkBytes }: Connection): void {
     if (!connections.has(linkId) || state !== 'connecting') return;
     if (model.shouldInjectFault('missing-connection-callback')) return;
-    if (isFull() || model.shouldInjectFault('status-133')) return endConnection(linkId, 'failed');
+    if (isFull() || model.shouldInjectFault('status-133')) {
+      endConnection(linkId, 'failed');
+      return;
+    }
     const { serviceUuid } = config;
     const centralAddress = getCentralAddress();
     station.sendPayload(phoneId, { type: 'connect', linkId, centralAddress, serviceUuid, maxChunkBytes });
@@ -135,11 +138,12 @@ export function createFakeConnections(
   function acceptConnection(phoneId: string, request: Extract<MediumPayload, { type: 'connect' }>): void {
     const { linkId, centralAddress: deviceId, maxChunkBytes } = request;
     if (request.serviceUuid !== config.serviceUuid || isFull()) {
-      return station.sendPayload(phoneId, {
+      station.sendPayload(phoneId, {
         type: 'disconnect',
         linkId,
         reason: isFull() ? 'failed' : 'service-missing',
       });
+      return;
     }
     const connection: Connection = {
       linkId,
@@ -158,15 +162,26 @@ export function createFakeConnections(
   function receiveLinkPayload(phoneId: string, payload: Extract<MediumPayload, { linkId: string }>): void {
     const { linkId } = payload;
     const connection = connections.get(linkId);
-    if (payload.type === 'connect') return acceptConnection(phoneId, payload);
-    if (payload.type === 'disconnect') return endConnection(linkId, payload.reason);
-    if (!connection || connection.state === 'lost') {
-      return station.sendPayload(phoneId, { type: 'disconnect', linkId, reason: 'failed' });
+    if (payload.type === 'connect') {
+      acceptConnection(phoneId, payload);
+      return;
     }
-    if (payload.type === 'accept') return reportOpened(connection);
+    if (payload.type === 'disconnect') {
+      endConnection(linkId, payload.reason);
+      return;
+    }
+    if (!connection || connection.state === 'lost') {
+      station.sendPayload(phoneId, { type: 'disconnect', linkId, reason: 'failed' });
+      return;
+    }
+    if (payload.type === 'accept') {
+      reportOpened(connection);
+      return;
+    }
     if (payload.type === 'chunk') {
       emitEvent({ type: 'chunkReceived', linkId, bytes: payload.bytes });
-      return station.sendPayload(phoneId, { type: 'acknowledge', linkId });
+      station.sendPayload(phoneId, { type: 'acknowledge', linkId });
+      return;
     }
     if (!connection.pendingChunk || model.shouldInjectFault('missing-chunk-callback')) return;
     runInApp(connection.pendingChunk.resolve);
@@ -183,7 +198,8 @@ export function createFakeConnections(
   function handleStationEvent(event: StationEvent): void {
     if (event === 'range-changed') {
       loseConnections((phoneId) => !station.isInRange(phoneId), 'disconnected');
-      return startSetups();
+      startSetups();
+      return;
     }
     const { senderId, payload } = event;
     if (payload.type === 'advertise') startSetups();

@@ -100,7 +100,8 @@ export function createFakeScanner(hardware: RadioHardware): FakeScanner {
     stopScan();
     if (isStartThrottled() || model.shouldInjectFault('silent-scan-stop')) return;
     if (!isIos && model.shouldInjectFault('scan-error')) {
-      return emitEvent({ type: 'radioFailed', operation: 'scan', errorCode: INTERNAL_ERROR_CODE });
+      emitEvent({ type: 'radioFailed', operation: 'scan', errorCode: INTERNAL_ERROR_CODE });
+      return;
     }
     scanMode = mode;
     scheduleReports();

@@ -63,7 +63,10 @@ export function createAcousticReceiver(listener: (event: ReceiverEvent) => void)
   }
 
   function handleStatusContent(content: StatusContent, endedAtSampleMs: number): void {
-    if (!isTestSignal(content)) return matcher.handleStatus(content, endedAtSampleMs);
+    if (!isTestSignal(content)) {
+      matcher.handleStatus(content, endedAtSampleMs);
+      return;
+    }
     const durationMs = STATUS_FRAME_DURATION_MS + COLLECTION_DELAY_MS + nowSampleMs - endedAtSampleMs;
     listener({ type: 'test-signal', signal: content, durationMs });
   }

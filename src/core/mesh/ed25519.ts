@@ -75,7 +75,7 @@ function createField(): IField<bigint> {
     neg: (value) => reduceModuloP(-value),
     add: (first, second) => reduceModuloP(first + second),
     sub: (first, second) => reduceModuloP(first - second),
-    mul: (first, second) => reduceModuloP(first * (second as bigint)),
+    mul: (first, second) => reduceModuloP(first * second),
     inv: invertModuloP,
     sqr: (value) => reduceModuloP(value * value),
   };

@@ -47,12 +47,12 @@ export function hasHigherRevisionOrTtl(received: PacketVersion, stored: PacketVe
 }
 
 /** Rule 2, applied to what a peer is known to store. */
-export function mergeVersions(received: PacketVersion, stored: PacketVersion = received): PacketVersion {
+export function mergeVersions(received: PacketVersion, stored = received): PacketVersion {
   return { revision: Math.max(received.revision, stored.revision), ttl: Math.max(received.ttl, stored.ttl) };
 }
 
 /** Rule 2: keeps the highest revision, and the highest `ttl` with that copy's `hops`. */
-export function mergePackets(received: StoredPacket, stored: StoredPacket = received): StoredPacket {
+export function mergePackets(received: StoredPacket, stored = received): StoredPacket {
   const content = getRevision(received.packet) > getRevision(stored.packet) ? received : stored;
   const route = getVersion(received).ttl > getVersion(stored).ttl ? received : stored;
   return {

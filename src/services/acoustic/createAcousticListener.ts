@@ -105,23 +105,39 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
 
   function handleEvent(event: ReceiverEvent): void {
     switch (event.type) {
-      case 'level':
-        return levelStore.setState({ level: event.level });
-      case 'progress':
-        return handleProgress(event.ratio);
+      case 'level': {
+        levelStore.setState({ level: event.level });
+        return;
+      }
+      case 'progress': {
+        handleProgress(event.ratio);
+        return;
+      }
       case 'message':
         setOutcome(null);
-        return store.setState({ incomingText: parseAcousticText(event.text).text });
+        {
+          store.setState({ incomingText: parseAcousticText(event.text).text });
+          return;
+        }
       case 'status':
-      case 'anonymous-text':
-        return handleReception(event);
+      case 'anonymous-text': {
+        handleReception(event);
+        return;
+      }
       case 'test-signal':
         setOutcome(null);
-        return testSignals.emit(event);
-      case 'failure':
-        return reportProblem('decode-failed');
-      case 'faint':
-        return reportProblem('faint');
+        {
+          testSignals.emit(event);
+          return;
+        }
+      case 'failure': {
+        reportProblem('decode-failed');
+        return;
+      }
+      case 'faint': {
+        reportProblem('faint');
+        return;
+      }
     }
   }
 

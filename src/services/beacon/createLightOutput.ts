@@ -59,7 +59,10 @@ export function createLightOutput({
     runningPlan = nextPlan;
     lease?.release();
     lease = null;
-    if (!nextPlan) return setStatus('off');
+    if (!nextPlan) {
+      setStatus('off');
+      return;
+    }
 
     setStatus(status === 'screen' ? 'screen' : 'torch');
     lease = torch.acquireTorch({

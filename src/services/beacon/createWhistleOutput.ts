@@ -99,7 +99,10 @@ export function createWhistleOutput(dependencies: Dependencies): TimedOutput {
     const nextPlan = plan?.isWhistleEnabled ? plan : null;
     if (hasSameTiming(nextPlan, runningPlan)) return;
     runningPlan = nextPlan;
-    if (nextPlan) return startLoop(nextPlan);
+    if (nextPlan) {
+      startLoop(nextPlan);
+      return;
+    }
     cancelUpdates?.();
     player?.release();
     player = null;

@@ -68,14 +68,20 @@ export function openLink(event: LinkOpenedEvent, dependencies: Dependencies): Li
 
   function closeLink(reason: CloseReason): void {
     if (hasEnded) return;
-    if (isCentral && reason === 'other') return disconnectLink(reason);
+    if (isCentral && reason === 'other') {
+      disconnectLink(reason);
+      return;
+    }
     // A peripheral cannot disconnect, and only `close` carries the reason.
     void writer.writeFrame({ type: 'close', reason }).then(() => radio.closeLink(linkId));
     endLink(reason);
   }
 
   function receiveHello(peer: PeerIdentity): void {
-    if (peer.peerId === identity.peerId) return closeLink('other');
+    if (peer.peerId === identity.peerId) {
+      closeLink('other');
+      return;
+    }
     if (peer.peerId === peerId) return;
     if (peerId !== null) void writer.writeFrame({ type: 'hello', identity });
     peerId = peer.peerId;

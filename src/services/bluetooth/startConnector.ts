@@ -88,8 +88,14 @@ export function startConnector(dependencies: Dependencies): Connector {
     cancelTimer?.();
     const waitMs = getWaitMs();
     if (waitMs === Infinity) return;
-    if (waitMs > 0) return startTimer(scheduleAttempt, waitMs, waitMs <= MAX_WAKE_LOCK_WAIT_MS);
-    if (platform === 'ios') return startAttempt();
+    if (waitMs > 0) {
+      startTimer(scheduleAttempt, waitMs, waitMs <= MAX_WAKE_LOCK_WAIT_MS);
+      return;
+    }
+    if (platform === 'ios') {
+      startAttempt();
+      return;
+    }
     const [randomByte = 0] = randomSource.getRandomBytes(1);
     isJitterPending = true;
     startTimer(startAttempt, (MAX_ANDROID_JITTER_MS * randomByte) / 0xff);
@@ -98,7 +104,10 @@ export function startConnector(dependencies: Dependencies): Connector {
   function startAttempt(): void {
     isJitterPending = false;
     const candidate = selectCandidate(devices.getCandidates(), timers.getSteadyMs());
-    if (!candidate) return scheduleAttempt();
+    if (!candidate) {
+      scheduleAttempt();
+      return;
+    }
     const { deviceId } = candidate;
     const linkId = reconnections.takeReconnection(deviceId) ?? radio.openLink(deviceId);
     const timeoutMs = getAttemptTimeoutMs(platform === 'ios' && appLifecycle.getStatus() === 'background');
@@ -128,7 +137,10 @@ export function startConnector(dependencies: Dependencies): Connector {
     if (event.type !== 'linkOpened' && event.type !== 'linkClosed') return;
     reconnections.settleReconnection(event.linkId);
     if (event.linkId !== attempt?.linkId) return;
-    if (event.type === 'linkClosed') return failAttempt(attempt.deviceId, event.reason === 'service-missing');
+    if (event.type === 'linkClosed') {
+      failAttempt(attempt.deviceId, event.reason === 'service-missing');
+      return;
+    }
     attempt = null;
     lastConnectedAtSteadyMs = timers.getSteadyMs();
     scheduleAttempt();
@@ -137,7 +149,10 @@ export function startConnector(dependencies: Dependencies): Connector {
   function handleEndedLink(link: EndedLink): void {
     const { deviceId, peer, reason } = link;
     // The end of a duplicate changes nothing for its peer.
-    if (links.isLinked(deviceId, peer?.peerId ?? null)) return scheduleAttempt();
+    if (links.isLinked(deviceId, peer?.peerId ?? null)) {
+      scheduleAttempt();
+      return;
+    }
     devices.recordEndedLink(link);
     if (reason === 'lost' && platform === 'ios' && peer?.platform === 'ios') {
       devices.clearDiscoveryTime(deviceId);

@@ -123,7 +123,10 @@ export function createCountryService(dependencies: Dependencies): CountryService
 
   location.store.subscribe(({ fix }, previousState) => {
     if (fix === previousState.fix) return;
-    if (borderState === 'loaded') return updateCountry();
+    if (borderState === 'loaded') {
+      updateCountry();
+      return;
+    }
     if (borderState === 'unloaded') clock.startTimeout(refreshCountry, BORDER_LOAD_DELAY_MS);
     borderState = 'scheduled';
   });

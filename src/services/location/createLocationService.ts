@@ -142,7 +142,10 @@ export function createLocationService(dependencies: Dependencies): LocationServi
 
   permissions.store.subscribe(({ location }, previousPermissions) => {
     if (location === previousPermissions.location) return;
-    if (location !== 'granted') return resetState();
+    if (location !== 'granted') {
+      resetState();
+      return;
+    }
     void loadLastKnownFix();
     updateTracker();
   });

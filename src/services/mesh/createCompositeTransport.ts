@@ -48,7 +48,10 @@ export function createCompositeTransport(
 
   function handleEvent(name: TransportName, event: MeshTransportEvent): void {
     if (event.type === 'statusChanged') return;
-    if (event.type === 'payloadReceived') return events.emit(event);
+    if (event.type === 'payloadReceived') {
+      events.emit(event);
+      return;
+    }
     const peer = findPeer(event.peerId);
     if (peer) setLinked(peer, name, event.type === 'peerFound');
     else if (event.type === 'peerFound') {

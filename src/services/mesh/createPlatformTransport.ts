@@ -66,7 +66,10 @@ export function createPlatformTransport({ clock, identity, meshTransport }: Depe
   function receiveFrame(linkId: string, bytes: Uint8Array): void {
     const link = linksById.get(linkId);
     const frame = decodeLinkFrame(bytes);
-    if (link && frame?.type === 'hello') return identifyLink(link, frame.identity.peerId, 'compact');
+    if (link && frame?.type === 'hello') {
+      identifyLink(link, frame.identity.peerId, 'compact');
+      return;
+    }
     if (link?.peerId === null) identifyLink(link, linkId, 'json');
     events.emit({ type: 'payloadReceived', peerId: link?.peerId ?? linkId, bytes });
   }

@@ -134,7 +134,10 @@ export function createPhoneTest(dependencies: Dependencies): PhoneTest {
 
   function handleScan(content: string): void {
     const peerSignal = decodeTestQrContent(content);
-    if (!peerSignal) return qrScanner.handleScan(content);
+    if (!peerSignal) {
+      qrScanner.handleScan(content);
+      return;
+    }
     recordArrival('qr', peerSignal, clock.getMonotonicMs() - scanStartedAtMonotonicMs);
     // Shows this phone's code again, for the other phone to scan.
     stopScanning();

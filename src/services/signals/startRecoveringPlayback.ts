@@ -123,7 +123,10 @@ export function startRecoveringPlayback(
       return;
     }
     // A stop or an event may have come before the promise resolved.
-    if (isStopped() || failureCount !== previousFailureCount) return releasePlayer();
+    if (isStopped() || failureCount !== previousFailureCount) {
+      releasePlayer();
+      return;
+    }
     if (eventCount === previousEventCount) setStatus('playing');
     if (clip !== startingClip) replacePlayerClip();
   }
