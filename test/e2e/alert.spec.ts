@@ -25,7 +25,7 @@ test('the CPR instruction, count and stop control stay in view at 320 × 568 and
 test('the stop control of a sound stays in view at 320 × 568 and 200% text', async ({ openPhone }) => {
   const phone = await openPhone({ device: LARGE_TEXT });
   await phone.page.setViewportSize(SMALL_SCREEN);
-  await phone.evaluate(({ services }) => services.sound.startSound({ kind: 'sound', id: 'siren' }));
+  await phone.runScript(({ services }) => services.sound.startSound({ kind: 'sound', id: 'siren' }));
 
   await phone.receiveMessage(LONG_MESSAGE);
 

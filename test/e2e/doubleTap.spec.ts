@@ -43,7 +43,7 @@ test('a double tap on a sound leaves it playing', async ({ openPhone }) => {
 
 test('a double tap on the Delete button of a preset deletes one preset', async ({ openPhone }) => {
   const phone = await openPhone({ route: '/marquee', isPro: true });
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     for (const text of ['A', 'B', 'C']) services.presets.saveMarqueePreset({ text, speed: 3 });
   });
 

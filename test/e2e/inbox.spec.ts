@@ -7,7 +7,7 @@ test('scrolling reaches the last of 100 rows', async ({ openPhone }) => {
   const messages = Array.from({ length: 100 }, (_, index) =>
     createIncomingMessage({ id: `id-${index}`, text: `Message ${index}`, startedAtSteadyMs: 100 - index }),
   );
-  await phone.evaluate(
+  await phone.runScript(
     ({ services }, values) => values.forEach((message) => services.inbox.receiveMessage(message)),
     messages,
   );
@@ -54,7 +54,7 @@ test('the list throws no error when it shrinks while layout events are pending',
   );
   await phone.receiveMessage({ id: 'closed', text: 'Safe' });
 
-  await phone.evaluate(async ({ services: { inbox } }, values) => {
+  await phone.runScript(async ({ services: { inbox } }, values) => {
     const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
     for (const [index, message] of values.entries()) {
       const ids = [message.id, `${message.id}-b`];

@@ -27,7 +27,7 @@ test.describe('at 200% text on 320 × 568', () => {
   test('a playing sound scrolls into view', async ({ openPhone }) => {
     const phone = await openSmallPhone(openPhone, { route: '/sounds' });
 
-    await phone.evaluate(({ services }) => services.sound.startSound({ kind: 'sound', id: 'siren' }));
+    await phone.runScript(({ services }) => services.sound.startSound({ kind: 'sound', id: 'siren' }));
 
     await expect(phone.getByRole('button', { name: /^Siren, Stop/ })).toBeInViewport({ ratio: 0.9 });
   });

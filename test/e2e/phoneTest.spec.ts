@@ -30,7 +30,7 @@ test('two phones detect each other by radio, sound and QR, and save nothing', as
   await expect(android.getByText(iphoneName)).toBeVisible();
 
   for (const phone of [iphone, android]) {
-    expect(await phone.evaluate(({ services }) => services.inbox.store.getState().entries)).toEqual([]);
+    expect(await phone.runScript(({ services }) => services.inbox.store.getState().entries)).toEqual([]);
     expect((await phone.getDevice()).isMicrophoneOpen).toBe(false);
   }
 });

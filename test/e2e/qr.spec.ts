@@ -18,7 +18,7 @@ const repeatToLength = (text: string, length: number) => [...text.repeat(length)
 
 test('an iPhone scans the SOS that an Android phone shows', async ({ openPhone }) => {
   const android = await openPhone(SENDER);
-  await android.evaluate(({ services }) => services.settings.updateSettings({ senderTag: 'Trail2' }));
+  await android.runScript(({ services }) => services.settings.updateSettings({ senderTag: 'Trail2' }));
   await android.getByRole('button', { name: /^QR/ }).click();
   await android.getByRole('button', { name: 'Show SOS code' }).click();
   await android.getByText(/^Your position · /).waitFor();
@@ -40,7 +40,7 @@ for (const [script, sample] of [
     const message = { text: repeatToLength(sample, 140), senderTag: repeatToLength(sample, 16) };
     const android = await openPhone(SENDER);
     await android.page.setViewportSize(SMALL_SCREEN);
-    await android.evaluate(async ({ services }, { text, senderTag }) => {
+    await android.runScript(async ({ services }, { text, senderTag }) => {
       await services.location.loadLastKnownFix();
       services.settings.updateSettings({ senderTag });
       services.sender.sendMessage('qr', text);
@@ -50,7 +50,7 @@ for (const [script, sample] of [
     const iphone = await openPhone(SCANNER);
     await iphone.getByTestId('emergency-banner').waitFor({ timeout: SCAN_TIMEOUT_MS });
 
-    const entries = await iphone.evaluate(({ services: { inbox } }) => {
+    const entries = await iphone.runScript(({ services: { inbox } }) => {
       return inbox.store.getState().entries;
     });
     expect(entries).toMatchObject([{ ...message, channel: 'qr', location: { lat: 46.55832, lon: 7.83521 } }]);
@@ -63,7 +63,7 @@ test('the whole code stays in view at 320 × 568 above an alert and an activity 
   const phone = await openPhone({ route: '/qr' });
   await phone.page.setViewportSize(SMALL_SCREEN);
 
-  await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
+  await phone.runScript(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
   await phone.receiveMessage();
 
   await phone.getByTestId('emergency-banner').waitFor();
@@ -78,7 +78,7 @@ test('a scanned text is in view at 200% text size on the smallest screen', async
   await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.getByRole('img', { name: 'Camera viewfinder' }).waitFor();
 
-  await phone.evaluate(({ services }) => services.qrScanner.handleScan('Trail map'));
+  await phone.runScript(({ services }) => services.qrScanner.handleScan('Trail map'));
 
   await expect(phone.getByText('Trail map')).toBeInViewport({ ratio: 0.9 });
 });

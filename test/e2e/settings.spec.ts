@@ -33,7 +33,7 @@ test('keeps restored pro after a reinstall and a restart', async ({ openPhone })
   await phone.getByText('Your purchase was restored.').waitFor();
   await phone.restartApp();
 
-  expect(await phone.evaluate(({ services }) => services.billing.store.getState().isPro)).toBe(true);
+  expect(await phone.runScript(({ services }) => services.billing.store.getState().isPro)).toBe(true);
 });
 
 test('shows the notice and an empty inbox after deleting all data', async ({ openPhone }) => {

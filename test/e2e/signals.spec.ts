@@ -44,7 +44,7 @@ test('changes a playing tone with the slider', async ({ openPhone }) => {
   await phone.getByRole('slider', { name: 'Frequency' }).click({ position: { x: 2, y: 24 } });
 
   await expect
-    .poll(() => phone.evaluate(({ services }) => services.sound.store.getState().session?.signal))
+    .poll(() => phone.runScript(({ services }) => services.sound.store.getState().session?.signal))
     .toEqual({ kind: 'tone', frequencyHz: 200 });
 });
 

@@ -14,7 +14,7 @@ function getPath(phone: Phone) {
 }
 
 function getPeerCount(phone: Phone) {
-  return phone.evaluate(({ services }) => services.mesh.store.getState().peerCount);
+  return phone.runScript(({ services }) => services.mesh.store.getState().peerCount);
 }
 
 test.describe('storage', () => {
@@ -39,7 +39,7 @@ test.describe('storage', () => {
     await phone.reinstallApp();
 
     await expect(phone.getByRole('button', NOTICE_BUTTON)).toBeVisible();
-    expect(await phone.evaluate(({ peripherals }) => peripherals.getState().isProStored)).toBe(false);
+    expect(await phone.runScript(({ peripherals }) => peripherals.getState().isProStored)).toBe(false);
     expect(await phone.getBillingAccount()).toMatchObject({ purchaseState: 'owned' });
   });
 });
@@ -118,7 +118,7 @@ test.describe('control panel', () => {
     const { A } = await openThreePhones();
     const outputs = page.getByRole('region', { name: 'Hardware of phone A' });
 
-    await A.evaluate(({ services }) => services.ports.torch.playPattern([700, 700], 0));
+    await A.runScript(({ services }) => services.ports.torch.playPattern([700, 700], 0));
 
     await expect(outputs.getByRole('img', { name: 'Torch on' })).toBeVisible();
     await expect(outputs.getByRole('img', { name: 'Torch off' })).toBeVisible();

@@ -18,7 +18,7 @@ const receiveMessage = (phone: Phone) =>
   phone.receiveMessage({ id: 'message-1', details: DETAILS, location: SENDER_LOCATION });
 
 const sendInjured = (channel: string) => (phone: Phone) =>
-  phone.evaluate(
+  phone.runScript(
     ({ services }, [selectedChannel, details]) => {
       services.sender.sendMessage(selectedChannel, 'Injured');
       services.incident.reviseIncident({ details });
@@ -34,7 +34,7 @@ interface RescueScreen extends SinglePhoneSetup {
   steps?: ((phone: Phone) => Promise<unknown>)[];
 }
 
-const startBeacon = (phone: Phone) => phone.evaluate(({ services }) => services.beacon.startBeacon());
+const startBeacon = (phone: Phone) => phone.runScript(({ services }) => services.beacon.startBeacon());
 const navigateTo = (route: string) => (phone: Phone) => phone.openRoute(route);
 
 const RESCUE_SCREENS: RescueScreen[] = [

@@ -7,8 +7,8 @@ describeScreen('home-resume', {}, async (phone, { captureState, openPhone }) => 
   await captureState('beacon');
 
   const peer = await openPhone({ phoneId: 'B' });
-  const id = await phone.evaluate(({ services }) => services.incident.store.getState().revision.id);
-  await peer.evaluate(({ services }, messageId) => {
+  const id = await phone.runScript(({ services }) => services.incident.store.getState().revision.id);
+  await peer.runScript(({ services }, messageId) => {
     services.settings.updateSettings({ senderTag: 'Hut3' });
     services.replies.sendReply(messageId, 'coming');
   }, id);
@@ -64,7 +64,7 @@ describeScreen('cpr-swap-with-alert', { route: '/cpr' }, async (phone, { capture
   await phone.receiveMessage({ id: 'injured' });
   await captureState('cpr-with-alert');
 
-  await phone.evaluate(({ services: { sound } }) => {
+  await phone.runScript(({ services: { sound } }) => {
     const { getElapsedMs } = sound;
     const offsetMs = 114_000 - getElapsedMs();
     sound.getElapsedMs = () => getElapsedMs() + offsetMs;

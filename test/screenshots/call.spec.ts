@@ -21,7 +21,7 @@ describeScreen(
     await captureState('call-country-search');
 
     await phone.getByRole('button', { name: /^Norway/ }).click();
-    await phone.evaluate(({ services }) =>
+    await phone.runScript(({ services }) =>
       services.settings.updateSettings({
         emergencyNumber: '+442079460000',
         emergencyNumberCountryCode: 'NO',

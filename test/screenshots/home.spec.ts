@@ -17,7 +17,7 @@ describeScreen('home-call', {}, async (phone, { captureState, openPhone }) => {
   await captureState('home-first-launch');
 
   await phone.setDevice({ permissions: { location: 'granted' } });
-  await phone.evaluate(({ services }) => services.location.loadLastKnownFix());
+  await phone.runScript(({ services }) => services.location.loadLastKnownFix());
   await openPhone({ phoneId: 'B' });
   await phone.receiveMessage({ text: 'Injured', senderTag: 'Trail2' });
   await phone.getByText('1 nearby').waitFor();
@@ -30,7 +30,7 @@ describeScreen('home-call', {}, async (phone, { captureState, openPhone }) => {
 });
 
 describeScreen('activity-list', { route: '/inbox' }, async (phone, { captureState }) => {
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     services.beacon.startBeacon();
     services.sound.startSound({ kind: 'cpr', mode: 'hands-only' });
   });
@@ -48,7 +48,7 @@ describeScreen(
   'error',
   { device: { permissions: { camera: 'granted' } } },
   async (phone, { browserErrors }) => {
-    await phone.evaluate(({ services }) => {
+    await phone.runScript(({ services }) => {
       // Only the viewfinder reads this property during a render.
       Object.defineProperty(services.qrScanner, 'handleScan', {
         get() {

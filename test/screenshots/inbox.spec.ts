@@ -69,7 +69,7 @@ async function fillInbox(phone: Phone) {
     },
   });
   await phone.receiveMessage({ id: 'old', text: 'Safe', channel: 'acoustic', ts: null });
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     services.inbox.markRead('long');
     services.alerts.dismissAlert();
   });
@@ -82,7 +82,7 @@ describeScreen(
     await phone.getByText('No messages received').waitFor();
     await captureState('inbox-empty');
 
-    await phone.evaluate(({ services }) => services.settings.updateSettings({ meshEnabled: false }));
+    await phone.runScript(({ services }) => services.settings.updateSettings({ meshEnabled: false }));
     await captureState('inbox-empty-mesh-off');
 
     await fillInbox(phone);
@@ -147,7 +147,7 @@ describeScreen('plot-empty', { route: '/inbox' }, async (phone, { captureState }
   await phone.getByText(/^You ·/).waitFor();
   await captureState('plot');
 
-  await phone.evaluate(
+  await phone.runScript(
     ({ services }, messages) => {
       messages.forEach((message) => services.inbox.receiveMessage(message));
       services.alerts.dismissAlert();
@@ -156,7 +156,7 @@ describeScreen('plot-empty', { route: '/inbox' }, async (phone, { captureState }
   );
   await captureState('plot-crowded');
 
-  await phone.evaluate(({ services: { inbox } }) =>
+  await phone.runScript(({ services: { inbox } }) =>
     inbox.setProgress(
       inbox.store.getState().entries.map(({ id }) => id),
       'done',
@@ -173,7 +173,7 @@ describeScreen(
     await pressButton(phone, /^Injured/);
     await captureState('message-relayed-no-position');
 
-    await phone.evaluate(({ services }, copy) => services.inbox.recordPacketCopy(copy), {
+    await phone.runScript(({ services }, copy) => services.inbox.recordPacketCopy(copy), {
       ...packet,
       hops: 0,
     });

@@ -26,7 +26,7 @@ describeScreen(
     await phone.setDevice({ location: null });
     // The status change publishes the tracker's fix, which would replace the injected one.
     await phone.getByText('Live', { exact: true }).waitFor({ state: 'hidden' });
-    await phone.evaluate(({ services }) =>
+    await phone.runScript(({ services }) =>
       services.location.store.setState({
         fix: {
           lat: 46.55832,
@@ -39,13 +39,13 @@ describeScreen(
     );
     await captureState('location-stale');
 
-    await phone.evaluate(({ services }) => services.location.resetState());
+    await phone.runScript(({ services }) => services.location.resetState());
     await phone.setDevice({ isLocationOn: false });
     await phone.getByRole('heading', { name: 'Location is switched off' }).waitFor();
     await captureState('location-switched-off');
 
     await phone.setDevice({ permissions: { location: 'refused' } });
-    await phone.evaluate(({ services }) => services.permissions.refreshPermission('location'));
+    await phone.runScript(({ services }) => services.permissions.refreshPermission('location'));
     await phone.getByRole('heading', { name: 'Location is not allowed' }).waitFor();
   },
 );

@@ -5,12 +5,12 @@ describeScreen('receive-mesh-refused', { route: '/receive' }, async (phone, { ca
 
   const peer = await openPhone({ phoneId: 'B' });
   await phone.getByText('1 phone in range').waitFor();
-  await peer.evaluate(({ services }) => {
+  await peer.runScript(({ services }) => {
     services.incident.openIncident();
     services.broadcast.startBroadcast();
   });
   await phone.getByText('1 message').waitFor();
-  await phone.evaluate(({ services }) => services.alerts.dismissAlert());
+  await phone.runScript(({ services }) => services.alerts.dismissAlert());
   await captureState('receive-mesh');
 
   await phone.setDevice({ isBluetoothOn: false });

@@ -37,7 +37,7 @@ describeScreen(
     await phone.getByText('Test with another phone').scrollIntoViewIfNeeded();
     await captureState('phone-test-entry');
 
-    await phone.evaluate(({ services }) => services.settings.updateSettings({ meshEnabled: false }));
+    await phone.runScript(({ services }) => services.settings.updateSettings({ meshEnabled: false }));
     await pressButton(phone, /^Test with another phone/);
     await captureState('phone-test-mesh-off');
 
@@ -51,7 +51,7 @@ describeScreen(
     await pressButton(phone, 'Play test sound');
     await captureState('phone-test-sound-playing');
 
-    await phone.evaluate(({ services }) => {
+    await phone.runScript(({ services }) => {
       services.sender.sendMessage('acoustic', 'Injured');
       services.acousticSender.setRepeating(true);
     });

@@ -5,7 +5,7 @@ import { pressButton } from './support/pressButton';
 const JAPANESE_TEXT = '登山道から滑落して動けません。救助をお願いします。'.repeat(5);
 
 const scanContent = (phone: Phone, content: string) =>
-  phone.evaluate(({ services }, value) => services.qrScanner.handleScan(value), content);
+  phone.runScript(({ services }, value) => services.qrScanner.handleScan(value), content);
 
 describeScreen('qr-parts', { route: '/qr' }, async (phone, { captureState }) => {
   await captureState('qr-idle');
@@ -19,7 +19,7 @@ describeScreen('qr-parts', { route: '/qr' }, async (phone, { captureState }) => 
   await phone.getByText(/^Your position · /).waitFor();
   await captureState('qr');
 
-  await phone.evaluate(({ services }, text) => {
+  await phone.runScript(({ services }, text) => {
     services.settings.updateSettings({ senderTag: 'Trail2' });
     services.sender.sendMessage('mesh', 'Injured');
     services.sender.sendMessage('qr', text);
@@ -72,17 +72,17 @@ describeScreen('scan-refused', { route: '/receive?tab=qr' }, async (phone, { cap
   await captureState('scan-disk-full');
 
   await phone.setDevice({ isDiskFull: false });
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     services.toasts.dismissToast();
     services.qrScanner.handleCameraError(new Error('camera in use'));
   });
   await captureState('scan-camera-failed');
 
-  await phone.evaluate(({ services }) => services.beacon.startBeacon());
+  await phone.runScript(({ services }) => services.beacon.startBeacon());
   await captureState('scan-beacon');
 
   await phone.setDevice({ permissions: { camera: 'refused' } });
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     services.beacon.stopBeacon();
     return services.permissions.refreshPermission('camera');
   });

@@ -8,7 +8,7 @@ describeScreen(
   async (phone, { captureState, openPhone }) => {
     const peer = await openPhone({ phoneId: 'B' });
     await phone.getByText('Microphone on').waitFor();
-    await peer.evaluate(({ services }) => {
+    await peer.runScript(({ services }) => {
       services.acousticSender.setRepeating(true);
       services.sender.sendMessage('acoustic', 'HELP AT CAMP 2');
     });
@@ -22,7 +22,7 @@ describeScreen(
     await captureState('message-listening');
 
     await phone.getByRole('button', { name: 'Back' }).click();
-    await peer.evaluate(({ services }) => services.acousticSender.stopSending());
+    await peer.runScript(({ services }) => services.acousticSender.stopSending());
     await phone.getByRole('button', { name: 'Stop listening' }).click();
     await captureState('receive-acoustic-stopped');
 
@@ -34,20 +34,20 @@ describeScreen(
 describeScreen('receive-decode-failed', { route: '/receive?tab=acoustic' }, async (phone, { openPhone }) => {
   const peer = await openPhone({ phoneId: 'B' });
   await peer.setEnvironment({ isByteCorrupted: true });
-  await peer.evaluate(({ services }) => services.sender.sendMessage('acoustic', 'HELP AT CAMP 2'));
+  await peer.runScript(({ services }) => services.sender.sendMessage('acoustic', 'HELP AT CAMP 2'));
   await phone.getByText('Could not decode').waitFor();
 });
 
 describeScreen('receive-faint', { route: '/receive?tab=acoustic' }, async (phone) => {
   await phone.getByText('Microphone on').waitFor();
   // The simulator's noise is random, so no level is certain to leave a frame detected but undecoded.
-  await phone.evaluate(({ services }) =>
+  await phone.runScript(({ services }) =>
     services.acousticListener.store.setState({ outcome: { type: 'faint' } }),
   );
 });
 
 describeScreen('send-sound-details', { route: '/send-sound' }, async (phone) => {
-  await phone.evaluate(({ services }) => {
+  await phone.runScript(({ services }) => {
     services.incident.openIncident({
       text: 'Injured',
       details: { personCount: 2, conditions: ['cannotWalk'], floor: null },

@@ -29,7 +29,7 @@ describeScreen('report-message', { device }, async (phone, { captureState }) => 
   await captureState('report-confirm');
 
   await pressButton(phone, 'Not yet');
-  await phone.evaluate(({ services }) => services.toasts.dismissToast());
+  await phone.runScript(({ services }) => services.toasts.dismissToast());
   await phone.goBack();
   await captureState('home-unreported');
 

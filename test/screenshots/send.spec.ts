@@ -27,8 +27,8 @@ describeScreen(
     await phone.getByText('phone reached').waitFor();
     await captureState('sending');
 
-    const id = await phone.evaluate(({ services }) => services.incident.store.getState().revision.id);
-    await peer.evaluate(({ services }, messageId) => {
+    const id = await phone.runScript(({ services }) => services.incident.store.getState().revision.id);
+    await peer.runScript(({ services }, messageId) => {
       services.settings.updateSettings({ senderTag: 'Hut3' });
       services.replies.sendReply(messageId, 'coming');
     }, id);
@@ -71,7 +71,7 @@ describeScreen(
 describeScreen('forwarding', {}, async (phone) => {
   await phone.receiveMessage({ id: 'first', channel: 'qr', text: 'Injured', senderTag: 'Hut3' });
   await phone.receiveMessage({ id: 'second', channel: 'qr', text: 'Lost', senderTag: 'Tent7' });
-  await phone.evaluate(({ services: { alerts, inbox, sender } }) => {
+  await phone.runScript(({ services: { alerts, inbox, sender } }) => {
     for (const id of ['first', 'second']) sender.forwardMessage('mesh', inbox.getEntry(id));
     alerts.dismissAlert();
   });
@@ -79,7 +79,7 @@ describeScreen('forwarding', {}, async (phone) => {
 });
 
 describeScreen('home-incident-stopped', { device: LOCATED }, async (phone, { captureState }) => {
-  await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
+  await phone.runScript(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
   await captureState('home-incident');
 
   await phone.restartApp();

@@ -34,11 +34,11 @@ describeScreen('settings-licence', { route: '/settings' }, async (phone, { captu
   await phone.getByText('has not bought Pro').scrollIntoViewIfNeeded();
   await captureState('settings-nothing-to-restore');
 
-  await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
+  await phone.runScript(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
   await phone.getByRole('switch', { name: 'Mesh' }).click();
   await captureState('settings-mesh-confirmation');
   await pressButton(phone, 'Keep it on');
-  await phone.evaluate(({ services }) => services.broadcast.stopBroadcast());
+  await phone.runScript(({ services }) => services.broadcast.stopBroadcast());
 
   await pressButton(phone, 'Safety notice');
   await captureState('settings-safety-notice');
@@ -82,13 +82,13 @@ describeScreen('layout-selected', { route: '/settings', isPro: true }, async (ph
 describeScreen('delete-data-failed', { route: '/settings/delete-data' }, async (phone, { captureState }) => {
   await captureState('delete-data');
 
-  await phone.evaluate(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
+  await phone.runScript(({ services }) => services.sender.sendMessage('mesh', 'Injured'));
   await captureState('delete-data-open-call');
 
   await pressButton(phone, 'Send “Safe” first');
   await captureState('delete-data-safe-waiting');
 
-  await phone.evaluate(({ services }) => services.broadcast.stopBroadcast());
+  await phone.runScript(({ services }) => services.broadcast.stopBroadcast());
   await phone.setDevice({ isDiskFull: true });
   await phone.getByRole('button', { name: 'Hold to delete' }).click(LONG_PRESS);
   await phone.getByText('Nothing was deleted').last().waitFor();

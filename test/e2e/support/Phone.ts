@@ -32,7 +32,7 @@ export async function waitForLaunch(frame: Frame) {
 /** Drives one simulated phone, in an iframe or in a page of its own. */
 export function createPhone(page: Page, frame: Frame) {
   /** Runs `callback` in the phone's window. It can use `argument`, but no variable of the test. */
-  async function evaluate<Result, Argument = undefined>(
+  async function runScript<Result, Argument = undefined>(
     callback: (phone: SimulatedPhone, argument: Argument) => Result,
     argument?: Argument,
   ) {
@@ -42,12 +42,12 @@ export function createPhone(page: Page, frame: Frame) {
 
   async function relaunchApp(command: PhoneCommand) {
     const navigation = page.waitForEvent('framenavigated', (navigatedFrame) => navigatedFrame === frame);
-    await evaluate((phone, value) => phone.runCommand(value), command);
+    await runScript((phone, value) => phone.runCommand(value), command);
     await navigation;
     await waitForLaunch(frame);
   }
 
-  const getDevice = () => evaluate(({ device }) => device.getState());
+  const getDevice = () => runScript(({ device }) => device.getState());
 
   return {
     page,
@@ -56,31 +56,34 @@ export function createPhone(page: Page, frame: Frame) {
     getByText: frame.getByText.bind(frame),
     getByLabel: frame.getByLabel.bind(frame),
     getByTestId: frame.getByTestId.bind(frame),
-    evaluate,
+    runScript,
     getDevice,
-    getSystemEvents: () => evaluate(({ systemEvents }) => systemEvents),
-    getBillingAccount: () => evaluate(({ billingAccount }) => billingAccount.getState()),
+    getSystemEvents: () => runScript(({ systemEvents }) => systemEvents),
+    getBillingAccount: () => runScript(({ billingAccount }) => billingAccount.getState()),
     setDevice: async (changes: DeviceChanges) =>
-      evaluate(({ device }, value) => device.setState(value), mergeDeviceChanges(await getDevice(), changes)),
+      runScript(
+        ({ device }, value) => device.setState(value),
+        mergeDeviceChanges(await getDevice(), changes),
+      ),
     setBillingAccount: (changes: Partial<FakeBillingAccountState>) =>
-      evaluate(({ billingAccount }, value) => billingAccount.setState(value), changes),
+      runScript(({ billingAccount }, value) => billingAccount.setState(value), changes),
     setEnvironment: (changes: Partial<Environment>) =>
-      evaluate(({ environment }, value) => environment.setState(value), changes),
+      runScript(({ environment }, value) => environment.setState(value), changes),
     /** Delivers a raw mesh frame: a string as UTF-8, any other object as JSON. */
     injectFrame: (content: string | object) =>
-      evaluate(
+      runScript(
         (phone, text) => phone.runCommand({ type: 'injectFrame', bytes: new TextEncoder().encode(text) }),
         typeof content === 'string' ? content : JSON.stringify(content),
       ),
     /** Passes a decoded message straight to the inbox. */
     receiveMessage: (fields: Partial<IncomingMessage> = {}) =>
-      evaluate(
+      runScript(
         ({ services }, message) => void services.inbox.receiveMessage(message),
         createIncomingMessage(fields),
       ),
     openRoute: (route: string) =>
-      evaluate((phone, value) => phone.runCommand({ type: 'openRoute', route: value }), route),
-    goBack: () => evaluate((phone) => phone.runCommand({ type: 'goBack' })),
+      runScript((phone, value) => phone.runCommand({ type: 'openRoute', route: value }), route),
+    goBack: () => runScript((phone) => phone.runCommand({ type: 'goBack' })),
     restartApp: () => relaunchApp({ type: 'restart' }),
     reinstallApp: () => relaunchApp({ type: 'reinstall' }),
   };
