@@ -10,6 +10,7 @@ import type { BroadcastService } from './broadcast/createBroadcastService';
 import type { ForwardingService } from './broadcast/createForwardingService';
 import type { CountryService } from './country/createCountryService';
 import type { ErrorReporter } from './feedback/createErrorReporter';
+import type { FeedbackService } from './feedback/createFeedbackService';
 import type { ToastService } from './feedback/createToastService';
 import type { AlertService } from './inbox/createAlertService';
 import type { InboxService } from './inbox/InboxService';
@@ -52,6 +53,7 @@ export interface Services {
   database: Database;
   display: DisplayService;
   errorReporter: ErrorReporter;
+  feedback: FeedbackService;
   forwarding: ForwardingService;
   inbox: InboxService;
   incident: IncidentService;

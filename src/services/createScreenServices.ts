@@ -4,7 +4,6 @@ import type { PermissionName } from '../ports/Permissions';
 import type { PhonePlatform } from '../ports/Ports';
 import type { QrCamera } from '../ports/QrCamera';
 import { type AutomaticListening, createAutomaticListening } from './acoustic/createAutomaticListening';
-import { createFeedbackService, type FeedbackService } from './feedback/createFeedbackService';
 import { createPhoneTest, type PhoneTest } from './phoneTest/createPhoneTest';
 import { createHardwareTester, type HardwareTester } from './readiness/createHardwareTester';
 import { type VolumeReading, watchVolume } from './readiness/watchVolume';
@@ -23,7 +22,6 @@ export interface ScreenServices extends Omit<Services, 'database' | 'peerChannel
   appLifecycle: AppLifecycle;
   automaticListening: AutomaticListening;
   clock: Clock;
-  feedback: FeedbackService;
   platform: PhonePlatform;
   QrCamera: QrCamera;
   systemApps: SystemAppService;
@@ -39,13 +37,12 @@ export interface ScreenServices extends Omit<Services, 'database' | 'peerChannel
 /** Adds the stateless services and the operations that only a screen starts. */
 export function createScreenServices(services: Services): ScreenServices {
   const { acousticListener, audio, errorReporter, permissions, ports, storage, t, toasts } = services;
-  const { appLifecycle, clipboard, clock, haptics, screenReader, systemApps, systemVolume } = ports;
+  const { appLifecycle, clipboard, clock, systemApps, systemVolume } = ports;
   return {
     ...services,
     appLifecycle,
     automaticListening: createAutomaticListening({ acousticListener, appLifecycle, audio, permissions }),
     clock,
-    feedback: createFeedbackService({ errorReporter, haptics, screenReader }),
     platform: ports.platform,
     QrCamera: ports.QrCamera,
     systemApps: createSystemAppService({ clipboard, errorReporter, systemApps, t, toasts }),

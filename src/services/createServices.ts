@@ -9,6 +9,7 @@ import { createBroadcastService } from './broadcast/createBroadcastService';
 import { createForwardingService } from './broadcast/createForwardingService';
 import { createCountryService } from './country/createCountryService';
 import { createErrorReporter } from './feedback/createErrorReporter';
+import { createFeedbackService } from './feedback/createFeedbackService';
 import { createToastService } from './feedback/createToastService';
 import { createAlertService } from './inbox/createAlertService';
 import { createInboxService } from './inbox/createInboxService';
@@ -42,7 +43,17 @@ import { createSteadyClock } from './time/createSteadyClock';
 
 /** The composition root: creates each service after its dependencies. */
 export function createServices(ports: Ports): Services {
-  const { appLifecycle, bootClock, clock, locationSource, logger, platform, randomSource } = ports;
+  const {
+    appLifecycle,
+    bootClock,
+    clock,
+    haptics,
+    locationSource,
+    logger,
+    platform,
+    randomSource,
+    screenReader,
+  } = ports;
 
   const storage = openStorage(ports.databaseProvider, logger);
   const { database } = storage;
@@ -51,6 +62,7 @@ export function createServices(ports: Ports): Services {
   const { t } = localization;
   const toasts = createToastService(ports);
   const errorReporter = createErrorReporter({ logger, toasts, t });
+  const feedback = createFeedbackService({ errorReporter, haptics, screenReader });
   const display = createDisplayService(ports);
   const backgroundTimers = createBackgroundTimerService({
     backgroundTimers: ports.backgroundTimers,
@@ -63,7 +75,7 @@ export function createServices(ports: Ports): Services {
 
   const audio = createAudioService({ backgroundTimers, database, display, ports });
   const torch = createTorchService({ permissions, ports, t, toasts });
-  const sound = createSoundService({ audio, errorReporter, ports, t });
+  const sound = createSoundService({ audio, feedback, ports, t });
   const light = createLightService({ display, ports, t, torch });
   const battery = createBatteryService(ports);
   const location = createLocationService({
@@ -130,21 +142,13 @@ export function createServices(ports: Ports): Services {
     steadyClock,
   });
   const mesh = createMeshService({ appLifecycle, clock, logger, node, permissions, settings, transports });
-  const acousticSender = createAcousticSender({
-    audio,
-    errorReporter,
-    inbox,
-    incident,
-    ports,
-    steadyClock,
-    t,
-  });
+  const acousticSender = createAcousticSender({ audio, feedback, inbox, incident, ports, steadyClock, t });
 
   return {
     acousticListener: createAcousticListener({
       audio,
       display,
-      errorReporter,
+      feedback,
       inbox,
       incident,
       permissions,
@@ -157,13 +161,12 @@ export function createServices(ports: Ports): Services {
       appLifecycle,
       clock,
       errorReporter,
-      haptics: ports.haptics,
+      feedback,
       inbox,
       localization,
       location,
       notifier: ports.notifier,
       replies,
-      screenReader: ports.screenReader,
       steadyClock,
       t,
     }),
@@ -204,6 +207,7 @@ export function createServices(ports: Ports): Services {
     database,
     display,
     errorReporter,
+    feedback,
     forwarding,
     inbox,
     incident,

@@ -104,6 +104,10 @@ it('switches to the metronome while playing', async () => {
 
 it('opens with the tempo that is playing', async () => {
   const phone = createPhone({ isPro: true });
+  phone.services.toolSettings.updateSettings({
+    practiceKind: 'metronome',
+    practiceValues: { tone: 440, metronome: 77 },
+  });
   phone.services.sound.startSound({ kind: 'metronome', tempoBpm: 77 });
 
   await renderApp('/tone', phone);

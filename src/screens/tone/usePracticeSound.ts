@@ -12,17 +12,14 @@ interface PracticeSound {
   startPlaying: () => void;
 }
 
-/** Shows the playing signal, else the last values. A change is saved, and applies immediately to a playing tone or metronome. */
+/** Shows the saved values. A change is saved, and applies immediately to a playing tone or metronome. */
 export function usePracticeSound(): PracticeSound {
   const { sound, toolSettings } = useServices();
-  const signal = useStore(sound.store, (state) => state.session?.signal);
-  const { practiceKind, practiceValues } = useStore(toolSettings.store);
-  const isPlaying = signal !== undefined && isPracticeSignal(signal);
-  const kind = signal?.kind === 'tone' || signal?.kind === 'metronome' ? signal.kind : practiceKind;
-  const values = {
-    tone: signal?.kind === 'tone' ? signal.frequencyHz : practiceValues.tone,
-    metronome: signal?.kind === 'metronome' ? signal.tempoBpm : practiceValues.metronome,
-  };
+  const { practiceKind: kind, practiceValues: values } = useStore(toolSettings.store);
+  const isPlaying = useStore(
+    sound.store,
+    ({ session }) => session !== null && isPracticeSignal(session.signal),
+  );
 
   function playSignal(playedKind: PracticeKind, value: number): void {
     sound.startSound(PRACTICE_DEFINITIONS[playedKind].createSignal(value));

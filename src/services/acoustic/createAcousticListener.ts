@@ -12,7 +12,7 @@ import { MINUTE_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { AudioService } from '../signals/createAudioService';
 import type { DisplayService } from '../system/createDisplayService';
 import type { PermissionService } from '../system/createPermissionService';
@@ -51,9 +51,9 @@ export interface AcousticListener {
 interface Dependencies extends ReceptionWriterDependencies {
   audio: Pick<AudioService, 'acquireMicrophone'>;
   display: Pick<DisplayService, 'acquireLock'>;
-  errorReporter: ErrorReporter;
+  feedback: FeedbackService;
   permissions: Pick<PermissionService, 'requestPermission'>;
-  ports: Pick<Ports, 'clock' | 'haptics' | 'screenReader'>;
+  ports: Pick<Ports, 'clock'>;
   t: Translate;
 }
 
@@ -70,8 +70,8 @@ function getListeningOutcome({ outcome, entry }: InboxDecision): ListeningOutcom
 }
 
 export function createAcousticListener(dependencies: Dependencies): AcousticListener {
-  const { audio, display, errorReporter, permissions, t } = dependencies;
-  const { clock, haptics, screenReader } = dependencies.ports;
+  const { audio, display, feedback, permissions, t } = dependencies;
+  const { clock } = dependencies.ports;
   const store = createStore(() => STOPPED_STATE);
   const levelStore = createStore(() => ({ level: 0 }));
   const testSignals = createEmitter<TestSignalEvent>();
@@ -98,8 +98,8 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
 
   function reportProblem(type: 'decode-failed' | 'faint'): void {
     if (!session) return;
-    errorReporter.logRejection('playHaptic', haptics.playEffect(type === 'faint' ? 'beat' : 'error'));
-    screenReader.announceText(t(type === 'faint' ? 'acoustic.faint.title' : 'acoustic.decodeFailed'));
+    feedback.playHaptic(type === 'faint' ? 'beat' : 'error');
+    feedback.announceText(t(type === 'faint' ? 'acoustic.faint.title' : 'acoustic.decodeFailed'));
     setOutcome({ type });
   }
 
@@ -113,23 +113,21 @@ export function createAcousticListener(dependencies: Dependencies): AcousticList
         handleProgress(event.ratio);
         return;
       }
-      case 'message':
+      case 'message': {
         setOutcome(null);
-        {
-          store.setState({ incomingText: parseAcousticText(event.text).text });
-          return;
-        }
+        store.setState({ incomingText: parseAcousticText(event.text).text });
+        return;
+      }
       case 'status':
       case 'anonymous-text': {
         handleReception(event);
         return;
       }
-      case 'test-signal':
+      case 'test-signal': {
         setOutcome(null);
-        {
-          testSignals.emit(event);
-          return;
-        }
+        testSignals.emit(event);
+        return;
+      }
       case 'failure': {
         reportProblem('decode-failed');
         return;

@@ -8,7 +8,7 @@ import type { TextError } from '../../core/message/text';
 import type { AgeClock } from '../../core/steadyTime';
 import type { Translate } from '../../i18n/Translate';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { InboxService } from '../inbox/InboxService';
 import type { IncidentService, TransmissionLease } from '../incident/IncidentService';
 import type { AudioService } from '../signals/createAudioService';
@@ -54,10 +54,10 @@ export interface AcousticSender {
 
 export interface AcousticSenderDependencies {
   audio: Pick<AudioService, 'acquirePlayback'>;
-  errorReporter: ErrorReporter;
+  feedback: FeedbackService;
   inbox: Pick<InboxService, 'store' | 'getEntry'>;
   incident: IncidentService;
-  ports: Pick<Ports, 'clock' | 'haptics' | 'screenReader'>;
+  ports: Pick<Ports, 'clock'>;
   steadyClock: AgeClock;
   t: Translate;
 }
@@ -71,7 +71,7 @@ const IDLE_STATE: AcousticSenderState = {
 };
 
 export function createAcousticSender(dependencies: AcousticSenderDependencies): AcousticSender {
-  const { audio, errorReporter, inbox, incident, ports, steadyClock, t } = dependencies;
+  const { audio, feedback, inbox, incident, ports, steadyClock, t } = dependencies;
   const store = createStore(() => IDLE_STATE);
   let playback: TransmissionPlayback | null = null;
   let incidentLease: TransmissionLease | null = null;
@@ -96,7 +96,7 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
     incidentLease?.release();
     incidentLease = null;
     store.setState({ isPlaying: false });
-    ports.screenReader.announceText(t('acoustic.announcements.stopped'));
+    feedback.announceText(t('acoustic.announcements.stopped'));
   }
 
   function resetState(): void {
@@ -134,7 +134,7 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
     const { message, isRepeating, completedCount } = store.getState();
     store.setState({ completedCount: completedCount + 1 });
     incidentLease?.markDelivered();
-    errorReporter.logRejection('playHaptic', ports.haptics.playEffect('success'));
+    feedback.playHaptic('success');
     if (isRepeating && message) updateAges(message);
     else stopSending();
   }
@@ -155,7 +155,7 @@ export function createAcousticSender(dependencies: AcousticSenderDependencies): 
     store.setState({ message, isPlaying: true, progress: 0, completedCount: 0 });
     if (forwardedId === null)
       incidentLease = incident.acquireLease({ channel: 'acoustic', onEnd: resetState });
-    ports.screenReader.announceText(t('acoustic.playingTitle'));
+    feedback.announceText(t('acoustic.playingTitle'));
   }
 
   function startIfTextFits(source: StatusSource, forwardedId: string | null): SendResult {

@@ -3,7 +3,7 @@ import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
 import type { MeshService } from '../mesh/createMeshService';
-import type { MeshState } from '../mesh/meshState';
+import { isMeshRunning, type MeshState } from '../mesh/meshState';
 import type { BeaconState } from './beaconState';
 
 /** Allows the outputs to start or fail first, so that one announcement covers them all. */
@@ -24,8 +24,7 @@ function getRunningOutputs(
   const outputs: ReturnType<typeof getRunningOutputs> = [];
   if (lightStatus === 'torch' || lightStatus === 'screen') outputs.push(lightStatus);
   if (whistleStatus === 'playing') outputs.push('whistle');
-  if (plan?.isBroadcastEnabled && (meshStatus === 'searching' || meshStatus === 'connected'))
-    outputs.push('mesh');
+  if (plan?.isBroadcastEnabled && isMeshRunning(meshStatus)) outputs.push('mesh');
   return outputs;
 }
 

@@ -3,10 +3,9 @@ import { SECOND_MS } from '../../core/time';
 import type { AlertText } from '../../i18n/describeAlert';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer, Clock } from '../../ports/Clock';
-import type { HapticEffect, Haptics } from '../../ports/Haptics';
 import type { NotificationKind, Notifier } from '../../ports/Notifier';
-import type { ScreenReader } from '../../ports/ScreenReader';
 import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { SteadyClock } from '../time/createSteadyClock';
 
 /** Within this time of a signal, a further alert of the same type causes no signal of its own. */
@@ -25,9 +24,8 @@ export interface AlertSignals {
 export interface AlertSignalDependencies {
   clock: Clock;
   errorReporter: ErrorReporter;
-  haptics: Haptics;
+  feedback: FeedbackService;
   notifier: Notifier;
-  screenReader: ScreenReader;
   steadyClock: SteadyClock;
   t: Translate;
 }
@@ -36,7 +34,7 @@ export function createAlertSignals(
   dependencies: AlertSignalDependencies,
   getAlertText: (alert: MessageAlert) => AlertText,
 ): AlertSignals {
-  const { clock, errorReporter, haptics, notifier, screenReader, steadyClock, t } = dependencies;
+  const { clock, errorReporter, feedback, notifier, steadyClock, t } = dependencies;
   const windowEndsAtSteadyMs: Record<MessageAlert['type'], number> = { distress: 0, reply: 0, safe: 0 };
   let cancelRepost: CancelTimer | undefined;
 
@@ -60,10 +58,9 @@ export function createAlertSignals(
   function startSignals(alert: MessageAlert): void {
     windowEndsAtSteadyMs[alert.type] = steadyClock.getSteadyMs() + COALESCING_WINDOW_MS;
     postNotification(alert);
-    const effect: HapticEffect = alert.type === 'safe' ? 'success' : 'alert';
-    errorReporter.logRejection('playHaptic', haptics.playEffect(effect));
+    feedback.playHaptic(alert.type === 'safe' ? 'success' : 'alert');
     const { title, detail } = getAlertText(alert);
-    screenReader.announceText(`${title}. ${detail}`);
+    feedback.announceText(`${title}. ${detail}`);
   }
 
   return {

@@ -17,8 +17,17 @@ export interface MeshState {
   platformPeerCount: number;
 }
 
-export function isMeshProblem(status: TransportStatus): status is MeshProblem {
+function isMeshProblem(status: TransportStatus): status is MeshProblem {
   return status !== 'running' && status !== 'starting' && status !== 'stopped';
+}
+
+/** Whether the user can end the problem. Nothing makes unsupported hardware work. */
+export function isFixableProblem(status: TransportStatus): status is Exclude<MeshProblem, 'unsupported'> {
+  return isMeshProblem(status) && status !== 'unsupported';
+}
+
+export function isMeshRunning(status: MeshStatus): boolean {
+  return status === 'searching' || status === 'connected';
 }
 
 /** An idle phone listens on Bluetooth only, so a running platform transport hides no problem that can be fixed. */

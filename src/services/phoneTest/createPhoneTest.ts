@@ -15,7 +15,7 @@ import type { Ports } from '../../ports/Ports';
 import type { AcousticListener } from '../acoustic/createAcousticListener';
 import { startTransmissionPlayback, type TransmissionPlayback } from '../acoustic/startTransmissionPlayback';
 import type { BeaconService } from '../beacon/createBeaconService';
-import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { PeerChannel } from '../mesh/createCompositeTransport';
 import type { MeshService } from '../mesh/createMeshService';
 import type { QrScanner } from '../qr/createQrScanner';
@@ -61,19 +61,19 @@ interface Dependencies {
   acousticListener: Pick<AcousticListener, 'stopListening' | 'subscribeToTestSignals'>;
   audio: Pick<AudioService, 'acquirePlayback' | 'store'>;
   beacon: Pick<BeaconService, 'store'>;
-  errorReporter: ErrorReporter;
+  feedback: FeedbackService;
   mesh: Pick<MeshService, 'acquirePlatformLease' | 'store'>;
   peerChannel: PeerChannel;
   permissions: Pick<PermissionService, 'requestPermission'>;
-  ports: Pick<Ports, 'appLifecycle' | 'clock' | 'haptics' | 'platform' | 'randomSource' | 'screenReader'>;
+  ports: Pick<Ports, 'appLifecycle' | 'clock' | 'platform' | 'randomSource'>;
   qrScanner: Pick<QrScanner, 'handleScan'>;
   t: Translate;
 }
 
 export function createPhoneTest(dependencies: Dependencies): PhoneTest {
-  const { acousticListener, audio, beacon, errorReporter, mesh, peerChannel, permissions, qrScanner, t } =
+  const { acousticListener, audio, beacon, feedback, mesh, peerChannel, permissions, qrScanner, t } =
     dependencies;
-  const { appLifecycle, clock, haptics, platform, randomSource, screenReader } = dependencies.ports;
+  const { appLifecycle, clock, platform, randomSource } = dependencies.ports;
   const signal = createTestSignal(platform, randomSource.getRandomBytes(TEST_ID_BYTE_COUNT));
   const store = createStore<PhoneTestState>(() => ({
     arrivals: { mesh: [], acoustic: [], qr: [] },
@@ -95,8 +95,8 @@ export function createPhoneTest(dependencies: Dependencies): PhoneTest {
     store.setState({
       arrivals: { ...arrivals, [channel]: [{ phoneName, durationSeconds }, ...arrivals[channel]] },
     });
-    errorReporter.logRejection('playHaptic', haptics.playEffect('success'));
-    screenReader.announceText(joinDetails(phoneName, t('phoneTest.arrived', { seconds: durationSeconds })));
+    feedback.playHaptic('success');
+    feedback.announceText(joinDetails(phoneName, t('phoneTest.arrived', { seconds: durationSeconds })));
     return true;
   }
 

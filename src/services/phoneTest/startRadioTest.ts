@@ -4,7 +4,7 @@ import type { Clock } from '../../ports/Clock';
 import type { MeshTransportEvent } from '../../ports/MeshTransport';
 import type { PeerChannel } from '../mesh/createCompositeTransport';
 import type { MeshService } from '../mesh/createMeshService';
-import type { MeshState } from '../mesh/meshState';
+import { isMeshRunning } from '../mesh/meshState';
 
 /** Test frames are not acknowledged, so the repeat replaces a lost one. */
 const REPEAT_INTERVAL_MS = 5 * SECOND_MS;
@@ -16,10 +16,6 @@ interface Dependencies {
   signal: TestSignal;
   /** Returns whether the phone is new. `durationMs` starts when both phones ran the test and the mesh. */
   onArrival: (signal: TestSignal, durationMs: number) => boolean;
-}
-
-function isMeshRunning({ status }: MeshState): boolean {
-  return status === 'searching' || status === 'connected';
 }
 
 /** Exchanges test frames with linked peers, bypassing the relay, until the returned function is called. */
@@ -53,7 +49,7 @@ export function startRadioTest({ clock, mesh, peerChannel, signal, onArrival }: 
   const stopFunctions = [
     peerChannel.subscribe(handleEvent),
     mesh.store.subscribe((state, previousState) => {
-      if (isMeshRunning(state) && !isMeshRunning(previousState))
+      if (isMeshRunning(state.status) && !isMeshRunning(previousState.status))
         startedAtMonotonicMs = clock.getMonotonicMs();
     }),
     mesh.acquirePlatformLease(),

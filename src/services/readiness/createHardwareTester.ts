@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { PermissionService } from '../system/createPermissionService';
 import {
   HARDWARE_TESTS,
@@ -25,14 +25,14 @@ export interface HardwareTester {
 }
 
 interface Dependencies extends HardwareTestDependencies {
-  errorReporter: ErrorReporter;
+  feedback: FeedbackService;
   permissions: Pick<PermissionService, 'requestPermission'>;
-  ports: Pick<Ports, 'appLifecycle' | 'clock' | 'haptics' | 'screenReader'>;
+  ports: Pick<Ports, 'appLifecycle' | 'clock'>;
 }
 
 export function createHardwareTester(dependencies: Dependencies): HardwareTester {
-  const { errorReporter, permissions, t } = dependencies;
-  const { appLifecycle, clock, haptics, screenReader } = dependencies.ports;
+  const { feedback, permissions, t } = dependencies;
+  const { appLifecycle, clock } = dependencies.ports;
   const store = createStore<HardwareTesterState>(() => ({ runningId: null, results: {}, level: 0 }));
   let releaseFunctions: (() => void)[] = [];
   /** Incremented by each stop, which abandons a start that waits for the permission prompt. */
@@ -48,7 +48,7 @@ export function createHardwareTester(dependencies: Dependencies): HardwareTester
   function finishTest(id: HardwareTestId, result: HardwareTestResult): void {
     stopTest();
     store.setState(({ results }) => ({ results: { ...results, [id]: result } }));
-    screenReader.announceText(t(`readiness.tests.results.${result}`));
+    feedback.announceText(t(`readiness.tests.results.${result}`));
   }
 
   function runTest(id: HardwareTestId): void {
@@ -64,7 +64,7 @@ export function createHardwareTester(dependencies: Dependencies): HardwareTester
       }),
     ];
     store.setState(({ results }) => ({ runningId: id, results: { ...results, [id]: undefined } }));
-    errorReporter.logRejection('playHaptic', haptics.playEffect('selection'));
+    feedback.playHaptic('selection');
   }
 
   async function startTest(id: HardwareTestId): Promise<void> {

@@ -4,7 +4,7 @@ import type { PermissionName, PermissionStatus } from '../../ports/Permissions';
 import type { PhonePlatform } from '../../ports/Ports';
 import type { VolumeReading } from '../../ports/SystemVolume';
 import type { CountryState } from '../country/createCountryService';
-import { isMeshProblem, type MeshState } from '../mesh/meshState';
+import { isFixableProblem, isMeshRunning, type MeshState } from '../mesh/meshState';
 
 /** A signal raises the volume only where the platform allows it, so a lower one counts as not ready. */
 const MIN_READY_VOLUME = 0.5;
@@ -45,8 +45,7 @@ export function getCheckedPermissions(platform: PhonePlatform): PermissionName[]
 
 /** The check fails while Bluetooth is off, even with a peer on the platform transport. */
 function isMeshReady({ status, bluetoothStatus }: ReadinessInputs['mesh']): boolean {
-  const isBluetoothBlocked = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
-  return (status === 'searching' || status === 'connected') && !isBluetoothBlocked;
+  return isMeshRunning(status) && !isFixableProblem(bluetoothStatus);
 }
 
 /** An unknown level gives no check. */

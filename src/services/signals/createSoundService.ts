@@ -13,7 +13,7 @@ import { SECOND_MS } from '../../core/time';
 import type { Translate } from '../../i18n/Translate';
 import type { CancelTimer } from '../../ports/Clock';
 import type { Ports } from '../../ports/Ports';
-import type { ErrorReporter } from '../feedback/createErrorReporter';
+import type { FeedbackService } from '../feedback/createFeedbackService';
 import type { AudioService, PlaybackLease } from './createAudioService';
 import { createElapsedTimeTracker, type ElapsedTimeTracker } from './createElapsedTimeTracker';
 import type { PlaybackStatus } from './startRecoveringPlayback';
@@ -45,13 +45,13 @@ export interface SoundService {
 
 interface Dependencies {
   audio: AudioService;
-  errorReporter: ErrorReporter;
-  ports: Pick<Ports, 'clock' | 'haptics' | 'screenReader'>;
+  feedback: FeedbackService;
+  ports: Pick<Ports, 'clock'>;
   t: Translate;
 }
 
-export function createSoundService({ audio, errorReporter, ports, t }: Dependencies): SoundService {
-  const { clock, haptics, screenReader } = ports;
+export function createSoundService({ audio, feedback, ports, t }: Dependencies): SoundService {
+  const { clock } = ports;
   const store = createStore<{ session: SoundSession | null }>(() => ({ session: null }));
   let loop: { lease: PlaybackLease; tracker: ElapsedTimeTracker } | null = null;
   let cancelAdjustment: CancelTimer | null = null;
@@ -60,17 +60,13 @@ export function createSoundService({ audio, errorReporter, ports, t }: Dependenc
     return t(`sounds.names.${getSignalId(signal)}`);
   }
 
-  function playHaptic(): void {
-    errorReporter.logRejection('playHaptic', haptics.playEffect('beat'));
-  }
-
   function publishStatus(status: SoundSession['status']): void {
     const { session } = store.getState();
     if (!session || session.status === status || status === 'starting') return;
     store.setState({ session: { ...session, status } });
     if (status === 'suspended') return;
     const textKey = status === 'call-blocked' ? 'interrupted' : status;
-    screenReader.announceText(t(`sounds.announcements.${textKey}`, { name: getName(session.signal) }));
+    feedback.announceText(t(`sounds.announcements.${textKey}`, { name: getName(session.signal) }));
   }
 
   function releaseLoop(): void {
@@ -120,7 +116,7 @@ export function createSoundService({ audio, errorReporter, ports, t }: Dependenc
       store.setState({
         session: { signal, status: 'starting', startedAtMonotonicMs: clock.getMonotonicMs() },
       });
-      playHaptic();
+      feedback.playHaptic('beat');
       return;
     }
     if (shallow(session.signal, signal)) return;
@@ -135,8 +131,8 @@ export function createSoundService({ audio, errorReporter, ports, t }: Dependenc
     if (!session) return;
     releaseLoop();
     store.setState({ session: null });
-    playHaptic();
-    screenReader.announceText(t('sounds.announcements.stopped', { name: getName(session.signal) }));
+    feedback.playHaptic('beat');
+    feedback.announceText(t('sounds.announcements.stopped', { name: getName(session.signal) }));
   }
 
   return {

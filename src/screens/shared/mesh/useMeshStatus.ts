@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isMeshProblem, type MeshStatus } from '../../../services/mesh/meshState';
+import { isFixableProblem, isMeshRunning, type MeshStatus } from '../../../services/mesh/meshState';
 import { useServices } from '../useServices';
 
 interface StatusText {
@@ -27,7 +27,7 @@ export function useMeshStatus(): MeshStatusDescription {
   const peerCount = useStore(mesh.store, (state) => state.peerCount);
   const bluetoothStatus = useStore(mesh.store, (state) => state.bluetoothStatus);
   const canPrompt = useStore(permissions.store, (state) => state.nearby === 'undetermined');
-  const isRunning = status === 'searching' || status === 'connected';
+  const isRunning = isMeshRunning(status);
 
   const actions: Partial<Record<MeshStatus, StatusText['action']>> = {
     off: { label: t('mesh.turnOn'), onPress: () => settings.updateSettings({ meshEnabled: true }) },
@@ -51,8 +51,7 @@ export function useMeshStatus(): MeshStatusDescription {
 
   function getWarning(): StatusText | null {
     if (!isRunning) return describeStatus(status);
-    const isFixable = isMeshProblem(bluetoothStatus) && bluetoothStatus !== 'unsupported';
-    return isFixable ? describeStatus(bluetoothStatus) : null;
+    return isFixableProblem(bluetoothStatus) ? describeStatus(bluetoothStatus) : null;
   }
 
   return { ...describeStatus(status), status, peerCount, isRunning, warning: getWarning() };
