@@ -64,7 +64,6 @@ export function Sheet({
             style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
           >
             <View style={styles.scrollArea}>
-              {' '}
               <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
                 <Column gap="sm">
                   <Text variant="headline" isHeading>
