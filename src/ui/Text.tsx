@@ -1,6 +1,7 @@
 import { Children, memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextStyle } from 'react-native';
 import { getScriptClass } from '../core/script';
+import { bindNumbersToUnits } from '../i18n/bindNumbersToUnits';
 import { createRightToLeftParagraph } from '../i18n/isolateText';
 import { useIsRightToLeft } from './Direction';
 import { type Tone, useTheme, useToneColor } from './theme';
@@ -60,10 +61,15 @@ export const Text = memo(function Text({
         { color, textAlign: align },
       ]}
     >
-      {isRightToLeft && typeof children === 'string' ? createRightToLeftParagraph(children) : children}
+      {typeof children === 'string' ? formatParagraph(children, isRightToLeft) : children}
     </NativeText>
   );
 });
+
+function formatParagraph(text: string, isRightToLeft: boolean): string {
+  const boundText = bindNumbersToUnits(text);
+  return isRightToLeft ? createRightToLeftParagraph(boundText) : boundText;
+}
 
 function joinStrings(children: ReactNode): string {
   return Children.toArray(children)

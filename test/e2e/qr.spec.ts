@@ -27,7 +27,7 @@ test('an iPhone scans the SOS that an Android phone shows', async ({ openPhone }
   await iphone.getByRole('button', { name: 'Open', exact: true }).click({ timeout: SCAN_TIMEOUT_MS });
 
   await expect(iphone.getByRole('heading', { name: 'SOS – need help' })).toBeVisible();
-  await expect(iphone.getByText(/Trail2 · (received )?just now/)).toBeVisible();
+  await expect(iphone.getByText(/Trail2\s· (received )?just now/)).toBeVisible();
   await expect(iphone.getByText('QR', { exact: true }).last()).toBeVisible();
   await expect(iphone.getByRole('button', { name: 'Position, 46.55832 N 7.83521 E' })).toBeVisible();
 });
