@@ -24,7 +24,7 @@ describeScreen('report-message', { device }, async (phone, { captureState }) => 
   await pressButton(phone, 'Share all');
   await captureState('report-formats');
 
-  await pressButton(phone, /^Text, /);
+  await pressButton(phone, /^Mail or chat, /);
   await phone.getByText('Did it reach rescuers?').waitFor();
   await captureState('report-confirm');
 

@@ -21,7 +21,7 @@ function renderWithEntries(route) {
 async function shareAllAsText() {
   const phone = await renderWithEntries('/inbox');
   await pressControl('Share all');
-  await pressControl('Text');
+  await pressControl('Mail or chat');
   return phone;
 }
 
