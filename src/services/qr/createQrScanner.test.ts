@@ -214,6 +214,34 @@ describe('a maker text in parts', () => {
     expect(getState()).toEqual({ progress: null, result: { outcome: 'plain-text', text: TEXT } });
   });
 
+  it('keeps its progress while only one part of the carousel decodes', () => {
+    const { showCodes, getState } = createScanner();
+
+    for (let cycleIndex = 0; cycleIndex < 3; cycleIndex += 1) {
+      showCodes([CONTENTS[0]], 2000);
+      showCodes([], 2000);
+    }
+
+    expect(getState()).toMatchObject({ result: null, progress: { scannedPartNumbers: [1] } });
+  });
+
+  it('is assembled from static codes that each stay in view', () => {
+    const { showCodes, getState } = createScanner();
+
+    for (const content of CONTENTS) showCodes([content], 6000);
+
+    expect(getState()).toEqual({ progress: null, result: { outcome: 'plain-text', text: TEXT } });
+  });
+
+  it('is not confused with a static text of the size of a part that starts with a fraction', () => {
+    const { showCodes, getState } = createScanner();
+    const text = `1/2 ${'a'.repeat(200)}`;
+
+    showCodes([text], 4500);
+
+    expect(getState()).toEqual({ progress: null, result: { outcome: 'plain-text', text } });
+  });
+
   it('is not confused with a short text that starts with a fraction', () => {
     const { showCodes, getState } = createScanner();
 

@@ -4,6 +4,7 @@ import type { InboxDecision } from '../../core/message/inboxRule';
 import type { IncomingMessage } from '../../core/message/message';
 import { sanitizeMultilineText } from '../../core/message/text';
 import { createPartAssembler, PART_TIMEOUT_MS, type PartProgress } from '../../core/qr/createPartAssembler';
+import { createStaticCodeDetector } from '../../core/qr/createStaticCodeDetector';
 import { decodeNumberedPart } from '../../core/qr/maker';
 import { decodePacketCode, decodePacketPart } from '../../core/qr/packetCode';
 import { decodePart, decodePayload, type QrPart } from '../../core/qr/payload';
@@ -66,6 +67,7 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
     isInBackground: appLifecycle.getStatus() === 'background',
   }));
   const assembler = createPartAssembler();
+  const detectStaticCode = createStaticCodeDetector();
   /** By content. Several codes can be in view at once. */
   const scannedAtMonotonicMs = new Map<string, number>();
   let cancelPartTimeout: CancelTimer | undefined;
@@ -127,7 +129,8 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
     if (store.getState().progress) store.setState({ progress: null });
   }
 
-  function handlePart(part: QrPart): void {
+  /** `plainText` is shown instead of the progress while the series of `part` is incomplete. */
+  function handlePart(part: QrPart, plainText?: string): void {
     cancelPartTimeout?.();
     cancelPartTimeout = clock.startTimeout(discardParts, PART_TIMEOUT_MS);
 
@@ -136,9 +139,27 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
     if (assembly.isComplete) {
       if (progress?.seriesId === part.seriesId) store.setState({ progress: null });
       handleContent(assembly.payload, part.seriesId);
+    } else if (plainText !== undefined) {
+      if (progress) store.setState({ progress: null });
+      handleContent(plainText);
     } else if (!isEqualJson(assembly.progress, progress)) {
       store.setState({ progress: assembly.progress, result: null });
     }
+  }
+
+  function handleScan(content: string): void {
+    const messagePart = decodePart(content) ?? decodePacketPart(content);
+    if (messagePart) {
+      handlePart(messagePart);
+      return;
+    }
+    const textPart = decodeNumberedPart(content);
+    if (!textPart) {
+      handleContent(content);
+      return;
+    }
+    // Any text may start with "1/2 ". Only a carousel's timing distinguishes a part from it.
+    handlePart(textPart, detectStaticCode(content, clock.getMonotonicMs()) ? content : undefined);
   }
 
   appLifecycle.subscribe((status) => cameraStore.setState({ isInBackground: status === 'background' }));
@@ -150,11 +171,7 @@ export function createQrScanner({ appLifecycle, clock, inbox, logger, relay }: D
       logger.logError('openCamera', error);
       cameraStore.setState({ hasFailed: true });
     },
-    handleScan: (content) => {
-      const part = decodePart(content) ?? decodePacketPart(content) ?? decodeNumberedPart(content);
-      if (part) handlePart(part);
-      else handleContent(content);
-    },
+    handleScan,
     dismissResult: () => store.setState({ result: null }),
     resetState: () => {
       discardParts();
