@@ -40,7 +40,7 @@ export const REGION_TABLE: Record<string, NumbersByService> = {
   BT: { police: ['113'], ambulance: ['112'], fire: ['110'] },
   BW: { police: ['999'], ambulance: ['997'], fire: ['998'] },
   CF: { police: ['117'], ambulance: ['1220'], fire: ['118'] },
-  'CG MG TG': { police: ['117'], fire: ['118'] },
+  'CG MG TG': { police: ['117'], 'ambulance-fire': ['118'] },
   CH: { general: ['112'], police: ['117'], ambulance: ['144'], fire: ['118'], mountain: ['1414'] },
   CI: { police: ['110', '111', '170'], ambulance: ['185'], fire: ['180'] },
   CK: { police: ['999'], ambulance: ['998'], fire: ['996'] },
