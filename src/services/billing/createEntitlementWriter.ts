@@ -49,13 +49,9 @@ export function createEntitlementWriter(
   }
 
   function retryWrite(transactionId: string, outcome: SuccessOutcome): void {
-    try {
-      writePurchase(transactionId, outcome);
-    } catch (error) {
-      // The first failure already showed a toast.
-      errorReporter.logError('writeEntitlement', error);
+    // The first failure already showed a toast.
+    if (!errorReporter.tryWriteSilently('writeEntitlement', () => writePurchase(transactionId, outcome)))
       return;
-    }
     cancelRetry();
     if (store.getState().outcome === 'write-failed') store.setState({ outcome });
     errorReporter.logRejection('finishPurchase', finishPurchase(transactionId));

@@ -5,6 +5,8 @@ import type { ToastService } from './createToastService';
 export interface ErrorReporter {
   /** Runs a database write. On failure it logs the error, shows an error toast and returns false. */
   tryWrite: (operation: string, write: () => void) => boolean;
+  /** `tryWrite` without the toast, for a retry or a write whose failure loses no user data. */
+  tryWriteSilently: ErrorReporter['tryWrite'];
   /** Logs the rejection of a device call that has no consequence for the user to act on. */
   logRejection: (operation: string, promise: Promise<unknown>) => void;
   logError: Logger['logError'];
@@ -19,21 +21,27 @@ interface Dependencies {
 }
 
 export function createErrorReporter({ logger, toasts, t }: Dependencies): ErrorReporter {
+  function tryWriteSilently(operation: string, write: () => void): boolean {
+    try {
+      write();
+      return true;
+    } catch (error) {
+      logger.logError(operation, error);
+      return false;
+    }
+  }
+
   return {
     tryWrite: (operation, write) => {
-      try {
-        write();
-        return true;
-      } catch (error) {
-        logger.logError(operation, error);
-        toasts.showToast({
-          tone: 'error',
-          title: t('common.saveFailed'),
-          detail: t('common.saveFailedDetail'),
-        });
-        return false;
-      }
+      if (tryWriteSilently(operation, write)) return true;
+      toasts.showToast({
+        tone: 'error',
+        title: t('common.saveFailed'),
+        detail: t('common.saveFailedDetail'),
+      });
+      return false;
     },
+    tryWriteSilently,
     logRejection: (operation, promise) => {
       promise.catch((error: unknown) => logger.logError(operation, error));
     },

@@ -40,21 +40,9 @@ export function createEntryWriter(dependencies: Dependencies): EntryWriter {
   let cancelFlush: CancelTimer | undefined;
 
   function tryTransaction(write: () => void): boolean {
-    const commitTransaction = (): void => runTransaction(database, write);
-    hasWriteFailed = !(hasWriteFailed
-      ? tryWithoutToast(commitTransaction)
-      : errorReporter.tryWrite('saveInbox', commitTransaction));
+    const tryWrite = hasWriteFailed ? errorReporter.tryWriteSilently : errorReporter.tryWrite;
+    hasWriteFailed = !tryWrite('saveInbox', () => runTransaction(database, write));
     return !hasWriteFailed;
-  }
-
-  function tryWithoutToast(commitTransaction: () => void): boolean {
-    try {
-      commitTransaction();
-      return true;
-    } catch (error) {
-      errorReporter.logError('saveInbox', error);
-      return false;
-    }
   }
 
   function writeDirtyRows(): void {

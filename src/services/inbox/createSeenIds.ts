@@ -32,11 +32,9 @@ export function createSeenIds({ clock, database, errorReporter, steadyClock }: D
 
   /** The user can do nothing about a failure here, so it is only logged. */
   function runMaintenance(operation: string, write: (nowSteadyMs: number) => void): void {
-    try {
-      runTransaction(database, () => write(steadyClock.getSteadyMs()));
-    } catch (error) {
-      errorReporter.logError(operation, error);
-    }
+    errorReporter.tryWriteSilently(operation, () =>
+      runTransaction(database, () => write(steadyClock.getSteadyMs())),
+    );
   }
 
   function writePendingIds(): void {

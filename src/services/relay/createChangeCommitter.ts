@@ -29,21 +29,11 @@ export function createChangeCommitter(dependencies: CommitterDependencies): Comm
   const { database, errorReporter, inbox, replyLog } = dependencies;
   let hasWriteFailed = false;
 
-  function tryWriteWithoutToast(operation: string, write: () => void): boolean {
-    try {
-      write();
-      return true;
-    } catch (error) {
-      errorReporter.logError(operation, error);
-      return false;
-    }
-  }
-
   return (newChanges) => {
     // A stored packet is never delivered again, so it must not be written without its entry or reply.
     const retries = hasWriteFailed ? [inbox.prepareRetry(), replyLog.prepareRetry()] : [];
     const changes = [...retries, ...newChanges];
-    const tryWrite = hasWriteFailed ? tryWriteWithoutToast : errorReporter.tryWrite;
+    const tryWrite = hasWriteFailed ? errorReporter.tryWriteSilently : errorReporter.tryWrite;
     const isSaved = tryWrite('savePacket', () =>
       runTransaction(database, () => changes.forEach(({ writeRows }) => writeRows())),
     );

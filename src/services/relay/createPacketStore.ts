@@ -89,13 +89,11 @@ export function createPacketStore({
   }
 
   function deleteRows(ids: readonly string[]): void {
-    try {
-      runTransaction(database, () => ids.forEach((id) => deleteStoredPacket(database, id)));
-    } catch (error) {
-      // No user data is lost, so no error toast is shown.
-      errorReporter.logError('deleteExpiredPackets', error);
-      for (const id of ids) dirtyIds.add(id);
-    }
+    // A failure loses no user data, so it shows no toast.
+    const isDeleted = errorReporter.tryWriteSilently('deleteExpiredPackets', () =>
+      runTransaction(database, () => ids.forEach((id) => deleteStoredPacket(database, id))),
+    );
+    if (!isDeleted) for (const id of ids) dirtyIds.add(id);
   }
 
   function deleteExpiredPackets(): void {
