@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Icon } from './Icon';
@@ -10,6 +9,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useTranslation } from './useTranslation';
 
 /** Leaves the CPR instruction and count in view at 200% text on a 568 pt screen. Longer text scrolls. */
 const MAX_HEIGHT_RATIOS = { normal: 0.24, largeText: 0.2 };

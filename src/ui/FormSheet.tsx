@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Pair } from './layout';
 import { Sheet } from './Sheet';
+import { useTranslation } from './useTranslation';
 
 interface Props extends Omit<ComponentProps<typeof Sheet>, 'actions'> {
   /** "Save" by default. */

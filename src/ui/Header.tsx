@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
+import { useTranslation } from './useTranslation';
 
 interface Props {
   title: string;

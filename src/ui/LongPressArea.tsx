@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { Easing, ReduceMotion, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useTheme } from './theme';
 import { motionDurationsMs } from './tokens';
+import { useTranslation } from './useTranslation';
 
 const LONG_PRESS_DURATION_MS = 1000;
 

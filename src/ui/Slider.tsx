@@ -1,11 +1,11 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { getAdjacentSteps } from '../core/numberRange';
 import { Direction } from './Direction';
 import { useTheme } from './theme';
 import { colors, sizes } from './tokens';
+import { useTranslation } from './useTranslation';
 
 interface Props {
   label: string;

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +11,7 @@ import { useTheme } from './theme';
 import { colors, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useSwipeToReveal } from './useSwipeToReveal';
+import { useTranslation } from './useTranslation';
 
 const ACTION_WIDTH = 96;
 const LARGE_TEXT_ACTION_WIDTH = 144;

@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { FullScreen } from '../shared/frame/FullScreen';
 import { goBack } from '../shared/frame/goBack';
 import { FlashSurface } from '../shared/signal/FlashSurface';

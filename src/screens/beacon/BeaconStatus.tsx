@@ -1,7 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Reply } from '../../core/incident/reply';
 import { BEACON_LIGHT_PATTERNS } from '../../core/signal/beaconRhythm';
@@ -12,6 +11,7 @@ import { RowContent } from '../../ui/RowContent';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { ReplyCards } from '../shared/message/ReplyCards';
 import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';

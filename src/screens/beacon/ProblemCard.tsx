@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Chevron } from '../../ui/Chevron';
@@ -8,6 +7,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import type { BeaconProblem } from './useBeaconProblems';
 
 interface Props {

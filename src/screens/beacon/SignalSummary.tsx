@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { describeReply } from '../../i18n/describeAlert';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -8,6 +7,7 @@ import { describeRunningOutputs } from '../../services/beacon/runningOutputs';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useTranslation } from '../../ui/useTranslation';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useReplies } from '../shared/message/useReplies';
 import { useAgeText } from '../shared/time/useAgeText';

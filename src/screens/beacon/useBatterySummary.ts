@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { HOUR_MS, MINUTE_MS } from '../../core/time';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { Translate } from '../../i18n/Translate';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 /** Rounds down, so that the text never exceeds the estimate. */

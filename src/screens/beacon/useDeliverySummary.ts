@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../ui/useTranslation';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 import { useServices } from '../shared/useServices';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../core/time';
 import { formatElapsedTime } from '../../i18n/formatTime';
+import { useTranslation } from '../../ui/useTranslation';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CprMode } from '../../core/signal/cpr';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { HandPositionDrawing } from './HandPositionDrawing';
 
 export function CprInstructions({ mode }: { mode: CprMode }): ReactNode {

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type CprMode, isSwapCueDue } from '../../core/signal/cpr';
 import { Column, Row } from '../../ui/layout';
 import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { PlaybackWarning } from '../shared/signal/PlaybackWarning';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';

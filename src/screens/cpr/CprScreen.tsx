@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CPR_MODES, type CprMode } from '../../core/signal/cpr';
 import { Button } from '../../ui/Button';
@@ -10,6 +9,7 @@ import { LongPressButton } from '../../ui/LongPressButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { CallButton } from '../shared/call/CallButton';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { ElapsedTime } from '../shared/time/ElapsedTime';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 
 const TORSO_PATH = 'M14 118V62Q14 46 30 43L51 38V31M69 31V38L90 43Q106 46 106 62V118M30 118V68M90 118V68';
 const RIB_ARCH_PATH = 'M38 110Q52 106 60 92Q68 106 82 110M60 45V92';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 
 export function PaediatricNotes(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getOpenRevision } from '../../services/incident/IncidentService';
 import { Callout } from '../../ui/Callout';
+import { useTranslation } from '../../ui/useTranslation';
 import { MuteNotice } from '../shared/alerts/MuteNotice';
 import { CallButton } from '../shared/call/CallButton';
 import { AppScreen } from '../shared/frame/AppScreen';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { IncidentRevision } from '../../core/incident/revision';
 import { describeReply } from '../../i18n/describeAlert';
@@ -13,6 +12,7 @@ import { CardRow } from '../../ui/CardRow';
 import { IconButton } from '../../ui/IconButton';
 import { Pair } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
+import { useTranslation } from '../../ui/useTranslation';
 import { SafePromptSheet } from '../shared/incident/SafePromptSheet';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 
 export function MeshBadge(): ReactNode {

@@ -2,7 +2,6 @@ import { router, useFocusEffect } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCardStyle } from '../../ui/Card';
@@ -11,6 +10,7 @@ import { RowContent } from '../../ui/RowContent';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';
 

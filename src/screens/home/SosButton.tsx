@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../ui/Icon';
@@ -14,6 +13,7 @@ import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { navigateAfterOutput } from '../shared/frame/navigateAfterOutput';
 import { useServices } from '../shared/useServices';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TileId } from '../../core/tileLayout';
 import { useCardStyle } from '../../ui/Card';
@@ -11,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing, textVariants } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { TILE_REGISTRY } from '../shared/frame/tileRegistry';
 import { TILE_GROUPS } from './tileRows';
 

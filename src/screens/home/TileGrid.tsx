@@ -1,5 +1,4 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { resolveTileLayout, TILE_IDS, type TileId } from '../../core/tileLayout';
@@ -7,6 +6,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { useAgeText } from '../shared/time/useAgeText';
 import { useServices } from '../shared/useServices';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CardRow } from '../../ui/CardRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 /** Renders while the inbox has a distress entry that is marked as neither reported nor done. */

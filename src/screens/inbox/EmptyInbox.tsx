@@ -1,7 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslation } from '../../ui/useTranslation';
 import { MeshWarning } from '../shared/mesh/MeshWarning';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 

@@ -1,6 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isEntryOpen } from '../../core/inbox/entryStatus';
@@ -10,6 +9,7 @@ import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ListCell } from '../../ui/ListCell';
 import { Section } from '../../ui/Section';
 import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { useOrigin } from '../shared/location/useOrigin';
 import { useDeleteEntry } from '../shared/message/useDeleteEntry';
 import { useServices } from '../shared/useServices';

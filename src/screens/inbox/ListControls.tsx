@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SORT_ORDERS } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { sizes, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { FocusEffect } from '../shared/frame/FocusEffect';
 import { OwnLocationCallout } from '../shared/location/OwnLocationCallout';
 import { useServices } from '../shared/useServices';

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/IconButton';
+import { useTranslation } from '../../ui/useTranslation';
 import { useMutedMinuteCount } from '../shared/alerts/useMutedMinuteCount';
 import { useServices } from '../shared/useServices';
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
 import type { ScreenServices } from '../../services/createScreenServices';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';
 import type { RowContext } from './describeRow';

@@ -1,7 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, type AccessibilityActionInfo, StyleSheet } from 'react-native';
 import { isTileHideable, type TileId } from '../../core/tileLayout';
 import { useCardStyle } from '../../ui/Card';
@@ -12,6 +11,7 @@ import { useTheme } from '../../ui/theme';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { TILE_REGISTRY } from '../shared/frame/tileRegistry';
 import type { LayoutEditor } from './useLayoutEditor';
 

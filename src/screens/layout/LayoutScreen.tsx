@@ -1,9 +1,9 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TileId } from '../../core/tileLayout';
 import { IconButton } from '../../ui/IconButton';
+import { useTranslation } from '../../ui/useTranslation';
 import { LockedScreen } from '../shared/billing/LockedScreen';
 import { useProGate } from '../shared/billing/useProGate';
 import { AppScreen } from '../shared/frame/AppScreen';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -9,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { ScrollAreaContext, useScrollArea } from '../../ui/useScrollArea';
+import { useTranslation } from '../../ui/useTranslation';
 import { EditableTile } from './EditableTile';
 import { GridLayoutGuard } from './GridLayoutGuard';
 import type { LayoutEditor } from './useLayoutEditor';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { moveTile, resolveTileLayout, type TileId } from '../../core/tileLayout';
 import { useTheme } from '../../ui/theme';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 export interface LayoutEditor {

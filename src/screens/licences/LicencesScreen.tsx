@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import licences from './licences.json';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLightColor, type LightColor, parseLightColor } from '../../core/signal/lightColor';
 import { Direction } from '../../ui/Direction';
@@ -8,6 +7,7 @@ import { Section } from '../../ui/Section';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 
 const HUES_DEGREES = Array.from({ length: 72 }, (_, index) => index * 5);
 const SATURATIONS_PERCENT = Array.from({ length: 21 }, (_, index) => index * 5);

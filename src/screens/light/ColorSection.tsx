@@ -1,6 +1,5 @@
 import Palette from 'lucide-react-native/icons/palette';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LIGHT_SWATCHES } from '../../core/signal/light';
 import { Chevron } from '../../ui/Chevron';
@@ -8,6 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { colors, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { ColorDot } from './ColorDot';
 import { ColorPickerSheet } from './ColorPickerSheet';

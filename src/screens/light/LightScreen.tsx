@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIGHT_MODES } from '../../core/signal/light';
 import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 import { ColorSection } from './ColorSection';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { FullScreen } from '../shared/frame/FullScreen';
 import { FlashSurface } from '../shared/signal/FlashSurface';
 import { StopHint } from '../shared/signal/StopHint';

@@ -1,8 +1,8 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LightMode } from '../../core/signal/light';
 import { Callout } from '../../ui/Callout';
+import { useTranslation } from '../../ui/useTranslation';
 import { useLowBatteryPercent } from './useLowBatteryPercent';
 
 interface Props {

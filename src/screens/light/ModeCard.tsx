@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLightPattern, type LightSettings } from '../../core/signal/light';
 import { getDrawnPeriodCount } from '../../core/signal/pattern';
@@ -8,6 +7,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatRate } from './useFormatRate';
 
 const MORSE_LETTERS = ['S', 'O', 'S'];

@@ -2,10 +2,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 import type { LightSetup } from './useLightSetup';
 

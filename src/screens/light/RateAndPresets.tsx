@@ -1,12 +1,12 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isFlashingMode, isRateAdjustable, isSaturatedRed, listRatesHz } from '../../core/signal/light';
 import { joinDetails } from '../../i18n/joinDetails';
 import { Callout } from '../../ui/Callout';
 import { Section } from '../../ui/Section';
 import { Slider } from '../../ui/Slider';
+import { useTranslation } from '../../ui/useTranslation';
 import { LockedRow } from '../shared/billing/LockedRow';
 import { useProGate } from '../shared/billing/useProGate';
 import { PresetList } from '../shared/signal/PresetList';

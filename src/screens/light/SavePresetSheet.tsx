@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countCodePoints, normalizeText } from '../../core/message/text';
 import { type LightPreset, MAX_PRESET_NAME_LENGTH } from '../../core/signal/presets';
 import { describeTextError } from '../../i18n/describeTextError';
@@ -7,6 +6,7 @@ import type { Translate } from '../../i18n/Translate';
 import type { PresetError } from '../../services/signals/createPresetService';
 import { Field } from '../../ui/Field';
 import { FormSheet } from '../../ui/FormSheet';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 interface Props {

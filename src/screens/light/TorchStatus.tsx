@@ -1,6 +1,5 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isFlashingMode } from '../../core/signal/light';
 import { getDrawnPeriodCount } from '../../core/signal/pattern';
 import type { LightSession } from '../../services/signals/createLightService';
@@ -9,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { ElapsedTime } from '../shared/time/ElapsedTime';
 import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 

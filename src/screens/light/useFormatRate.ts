@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
 
 export function useFormatRate(): (rateHz: number) => string {

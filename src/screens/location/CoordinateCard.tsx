@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FormattedCoordinates } from '../../core/geo/coordinateFormats';
 import { useCardStyle } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { CoordinateLines } from '../shared/location/CoordinateLines';
 import { useServices } from '../shared/useServices';
 

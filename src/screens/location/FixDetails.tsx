@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDecimalDegrees, formatDegreesAndMinutes, formatMgrs } from '../../core/geo/coordinateFormats';
 import type { LocationFix } from '../../core/geo/location';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFixAgeText } from '../shared/location/useFixAgeText';
 import { useFormatter } from '../shared/useFormatter';
 import { CoordinateCard } from './CoordinateCard';

@@ -1,7 +1,7 @@
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../ui/useTranslation';
 import { LockedRow } from '../shared/billing/LockedRow';
 import { useProGate } from '../shared/billing/useProGate';
 import { PresetList } from '../shared/signal/PresetList';

@@ -1,12 +1,12 @@
 import CaseUpper from 'lucide-react-native/icons/case-upper';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MarqueeSpeed } from '../../core/signal/marquee';
 import { Icon } from '../../ui/Icon';
 import { ScrollingText } from '../../ui/ScrollingText';
 import { useTheme } from '../../ui/theme';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
 

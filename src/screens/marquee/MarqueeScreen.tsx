@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { countCodePoints, normalizeText } from '../../core/message/text';
 import { MARQUEE_SPEEDS, MAX_MARQUEE_TEXT_LENGTH } from '../../core/signal/marquee';
@@ -10,6 +9,7 @@ import { Field } from '../../ui/Field';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';

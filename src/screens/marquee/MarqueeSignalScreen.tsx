@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LongPressArea } from '../../ui/LongPressArea';
 import { ScrollingText } from '../../ui/ScrollingText';
 import { useTheme } from '../../ui/theme';
+import { useTranslation } from '../../ui/useTranslation';
 import { FullScreen } from '../shared/frame/FullScreen';
 import { StopHint } from '../shared/signal/StopHint';
 import { useSignalLifetime } from '../shared/signal/useSignalLifetime';

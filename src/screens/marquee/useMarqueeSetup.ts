@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { ParsedText } from '../../core/message/text';
 import { type MarqueeSpeed, parseMarqueeText } from '../../core/signal/marquee';
 import type { MarqueePreset } from '../../core/signal/presets';
 import { describeTextError } from '../../i18n/describeTextError';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 

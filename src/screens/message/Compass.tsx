@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatBearing } from '../../core/geo/direction';
 import type { DistanceDescription } from '../../i18n/describeDistance';
@@ -9,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
 import { CompassDial } from './CompassDial';
 import { useCompassRotation } from './useCompassRotation';

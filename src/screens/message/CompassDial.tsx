@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
 import { colors, fontFamilies } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 
 /** The origin is the centre, and north is at y = -100. */
 const VIEW_BOX = '-100 -100 200 200';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import type { Channel, InboxEntry } from '../../core/message/message';
 import { getWireText } from '../../core/message/templates';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { useTranslation } from '../../ui/useTranslation';
 import { CHANNEL_ICONS, CHANNELS, getForwardingRoute } from '../shared/message/channels';
 import { useServices } from '../shared/useServices';
 

@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { MessageLocation } from '../../core/message/message';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { useCoordinatesText } from '../shared/location/useCoordinatesText';
 import { useAgeText } from '../shared/time/useAgeText';
 import { useFormatter } from '../shared/useFormatter';

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEntryReference } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { describeDetails } from '../../i18n/describeDetails';
@@ -10,6 +9,7 @@ import { translateMessageText } from '../../i18n/translateMessageText';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { MessageHeading } from '../shared/message/MessageHeading';
 import { EntryExportButtons } from '../shared/report/EntryExportButtons';
 import { useClockValue } from '../shared/time/useClockValue';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getLastContactAtSteadyMs } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { SECOND_MS } from '../../core/time';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
 import { Column } from '../../ui/layout';
+import { useTranslation } from '../../ui/useTranslation';
 import { describeChannel } from '../shared/message/describeEntry';
 import { useAgeText } from '../shared/time/useAgeText';
 import { useFormatter } from '../shared/useFormatter';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EntryProgress, InboxEntry } from '../../core/message/message';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 const PROGRESS_VALUES: readonly EntryProgress[] = ['open', 'reported', 'done'];

@@ -1,12 +1,12 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getReplyStatus, type Reply } from '../../core/incident/reply';
 import { describeReply } from '../../i18n/describeAlert';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { useTranslation } from '../../ui/useTranslation';
 import { useReplies } from '../shared/message/useReplies';
 import { useAgeText } from '../shared/time/useAgeText';
 import { useClockValue } from '../shared/time/useClockValue';

@@ -1,8 +1,8 @@
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InboxEntry } from '../../core/message/message';
 import { CardRow } from '../../ui/CardRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 import { useOwnReply } from './useOwnReply';
 

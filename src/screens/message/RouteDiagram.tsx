@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { InboxEntry } from '../../core/message/message';
@@ -11,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { CHANNEL_ICONS } from '../shared/message/channels';
 import { getMessageIcon } from '../shared/message/templateIcons';
 

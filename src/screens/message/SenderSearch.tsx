@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isInDirectRange } from '../../core/inbox/entryStatus';
 import type { InboxEntry, MessageLocation } from '../../core/message/message';
 import { describeContact } from '../../i18n/describeEntryTime';
@@ -8,6 +7,7 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useDistance } from '../shared/location/useDistance';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { getReplyStatus, type ReplyKind, type ReplyStatus } from '../../core/incident/reply';
 import { useTheme } from '../../ui/theme';
+import { useTranslation } from '../../ui/useTranslation';
 import { useReplies } from '../shared/message/useReplies';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MORSE_SOS_PATTERN } from '../../core/signal/distressPatterns';
 import { Button } from '../../ui/Button';
@@ -9,6 +8,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { SafetyNotice } from '../shared/readiness/SafetyNotice';
 import { useServices } from '../shared/useServices';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { getEntryReference } from '../../core/inbox/entryStatus';
 import { getLabelY, type PlotMark, selectLabelledMarks, thinMarks } from '../../core/inbox/plotLayout';
 import { useTheme } from '../../ui/theme';
 import { colors, fontFamilies } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 
 /** Between the outer ring and the edge of the drawing. */
 export const PLOT_MARGIN = 22;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { PlotMark } from '../../core/inbox/plotLayout';
@@ -9,6 +8,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFixSummary } from '../shared/location/useFixSummary';
 import { useServices } from '../shared/useServices';
 

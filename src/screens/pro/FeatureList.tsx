@@ -6,7 +6,6 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
@@ -14,6 +13,7 @@ import { listRowStyles } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 
 const FEATURES = [
   { id: 'freeText', icon: Type },

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { BillingOutcomeCallout } from '../shared/billing/BillingOutcomeCallout';
 import { useProGate } from '../shared/billing/useProGate';
 import { AppScreen } from '../shared/frame/AppScreen';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
+import { useTranslation } from '../../ui/useTranslation';
 import { BillingOutcomeCallout } from '../shared/billing/BillingOutcomeCallout';
 import { useServices } from '../shared/useServices';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QrCode } from '../../core/qr/qrCode';
 import { joinDetails } from '../../i18n/joinDetails';
 import { Column } from '../../ui/layout';
+import { useTranslation } from '../../ui/useTranslation';
 import { QrCodeImage } from '../shared/message/QrCodeImage';
 import { PartIndicator } from './PartIndicator';
 import { useCarouselStep } from './useCarouselStep';

@@ -1,5 +1,4 @@
 import { type ComponentProps, type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { QrCode } from '../../core/qr/qrCode';
 import { Button } from '../../ui/Button';
@@ -7,6 +6,7 @@ import { ScrollCue } from '../../ui/ScrollCue';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes, spacing } from '../../ui/tokens';
 import { useScrollArea } from '../../ui/useScrollArea';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { goBack } from '../shared/frame/goBack';
 import { CodeCarousel } from './CodeCarousel';

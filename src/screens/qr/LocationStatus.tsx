@@ -1,6 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { MessageLocation } from '../../core/message/message';
@@ -10,6 +9,7 @@ import { CardRow } from '../../ui/CardRow';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { CoordinateLines } from '../shared/location/CoordinateLines';
 import { LocationWarning } from '../shared/location/LocationWarning';
 import { useLocationProblem } from '../shared/location/useLocationProblem';

@@ -1,7 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { describeDetails } from '../../i18n/describeDetails';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -10,6 +9,7 @@ import { canShowIncident } from '../../services/sending/createQrCarousel';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { goBack } from '../shared/frame/goBack';

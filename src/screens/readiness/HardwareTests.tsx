@@ -4,7 +4,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type HardwareTester } from '../../services/readiness/createHardwareTester';
 import type { HardwareTestId } from '../../services/readiness/hardwareTests';
@@ -12,6 +11,7 @@ import { CardRow } from '../../ui/CardRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 import { ActionRow } from './ActionRow';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { useReadinessChecks } from '../shared/readiness/useReadinessChecks';
 import { CheckRow } from './CheckRow';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Channel } from '../../core/message/message';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { CHANNELS } from '../shared/message/channels';
 import { AcousticActions, AcousticTab } from './AcousticTab';

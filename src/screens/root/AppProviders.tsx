@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -9,6 +8,7 @@ import type { Services } from '../../services/Services';
 import { Direction } from '../../ui/Direction';
 import { type Theme, ThemeContext } from '../../ui/theme';
 import { colors } from '../../ui/tokens';
+import { TranslationContext } from '../../ui/useTranslation';
 import { ServicesContext } from '../shared/useServices';
 
 const LARGE_FONT_SCALE = 1.3;
@@ -40,20 +40,20 @@ function useAppTheme({ billing, feedback, localization, settings }: ScreenServic
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const screenServices = useMemo(() => createScreenServices(services), [services]);
   const theme = useAppTheme(screenServices);
-  const direction = useStore(services.localization.store, ({ language }) =>
-    isRightToLeft(language) ? 'rtl' : 'ltr',
-  );
+  const { i18n, store } = services.localization;
+  const language = useStore(store, (state) => state.language);
+  const translation = useMemo(() => ({ t: i18n.getFixedT(language), language }), [i18n, language]);
   return (
     <ServicesContext value={screenServices}>
-      <I18nextProvider i18n={services.localization.i18n}>
+      <TranslationContext value={translation}>
         <ThemeContext value={theme}>
           <GestureHandlerRootView style={styles.root}>
-            <Direction direction={direction} style={styles.root}>
+            <Direction direction={isRightToLeft(language) ? 'rtl' : 'ltr'} style={styles.root}>
               {children}
             </Direction>
           </GestureHandlerRootView>
         </ThemeContext>
-      </I18nextProvider>
+      </TranslationContext>
     </ServicesContext>
   );
 }

@@ -2,10 +2,10 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 /** Replaces a screen that threw while rendering. The services, and so any broadcast, keep running. */

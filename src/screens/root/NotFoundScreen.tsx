@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useTranslation } from '../../ui/useTranslation';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

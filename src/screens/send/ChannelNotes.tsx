@@ -1,9 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../core/message/message';
 import { Callout } from '../../ui/Callout';
+import { useTranslation } from '../../ui/useTranslation';
 import { MeshLimitNote } from '../shared/mesh/MeshLimitNote';
 import { MeshWarning } from '../shared/mesh/MeshWarning';
 import { useServices } from '../shared/useServices';

@@ -1,10 +1,10 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { describeDetails } from '../../i18n/describeDetails';
 import { joinDetails } from '../../i18n/joinDetails';
 import { ListRow } from '../../ui/ListRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { type DetailsFormValue, DetailsSheet } from '../shared/details/DetailsSheet';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';

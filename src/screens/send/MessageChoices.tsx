@@ -1,6 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TemplateId } from '../../core/message/templates';
 import { Badge } from '../../ui/Badge';
@@ -9,6 +8,7 @@ import { ChoiceCard } from '../../ui/ChoiceCard';
 import { Field } from '../../ui/Field';
 import { Column, Pair } from '../../ui/layout';
 import { Section } from '../../ui/Section';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { TEMPLATE_ICONS } from '../shared/message/templateIcons';
 import type { Composer } from './useComposer';

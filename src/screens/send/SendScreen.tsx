@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Channel } from '../../core/message/message';
 import { getMessageKind } from '../../core/message/templates';
@@ -10,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { navigateAfterOutput } from '../shared/frame/navigateAfterOutput';
 import { SenderTagRow } from '../shared/incident/SenderTagRow';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../core/message/message';
 import { getMaxTextLength, parseComposedText } from '../../core/message/parseComposedText';
@@ -8,6 +7,7 @@ import { countCodePoints, normalizeText, type ParsedText, type TextError } from 
 import { describeTextError } from '../../i18n/describeTextError';
 import type { Translate } from '../../i18n/Translate';
 import { convertToWireText } from '../../i18n/translateMessageText';
+import { useTranslation } from '../../ui/useTranslation';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useServices } from '../shared/useServices';
 

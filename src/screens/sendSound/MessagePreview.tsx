@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TransmissionPlan } from '../../core/acoustic/planTransmission';
 import { getStatusText } from '../../core/acoustic/receivedMessages';
 import type { StatusLocation } from '../../core/acoustic/status/statusPayload';
@@ -11,6 +10,7 @@ import { translateMessageText } from '../../i18n/translateMessageText';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useTranslation } from '../../ui/useTranslation';
 import { useCoordinatesText } from '../shared/location/useCoordinatesText';
 import { useFormatter } from '../shared/useFormatter';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { TransmissionPlan } from '../../core/acoustic/planTransmission';
 import { Card } from '../../ui/Card';
 import { StatusLabel } from '../../ui/StatusLabel';
+import { useTranslation } from '../../ui/useTranslation';
 import { LabelledProgress } from '../shared/signal/LabelledProgress';
 import { useServices } from '../shared/useServices';
 import { MessagePreview } from './MessagePreview';

@@ -1,8 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
 import { LongPressButton } from '../../ui/LongPressButton';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import type { ActivityId } from '../shared/frame/useActivities';
 import { ElapsedTime } from '../shared/time/ElapsedTime';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BroadcastProgress } from '../../services/broadcast/startPacketBroadcast';
+import { useTranslation } from '../../ui/useTranslation';
 import { MeshLimitNote } from '../shared/mesh/MeshLimitNote';
 import { PeerCount } from '../shared/mesh/PeerCount';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 
 interface Step {

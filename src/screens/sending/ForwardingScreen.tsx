@@ -1,7 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getWireText } from '../../core/message/templates';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -11,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { goBack } from '../shared/frame/goBack';
 import { MeshWarning } from '../shared/mesh/MeshWarning';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { clamp, useDerivedValue } from 'react-native-reanimated';
 import { REPEAT_INTERVAL_MS } from '../../core/mesh/relayRules';
 import { SECOND_MS } from '../../core/time';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useTranslation } from '../../ui/useTranslation';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 

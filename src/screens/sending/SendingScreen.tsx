@@ -1,10 +1,10 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
+import { useTranslation } from '../../ui/useTranslation';
 import { AddDetailsButton } from '../shared/details/AddDetailsButton';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { goBack } from '../shared/frame/goBack';

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACCENT_COLORS } from '../../ui/accentColors';
 import { Button } from '../../ui/Button';
@@ -12,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';
 

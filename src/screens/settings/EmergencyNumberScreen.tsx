@@ -1,7 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { listRowStyles } from '../../ui/ListRow';
@@ -9,6 +8,7 @@ import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { CountryRow } from '../shared/call/CountryRow';
 import { CountrySheet } from '../shared/call/CountrySheet';
 import { useEmergencyNumbers } from '../shared/call/useEmergencyNumbers';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 
 /** Asks for confirmation before it disables the mesh during a broadcast. */

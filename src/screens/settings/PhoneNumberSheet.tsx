@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { parsePhoneNumber, type PhoneNumberError } from '../../core/emergency/phoneNumber';
 import type { Translate } from '../../i18n/Translate';
 import { Field } from '../../ui/Field';
 import { FormSheet } from '../../ui/FormSheet';
+import { useTranslation } from '../../ui/useTranslation';
 
 interface Props {
   initialInput: string;

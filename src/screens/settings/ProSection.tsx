@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../ui/Icon';
@@ -9,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { colors } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { BillingOutcomeCallout } from '../shared/billing/BillingOutcomeCallout';
 import { useProGate } from '../shared/billing/useProGate';
 import { useServices } from '../shared/useServices';

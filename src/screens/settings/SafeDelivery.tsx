@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Callout } from '../../ui/Callout';
+import { useTranslation } from '../../ui/useTranslation';
 import { MeshWarning } from '../shared/mesh/MeshWarning';
 import { useObservedBroadcast } from '../shared/mesh/useObservedBroadcast';
 import { useServices } from '../shared/useServices';

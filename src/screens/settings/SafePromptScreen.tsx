@@ -1,9 +1,9 @@
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TEMPLATE_TEXTS } from '../../core/message/templates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { useServices } from '../shared/useServices';
 

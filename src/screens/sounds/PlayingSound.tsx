@@ -1,6 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getDrawnPeriodCount, getRemainingGapMs, type Pattern } from '../../core/signal/pattern';
@@ -11,6 +10,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, sizes } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { usePlaybackElapsedMs } from '../shared/signal/usePlaybackElapsedMs';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';

@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDrawnPeriodCount } from '../../core/signal/pattern';
 import { type SoundId, SOUNDS } from '../../core/signal/sounds';
@@ -14,6 +13,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useTranslation } from '../../ui/useTranslation';
 import { useServices } from '../shared/useServices';
 import { PlayingSound } from './PlayingSound';
 

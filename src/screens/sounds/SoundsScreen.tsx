@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FREE_SOUND_IDS, PRO_SOUND_IDS, type SoundId } from '../../core/signal/sounds';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
@@ -8,6 +7,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { doubleTapGuardsMs } from '../../ui/tokens';
+import { useTranslation } from '../../ui/useTranslation';
 import { useProGate } from '../shared/billing/useProGate';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { PlaybackWarning } from '../shared/signal/PlaybackWarning';

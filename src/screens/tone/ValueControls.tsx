@@ -1,12 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getAdjacentSteps } from '../../core/numberRange';
 import { Direction } from '../../ui/Direction';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Slider } from '../../ui/Slider';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
 import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
 

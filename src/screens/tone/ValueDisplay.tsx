@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalPattern } from '../../core/signal/soundSignal';
 import { Card } from '../../ui/Card';
@@ -8,6 +7,7 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
+import { useTranslation } from '../../ui/useTranslation';
 import { usePlaybackElapsedMs } from '../shared/signal/usePlaybackElapsedMs';
 import { useFormatter } from '../shared/useFormatter';
 import { useServices } from '../shared/useServices';

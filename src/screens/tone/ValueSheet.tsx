@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NumberError } from '../../core/signal/numberInput';
 import { Field } from '../../ui/Field';
 import { FormSheet } from '../../ui/FormSheet';
+import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
 import { PRACTICE_DEFINITIONS, type PracticeKind } from './practiceKinds';
 

@@ -1,7 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   countMakerTextLength,
@@ -15,6 +14,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Field } from '../../../ui/Field';
 import { Section } from '../../../ui/Section';
 import { sizes, spacing } from '../../../ui/tokens';
+import { useTranslation } from '../../../ui/useTranslation';
 import { AppScreen } from '../../shared/frame/AppScreen';
 import { useServices } from '../../shared/useServices';
 import { DiscardGuard } from './DiscardGuard';

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
+import { useTranslation } from '../../../ui/useTranslation';
 
 /** Asks before the back button or gesture closes a screen that has unsaved text. */
 export function DiscardGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): ReactNode {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useTranslation } from '../../../ui/useTranslation';
 import { LockedScreen } from '../../shared/billing/LockedScreen';
 import { useProGate } from '../../shared/billing/useProGate';
 import { useServices } from '../../shared/useServices';

@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createNumberedCodes, isSingleCodeDense, type SavedQrCode } from '../../../core/qr/maker';
 import { createQrCode } from '../../../core/qr/qrCode';
 import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { goBack } from '../../shared/frame/goBack';
 import { useDisplayLock } from '../../shared/signal/useDisplayLock';
 import { CodeScreen } from '../CodeScreen';

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../../core/message/message';
 import type { PhoneTest } from '../../../services/phoneTest/createPhoneTest';
 import { CardRow } from '../../../ui/CardRow';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 
 /** Lists the phones that were detected on `channel`, or shows the channel's instruction while there is none. */
 export function Arrivals({ channel, phoneTest }: { channel: Channel; phoneTest: PhoneTest }): ReactNode {

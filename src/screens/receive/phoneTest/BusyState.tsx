@@ -1,7 +1,7 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useTranslation } from '../../../ui/useTranslation';
 
 /** Replaces a test that would take the speaker or the torch from a running signal. */
 export function BusyState(): ReactNode {

@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Channel } from '../../../core/message/message';
 import { getPhoneName } from '../../../core/phoneTest/testSignal';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { AppScreen } from '../../shared/frame/AppScreen';
 import { CHANNEL_ICONS, CHANNELS } from '../../shared/message/channels';
 import { useDisplayLock } from '../../shared/signal/useDisplayLock';

@@ -1,7 +1,6 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { encodeTestQrContent, getPhoneName, type TestSignal } from '../../../core/phoneTest/testSignal';
@@ -10,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
 import { sizes } from '../../../ui/tokens';
 import { useIsCompactHeight } from '../../../ui/useIsCompactHeight';
+import { useTranslation } from '../../../ui/useTranslation';
 import { QrCodeImage } from '../../shared/message/QrCodeImage';
 import { useDisplayLock } from '../../shared/signal/useDisplayLock';
 import { useServices } from '../../shared/useServices';

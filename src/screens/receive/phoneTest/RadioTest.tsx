@@ -1,12 +1,12 @@
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Column } from '../../../ui/layout';
 import { StatusLabel } from '../../../ui/StatusLabel';
+import { useTranslation } from '../../../ui/useTranslation';
 import { MeshWarning } from '../../shared/mesh/MeshWarning';
 import { useMeshStatus } from '../../shared/mesh/useMeshStatus';
 import { MeshDiagram } from '../MeshDiagram';

@@ -1,11 +1,11 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { PhoneTest } from '../../../services/phoneTest/createPhoneTest';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useTranslation } from '../../../ui/useTranslation';
 import { LabelledProgress } from '../../shared/signal/LabelledProgress';
 import { PlaybackWarning } from '../../shared/signal/PlaybackWarning';
 import { useServices } from '../../shared/useServices';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PartProgress } from '../../../core/qr/createPartAssembler';
 import { Card } from '../../../ui/Card';
 import { RowContent } from '../../../ui/RowContent';
 import { ScrollIntoView } from '../../../ui/ScrollIntoView';
 import { SegmentedProgress } from '../../../ui/SegmentedProgress';
+import { useTranslation } from '../../../ui/useTranslation';
 
 export function ScanProgress({ partCount, scannedPartNumbers }: PartProgress): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isAlertOnlyFor } from '../../../core/message/isAlertOnlyFor';
 import { translateMessageText } from '../../../i18n/translateMessageText';
@@ -12,6 +11,7 @@ import { CardRow } from '../../../ui/CardRow';
 import { ScrollIntoView } from '../../../ui/ScrollIntoView';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../../shared/useServices';
 
 function EntryCard({ entryId, isNew }: { entryId: string; isNew: boolean }): ReactNode {

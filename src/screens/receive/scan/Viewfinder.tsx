@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { StatusBadge } from '../../../ui/StatusBadge';
 import { useTheme } from '../../../ui/theme';
 import { colors, radii, spacing } from '../../../ui/tokens';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../../shared/useServices';
 
 const MIN_HEIGHT = 168;

@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DistressAlert, SafeAlert } from '../../../core/message/MessageAlert';
 import { describeUpdateAlert } from '../../../i18n/describeAlert';
 import { IconButton } from '../../../ui/IconButton';
 import { Toast } from '../../../ui/Toast';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { DistressBanner } from './DistressBanner';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DistressAlert } from '../../../core/message/MessageAlert';
 import { describeDistressAlert, type DistressDescription } from '../../../i18n/describeAlert';
@@ -7,6 +6,7 @@ import { EmergencyBanner } from '../../../ui/EmergencyBanner';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { useIsCompactLayout } from '../../../ui/useIsCompactLayout';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useClockValue } from '../time/useClockValue';
 import { useFormatter } from '../useFormatter';
 import { useServices } from '../useServices';

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../ui/CardRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { useMutedMinuteCount } from './useMutedMinuteCount';
 

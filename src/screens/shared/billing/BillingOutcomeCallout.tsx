@@ -1,10 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isUnlockOutcome } from '../../../services/billing/billingState';
 import { Callout } from '../../../ui/Callout';
 import { ScrollIntoView } from '../../../ui/ScrollIntoView';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 /** Shows and announces why the latest billing request did not unlock pro. */

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../ui/ListRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useProGate } from './useProGate';
 
 /** Replaces a pro section on the free tier, and opens the upgrade screen. */

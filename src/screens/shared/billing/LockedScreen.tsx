@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useTranslation } from '../../../ui/useTranslation';
 import { AppScreen } from '../frame/AppScreen';
 
 interface Props extends ComponentProps<typeof EmptyState> {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getOpenRevision } from '../../../services/incident/IncidentService';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface ProGate {

@@ -1,8 +1,8 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MessageLocation } from '../../../core/message/message';
 import { Button } from '../../../ui/Button';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { CallSheet } from './CallSheet';
 import { CountrySheet } from './CountrySheet';

@@ -1,6 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canUseOtherCarriers, type EmergencyNumber } from '../../../core/emergency/emergencyNumbers';
 import type { MessageLocation } from '../../../core/message/message';
 import { Button } from '../../../ui/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { CountryRow } from './CountryRow';
 import { CasualtyCoordinates, OwnCoordinates } from './DispatcherCoordinates';

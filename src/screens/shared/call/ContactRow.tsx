@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
   type ContactNumberError,
@@ -10,6 +9,7 @@ import type { Translate } from '../../../i18n/Translate';
 import { Field } from '../../../ui/Field';
 import { FormSheet } from '../../../ui/FormSheet';
 import { ListRow } from '../../../ui/ListRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 function describeError(t: Translate, error: ContactNumberError): string {

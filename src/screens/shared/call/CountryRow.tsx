@@ -1,9 +1,9 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { hasListedNumbers } from '../../../core/emergency/emergencyNumbers';
 import { CardRow } from '../../../ui/CardRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { useCountryName } from './useEmergencyNumbers';
 

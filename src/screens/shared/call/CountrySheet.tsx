@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getCountryNumbers } from '../../../core/emergency/emergencyNumbers';
 import { getCountryName, searchCountries } from '../../../i18n/countries';
@@ -11,24 +10,25 @@ import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 const MAX_RESULT_COUNT = 8;
 
 /** Lists the detected countries until the user types a name. */
 export function CountrySheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { country } = useServices();
   const { countryCode, source } = useStore(country.store);
   const [detectedCodes] = useState(country.getDetectedCountryCodes);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const matches = searchCountries(query, i18n.language);
+  const matches = searchCountries(query, language);
   const countries = isSearching
     ? matches.slice(0, MAX_RESULT_COUNT)
     : [...new Set([countryCode ?? [], detectedCodes].flat())].map((code) => ({
         code,
-        name: getCountryName(code, i18n.language),
+        name: getCountryName(code, language),
       }));
 
   function chooseCountry(code: string | null): void {

@@ -1,7 +1,6 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
 import type { Coordinates } from '../../../core/geo/location';
@@ -11,6 +10,7 @@ import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 import { CoordinateLines } from '../location/CoordinateLines';
 import { useFixSummary } from '../location/useFixSummary';
 import { useLocationProblem } from '../location/useLocationProblem';

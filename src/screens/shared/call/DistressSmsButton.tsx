@@ -1,7 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 export function DistressSmsButton(): ReactNode {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
   type EmergencyNumber,
@@ -7,6 +6,7 @@ import {
 } from '../../../core/emergency/emergencyNumbers';
 import { getCountryName } from '../../../i18n/countries';
 import type { CountryState } from '../../../services/country/createCountryService';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface EmergencyNumbers extends CountryState {
@@ -37,7 +37,7 @@ export function useEmergencyNumbers(): EmergencyNumbers {
 }
 
 export function useCountryName(): string {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const countryCode = useStore(useServices().country.store, (state) => state.countryCode);
-  return countryCode === null ? t('call.country.unknown') : getCountryName(countryCode, i18n.language);
+  return countryCode === null ? t('call.country.unknown') : getCountryName(countryCode, language);
 }

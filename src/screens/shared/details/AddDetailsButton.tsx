@@ -1,8 +1,8 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { encodeDetails } from '../../../core/message/details';
 import { Button } from '../../../ui/Button';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useOpenRevision } from '../incident/useOpenRevision';
 import { IncidentDetailsSheet } from './IncidentDetailsSheet';
 

@@ -5,7 +5,6 @@ import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type Condition,
   CONDITIONS,
@@ -19,6 +18,7 @@ import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
+import { useTranslation } from '../../../ui/useTranslation';
 import { TEMPLATE_ICONS } from '../message/templateIcons';
 import { Chip, ChipGroup } from './Chip';
 import { Stepper } from './Stepper';

@@ -2,13 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NumberRange } from '../../../core/numberRange';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { colors, radii, spacing } from '../../../ui/tokens';
+import { useTranslation } from '../../../ui/useTranslation';
 
 interface Props {
   name: 'people' | 'floor';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
@@ -9,6 +8,7 @@ import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Toast } from '../../../ui/Toast';
+import { useTranslation } from '../../../ui/useTranslation';
 import { type Activity, type ActivityId, useActivities } from './useActivities';
 
 /** One bar for everything that runs behind the current screen. With several activities it opens their list. */

@@ -1,9 +1,9 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { colors, radii, spacing } from '../../../ui/tokens';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useActivities } from './useActivities';
 
 /** Stops the audio that plays behind a full-screen signal. Its opaque background is legible in both phases of a flash. */

@@ -4,9 +4,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import Radio from 'lucide-react-native/icons/radio';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getSignalId } from '../../../core/signal/soundSignal';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useMeshStatus } from '../mesh/useMeshStatus';
 import { useServices } from '../useServices';
 

@@ -1,10 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { TEMPLATE_TEXTS } from '../../../core/message/templates';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface Props {

@@ -1,6 +1,5 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
   countCodePoints,
@@ -12,6 +11,7 @@ import { describeTextError } from '../../../i18n/describeTextError';
 import { Field } from '../../../ui/Field';
 import { FormSheet } from '../../../ui/FormSheet';
 import { ListRow } from '../../../ui/ListRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 export function SenderTagSheet({ onClose }: { onClose: () => void }): ReactNode {

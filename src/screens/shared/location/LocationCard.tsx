@@ -2,10 +2,10 @@ import { router, useFocusEffect } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
 import { CardRow } from '../../../ui/CardRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { useFixSummary } from './useFixSummary';
 

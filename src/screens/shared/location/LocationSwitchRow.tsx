@@ -1,9 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isLocationShared } from '../../../services/incident/createContentSource';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useAllowPermission } from '../readiness/useAllowPermission';
 import { useServices } from '../useServices';
 import { useFixSummary } from './useFixSummary';

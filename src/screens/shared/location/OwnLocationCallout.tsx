@@ -1,8 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Callout } from '../../../ui/Callout';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { useLocationProblem } from './useLocationProblem';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { MessageLocation } from '../../../core/message/message';
 import { describeDistance, type DistanceDescription } from '../../../i18n/describeDistance';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useClockValue } from '../time/useClockValue';
 import { useFormatter } from '../useFormatter';
 import { useServices } from '../useServices';

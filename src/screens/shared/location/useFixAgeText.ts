@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../../core/geo/location';
 import { formatAge } from '../../../i18n/formatTime';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useClockValue } from '../time/useClockValue';
 import { useServices } from '../useServices';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../../core/geo/location';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useFormatter } from '../useFormatter';
 import { useFixAgeText } from './useFixAgeText';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getLocationProblemType, type LocationProblemType } from '../../../services/location/locationState';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useAllowPermission } from '../readiness/useAllowPermission';
 import { useClockValue } from '../time/useClockValue';
 import { useServices } from '../useServices';

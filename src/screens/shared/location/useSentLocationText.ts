@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { MessageLocation } from '../../../core/message/message';
 import { joinDetails } from '../../../i18n/joinDetails';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useAgeText } from '../time/useAgeText';
 import { useFormatter } from '../useFormatter';
 

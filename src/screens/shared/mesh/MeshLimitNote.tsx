@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../ui/Callout';
+import { useTranslation } from '../../../ui/useTranslation';
 
 export function MeshLimitNote(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isFixableProblem, isMeshRunning, type MeshStatus } from '../../../services/mesh/meshState';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface StatusText {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IncidentDetails } from '../../../core/message/details';
 import type { MessageLocation } from '../../../core/message/message';
 import { describeDetails } from '../../../i18n/describeDetails';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translateMessageText } from '../../../i18n/translateMessageText';
 import { CardRow } from '../../../ui/CardRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useSentLocationText } from '../location/useSentLocationText';
 import { getMessageIcon } from './templateIcons';
 

@@ -1,11 +1,11 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Reply } from '../../../core/incident/reply';
 import { describeReply } from '../../../i18n/describeAlert';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { CardRow } from '../../../ui/CardRow';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useOpenRevision } from '../incident/useOpenRevision';
 import { useAgeText } from '../time/useAgeText';
 

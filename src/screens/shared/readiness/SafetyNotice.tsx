@@ -2,9 +2,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '../../../ui/layout';
 import { Statement } from '../../../ui/Statement';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 export function SafetyNotice(): ReactNode {

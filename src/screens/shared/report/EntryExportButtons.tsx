@@ -1,11 +1,11 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '../../../core/geo/location';
 import { getEntryReference } from '../../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../../core/message/message';
 import { Button } from '../../../ui/Button';
 import { Column, Pair } from '../../../ui/layout';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { ShareButton } from './ShareButton';
 

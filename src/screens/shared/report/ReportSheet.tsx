@@ -3,7 +3,6 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InboxEntry } from '../../../core/message/message';
 import {
   canMarkReported,
@@ -16,6 +15,7 @@ import { Callout } from '../../../ui/Callout';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface Props {

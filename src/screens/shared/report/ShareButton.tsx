@@ -1,8 +1,8 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { InboxEntry } from '../../../core/message/message';
 import { Button } from '../../../ui/Button';
+import { useTranslation } from '../../../ui/useTranslation';
 import { ReportSheet } from './ReportSheet';
 
 interface Props {

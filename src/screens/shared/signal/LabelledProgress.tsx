@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
+import { useTranslation } from '../../../ui/useTranslation';
 
 /** `progress` is from 0 to 1, or null while there is nothing to measure. */
 export function LabelledProgress({ label, progress }: { label: string; progress: number | null }): ReactNode {

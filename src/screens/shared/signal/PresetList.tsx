@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UndoDeletion } from '../../../services/signals/createPresetService';
 import { Button } from '../../../ui/Button';
@@ -13,6 +12,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { colors, doubleTapGuardsMs, sizes, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 interface Props<Preset> {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { ProgressFill } from '../../../ui/ProgressFill';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/tokens';
+import { useTranslation } from '../../../ui/useTranslation';
 
 interface Props {
   progress: SharedValue<number>;

@@ -3,9 +3,9 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Volume1 from 'lucide-react-native/icons/volume-1';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { AudioState } from '../../../services/signals/createAudioService';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 
 const PROBLEM_ICONS = {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { describeAge } from '../../../i18n/describeEntryTime';
+import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { useClockValue } from './useClockValue';
 
