@@ -23,7 +23,7 @@ export interface DistanceDescription {
   hasDirection: boolean;
   /** "340 m north-east", "About 564 m south-west", "Within 2.6 km" or "Very close". */
   text: string;
-  /** One line for each location that is old or coarse. Show them wherever `text` or the distance appears. */
+  /** One line for each location that is old, coarse or unconfirmed. Show them wherever `text` or the distance appears. */
   caveats: string[];
 }
 
@@ -46,9 +46,17 @@ function describeDefects({ t, formatter, clock }: DistanceContext, location: Mes
   );
 }
 
+/** Returns the label of a location that its entry's signature does not cover, or null. */
+export function describeConfirmation(t: Translate, location: MessageLocation): string | null {
+  return location.isUnconfirmed ? t('inbox.distance.unconfirmed') : null;
+}
+
 function getCaveats(context: DistanceContext, fix: LocationFix, senderLocation: MessageLocation): string[] {
   const { t } = context;
-  const senderDefects = describeDefects(context, senderLocation);
+  const senderDefects = joinDetails(
+    describeConfirmation(t, senderLocation),
+    describeDefects(context, senderLocation),
+  );
   const ownDefects = describeDefects(context, { ...fix, locatedAtSteadyMs: fix.measuredAtSteadyMs });
   const caveats: string[] = [];
   if (senderDefects !== '') caveats.push(t('inbox.distance.senderCaveat', { quality: senderDefects }));

@@ -66,6 +66,7 @@ describe('describeDistance', () => {
   it.each([
     ['557 m north', {}, {}],
     ['About 557 m north; Their position: 3 h ago', { locatedAtSteadyMs: NOW_STEADY_MS - 3 * HOUR_MS }, {}],
+    ['About 557 m north; Their position: not confirmed', { isUnconfirmed: true }, {}],
     ['Within 2.6 km; Their position: ±2 km', { accuracyMeters: 2000 }, {}],
     ['Within 2 km; Their position: ±2 km', { lat: 0, accuracyMeters: 2000 }, {}],
     [

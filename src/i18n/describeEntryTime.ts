@@ -1,5 +1,6 @@
 import {
   getLastContactAtSteadyMs,
+  getSignedAtSteadyMs,
   getWaitingSinceSteadyMs,
   isInDirectRange,
 } from '../core/inbox/entryStatus';
@@ -25,9 +26,10 @@ function describeReceptionAge(t: Translate, clock: AgeClock, timeSteadyMs: numbe
 
 /** Returns the age of the incident, or of the "Safe" that closed it. A time of reception is labelled as such. */
 export function describeEntryAge(t: Translate, clock: AgeClock, entry: InboxEntry): string {
-  const { kind, sequence, startedAtSteadyMs, sentAtSteadyMs, receivedAtSteadyMs } = entry;
+  const { kind, startedAtSteadyMs, receivedAtSteadyMs } = entry;
   if (kind === 'safe') {
-    if (sequence > 0 && sentAtSteadyMs !== null) return describeAge(t, clock, sentAtSteadyMs);
+    const signedAtSteadyMs = getSignedAtSteadyMs(entry);
+    if (signedAtSteadyMs !== null) return describeAge(t, clock, signedAtSteadyMs);
     return describeReceptionAge(t, clock, entry.unconfirmedSafeAtSteadyMs ?? receivedAtSteadyMs);
   }
   if (startedAtSteadyMs !== null) return describeAge(t, clock, startedAtSteadyMs);

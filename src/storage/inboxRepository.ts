@@ -1,6 +1,12 @@
 import { decodeDetails, encodeDetails } from '../core/message/details';
 import { isIdPrefix } from '../core/message/idPrefix';
-import type { Channel, DirectContact, EntryProgress, InboxEntry } from '../core/message/message';
+import type {
+  Channel,
+  DirectContact,
+  EntryProgress,
+  InboxEntry,
+  MessageLocation,
+} from '../core/message/message';
 import type { Database } from '../ports/Database';
 
 interface InboxRow {
@@ -16,6 +22,7 @@ interface InboxRow {
   ts: number | null;
   startedAtSteadyMs: number | null;
   sentAtSteadyMs: number | null;
+  ageLowerBound: number;
   /** On the steady clock. */
   receivedAt: number;
   read: number;
@@ -26,6 +33,7 @@ interface InboxRow {
   lon: number | null;
   accuracyMeters: number | null;
   locatedAtSteadyMs: number | null;
+  locationUnconfirmed: number;
 }
 
 export interface InboxPage {
@@ -35,8 +43,15 @@ export interface InboxPage {
   nextIndex: number | null;
 }
 
+function convertToLocation(row: InboxRow): MessageLocation | null {
+  const { lat, lon, accuracyMeters, locatedAtSteadyMs } = row;
+  if (lat === null || lon === null) return null;
+  const location = { lat, lon, accuracyMeters, locatedAtSteadyMs };
+  return row.locationUnconfirmed === 1 ? { ...location, isUnconfirmed: true } : location;
+}
+
 function convertToEntry(row: InboxRow): InboxEntry {
-  const { lat, lon, accuracyMeters, locatedAtSteadyMs, directContactJson } = row;
+  const { directContactJson } = row;
   return {
     id: row.id,
     kind: row.safe === 1 ? 'safe' : 'distress',
@@ -50,7 +65,8 @@ function convertToEntry(row: InboxRow): InboxEntry {
     ts: row.ts,
     startedAtSteadyMs: row.startedAtSteadyMs,
     sentAtSteadyMs: row.sentAtSteadyMs,
-    location: lat === null || lon === null ? null : { lat, lon, accuracyMeters, locatedAtSteadyMs },
+    isAgeLowerBound: row.ageLowerBound === 1,
+    location: convertToLocation(row),
     receivedAtSteadyMs: row.receivedAt,
     isRead: row.read === 1,
     progress: row.progress,
@@ -74,6 +90,7 @@ function convertToRow(entry: InboxEntry): InboxRow {
     ts: entry.ts,
     startedAtSteadyMs: entry.startedAtSteadyMs,
     sentAtSteadyMs: entry.sentAtSteadyMs,
+    ageLowerBound: Number(entry.isAgeLowerBound),
     receivedAt: entry.receivedAtSteadyMs,
     read: Number(entry.isRead),
     progress: entry.progress,
@@ -83,6 +100,7 @@ function convertToRow(entry: InboxEntry): InboxRow {
     lon: location?.lon ?? null,
     accuracyMeters: location?.accuracyMeters ?? null,
     locatedAtSteadyMs: location?.locatedAtSteadyMs ?? null,
+    locationUnconfirmed: Number(location?.isUnconfirmed ?? false),
   };
 }
 

@@ -2,9 +2,10 @@ import type { Database } from '../ports/Database';
 import { runTransaction } from './runTransaction';
 import { SCHEMA_VERSION_1 } from './schema/version1';
 import { SCHEMA_VERSION_2 } from './schema/version2';
+import { SCHEMA_VERSION_3 } from './schema/version3';
 
 /** Element N upgrades schema version N to N + 1. A released element never changes. */
-export const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1, SCHEMA_VERSION_2];
+export const MIGRATIONS: readonly string[] = [SCHEMA_VERSION_1, SCHEMA_VERSION_2, SCHEMA_VERSION_3];
 
 export function getSchemaVersion(database: Database): number {
   const [row] = database.getRows<{ user_version: number }>('PRAGMA user_version');

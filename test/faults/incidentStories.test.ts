@@ -9,6 +9,7 @@ import {
   relaunchAfterHours,
   scanContents,
   sendByMesh,
+  setFix,
   setInRange,
   showByQr,
 } from '../support/incidentPhones';
@@ -89,6 +90,36 @@ describe('an incident that was received by sound and forwarded', () => {
     await advanceSeconds(15);
 
     expect(getInboxEntries(sender)).toEqual([]);
+  });
+});
+
+describe('a location that arrives by sound after a signed revision without one', () => {
+  async function receiveLocationBySound() {
+    const [sender, helper] = createPhoneChain(2, { location: null });
+    await sendByMesh(sender, 'Lost');
+    setInRange(sender, helper, false);
+    setFix(sender, {});
+    await advanceSeconds(2);
+    await sendBySound(sender, helper, 'Lost');
+    return { sender, helper };
+  }
+
+  it('is unconfirmed, also after a relaunch', async () => {
+    const { helper } = await receiveLocationBySound();
+
+    helper.restartApp();
+
+    expect(getInboxEntries(helper)).toMatchObject([{ sequence: 1, location: { isUnconfirmed: true } }]);
+  });
+
+  it('is removed by the revision of a sender who switched the location off', async () => {
+    const { sender, helper } = await receiveLocationBySound();
+    sender.services.settings.updateSettings({ locationIncluded: false });
+
+    setInRange(sender, helper, true);
+    await sendByMesh(sender, 'Lost');
+
+    expect(getInboxEntries(helper)).toMatchObject([{ location: null }]);
   });
 });
 

@@ -26,14 +26,22 @@ export function getWaitingSinceSteadyMs(entry: InboxEntry): number {
   return entry.startedAtSteadyMs ?? Math.min(entry.sentAtSteadyMs ?? Infinity, entry.receivedAtSteadyMs);
 }
 
-/** Returns the sender's last known transmission. An unsigned message may be a forwarded copy, so it gives null. */
-export function getLastContactAtSteadyMs({
+/** Returns when the sender signed the entry's revision. An unsigned message may be a forwarded copy, so it gives null. */
+export function getSignedAtSteadyMs({
   sequence,
   sentAtSteadyMs,
-  directContact,
+  isAgeLowerBound,
 }: InboxEntry): number | null {
-  if (sequence === 0 || sentAtSteadyMs === null) return directContact?.contactAtSteadyMs ?? null;
-  return Math.max(sentAtSteadyMs, directContact?.contactAtSteadyMs ?? -Infinity);
+  return sequence === 0 || isAgeLowerBound ? null : sentAtSteadyMs;
+}
+
+/** Returns the sender's last known transmission. */
+export function getLastContactAtSteadyMs(entry: InboxEntry): number | null {
+  const signedAtSteadyMs = getSignedAtSteadyMs(entry);
+  const contactAtSteadyMs = entry.directContact?.contactAtSteadyMs ?? null;
+  return signedAtSteadyMs === null
+    ? contactAtSteadyMs
+    : Math.max(signedAtSteadyMs, contactAtSteadyMs ?? -Infinity);
 }
 
 /** Keeps the location of the previous contact unless `fix` is fresh. */

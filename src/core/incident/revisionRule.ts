@@ -2,6 +2,7 @@ import { getDistanceMeters } from '../geo/direction';
 import type { LocationFix } from '../geo/location';
 import { doAccuracyCirclesOverlap, shouldReplaceFix } from '../geo/shouldReplaceFix';
 import { encodeDetails } from '../message/details';
+import type { AgeClock } from '../steadyTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import type { IncidentContent, IncidentLocation, IncidentRevision } from './revision';
 
@@ -67,14 +68,12 @@ export function hasContentChanged(current: IncidentContent, next: IncidentConten
   );
 }
 
-function isLocationRevisionDue(
-  current: IncidentRevision,
-  next: IncidentContent,
-  nowSteadyMs: number,
-): boolean {
+function isLocationRevisionDue(current: IncidentRevision, next: IncidentContent, clock: AgeClock): boolean {
+  const nowSteadyMs = clock.getSteadyMs();
   const { location: sent, createdAtSteadyMs } = current;
   const { location: latest } = next;
   if (!sent || !latest) return false;
+  if (clock.hasGapSince(sent.locatedAtSteadyMs) && !clock.hasGapSince(latest.locatedAtSteadyMs)) return true;
   if (!isFreshAt(sent, createdAtSteadyMs) && isFreshAt(latest, nowSteadyMs)) return true;
   if (nowSteadyMs - createdAtSteadyMs < MIN_REVISION_INTERVAL_MS) return false;
   return hasMoved(sent, latest) || hasAccuracyHalved(sent, latest);
@@ -93,15 +92,12 @@ function isBatteryRevisionDue(
 }
 
 /** Returns whether an incident that is being transmitted needs a revision with the content `next`. */
-export function isRevisionDue(
-  current: IncidentRevision,
-  next: IncidentContent,
-  nowSteadyMs: number,
-): boolean {
+export function isRevisionDue(current: IncidentRevision, next: IncidentContent, clock: AgeClock): boolean {
+  const nowSteadyMs = clock.getSteadyMs();
   return (
     hasContentChanged(current, next) ||
     nowSteadyMs - current.createdAtSteadyMs >= MAX_REVISION_INTERVAL_MS ||
-    isLocationRevisionDue(current, next, nowSteadyMs) ||
+    isLocationRevisionDue(current, next, clock) ||
     isBatteryRevisionDue(current, next, nowSteadyMs)
   );
 }

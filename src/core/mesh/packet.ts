@@ -8,6 +8,11 @@ export const MAX_SEQUENCE = 2 ** 31 - 1;
 /** The revision of an unsigned packet with `ts` 0. */
 export const MIN_REVISION = -(2 ** 32);
 export const PACKET_LIFETIME_MS = 72 * HOUR_MS;
+/**
+ * Added to a whole `ageSeconds` that is only a lower bound. A relay cannot add a field for this, because the
+ * signature covers unknown fields.
+ */
+export const LOWER_BOUND_FRACTION = 0.5;
 
 /** The fields that a signature covers. A received packet may have more, which relays preserve. */
 export interface PacketContent {
@@ -82,6 +87,10 @@ export function getRevision(packet: PacketContent): number {
 export function getVersion({ packet, isOwn, isOffered }: StoredPacket): PacketVersion {
   const relayTtl = isOffered ? packet.ttl : 0;
   return { revision: getRevision(packet), ttl: isOwn ? AUTHOR_TTL : relayTtl };
+}
+
+export function isAgeLowerBound({ ageSeconds = 0 }: Packet): boolean {
+  return ageSeconds % 1 === LOWER_BOUND_FRACTION;
 }
 
 /** Only the original sender transmits a signed packet with `hops` 0. */

@@ -9,7 +9,7 @@ import {
 } from '../message/message';
 import { getMessageKind, getWireText } from '../message/templates';
 import { SECOND_MS } from '../time';
-import { getSequence, MAX_TTL, type Packet, type PacketContent } from './packet';
+import { getSequence, isAgeLowerBound, MAX_TTL, type Packet, type PacketContent } from './packet';
 
 /** Rejects values that would overflow a date. */
 const MAX_MEASUREMENT = 2 ** 32;
@@ -72,7 +72,8 @@ export function convertToMessage(
   // A released phone sends no `incidentAgeSeconds`, but its first revision is the start.
   const incidentAgeSeconds = packet.incidentAgeSeconds ?? (sequence === 1 ? 0 : null);
   const batteryPercent = readMeasurement(packet.batteryPercent, MAX_BATTERY_PERCENT);
-  return {
+  const location = readPacketLocation(packet, createdAtSteadyMs);
+  const message = {
     id: packet.id,
     kind: getMessageKind(packet.text),
     text: packet.text,
@@ -85,7 +86,15 @@ export function convertToMessage(
     ts: packet.ts,
     startedAtSteadyMs: readTimeSteadyMs(incidentAgeSeconds, createdAtSteadyMs),
     sentAtSteadyMs: createdAtSteadyMs,
-    location: readPacketLocation(packet, createdAtSteadyMs),
+    isAgeLowerBound: isAgeLowerBound(packet),
+    location,
+  };
+  if (!message.isAgeLowerBound) return message;
+  // Both times derive from `createdAtSteadyMs`, and would be shown as exact.
+  return {
+    ...message,
+    startedAtSteadyMs: null,
+    location: location && { ...location, locatedAtSteadyMs: null },
   };
 }
 

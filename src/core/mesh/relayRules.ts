@@ -1,4 +1,6 @@
+import type { AgeClock } from '../steadyTime';
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { encodeAgeSeconds } from './encodeAgeSeconds';
 import {
   AUTHOR_TTL,
   getRevision,
@@ -79,8 +81,9 @@ export function decideTransmission(
 }
 
 /** Returns the packet to send. Its age includes the time for which this phone has stored it. */
-export function createCopy(stored: StoredPacket, { ttl, hops }: Route, nowSteadyMs: number): Packet {
-  return { ...stored.packet, ttl, hops, ageSeconds: Math.round(getAgeMs(stored, nowSteadyMs) / SECOND_MS) };
+export function createCopy(stored: StoredPacket, { ttl, hops }: Route, clock: AgeClock): Packet {
+  const wholeSeconds = Math.round(getAgeMs(stored, clock.getSteadyMs()) / SECOND_MS);
+  return { ...stored.packet, ttl, hops, ageSeconds: encodeAgeSeconds(stored, wholeSeconds, clock) };
 }
 
 /** Returns what the peer that sent `copy` stores at least. Rule 5 sends `ttl` 1 without having stored 2. */

@@ -90,6 +90,21 @@ describe('a signed revision', () => {
     expect(entry).toMatchObject({ location: null, senderTag: null, details: { conditions: [] } });
   });
 
+  it('removes a signed location whose time is later than its own', () => {
+    const { entry } = receiveAll({ sequence: 1, location: LOCATION }, { sequence: 2, sentAtSteadyMs: 0 });
+
+    expect(entry.location).toBeNull();
+  });
+
+  it('replaces a time of the last transmission that came from a lower-bound age', () => {
+    const { entry } = receiveAll(
+      { sequence: 1, sentAtSteadyMs: 9000, isAgeLowerBound: true },
+      { sequence: 2, sentAtSteadyMs: 5000 },
+    );
+
+    expect(entry).toMatchObject({ sentAtSteadyMs: 5000, isAgeLowerBound: false });
+  });
+
   it('advances the time of the last transmission and keeps the start', () => {
     const { entry } = receiveAll(
       { sequence: 1, startedAtSteadyMs: 1000, sentAtSteadyMs: 1000 },
@@ -215,17 +230,67 @@ describe('unsigned distress messages', () => {
     });
   });
 
-  it('never change a signed entry', () => {
+  it('never change a signed entry that has a location', () => {
     const messages = fc.record({
       channel: fc.constantFrom('mesh', 'qr', 'acoustic'),
       text: fc.string(),
-      location: fc.constantFrom(null, LOCATION),
+      location: fc.constantFrom(null, { ...LOCATION, lat: 1, locatedAtSteadyMs: NOW_STEADY_MS }),
     });
 
     fc.assert(
-      fc.property(messages, (fields) => receiveAll({ sequence: 1 }, fields).outcome === 'duplicate'),
+      fc.property(
+        messages,
+        (fields) => receiveAll({ sequence: 1, location: LOCATION }, fields).outcome === 'duplicate',
+      ),
       { seed: 1 },
     );
+  });
+});
+
+describe('an unsigned location on a signed entry without one', () => {
+  const STATUS = { channel: 'acoustic', ts: null, text: 'Lost', details: TRAPPED, location: LOCATION };
+  const UNCONFIRMED_LOCATION = { ...LOCATION, isUnconfirmed: true };
+  const EARLIER_REVISION = { sequence: 2, sentAtSteadyMs: LOCATION.locatedAtSteadyMs - 1000 };
+  const LATER_REVISION = { sequence: 3, sentAtSteadyMs: LOCATION.locatedAtSteadyMs + 1000 };
+
+  it.each([
+    ['follows the first revision', [{ sequence: 1 }, STATUS]],
+    ['precedes the first revision', [STATUS, { sequence: 1 }]],
+    ['follows a revision from before the fix', [EARLIER_REVISION, STATUS]],
+    ['precedes a revision from before the fix', [STATUS, EARLIER_REVISION]],
+  ])('is unconfirmed if it %s', (_description, messages) => {
+    expect(receiveAll(...messages).entry.location).toEqual(UNCONFIRMED_LOCATION);
+  });
+
+  it.each([
+    ['follows a revision from after the fix', [LATER_REVISION, STATUS]],
+    ['precedes a revision from after the fix', [{ sequence: 1 }, STATUS, LATER_REVISION]],
+    ['has no time', [EARLIER_REVISION, { ...STATUS, location: createBareLocation(46) }]],
+    ['precedes "Safe"', [STATUS, { ...EARLIER_REVISION, text: 'Safe' }]],
+    ['follows "Safe"', [{ ...EARLIER_REVISION, text: 'Safe' }, STATUS]],
+  ])('is absent if it %s', (_description, messages) => {
+    expect(receiveAll(...messages).entry.location).toBeNull();
+  });
+
+  it('changes no other field', () => {
+    expect(receiveAll({ sequence: 1 }, STATUS).entry).toEqual({
+      ...receiveAll({ sequence: 1 }).entry,
+      location: UNCONFIRMED_LOCATION,
+    });
+  });
+
+  it('is replaced by a later unsigned location', () => {
+    const location = { ...LOCATION, lat: 47, locatedAtSteadyMs: NOW_STEADY_MS };
+
+    const { entry } = receiveAll({ sequence: 1 }, STATUS, { ...STATUS, location });
+
+    expect(entry.location).toEqual({ ...location, isUnconfirmed: true });
+  });
+
+  it('is replaced by a signed location', () => {
+    const location = { ...LOCATION, lat: 47 };
+
+    expect(receiveAll({ sequence: 1 }, STATUS, { sequence: 2, location }).entry.location).toEqual(location);
   });
 });
 

@@ -36,19 +36,38 @@ function selectLater(firstMs: number | null, secondMs: number | null): number | 
   return firstMs === null || secondMs === null ? (firstMs ?? secondMs) : Math.max(firstMs, secondMs);
 }
 
-/** A signed revision is complete, so it also removes a location, a tag or details. */
+function hasSignedLocation({ sequence, location }: InboxEntry): boolean {
+  return sequence > 0 && location !== null && !location.isUnconfirmed;
+}
+
+/**
+ * Returns the unsigned `location`, marked as unconfirmed, if the signed `revision` cannot have withdrawn it:
+ * the revision is the first of its incident, or precedes the measurement.
+ */
+function selectUnconfirmedLocation(
+  location: MessageLocation | null,
+  revision: IncomingMessage,
+): MessageLocation | null {
+  if (!location || revision.kind === 'safe') return null;
+  const isMeasuredLater = (location.locatedAtSteadyMs ?? -Infinity) > (revision.sentAtSteadyMs ?? Infinity);
+  return revision.sequence === 1 || isMeasuredLater ? { ...location, isUnconfirmed: true } : null;
+}
+
+/** A signed revision is complete, so it also removes an earlier location, a tag or details. */
 function applySignedRevision(entry: InboxEntry, message: IncomingMessage): InboxEntry {
   const isSafe = message.kind === 'safe';
   const { unconfirmedSafeAtSteadyMs } = entry;
   const isSafeNoteObsolete = isSafe || (message.sentAtSteadyMs ?? 0) > (unconfirmedSafeAtSteadyMs ?? 0);
-  const isEntrySigned = entry.sequence > 0;
+  const isSentTimeExact = entry.sequence > 0 && !entry.isAgeLowerBound;
+  const unsignedLocation = hasSignedLocation(entry) ? null : entry.location;
   return {
     ...entry,
     ...message,
     text: isSafe ? entry.text : (message.text ?? entry.text),
     details: isSafe ? entry.details : (message.details ?? EMPTY_DETAILS),
     startedAtSteadyMs: message.startedAtSteadyMs ?? entry.startedAtSteadyMs,
-    sentAtSteadyMs: selectLater(message.sentAtSteadyMs, isEntrySigned ? entry.sentAtSteadyMs : null),
+    sentAtSteadyMs: selectLater(message.sentAtSteadyMs, isSentTimeExact ? entry.sentAtSteadyMs : null),
+    location: message.location ?? selectUnconfirmedLocation(unsignedLocation, message),
     unconfirmedSafeAtSteadyMs: isSafeNoteObsolete ? null : unconfirmedSafeAtSteadyMs,
   };
 }
@@ -127,6 +146,17 @@ function applyUnsignedDistress(entry: InboxEntry, message: IncomingMessage, time
   };
 }
 
+/** The only change that an unsigned distress message makes to a signed entry. */
+function addUnconfirmedLocation(
+  entry: InboxEntry,
+  message: IncomingMessage,
+  time: ReceptionTime,
+): InboxEntry {
+  if (hasSignedLocation(entry)) return entry;
+  const location = selectUnconfirmedLocation(message.location, entry);
+  return { ...entry, location: selectLocation(entry, { ...message, location }, time) };
+}
+
 function hasSameCoordinates({ location }: IncomingMessage, entry: InboxEntry): boolean {
   if (!location || !entry.location) return false;
   return getDistanceMeters(location, entry.location) <= MAX_ROUNDING_METERS;
@@ -166,7 +196,8 @@ export function mergeMessage(entry: InboxEntry, message: IncomingMessage, time: 
 
   const identifiedEntry = isIdPrefix(entry.id) ? { ...entry, id: message.id } : entry;
   if (message.kind === 'safe') return applyUnsignedSafe(identifiedEntry, message, time.nowSteadyMs);
-  return entry.sequence > 0 ? entry : applyUnsignedDistress(identifiedEntry, message, time);
+  if (entry.sequence > 0) return addUnconfirmedLocation(entry, message, time);
+  return applyUnsignedDistress(identifiedEntry, message, time);
 }
 
 /** Returns the one entry for `id`. `provisionalEntry` holds text and coordinates that arrived without an id. */

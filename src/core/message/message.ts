@@ -15,6 +15,8 @@ export interface MessageLocation extends Coordinates {
   accuracyMeters: number | null;
   /** The time of the measurement, or null if the format lacks it. */
   locatedAtSteadyMs: number | null;
+  /** Only on a signed entry: the location is from an unsigned message. */
+  isUnconfirmed?: boolean;
 }
 
 /** A decoded message from any channel, not yet sanitised. A field is null if the format lacks it. */
@@ -35,6 +37,8 @@ export interface IncomingMessage {
   startedAtSteadyMs: number | null;
   /** The sender's last known transmission. An unsigned message may have been sent before it. */
   sentAtSteadyMs: number | null;
+  /** A phone that stored the message was off for an unknown time, so it was sent before `sentAtSteadyMs`. */
+  isAgeLowerBound: boolean;
   location: MessageLocation | null;
 }
 
@@ -48,6 +52,7 @@ export const UNSIGNED_MESSAGE_DEFAULTS = {
   ts: null,
   startedAtSteadyMs: null,
   sentAtSteadyMs: null,
+  isAgeLowerBound: false,
   location: null,
 } satisfies Partial<IncomingMessage>;
 

@@ -49,6 +49,12 @@ const parseWaypoint = (fields) => parseXml(composeGpxReport(context, createConte
 const getChildText = (element, name) => element.children.find((child) => child.name === name)?.text;
 
 describe('composeTextReport', () => {
+  it('labels an unconfirmed location', () => {
+    expect(getLines({ sequence: 1, location: { ...LOCATION, isUnconfirmed: true } })).toContain(
+      'Position: 46.56037 N 7.83851 W (+/-12 m, 2027-01-10 11:40, not confirmed)',
+    );
+  });
+
   it('states the reference, details, location, accuracy and absolute times', () => {
     const lines = getLines({
       sequence: 1,

@@ -4,6 +4,7 @@ import type { InboxEntry, MessageLocation } from '../../core/message/message';
 import { sanitizeText } from '../../core/message/text';
 import { MINUTE_MS } from '../../core/time';
 import { describeBattery, describeDetails } from '../describeDetails';
+import { describeConfirmation } from '../describeDistance';
 import { translateMessageText } from '../translateMessageText';
 import type { ReportContext } from './ReportContext';
 
@@ -35,7 +36,8 @@ function describeLocation(context: ReportContext, location: MessageLocation): st
     accuracyMeters === null ? t('inbox.distance.accuracyUnknown') : `+/-${Math.ceil(accuracyMeters)} m`;
   const time =
     locatedAtSteadyMs === null ? t('inbox.age.unknown') : formatReportTime(context, locatedAtSteadyMs);
-  return `${formatDecimalDegrees(location).text} (${accuracy}, ${time})`;
+  const qualifiers = [accuracy, time, describeConfirmation(t, location)].filter(Boolean);
+  return `${formatDecimalDegrees(location).text} (${qualifiers.join(', ')})`;
 }
 
 function getLocationLines(context: ReportContext, { location, directContact }: InboxEntry): string[] {

@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { formatDecimalDegrees } from '../../core/geo/coordinateFormats';
 import type { MessageLocation } from '../../core/message/message';
+import { describeConfirmation } from '../../i18n/describeDistance';
 import { joinDetails } from '../../i18n/joinDetails';
 import { DetailRow } from '../../ui/DetailRow';
 import { useTranslation } from '../../ui/useTranslation';
@@ -30,7 +31,7 @@ export function LocationRows({ label, location }: { label: string; location: Mes
       />
       <DetailRow
         label={t(isQualityUnknown ? 'message.accuracyAndAge' : 'location.accuracy')}
-        value={joinDetails(accuracy, age)}
+        value={joinDetails(accuracy, age, describeConfirmation(t, location))}
       />
     </>
   );

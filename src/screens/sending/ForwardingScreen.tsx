@@ -67,6 +67,8 @@ export function ForwardingScreen(): ReactNode {
   }
 
   const { entry, progress } = selected;
+  // The mesh forwards the signed packet, which lacks an unconfirmed location.
+  const isLocationSent = entry.kind === 'distress' && !entry.location?.isUnconfirmed;
 
   function stopForwarding(): void {
     forwarding.stopForwarding(entry.id);
@@ -75,11 +77,7 @@ export function ForwardingScreen(): ReactNode {
 
   return (
     <BroadcastScreen title={title} activity="forwarding" progress={progress} onStop={stopForwarding}>
-      <MessageCard
-        {...entry}
-        text={getWireText(entry)}
-        location={entry.kind === 'distress' ? entry.location : null}
-      />
+      <MessageCard {...entry} text={getWireText(entry)} location={isLocationSent ? entry.location : null} />
       <MeshWarning />
       <DeliveryProgress progress={progress} replyCount={null} />
       <BroadcastList broadcasts={otherBroadcasts} />

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { composeAcousticText } from '../../core/acoustic/acousticText';
 import { getContentKey, planTransmission, type TransmissionPlan } from '../../core/acoustic/planTransmission';
-import { omitTimesBeforeGap, type StatusSource } from '../../core/acoustic/status/createStatus';
+import type { StatusSource } from '../../core/acoustic/status/createStatus';
 import type { InboxEntry, MessageKind } from '../../core/message/message';
+import { omitTimesBeforeGap } from '../../core/message/omitTimesBeforeGap';
 import { getWireText } from '../../core/message/templates';
 import type { TextError } from '../../core/message/text';
 import type { AgeClock } from '../../core/steadyTime';

@@ -1,5 +1,6 @@
-import { createStatus, omitTimesBeforeGap, type StatusSource } from '../../core/acoustic/status/createStatus';
+import { createStatus, type StatusSource } from '../../core/acoustic/status/createStatus';
 import type { Status } from '../../core/acoustic/status/statusPayload';
+import { omitTimesBeforeGap } from '../../core/message/omitTimesBeforeGap';
 import type { AgeClock } from '../../core/steadyTime';
 import type { IncidentService } from '../incident/IncidentService';
 

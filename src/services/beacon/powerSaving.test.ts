@@ -1,5 +1,6 @@
 import { advanceSeconds, flushPromises } from '../../../test/support/advanceSeconds';
 import { createBluetoothChain, createTestPhone } from '../../../test/support/createTestPhone';
+import { setFix } from '../../../test/support/incidentPhones';
 import { getInboxEntries } from '../../../test/support/phoneQueries';
 import { startBeacon } from '../../../test/support/startBeacon';
 
@@ -173,4 +174,15 @@ describe('the sparse rhythm', () => {
 
     expect(Math.max(...getGapsMs(beacon))).toBeLessThan(1500);
   });
+});
+
+it('does not renew the time of the location of a sender who walks while GPS rests', async () => {
+  const { phone, peer } = await startSaving({}, 2);
+  await advanceSeconds(90);
+
+  setFix(phone, { northMeters: 200 });
+  await advanceSeconds(180);
+
+  const [{ location }] = getInboxEntries(peer);
+  expect(peer.services.steadyClock.getSteadyMs() - location.locatedAtSteadyMs).toBeGreaterThan(180_000);
 });

@@ -57,7 +57,7 @@ export function createForwardingService(dependencies: Dependencies): ForwardingS
 
   /** Peers order the unsigned copies of an id by `ts`, so it increases exactly when the content changes. */
   function selectPacket(entry: InboxEntry): StoredPacket {
-    const forwarded = selectForwardedPacket(relay, entry, steadyClock.getSteadyMs());
+    const forwarded = selectForwardedPacket(relay, entry, steadyClock);
     const stored = relay.getPacket(entry.id);
     if (!stored || getSequence(forwarded.packet) > 0) return forwarded;
     const minTs = stored.packet.ts + (getContentKey(stored) === getContentKey(forwarded) ? 0 : 1);

@@ -1,18 +1,17 @@
 import { getSequence, type StoredPacket } from '../../core/mesh/packet';
 import { createForwardedPacket } from '../../core/mesh/packetMessage';
 import type { InboxEntry } from '../../core/message/message';
+import { omitTimesBeforeGap } from '../../core/message/omitTimesBeforeGap';
+import type { AgeClock } from '../../core/steadyTime';
 import { SECOND_MS } from '../../core/time';
 import type { MeshRelay } from '../relay/MeshRelay';
 
 /** Returns the newest revision of `entry` for any channel: the signed packet if it is stored, else an unsigned one. */
-export function selectForwardedPacket(
-  relay: MeshRelay,
-  entry: InboxEntry,
-  nowSteadyMs: number,
-): StoredPacket {
+export function selectForwardedPacket(relay: MeshRelay, entry: InboxEntry, clock: AgeClock): StoredPacket {
   const stored = relay.getPacket(entry.id);
   if (stored && getSequence(stored.packet) > 0) return { ...stored, isOffered: true };
-  const packet = createForwardedPacket(entry, relay.origin, nowSteadyMs);
+  const nowSteadyMs = clock.getSteadyMs();
+  const packet = createForwardedPacket(omitTimesBeforeGap(entry, clock), relay.origin, nowSteadyMs);
   const createdAtSteadyMs = nowSteadyMs - (packet.ageSeconds ?? 0) * SECOND_MS;
   return { packet, createdAtSteadyMs, isOwn: false, isOffered: true };
 }

@@ -106,6 +106,8 @@ export function createIncidentRecords(dependencies: IncidentRecordsDependencies)
     // A `SOS1` code has no sequence, so `ts` orders the revisions and must increase.
     const ts = Math.max(convertToUnixSeconds(clock.getUnixMs()), (previous?.packet.ts ?? -Infinity) + 1);
     const fields = { ...createContentFields(content, times), origin: relay.origin, ts, sequence };
+    // A receiver would show the lower bound as exact.
+    if (steadyClock.hasGapSince(times.startedAtSteadyMs)) delete fields.incidentAgeSeconds;
     return readRevision(signPacket({ v: 1, ...fields }, secretKey), times);
   }
 

@@ -88,7 +88,7 @@ export function createIncidentService(dependencies: Dependencies): IncidentServi
     if (isTransmitting()) {
       const intervalMs = getConfirmationIntervalMs(dependencies, record);
       const isDue =
-        isRevisionDue(record.revision, content, nowSteadyMs) ||
+        isRevisionDue(record.revision, content, steadyClock) ||
         isConfirmationDue(record.revision, content, nowSteadyMs, intervalMs);
       if (!isDue) return;
       records.reviseRecord(record, content, { transmittedAtSteadyMs: nowSteadyMs });
@@ -104,7 +104,7 @@ export function createIncidentService(dependencies: Dependencies): IncidentServi
     const flags = { transmittedAtSteadyMs: nowSteadyMs, isDismissed: false };
     // Receivers read the age of a revision as the time since its sender last transmitted.
     const isRecent = nowSteadyMs - record.revision.createdAtSteadyMs < MIN_REVISION_INTERVAL_MS;
-    if (!isRecent || records.isRestored(record) || isRevisionDue(record.revision, content, nowSteadyMs)) {
+    if (!isRecent || records.isRestored(record) || isRevisionDue(record.revision, content, steadyClock)) {
       return records.reviseRecord(record, content, flags);
     }
     records.updateRecord(record, flags);

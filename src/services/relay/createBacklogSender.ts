@@ -101,7 +101,7 @@ export function createBacklogSender(dependencies: Dependencies): BacklogSender {
     const item = backlog.peekItem();
     if (!item || !tryReserveLink(item)) return undefined;
     if (item.transmission.type === 'ttl-update') return takeTtlUpdates();
-    const copy = createCopy(item.stored, item.transmission, steadyClock.getSteadyMs());
+    const copy = createCopy(item.stored, item.transmission, steadyClock);
     return { bytes: profile.encoder.encodePacket(copy), onSent: startAttempt(item) };
   }
 

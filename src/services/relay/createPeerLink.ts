@@ -67,7 +67,7 @@ export function createPeerLink(dependencies: Dependencies): PeerLink {
       if (stored?.isOwn !== isOwn) continue;
       dueRepeatIds.delete(id);
       if (stored.packet.v > profile.maxPacketVersion) continue;
-      const copy = createCopy(stored, getRepeatRoute(stored), steadyClock.getSteadyMs());
+      const copy = createCopy(stored, getRepeatRoute(stored), steadyClock);
       return { bytes: encoder.encodePacket(copy) };
     }
     return undefined;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getFreshCoordinates } from '../../core/incident/getFreshCoordinates';
+import { encodeAgeSeconds } from '../../core/mesh/encodeAgeSeconds';
 import { MAX_TTL, type StoredPacket } from '../../core/mesh/packet';
 import type { IncidentDetails } from '../../core/message/details';
 import type { MessageKind, MessageLocation } from '../../core/message/message';
@@ -81,11 +82,13 @@ export function createQrCarousel(dependencies: QrCarouselDependencies): QrCarous
     return steadyClock.getSteadyMs() + REFRESH_INTERVAL_MS;
   }
 
-  function publishCodes(message: CarouselMessage, { packet, createdAtSteadyMs }: StoredPacket): void {
+  function publishCodes(message: CarouselMessage, stored: StoredPacket): void {
+    const { packet, createdAtSteadyMs } = stored;
     const steadyMs = getRefreshTimeSteadyMs();
     const { id, tag = null, ts, text } = packet;
     const coordinates = getFreshCoordinates(message.location, steadyMs);
-    const ageSeconds = Math.ceil((steadyMs - createdAtSteadyMs) / SECOND_MS);
+    const wholeSeconds = Math.ceil((steadyMs - createdAtSteadyMs) / SECOND_MS);
+    const ageSeconds = encodeAgeSeconds(stored, wholeSeconds, steadyClock);
     const codes = [
       ...createMessageCodes({ id, senderTag: tag, ts, text, location: coordinates }),
       ...createPacketCodes({ ...packet, ageSeconds }),
@@ -152,7 +155,7 @@ export function createQrCarousel(dependencies: QrCarouselDependencies): QrCarous
       store.setState(IDLE_STATE);
       return;
     }
-    const stored = selectForwardedPacket(relay, entry, steadyClock.getSteadyMs());
+    const stored = selectForwardedPacket(relay, entry, steadyClock);
     const entryLocation = entry.kind === 'distress' ? entry.location : null;
     // `hops` 0 on a signed packet means that it comes directly from its sender.
     const packet = { ...stored.packet, ttl: MAX_TTL, hops: Math.min(entry.hops + 1, MAX_TTL) };

@@ -2,7 +2,6 @@ import { EMPTY_DETAILS } from '../../message/details';
 import { getIdPrefix } from '../../message/idPrefix';
 import type { InboxEntry } from '../../message/message';
 import { findTemplateId, getWireText } from '../../message/templates';
-import type { AgeClock } from '../../steadyTime';
 import type { Status } from './statusPayload';
 
 /** The fields that a revision of the user's incident and an inbox entry have in common. */
@@ -10,18 +9,6 @@ export type StatusSource = Pick<
   InboxEntry,
   'id' | 'kind' | 'text' | 'details' | 'location' | 'startedAtSteadyMs'
 >;
-
-/** The frame states each age as an upper limit, so a time whose age is only a lower bound becomes null. */
-export function omitTimesBeforeGap(source: StatusSource, clock: Pick<AgeClock, 'hasGapSince'>): StatusSource {
-  const getKnownTimeMs = (steadyMs: number | null): number | null =>
-    steadyMs === null || clock.hasGapSince(steadyMs) ? null : steadyMs;
-  const { location, startedAtSteadyMs } = source;
-  return {
-    ...source,
-    startedAtSteadyMs: getKnownTimeMs(startedAtSteadyMs),
-    location: location && { ...location, locatedAtSteadyMs: getKnownTimeMs(location.locatedAtSteadyMs) },
-  };
-}
 
 /** Returns the status with its exact ages at `nowSteadyMs`. "Safe" carries no location and no details. */
 export function createStatus(source: StatusSource, nowSteadyMs: number): Status {

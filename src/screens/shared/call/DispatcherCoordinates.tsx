@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { formatDecimalDegrees } from '../../../core/geo/coordinateFormats';
 import type { Coordinates } from '../../../core/geo/location';
 import type { MessageLocation } from '../../../core/message/message';
+import { describeConfirmation } from '../../../i18n/describeDistance';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { Card } from '../../../ui/Card';
 import { CardRow } from '../../../ui/CardRow';
@@ -75,7 +76,7 @@ export function CasualtyCoordinates({ location }: { location: MessageLocation })
     <CoordinatesCard
       title={t('call.casualtyPosition')}
       coordinates={location}
-      detail={joinDetails(accuracy, age)}
+      detail={joinDetails(accuracy, age, describeConfirmation(t, location))}
     />
   );
 }

@@ -1,0 +1,4 @@
+export const SCHEMA_VERSION_3 = `
+  ALTER TABLE InboxMessage ADD COLUMN locationUnconfirmed INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE InboxMessage ADD COLUMN ageLowerBound INTEGER NOT NULL DEFAULT 0;
+`;
