@@ -7,6 +7,7 @@ import { sortEntries } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ListCell } from '../../ui/ListCell';
+import { ScrollCue } from '../../ui/ScrollCue';
 import { Section } from '../../ui/Section';
 import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
 import { useTranslation } from '../../ui/useTranslation';
@@ -15,6 +16,7 @@ import { useDeleteEntry } from '../shared/message/useDeleteEntry';
 import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
 import { ListControls } from './ListControls';
+import { useListScrollCue } from './useListScrollCue';
 import { useRowContext } from './useRowContext';
 
 interface SectionItem {
@@ -68,6 +70,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
   const deleteEntry = useDeleteEntry();
   const [isScrolled, setIsScrolled] = useState(false);
   const [deletionCount, setDeletionCount] = useState(0);
+  const { isCueVisible, updateMetrics } = useListScrollCue(entries.length);
 
   const items = useMemo(() => {
     const closedEntries = entries.filter((entry) => !isEntryOpen(entry));
@@ -101,10 +104,16 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         ListHeaderComponent={<ListControls openEntries={openEntries} />}
         // A scrolled list keeps its visible rows when a message arrives. At offset 0, it shows the most urgent row.
         maintainVisibleContentPosition={{ disabled: !isScrolled }}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > sizes.rescueTarget)}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsScrolled(contentOffset.y > sizes.rescueTarget);
+          updateMetrics({ offsetY: contentOffset.y });
+        }}
+        onLayout={({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
         overrideProps={FIRST_RENDER}
         indicatorStyle="white"
       />
+      {isCueVisible && <ScrollCue />}
       {/* The next row moves under the finger that pressed Delete. */}
       {deletionCount > 0 && <DoubleTapGuard key={deletionCount} durationMs={doubleTapGuardsMs.sheet} />}
     </>
