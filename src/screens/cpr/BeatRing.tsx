@@ -6,9 +6,10 @@ import { CPR_BEATS_PER_ROUND } from '../../core/signal/cpr';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { colors, spacing } from '../../ui/tokens';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
-/** Large text leaves less height, and moves the caption out of the ring. */
-const MIN_DIAMETERS = { normal: 190, largeText: 124 };
+/** Only a regular ring is wide enough to contain the caption. */
+const MIN_DIAMETERS = { regular: 220, compact: 132 };
 const MAX_DIAMETER = 340;
 const MIN_HERO_DIAMETER = 260;
 const MAX_PULSE_OPACITY = 0.45;
@@ -25,8 +26,9 @@ interface Props {
 
 /** Takes the free height of the screen, and draws the largest ring that fits it. */
 export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: Props): ReactNode {
-  const { accentColor, isTextLarge } = useTheme();
-  const minDiameter = isTextLarge ? MIN_DIAMETERS.largeText : MIN_DIAMETERS.normal;
+  const { accentColor } = useTheme();
+  const isCompact = useIsCompactLayout();
+  const minDiameter = isCompact ? MIN_DIAMETERS.compact : MIN_DIAMETERS.regular;
   const [diameter, setDiameter] = useState(minDiameter);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() * MAX_PULSE_OPACITY }));
   const filledColor = isPaused ? colors.text : accentColor;
@@ -62,10 +64,10 @@ export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: P
             </Svg>
           </View>
           <Text variant={isHero ? 'hero' : 'display'}>{value}</Text>
-          {!isTextLarge && <View style={isHero && styles.heroCaption}>{captionText}</View>}
+          {!isCompact && <View style={isHero && styles.heroCaption}>{captionText}</View>}
         </View>
       </View>
-      {isTextLarge && captionText}
+      {isCompact && captionText}
     </>
   );
 }

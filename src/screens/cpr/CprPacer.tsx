@@ -25,7 +25,7 @@ function SwapCue(): ReactNode {
     playHaptic('success');
   }, [announceText, playHaptic, text]);
   return (
-    <Text variant="title" tone="accent" align="center">
+    <Text weight="bold" tone="accent" align="center">
       {text}
     </Text>
   );
@@ -47,7 +47,7 @@ export function CprPacer({ mode }: Props): ReactNode {
     <>
       <ScrollIntoView key={mode}>
         <Column gap="xs">
-          <Text variant="headline" align="center" isHeading>
+          <Text variant={isCompact ? 'title' : 'headline'} align="center" isHeading>
             {t(`cpr.${instruction}.title`)}
           </Text>
           {isSwapDue && !isTextLarge && <SwapCue />}

@@ -7,8 +7,8 @@ import { Button } from '../../ui/Button';
 import { Column, Pair } from '../../ui/layout';
 import { LongPressButton } from '../../ui/LongPressButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useTheme } from '../../ui/theme';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
-import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useTranslation } from '../../ui/useTranslation';
 import { CallButton } from '../shared/call/CallButton';
 import { AppScreen } from '../shared/frame/AppScreen';
@@ -22,7 +22,7 @@ export function CprScreen(): ReactNode {
   const { t } = useTranslation();
   const { sound } = useServices();
   const isCompactHeight = useIsCompactHeight();
-  const isCompact = useIsCompactLayout();
+  const { isTextLarge } = useTheme();
   const session = useStore(sound.store, (state) => state.session);
   const runningMode = session?.signal.kind === 'cpr' ? session.signal.mode : null;
   const [chosenMode, setChosenMode] = useState<CprMode>(runningMode ?? 'hands-only');
@@ -57,8 +57,8 @@ export function CprScreen(): ReactNode {
       onChange={changeMode}
     />
   );
-  // In a compact layout, the instruction of the running pacer is at the top of the screen.
-  const isModeControlFirst = !(isRunning && isCompact);
+  // At a large text size, the instruction of the running pacer is at the top of the screen.
+  const isModeControlFirst = !(isRunning && isTextLarge);
 
   return (
     <AppScreen
