@@ -33,7 +33,7 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
     ? (['largeHeadline', 'title'] as const)
     : (['value', 'largeHeadline'] as const);
   const isDistanceShort = distance.replace(ZERO_WIDTH_CHARACTERS, '').length <= MAX_LARGE_DISTANCE_LENGTH;
-  const isDirectionInside = !isCompact && !isTextLarge;
+  const isRegularLayout = !isCompact && !isTextLarge;
   const direction = (
     <Text variant="label" tone="secondary" align="center">
       {hasDirection
@@ -44,13 +44,13 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
 
   return (
     <Column gap="sm" align="center">
-      {caveats.map((caveat) => (
-        <Text key={caveat} variant="detail" weight="bold" align="center">
-          {caveat}
-        </Text>
-      ))}
-      {/* Above the dial, it stays in view when the actions cover the lower half of the dial. */}
-      {!isDirectionInside && direction}
+      {/* In a compact layout, `DistanceSummary` shows the caveats. */}
+      {isRegularLayout &&
+        caveats.map((caveat) => (
+          <Text key={caveat} variant="detail" weight="bold" align="center">
+            {caveat}
+          </Text>
+        ))}
       <View accessible role="img" aria-label={text}>
         <Direction direction="ltr">
           <CompassDial
@@ -60,10 +60,11 @@ export function Compass({ relativeLocation, hasDirection, text, caveats }: Dista
             hasArrow={hasDirection}
           >
             <Text variant={isDistanceShort ? largeVariant : smallVariant}>{distance}</Text>
-            {isDirectionInside && direction}
+            {isRegularLayout && direction}
           </CompassDial>
         </Direction>
       </View>
+      {!isRegularLayout && hasDirection && direction}
       {(!hasDirection || !hasHeading) && (
         <Text variant="detail" tone="secondary" align="center">
           {t(hasDirection ? 'message.noCompass' : 'message.veryCloseBody')}

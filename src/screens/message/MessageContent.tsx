@@ -8,12 +8,15 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { Callout } from '../../ui/Callout';
 import { CardRow } from '../../ui/CardRow';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useTranslation } from '../../ui/useTranslation';
 import { MessageHeading } from '../shared/message/MessageHeading';
 import { EntryExportButtons } from '../shared/report/EntryExportButtons';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
+import { DistanceSummary } from './DistanceSummary';
 import { MessageMetadata } from './MessageMetadata';
 import { ProgressControl } from './ProgressControl';
 import { ReplyList } from './ReplyList';
@@ -48,18 +51,22 @@ export function MessageContent({ entry }: { entry: InboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { steadyClock } = useServices();
   const age = useClockValue(() => describeEntryAge(t, steadyClock, entry));
+  const isCompact = useIsCompactLayout();
   const isDistress = entry.kind === 'distress';
   const details = joinDetails(...describeDetails(t, entry.details));
   return (
     <>
-      <MessageHeading
-        text={translateMessageText(t, entry.text)}
-        detail={joinDetails(
-          `#${getEntryReference(entry.id)}`,
-          entry.senderTag ?? t('common.senderTag.none'),
-          age,
-        )}
-      />
+      <Column gap="xs">
+        {isCompact && isDistress && entry.location && <DistanceSummary senderLocation={entry.location} />}
+        <MessageHeading
+          text={translateMessageText(t, entry.text)}
+          detail={joinDetails(
+            `#${getEntryReference(entry.id)}`,
+            entry.senderTag ?? t('common.senderTag.none'),
+            age,
+          )}
+        />
+      </Column>
       {isDistress && details !== '' && (
         <Text weight="bold" tone="accent">
           {details}
