@@ -4,7 +4,6 @@ import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { MAX_PEER_COUNT } from '../../core/bluetooth/linkRules';
 import { useTheme } from '../../ui/theme';
 import { colors, sizes } from '../../ui/tokens';
-import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 
 const WIDTH = 312;
 const HEIGHT = 184;
@@ -55,12 +54,11 @@ function PeerSlot({ slotIndex, isLinked }: { slotIndex: number; isLinked: boolea
 /** This phone above its link slots, solid where a peer is linked. A slot has no direction or distance. */
 export function MeshDiagram({ peerCount }: { peerCount: number }): ReactNode {
   const { accentColor } = useTheme();
-  const isCompactHeight = useIsCompactHeight();
   const slots = SLOT_ORDER.map((slotIndex, peerIndex) => ({ slotIndex, isLinked: peerIndex < peerCount }));
 
   return (
-    <View aria-hidden style={isCompactHeight ? styles.compact : styles.regular}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View aria-hidden style={styles.container}>
+      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <G fill="none" strokeWidth={sizes.iconStrokeWidth} strokeLinecap="round">
           {slots.reverse().map((slot) => (
             <PeerSlot key={slot.slotIndex} {...slot} />
@@ -74,6 +72,5 @@ export function MeshDiagram({ peerCount }: { peerCount: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  regular: { height: 0.8 * HEIGHT },
-  compact: { height: 0.65 * HEIGHT },
+  container: { flexGrow: 1, minHeight: 0.65 * HEIGHT, maxHeight: 1.25 * HEIGHT },
 });
