@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { colors, spacing } from './tokens';
 import { useIsCompactHeight } from './useIsCompactHeight';
 
@@ -15,13 +16,18 @@ interface Props {
 /** A status message, centred in the free height. The screen's footer contains the next action. */
 export function EmptyState({ icon, title, body }: Props): ReactNode {
   const isCompactHeight = useIsCompactHeight();
+  const { isTextLarge } = useTheme();
+  const hasIcon = !(isCompactHeight && isTextLarge);
+  const hasOuterRing = !isCompactHeight && !isTextLarge;
   return (
     <View style={styles.container}>
-      <View style={[styles.ring, !isCompactHeight && styles.outerRing]}>
-        <View style={[styles.ring, styles.innerRing]}>
-          <Icon icon={icon} size="huge" tone="accent" />
+      {hasIcon && (
+        <View style={[styles.ring, hasOuterRing && styles.outerRing]}>
+          <View style={[styles.ring, styles.innerRing]}>
+            <Icon icon={icon} size="huge" tone="accent" />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="headline" align="center" isHeading>
         {title}
       </Text>

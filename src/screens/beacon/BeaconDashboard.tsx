@@ -9,6 +9,7 @@ import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Column, Pair } from '../../ui/layout';
+import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useTranslation } from '../../ui/useTranslation';
 import { DistressSmsButton } from '../shared/call/DistressSmsButton';
@@ -18,9 +19,10 @@ import { LocationCard } from '../shared/location/LocationCard';
 import { LocationSwitchRow } from '../shared/location/LocationSwitchRow';
 import { MeshLimitNote } from '../shared/mesh/MeshLimitNote';
 import { MessageCard } from '../shared/message/MessageCard';
+import { ReplyCards } from '../shared/message/ReplyCards';
 import { useRepliesToOwnMessage } from '../shared/message/useRepliesToOwnMessage';
 import { useServices } from '../shared/useServices';
-import { LatestReply, DeliverySummary } from './BeaconStatus';
+import { DeliverySummary, NoReplyRow } from './BeaconStatus';
 import { BroadcastRow, LightRow, PowerSavingRow, WhistleRow } from './OutputRows';
 import { ProblemCard } from './ProblemCard';
 import { useBeaconProblems } from './useBeaconProblems';
@@ -53,24 +55,35 @@ function SignalActions({
   );
 }
 
-/** The first three parts fit the smallest screen: the delivery summary, the latest reply and the top problem. */
+/**
+ * The delivery status, the latest reply and the top problem fit the smallest screen together.
+ * At a large text size they do not, so the reply and the problem come first.
+ */
 export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
   const { t } = useTranslation();
   const { platform } = useServices();
   const isCompact = useIsCompactLayout();
+  const { isTextLarge } = useTheme();
   const revision = useOpenRevision();
   const replies = useRepliesToOwnMessage(revision?.id);
   const problems = useBeaconProblems(plan);
+  const deliveryStatus = (
+    <>
+      <DeliverySummary plan={plan} />
+      {replies.length === 0 && <NoReplyRow hasCallAdvice={!isCompact || problems.length === 0} />}
+    </>
+  );
 
   return (
     <>
-      <DeliverySummary plan={plan} />
-      <LatestReply replies={replies} hasCallAdvice={!isCompact || problems.length === 0} />
+      {!isTextLarge && deliveryStatus}
+      {replies.length > 0 && <ReplyCards replies={replies} maxCount={1} />}
       <ProblemCard
         key={problems.map(({ id }) => id).join()}
         problems={problems}
         isBrief={isCompact && replies.length > 0}
       />
+      {isTextLarge && deliveryStatus}
       <SignalActions plan={plan} hasFlashProblemCard={problems[0]?.id === 'screen-light'} />
       {revision && <MessageCard {...revision} />}
       <Pair>

@@ -2,7 +2,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Reply } from '../../core/incident/reply';
 import { BEACON_LIGHT_PATTERNS } from '../../core/signal/beaconRhythm';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Icon } from '../../ui/Icon';
@@ -12,7 +11,6 @@ import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight } from '../../ui/useIsCompactHeight';
 import { useTranslation } from '../../ui/useTranslation';
-import { ReplyCards } from '../shared/message/ReplyCards';
 import { useElapsedMsSince } from '../shared/time/useElapsedMsSince';
 import { useServices } from '../shared/useServices';
 import { useDeliverySummary } from './useDeliverySummary';
@@ -55,16 +53,8 @@ export function DeliverySummary({ plan }: { plan: BeaconPlan }): ReactNode {
   );
 }
 
-/** Shows the newest reply to the open incident. */
-export function LatestReply({
-  replies,
-  hasCallAdvice,
-}: {
-  replies: readonly Reply[];
-  hasCallAdvice: boolean;
-}): ReactNode {
+export function NoReplyRow({ hasCallAdvice }: { hasCallAdvice: boolean }): ReactNode {
   const { t } = useTranslation();
-  if (replies.length > 0) return <ReplyCards replies={replies} maxCount={1} />;
   const detail = hasCallAdvice ? t('beacon.callAdvice') : undefined;
   return <RowContent icon={Hourglass} iconTone="secondary" title={t('beacon.noReply')} detail={detail} />;
 }

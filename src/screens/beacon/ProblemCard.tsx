@@ -42,7 +42,7 @@ export function ProblemCard({ problems, isBrief }: Props): ReactNode {
   return (
     <Card>
       <RowContent
-        icon={icon}
+        icon={isTextLarge ? undefined : icon}
         title={title}
         titleTone="accent"
         detail={isBrief && action ? undefined : text}

@@ -39,7 +39,7 @@ export function LocationScreen(): ReactNode {
       headerAccessory={status === 'located' && <StatusBadge text={t('location.live')} />}
       actions={
         <>
-          <Pair>
+          <Pair isAlwaysSideBySide>
             <DistressSmsButton />
             <CallButton />
           </Pair>

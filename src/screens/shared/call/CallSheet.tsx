@@ -10,6 +10,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { useTranslation } from '../../../ui/useTranslation';
 import { useServices } from '../useServices';
 import { CountryRow } from './CountryRow';
@@ -27,6 +28,7 @@ interface Props {
 export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { systemApps } = useServices();
+  const { isTextLarge } = useTheme();
   const { chosenNumber, countryNumbers } = useEmergencyNumbers();
   const [failedNumber, setFailedNumber] = useState<string | null>(null);
   const allNumbers = chosenNumber?.service === 'private' ? [...countryNumbers, chosenNumber] : countryNumbers;
@@ -66,8 +68,10 @@ export function CallSheet({ mainNumber, casualtyLocation, onChangeCountry, onClo
       }
     >
       <Column gap="sm">
-        <CountryRow onPress={onChangeCountry} />
+        {/* At a large text size, the country would push the coordinates out of view. */}
+        {!isTextLarge && <CountryRow onPress={onChangeCountry} />}
         {casualtyLocation ? <CasualtyCoordinates location={casualtyLocation} /> : <OwnCoordinates />}
+        {isTextLarge && <CountryRow onPress={onChangeCountry} />}
       </Column>
       {otherNumbers.length > 0 && (
         <Section title={t('call.otherNumbers')} gap="none">

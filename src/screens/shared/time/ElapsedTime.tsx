@@ -8,7 +8,7 @@ import { useClockValue } from './useClockValue';
 export function ElapsedTime({ getElapsedMs }: { getElapsedMs: (clock: Clock) => number }): ReactNode {
   const elapsedTime = useClockValue((clock) => formatElapsedTime(getElapsedMs(clock)));
   return (
-    <Text variant="title" weight="regular" tone="secondary">
+    <Text variant="action" weight="regular" tone="secondary">
       {elapsedTime}
     </Text>
   );
