@@ -150,6 +150,14 @@ describe('the metadata', () => {
     expect(screen.getByText('±12 m · 1 min ago')).toBeOnTheScreen();
   });
 
+  it('label an unconfirmed location', async () => {
+    const location = createLocation({ locatedAtSteadyMs: Date.now() - 60_000, isUnconfirmed: true });
+
+    await renderMessage({ sequence: 1, location });
+
+    expect(screen.getByText('±12 m · 1 min ago · not confirmed')).toBeOnTheScreen();
+  });
+
   it('copy the coordinates', async () => {
     const { device } = await renderMessage({ location: createLocation() });
 

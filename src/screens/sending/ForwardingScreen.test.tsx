@@ -19,6 +19,19 @@ it('stops the selected one of two forwarded broadcasts', async () => {
   expect(forwarding.store.getState().broadcasts).toMatchObject([{ id: 'Lost' }]);
 });
 
+it('does not claim to forward an unconfirmed location', async () => {
+  const phone = createPhone();
+  const { forwarding, inbox } = phone.services;
+  const location = { lat: 46.5, lon: 7.8, accuracyMeters: 8, locatedAtSteadyMs: null };
+  inbox.receiveMessage(createIncomingMessage({ sequence: 1 }));
+  forwarding.startForwarding(inbox.receiveMessage(createIncomingMessage({ location })).entry);
+  phone.services.alerts.dismissAlert();
+
+  await renderApp('/forwarding', phone);
+
+  expect(screen.getByText(/Without position/)).toBeOnTheScreen();
+});
+
 it('states why an entry is not being forwarded', async () => {
   await renderApp('/forwarding?id=unknown');
 

@@ -142,7 +142,8 @@ describe('a scan', () => {
 
   it('of a known message shows that it is in the inbox', async () => {
     const phone = createScanningPhone();
-    phone.services.inbox.receiveMessage(createIncomingMessage({ id: 'a1', sequence: 1 }));
+    const location = { lat: 46.56037, lon: 7.83851, accuracyMeters: 8, locatedAtSteadyMs: Date.now() };
+    phone.services.inbox.receiveMessage(createIncomingMessage({ id: 'a1', sequence: 1, location }));
     const { scanCode } = await renderScanTab(phone);
 
     await scanCode(PAYLOAD);
