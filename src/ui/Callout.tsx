@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from './Card';
+import { Card, useCardIcon } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -21,13 +21,20 @@ interface Props {
 
 /** A note or a warning within a screen's content. */
 export function Callout({ title, text, isWarning = false, icon, action }: Props): ReactNode {
+  const cardIcon = useCardIcon(icon ?? (isWarning ? TriangleAlert : Info));
+  // Without its icon, the accent of the first text marks a warning.
+  const leadTone = isWarning && !cardIcon ? 'accent' : 'primary';
   return (
     <Card>
       <Row gap="md" align="start">
-        <Icon icon={icon ?? (isWarning ? TriangleAlert : Info)} tone={isWarning ? 'accent' : 'secondary'} />
+        {cardIcon && <Icon icon={cardIcon} tone={isWarning ? 'accent' : 'secondary'} />}
         <Column isFlexible>
-          {title !== undefined && <Text weight="bold">{title}</Text>}
-          <Text variant="detail" tone={isWarning && title === undefined ? 'primary' : 'secondary'}>
+          {title !== undefined && (
+            <Text weight="bold" tone={leadTone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="detail" tone={isWarning && title === undefined ? leadTone : 'secondary'}>
             {text}
           </Text>
           {action && (

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from './theme';
@@ -7,6 +8,11 @@ import { colors, radii, spacing } from './tokens';
 export function useCardStyle(isHighlighted = false): StyleProp<ViewStyle> {
   const { accentColor } = useTheme();
   return [styles.card, isHighlighted && [styles.highlighted, { borderColor: accentColor }]];
+}
+
+/** Returns undefined at a large text size, where the text of a card needs its whole width. */
+export function useCardIcon(icon: LucideIcon | undefined): LucideIcon | undefined {
+  return useTheme().isTextLarge ? undefined : icon;
 }
 
 interface Props {

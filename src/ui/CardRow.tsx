@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCardStyle } from './Card';
+import { useCardIcon, useCardStyle } from './Card';
 import { Chevron } from './Chevron';
 import { RowContent, type RowContentProps } from './RowContent';
 import { sizes } from './tokens';
@@ -15,7 +15,10 @@ interface Props extends RowContentProps {
 /** A row that stands alone as a card. */
 export function CardRow({ isHighlighted, onPress, trailing, ...contentProps }: Props): ReactNode {
   const style = [useCardStyle(isHighlighted), styles.row];
-  const content = <RowContent {...contentProps} trailing={trailing ?? (onPress && <Chevron />)} />;
+  const icon = useCardIcon(contentProps.icon);
+  const content = (
+    <RowContent {...contentProps} icon={icon} trailing={trailing ?? (onPress && <Chevron />)} />
+  );
 
   if (!onPress) return <View style={style}>{content}</View>;
   return (

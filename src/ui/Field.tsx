@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { ScrollIntoView } from './ScrollIntoView';
 import { Text, textVariantStyles } from './Text';
 import { useTheme } from './theme';
 import { colors, fontFamilies, radii, sizes, spacing, textVariants } from './tokens';
@@ -45,56 +46,58 @@ export function Field({
   }, [announceText, error]);
 
   return (
-    <Column gap="sm">
-      <Row gap="sm" justify="between">
-        <Text variant="label" tone="secondary">
-          {label}
-        </Text>
-        {counter !== undefined && (
-          <View>
-            <Text variant="caption" tone={error === undefined ? 'secondary' : 'accent'}>
-              {counter}
-            </Text>
+    <ScrollIntoView isActive={error !== undefined}>
+      <Column gap="sm">
+        <Row gap="sm" justify="between">
+          <Text variant="label" tone="secondary">
+            {label}
+          </Text>
+          {counter !== undefined && (
+            <View>
+              <Text variant="caption" tone={error === undefined ? 'secondary' : 'accent'}>
+                {counter}
+              </Text>
+            </View>
+          )}
+        </Row>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={() => setIsFocused(false)}
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={textVariants.body.maxFontScale}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={accentColor}
+          style={[
+            textVariantStyles.body,
+            styles.input,
+            inputProps.inputMode === 'tel' && styles.leftToRight,
+            inputProps.multiline && !isCompact && styles.multiline,
+            (isFocused || error !== undefined) && { borderColor: accentColor },
+          ]}
+        />
+        {error !== undefined && (
+          <View style={styles.error}>
+            <Icon icon={CircleAlert} size="small" tone="accent" />
+            <Text variant="detail">{error}</Text>
           </View>
         )}
-      </Row>
-      <TextInput
-        {...inputProps}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={() => setIsFocused(false)}
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={textVariants.body.maxFontScale}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={accentColor}
-        style={[
-          textVariantStyles.body,
-          styles.input,
-          inputProps.inputMode === 'tel' && styles.leftToRight,
-          inputProps.multiline && !isCompact && styles.multiline,
-          (isFocused || error !== undefined) && { borderColor: accentColor },
-        ]}
-      />
-      {error !== undefined && (
-        <View style={styles.error}>
-          <Icon icon={CircleAlert} size="small" tone="accent" />
-          <Text variant="detail">{error}</Text>
-        </View>
-      )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="detail" tone="secondary">
-          {hint}
-        </Text>
-      )}
-    </Column>
+        {error === undefined && hint !== undefined && (
+          <Text variant="detail" tone="secondary">
+            {hint}
+          </Text>
+        )}
+      </Column>
+    </ScrollIntoView>
   );
 }
 

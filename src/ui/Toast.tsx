@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCardStyle } from './Card';
+import { useCardIcon, useCardStyle } from './Card';
 import { RowContent, type RowContentProps } from './RowContent';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
@@ -19,13 +19,14 @@ interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'detail'> {
 /** A short report above a screen's actions. */
 export function Toast({ icon, title, detail, action, accessory, isHighlighted = false }: Props): ReactNode {
   const cardStyle = useCardStyle(isHighlighted);
+  const cardIcon = useCardIcon(icon);
   const actionText = action && !accessory && (
     <Text variant="label" tone="accent">
       {action.label}
     </Text>
   );
   const content = (
-    <RowContent icon={icon} title={title} maxTitleLineCount={2} detail={detail} trailing={actionText} />
+    <RowContent icon={cardIcon} title={title} maxTitleLineCount={3} detail={detail} trailing={actionText} />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../ui/Card';
+import { Card, useCardIcon } from '../../ui/Card';
 import { Chevron } from '../../ui/Chevron';
 import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
@@ -22,8 +22,9 @@ export function ProblemCard({ problems, isBrief }: Props): ReactNode {
   const { accentColor, isTextLarge } = useTheme();
   const [index, setIndex] = useState(0);
   const problem = problems[index];
+  const icon = useCardIcon(problem?.icon);
   if (!problem) return null;
-  const { icon, title, text, action } = problem;
+  const { title, text, action } = problem;
   const pageText = `${index + 1}/${problems.length}`;
   const pager = problems.length > 1 && (
     <Touchable
@@ -42,7 +43,7 @@ export function ProblemCard({ problems, isBrief }: Props): ReactNode {
   return (
     <Card>
       <RowContent
-        icon={isTextLarge ? undefined : icon}
+        icon={icon}
         title={title}
         titleTone="accent"
         detail={isBrief && action ? undefined : text}

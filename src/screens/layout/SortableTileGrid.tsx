@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import type { TileId } from '../../core/tileLayout';
+import { ScrollCue } from '../../ui/ScrollCue';
 import { ScrollIntoView } from '../../ui/ScrollIntoView';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -28,7 +29,7 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   const { isMotionReduced, isTextLarge, playHaptic } = useTheme();
   const columnCount = isTextLarge ? 1 : COLUMN_COUNT;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const { scrollArea, scrollProps } = useScrollArea(scrollViewRef);
+  const { scrollArea, scrollProps, isCueVisible } = useScrollArea(scrollViewRef);
 
   function dropTile({ data, toIndex }: SortableGridDragEndParams<TileId>): void {
     const id = data[toIndex];
@@ -38,37 +39,40 @@ export function SortableTileGrid({ editor, selectedId, onSelect }: Props): React
   }
 
   return (
-    <Animated.ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
-      <Text variant="detail" tone="secondary">
-        {t('settings.layout.hint')}
-      </Text>
-      <View role="radiogroup" aria-label={t('settings.layout.title')}>
-        <Sortable.Grid
-          key={columnCount}
-          data={editor.orderedIds}
-          columns={columnCount}
-          rowGap={spacing.sm}
-          columnGap={spacing.sm}
-          scrollableRef={scrollViewRef}
-          activeItemScale={isMotionReduced ? 1 : DRAGGED_TILE_SCALE}
-          onDragStart={() => playHaptic('selection')}
-          onDragEnd={dropTile}
-          renderItem={({ item: id }) => (
-            <ScrollAreaContext value={scrollArea}>
-              <ScrollIntoView isActive={id === selectedId}>
-                <EditableTile
-                  id={id}
-                  editor={editor}
-                  isSelected={id === selectedId}
-                  onSelect={() => onSelect(id)}
-                />
-              </ScrollIntoView>
-              <GridLayoutGuard />
-            </ScrollAreaContext>
-          )}
-        />
-      </View>
-    </Animated.ScrollView>
+    <>
+      <Animated.ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <Text variant="detail" tone="secondary">
+          {t('settings.layout.hint')}
+        </Text>
+        <View role="radiogroup" aria-label={t('settings.layout.title')}>
+          <Sortable.Grid
+            key={columnCount}
+            data={editor.orderedIds}
+            columns={columnCount}
+            rowGap={spacing.sm}
+            columnGap={spacing.sm}
+            scrollableRef={scrollViewRef}
+            activeItemScale={isMotionReduced ? 1 : DRAGGED_TILE_SCALE}
+            onDragStart={() => playHaptic('selection')}
+            onDragEnd={dropTile}
+            renderItem={({ item: id }) => (
+              <ScrollAreaContext value={scrollArea}>
+                <ScrollIntoView isActive={id === selectedId}>
+                  <EditableTile
+                    id={id}
+                    editor={editor}
+                    isSelected={id === selectedId}
+                    onSelect={() => onSelect(id)}
+                  />
+                </ScrollIntoView>
+                <GridLayoutGuard />
+              </ScrollAreaContext>
+            )}
+          />
+        </View>
+      </Animated.ScrollView>
+      {isCueVisible && <ScrollCue />}
+    </>
   );
 }
 

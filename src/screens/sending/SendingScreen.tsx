@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
+import { useTheme } from '../../ui/theme';
 import { useTranslation } from '../../ui/useTranslation';
 import { AddDetailsButton } from '../shared/details/AddDetailsButton';
 import { AppScreen } from '../shared/frame/AppScreen';
@@ -24,6 +25,7 @@ export function SendingScreen(): ReactNode {
   const { t } = useTranslation();
   const { broadcast, incident } = useServices();
   const { revision, isDelivered } = useStore(incident.store);
+  const { isTextLarge } = useTheme();
   const progress = useObservedBroadcast();
   const replies = useRepliesToOwnMessage(revision?.id);
   const [isSafeSheetOpen, setIsSafeSheetOpen] = useState(false);
@@ -49,6 +51,15 @@ export function SendingScreen(): ReactNode {
     );
   }
 
+  const messageSummary = (
+    <>
+      <MessageCard {...revision} />
+      <Column>
+        <AddDetailsButton />
+      </Column>
+    </>
+  );
+
   return (
     <BroadcastScreen
       title={t('send.sendingTitle')}
@@ -56,15 +67,14 @@ export function SendingScreen(): ReactNode {
       progress={progress}
       onStop={stopBroadcast}
     >
-      <MessageCard {...revision} />
       <MeshWarning />
       <ReplyCards replies={replies} />
-      <Column>
-        <AddDetailsButton />
-      </Column>
+      {!isTextLarge && messageSummary}
       {isDistress && !revision.location && <LocationSwitchRow />}
       {isDistress && <LocationWarning />}
       <DeliveryProgress progress={progress} replyCount={isDistress ? replies.length : null} />
+      {/* At a large text size, the message would push the delivery status out of view. */}
+      {isTextLarge && messageSummary}
     </BroadcastScreen>
   );
 }

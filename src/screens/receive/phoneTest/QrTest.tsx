@@ -7,6 +7,7 @@ import { encodeTestQrContent, getPhoneName, type TestSignal } from '../../../cor
 import { createQrCode } from '../../../core/qr/qrCode';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
+import { useTheme } from '../../../ui/theme';
 import { sizes } from '../../../ui/tokens';
 import { useIsCompactHeight } from '../../../ui/useIsCompactHeight';
 import { useTranslation } from '../../../ui/useTranslation';
@@ -48,11 +49,15 @@ function OwnCode({ signal }: { signal: TestSignal }): ReactNode {
 export function QrTest({ phoneTest }: TabProps): ReactNode {
   const isScanning = useStore(phoneTest.store, (state) => state.isScanning);
   const isTorchInUse = useIsTorchInUse();
+  const { isTextLarge } = useTheme();
   if (isScanning) return isTorchInUse ? <BusyState /> : <ScanTab onScan={phoneTest.handleScan} />;
+  const arrivals = <Arrivals channel="qr" phoneTest={phoneTest} />;
   return (
     <>
-      <Arrivals channel="qr" phoneTest={phoneTest} />
+      {/* Large text above the code would push part of it under the actions. */}
+      {!isTextLarge && arrivals}
       <OwnCode signal={phoneTest.signal} />
+      {isTextLarge && arrivals}
     </>
   );
 }

@@ -43,11 +43,15 @@ function PlayingState({ phoneTest }: { phoneTest: PhoneTest }): ReactNode {
 /** `AcousticTab` opens the microphone when it mounts, so the phone listens again after it has played. */
 export function SoundTest({ phoneTest }: TabProps): ReactNode {
   const mode = useSoundMode(phoneTest);
+  const isRefused = useStore(
+    useServices().acousticListener.store,
+    ({ status }) => status === 'permission-refused',
+  );
   if (mode === 'playing') return <PlayingState phoneTest={phoneTest} />;
   if (mode === 'busy') return <BusyState />;
   return (
     <>
-      <Arrivals channel="acoustic" phoneTest={phoneTest} />
+      {!isRefused && <Arrivals channel="acoustic" phoneTest={phoneTest} />}
       <AcousticTab />
     </>
   );

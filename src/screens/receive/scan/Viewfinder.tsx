@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  corners: { position: 'absolute', inset: '16%' },
+  // The margin keeps the corners clear of the status badge in a short viewfinder.
+  corners: { position: 'absolute', inset: '16%', marginVertical: spacing.md },
   status: {
     position: 'absolute',
     top: spacing.md,
