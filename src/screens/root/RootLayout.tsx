@@ -3,23 +3,20 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { isNoticeAcknowledged } from '../../services/settings/createSettingsService';
+import { BeaconFlashFrame } from '../shared/signal/BeaconFlashFrame';
 import { useServices } from '../shared/useServices';
+import { NoticeScreen } from './NoticeScreen';
 import { useStackOptions } from './useStackOptions';
 
-/** Until the notice is acknowledged it is the only route, so a deep link cannot bypass it. */
+/** The notice replaces the navigator until it is acknowledged, so a deep link cannot bypass it. */
 export function RootLayout(): ReactNode {
   const isAcknowledged = useStore(useServices().settings.store, isNoticeAcknowledged);
+  const stackOptions = useStackOptions();
   return (
     <ThemeProvider value={DarkTheme}>
       <StatusBar style="light" />
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={isAcknowledged}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isAcknowledged}>
-          <Stack.Screen name="notice" />
-        </Stack.Protected>
-      </Stack>
+      {isAcknowledged ? <Stack screenOptions={stackOptions} /> : <NoticeScreen />}
+      <BeaconFlashFrame />
     </ThemeProvider>
   );
 }

@@ -1,1 +1,0 @@
-export { BeaconSignalScreen as default } from '../../screens/beacon/BeaconSignalScreen';

@@ -1,1 +1,0 @@
-export { BeaconScreen as default } from '../../screens/beacon/BeaconScreen';

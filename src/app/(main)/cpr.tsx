@@ -1,1 +1,0 @@
-export { CprScreen as default } from '../../screens/cpr/CprScreen';

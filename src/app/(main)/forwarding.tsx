@@ -1,1 +1,0 @@
-export { ForwardingScreen as default } from '../../screens/sending/ForwardingScreen';

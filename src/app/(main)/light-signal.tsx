@@ -1,1 +1,0 @@
-export { LightSignalScreen as default } from '../../screens/light/LightSignalScreen';

@@ -1,1 +1,0 @@
-export { LightScreen as default } from '../../screens/light/LightScreen';

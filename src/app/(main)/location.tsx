@@ -1,1 +1,0 @@
-export { LocationScreen as default } from '../../screens/location/LocationScreen';

@@ -1,1 +1,0 @@
-export { MarqueeSignalScreen as default } from '../../screens/marquee/MarqueeSignalScreen';

@@ -1,1 +1,0 @@
-export { MarqueeScreen as default } from '../../screens/marquee/MarqueeScreen';

@@ -1,1 +1,0 @@
-export { MessageScreen as default } from '../../screens/message/MessageScreen';

@@ -1,1 +1,0 @@
-export { PlotScreen as default } from '../../screens/plot/PlotScreen';

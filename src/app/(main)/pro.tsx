@@ -1,1 +1,0 @@
-export { ProScreen as default } from '../../screens/pro/ProScreen';

@@ -1,1 +1,0 @@
-export { QrMakerScreen as default } from '../../screens/qr/maker/QrMakerScreen';

@@ -1,1 +1,0 @@
-export { QrScreen as default } from '../../screens/qr/QrScreen';

@@ -1,1 +1,0 @@
-export { ReceiveScreen as default } from '../../screens/receive/ReceiveScreen';

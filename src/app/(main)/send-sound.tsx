@@ -1,1 +1,0 @@
-export { SendSoundScreen as default } from '../../screens/sendSound/SendSoundScreen';

@@ -1,1 +1,0 @@
-export { SendScreen as default } from '../../screens/send/SendScreen';

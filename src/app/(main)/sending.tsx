@@ -1,1 +1,0 @@
-export { SendingScreen as default } from '../../screens/sending/SendingScreen';

@@ -1,1 +1,0 @@
-export { DeleteDataScreen as default } from '../../../screens/settings/DeleteDataScreen';

@@ -1,1 +1,0 @@
-export { EmergencyNumberScreen as default } from '../../../screens/settings/EmergencyNumberScreen';

@@ -1,1 +1,0 @@
-export { LayoutScreen as default } from '../../../screens/layout/LayoutScreen';

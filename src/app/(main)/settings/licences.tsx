@@ -1,1 +1,0 @@
-export { LicencesScreen as default } from '../../../screens/licences/LicencesScreen';

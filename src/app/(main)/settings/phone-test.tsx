@@ -1,1 +1,0 @@
-export { PhoneTestScreen as default } from '../../../screens/receive/phoneTest/PhoneTestScreen';

@@ -1,1 +1,0 @@
-export { ReadinessScreen as default } from '../../../screens/readiness/ReadinessScreen';

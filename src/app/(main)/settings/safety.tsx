@@ -1,1 +1,0 @@
-export { SafetyNoticeScreen as default } from '../../../screens/settings/SafetyNoticeScreen';

@@ -1,1 +1,0 @@
-export { SoundsScreen as default } from '../../screens/sounds/SoundsScreen';

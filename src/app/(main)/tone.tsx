@@ -1,1 +1,0 @@
-export { ToneScreen as default } from '../../screens/tone/ToneScreen';

@@ -1,0 +1,1 @@
+export { BeaconSignalScreen as default } from '../screens/beacon/BeaconSignalScreen';

@@ -1,0 +1,1 @@
+export { BeaconScreen as default } from '../screens/beacon/BeaconScreen';

@@ -1,0 +1,1 @@
+export { CprScreen as default } from '../screens/cpr/CprScreen';

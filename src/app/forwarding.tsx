@@ -1,0 +1,1 @@
+export { ForwardingScreen as default } from '../screens/sending/ForwardingScreen';

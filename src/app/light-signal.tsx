@@ -1,0 +1,1 @@
+export { LightSignalScreen as default } from '../screens/light/LightSignalScreen';

@@ -1,0 +1,1 @@
+export { MarqueeSignalScreen as default } from '../screens/marquee/MarqueeSignalScreen';

@@ -1,0 +1,1 @@
+export { MarqueeScreen as default } from '../screens/marquee/MarqueeScreen';

@@ -1,0 +1,1 @@
+export { MessageScreen as default } from '../screens/message/MessageScreen';

@@ -1,1 +1,0 @@
-export { NoticeScreen as default } from '../screens/notice/NoticeScreen';

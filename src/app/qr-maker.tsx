@@ -1,0 +1,1 @@
+export { QrMakerScreen as default } from '../screens/qr/maker/QrMakerScreen';

@@ -1,0 +1,1 @@
+export { SendSoundScreen as default } from '../screens/sendSound/SendSoundScreen';

@@ -1,0 +1,1 @@
+export { EmergencyNumberScreen as default } from '../../screens/settings/EmergencyNumberScreen';

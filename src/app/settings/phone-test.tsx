@@ -1,0 +1,1 @@
+export { PhoneTestScreen as default } from '../../screens/receive/phoneTest/PhoneTestScreen';

@@ -1,0 +1,1 @@
+export { SafetyNoticeScreen as default } from '../../screens/settings/SafetyNoticeScreen';

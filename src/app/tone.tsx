@@ -1,0 +1,1 @@
+export { ToneScreen as default } from '../screens/tone/ToneScreen';
