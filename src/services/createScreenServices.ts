@@ -31,6 +31,7 @@ export interface ScreenServices extends Omit<Services, 'database' | 'peerChannel
   isStoragePersistent: () => boolean;
   openDistressSms: () => Promise<void>;
   shareReport: (entries: ShareParameters[1], format: ShareParameters[2]) => ReturnType<typeof shareReport>;
+  subscribeToFailover: Services['storage']['subscribeToFailover'];
   watchVolume: (onChange: (reading: VolumeReading) => void) => CancelTimer;
 }
 
@@ -52,6 +53,7 @@ export function createScreenServices(services: Services): ScreenServices {
     isStoragePersistent: storage.isPersistent,
     openDistressSms: () => openDistressSms(services),
     shareReport: (entries, format) => shareReport(services, entries, format),
+    subscribeToFailover: storage.subscribeToFailover,
     watchVolume: (onChange) => watchVolume({ clock, errorReporter, systemVolume }, onChange),
   };
 }

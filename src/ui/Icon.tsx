@@ -23,11 +23,8 @@ interface Props {
 export const Icon = memo(function Icon({ icon: Glyph, size = 'medium', tone = 'primary' }: Props): ReactNode {
   const color = useToneColor(tone);
   const isMirrored = useIsRightToLeft() && DIRECTIONAL_ICONS.includes(Glyph);
-  return (
-    <View aria-hidden style={isMirrored && styles.mirrored}>
-      <Glyph size={ICON_SIZES[size]} color={color} strokeWidth={sizes.iconStrokeWidth} />
-    </View>
-  );
+  const glyph = <Glyph size={ICON_SIZES[size]} color={color} strokeWidth={sizes.iconStrokeWidth} />;
+  return isMirrored ? <View style={styles.mirrored}>{glyph}</View> : glyph;
 });
 
 const styles = StyleSheet.create({

@@ -1,18 +1,14 @@
 import { type ReactNode, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollCue } from './ScrollCue';
 import { colors, sizes, spacing } from './tokens';
 import { ScrollAreaContext, useScrollArea } from './useScrollArea';
 
-const MAX_NOTICES_HEIGHT_RATIO = 0.3;
-
 interface Props {
   header?: ReactNode;
   children: ReactNode;
-  /** Outside the scroll area of `notices`, so that neither can push the other out of view. */
-  alert?: ReactNode;
-  /** Toasts above the footer. They scroll when they exceed their maximum height. */
+  /** Alerts and toasts above the footer. */
   notices?: ReactNode;
   /** Actions, pinned below the content and above the keyboard. */
   footer?: ReactNode;
@@ -20,9 +16,8 @@ interface Props {
   hasOwnScroll?: boolean;
 }
 
-export function Screen({ header, children, alert, notices, footer, hasOwnScroll = false }: Props): ReactNode {
+export function Screen({ header, children, notices, footer, hasOwnScroll = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const { scrollArea, scrollProps, isOverflowing, isCueVisible } = useScrollArea(scrollViewRef);
 
@@ -46,15 +41,7 @@ export function Screen({ header, children, alert, notices, footer, hasOwnScroll 
           </View>
         )}
         <View style={[styles.bottom, isOverflowing && styles.dividedBottom]}>
-          {alert}
-          <ScrollView
-            indicatorStyle="white"
-            keyboardShouldPersistTaps="handled"
-            persistentScrollbar
-            style={[styles.notices, { maxHeight: height * MAX_NOTICES_HEIGHT_RATIO }]}
-          >
-            {notices}
-          </ScrollView>
+          {notices}
           <View style={styles.footer}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
@@ -68,7 +55,6 @@ const styles = StyleSheet.create({
   aboveDivider: { zIndex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
   bottom: { flexShrink: 1, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
-  notices: { flexGrow: 0 },
   footer: { gap: spacing.sm },
   dividedBottom: { boxShadow: `0 -1px 0 ${colors.border}` },
 });

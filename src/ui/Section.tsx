@@ -12,13 +12,19 @@ interface Props {
   children?: ReactNode;
 }
 
+export function SectionHeading({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="label" tone="secondary" isHeading>
+      {text}
+    </Text>
+  );
+}
+
 export function Section({ title, badge, gap = 'sm', children }: Props): ReactNode {
   return (
     <Column gap={gap}>
       <Row gap="sm" justify="between">
-        <Text variant="label" tone="secondary" isHeading>
-          {title}
-        </Text>
+        <SectionHeading text={title} />
         {badge !== undefined && <Badge text={badge} />}
       </Row>
       {children}

@@ -4,8 +4,9 @@ import { getScriptClass } from '../core/script';
 import { bindNumbersToUnits } from '../i18n/bindNumbersToUnits';
 import { createRightToLeftParagraph } from '../i18n/isolateText';
 import { useIsRightToLeft } from './Direction';
-import { type Tone, useTheme, useToneColor } from './theme';
+import { type Tone, useTheme } from './theme';
 import {
+  colors,
   fontFamilies,
   type FontWeight,
   getComplexScriptLineHeight,
@@ -36,14 +37,13 @@ export const Text = memo(function Text({
   isHeading = false,
   maxLineCount,
 }: Props): ReactNode {
-  const color = useToneColor(tone);
-  const { isUppercaseSupported } = useTheme();
+  const { accentColor, isUppercaseSupported } = useTheme();
   const isRightToLeft = useIsRightToLeft();
   const scriptClass = getScriptClass(typeof children === 'string' ? children : joinStrings(children));
   const fontStyle =
     scriptClass === 'complex'
       ? [complexScriptStyles[variant], { fontWeight: systemFontWeights[weight] }]
-      : { fontFamily: fontFamilies[weight] };
+      : fontStyles[weight];
 
   return (
     <NativeText
@@ -58,7 +58,8 @@ export const Text = memo(function Text({
         scriptClass !== 'alphabetic' && styles.unspaced,
         scriptClass === 'alphabetic' && isUppercase && isUppercaseSupported && styles.uppercase,
         isRightToLeft && styles.rightToLeft,
-        { color, textAlign: align },
+        align === 'center' && styles.centered,
+        tone === 'accent' ? { color: accentColor } : toneStyles[tone],
       ]}
     >
       {typeof children === 'string' ? formatParagraph(children, isRightToLeft) : children}
@@ -92,7 +93,20 @@ const complexScriptStyles = createVariantStyles((variant) => ({
   lineHeight: getComplexScriptLineHeight(variant),
 }));
 
+const fontStyles = StyleSheet.create({
+  regular: { fontFamily: fontFamilies.regular },
+  bold: { fontFamily: fontFamilies.bold },
+  extraBold: { fontFamily: fontFamilies.extraBold },
+});
+
+const toneStyles = StyleSheet.create({
+  primary: { color: colors.text },
+  secondary: { color: colors.secondaryText },
+  onFill: { color: colors.onFill },
+});
+
 const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
   text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
   unspaced: { letterSpacing: 0 },
   uppercase: { textTransform: 'uppercase' },

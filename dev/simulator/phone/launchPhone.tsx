@@ -21,7 +21,7 @@ import { consumeLaunchOptions } from '../launchOptions';
 import { openCommandChannel } from '../phoneCommands';
 import type { PhoneId } from '../phoneIds';
 import { openEnvironmentStore, openPhoneStores } from '../sharedStores';
-import './coveredScreens.css';
+import './nativeLayout.css';
 import { createCommandHandler } from './createCommandHandler';
 import { createSimulatedPorts } from './createSimulatedPorts';
 import { emulateFontScale } from './emulateFontScale';

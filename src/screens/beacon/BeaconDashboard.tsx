@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import type { BeaconPlan } from '../../services/beacon/beaconState';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
+import { Deferred } from '../../ui/Deferred';
 import { Column, Pair } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
@@ -55,13 +56,36 @@ function SignalActions({
   );
 }
 
+function BeaconControls({ plan }: { plan: BeaconPlan }): ReactNode {
+  const { t } = useTranslation();
+  const { platform } = useServices();
+  const revision = useOpenRevision();
+  return (
+    <>
+      {revision && <MessageCard {...revision} />}
+      <Pair>
+        <AddDetailsButton />
+        <DistressSmsButton />
+      </Pair>
+      <Column>
+        <LightRow plan={plan} />
+        <WhistleRow plan={plan} />
+        <BroadcastRow plan={plan} />
+        <PowerSavingRow plan={plan} />
+        <LocationSwitchRow />
+      </Column>
+      <LocationCard />
+      <Callout icon={Lock} text={t(`beacon.whatPauses.${platform}`)} />
+      {plan.isBroadcastEnabled && <MeshLimitNote />}
+    </>
+  );
+}
+
 /**
  * The delivery status, the latest reply and the top problem fit the smallest screen together.
  * At a large text size they do not, so the reply and the problem come first.
  */
 export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
-  const { t } = useTranslation();
-  const { platform } = useServices();
   const isCompact = useIsCompactLayout();
   const { isTextLarge } = useTheme();
   const revision = useOpenRevision();
@@ -85,21 +109,9 @@ export function BeaconDashboard({ plan }: { plan: BeaconPlan }): ReactNode {
       />
       {isTextLarge && deliveryStatus}
       <SignalActions plan={plan} hasFlashProblemCard={problems[0]?.id === 'screen-light'} />
-      {revision && <MessageCard {...revision} />}
-      <Pair>
-        <AddDetailsButton />
-        <DistressSmsButton />
-      </Pair>
-      <Column>
-        <LightRow plan={plan} />
-        <WhistleRow plan={plan} />
-        <BroadcastRow plan={plan} />
-        <PowerSavingRow plan={plan} />
-        <LocationSwitchRow />
-      </Column>
-      <LocationCard />
-      <Callout icon={Lock} text={t(`beacon.whatPauses.${platform}`)} />
-      {plan.isBroadcastEnabled && <MeshLimitNote />}
+      <Deferred>
+        <BeaconControls plan={plan} />
+      </Deferred>
     </>
   );
 }

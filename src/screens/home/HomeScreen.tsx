@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { getOpenRevision } from '../../services/incident/IncidentService';
 import { Callout } from '../../ui/Callout';
 import { useTranslation } from '../../ui/useTranslation';
 import { MuteNotice } from '../shared/alerts/MuteNotice';
 import { CallButton } from '../shared/call/CallButton';
 import { AppScreen } from '../shared/frame/AppScreen';
+import { useFocusedStore } from '../shared/frame/useFocusedStore';
 import { LocationCard } from '../shared/location/LocationCard';
 import { useServices } from '../shared/useServices';
 import { IncidentCard } from './IncidentCard';
@@ -15,41 +15,50 @@ import { SosButton } from './SosButton';
 import { TileGrid } from './TileGrid';
 import { UnreportedCard } from './UnreportedCard';
 
+function HomeCards(): ReactNode {
+  const { t } = useTranslation();
+  const { isStoragePersistent, subscribeToFailover } = useServices();
+  const isPersistent = useSyncExternalStore(subscribeToFailover, isStoragePersistent);
+  return (
+    <>
+      <IncidentCard />
+      <UnreportedCard />
+      <MuteNotice />
+      {!isPersistent && (
+        <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
+      )}
+      <SetupCard />
+      <LocationCard />
+    </>
+  );
+}
+
+// Constant elements, so that a change of the incident does not render the tiles.
+const MESH_BADGE = <MeshBadge />;
+const CONTENT = <TileGrid header={<HomeCards />} />;
+const ACTIONS = (
+  <>
+    <CallButton />
+    <SosButton />
+  </>
+);
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { incident, isStoragePersistent } = useServices();
-  const isBroadcastOnCard = useStore(
-    incident.store,
+  const isBroadcastOnCard = useFocusedStore(
+    useServices().incident.store,
     (state) => getOpenRevision(state) !== null && !state.activeChannels.includes('beacon'),
   );
   return (
     <AppScreen
       title={t('home.title')}
-      headerAccessory={<MeshBadge />}
+      headerAccessory={MESH_BADGE}
       hasBackButton={false}
       hasOwnScroll
       ownActivity={isBroadcastOnCard ? 'broadcast' : 'beacon'}
-      actions={
-        <>
-          <CallButton />
-          <SosButton />
-        </>
-      }
+      actions={ACTIONS}
     >
-      <TileGrid
-        header={
-          <>
-            <IncidentCard />
-            <UnreportedCard />
-            <MuteNotice />
-            {!isStoragePersistent() && (
-              <Callout isWarning title={t('home.storageFailed')} text={t('home.storageFailedDetail')} />
-            )}
-            <SetupCard />
-            <LocationCard />
-          </>
-        }
-      />
+      {CONTENT}
     </AppScreen>
   );
 }

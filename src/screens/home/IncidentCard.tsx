@@ -13,6 +13,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Pair } from '../../ui/layout';
 import { RowContent } from '../../ui/RowContent';
 import { useTranslation } from '../../ui/useTranslation';
+import { navigateAfterOutput } from '../shared/frame/navigateAfterOutput';
+import { useFocusedStore } from '../shared/frame/useFocusedStore';
 import { SafePromptSheet } from '../shared/incident/SafePromptSheet';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
@@ -58,9 +60,9 @@ function RunningIncident({
 
 function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNode {
   const { t } = useTranslation();
-  const { beacon, incident, sender } = useServices();
+  const { beacon, clock, incident, sender } = useServices();
   const isBeaconInterrupted = useStore(beacon.store, (state) => state.isInterrupted);
-  const isPlaying = useStore(incident.store, (state) => state.activeChannels.includes('acoustic'));
+  const isPlaying = useFocusedStore(incident.store, (state) => state.activeChannels.includes('acoustic'));
   const stoppedStatus = t(isBeaconInterrupted ? 'home.incident.beaconInterrupted' : 'send.stoppedTitle');
   const detail = useIncidentDetail(revision, isPlaying ? t('acoustic.playingTitle') : stoppedStatus);
   const [isSafeSheetOpen, setIsSafeSheetOpen] = useState(false);
@@ -68,7 +70,7 @@ function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNod
   function resumeIncident(): void {
     if (isBeaconInterrupted) beacon.resumeBeacon();
     else sender.sendMessage('mesh', revision.text);
-    router.navigate(isBeaconInterrupted ? '/beacon' : '/sending');
+    navigateAfterOutput(clock, isBeaconInterrupted ? '/beacon' : '/sending');
   }
 
   function dismissIncident(): void {
@@ -103,7 +105,7 @@ function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNod
 export function IncidentCard(): ReactNode {
   const { incident } = useServices();
   const revision = useOpenRevision();
-  const { isDismissed, activeChannels } = useStore(incident.store);
+  const { isDismissed, activeChannels } = useFocusedStore(incident.store, (state) => state);
   if (!revision) return null;
   const isBeaconOn = activeChannels.includes('beacon');
   if (isBeaconOn || activeChannels.includes('mesh'))

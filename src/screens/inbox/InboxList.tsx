@@ -5,10 +5,11 @@ import { useStore } from 'zustand';
 import { isEntryOpen } from '../../core/inbox/entryStatus';
 import { sortEntries } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
+import { useIsAfterFirstRender } from '../../ui/Deferred';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ListCell } from '../../ui/ListCell';
 import { ScrollCue } from '../../ui/ScrollCue';
-import { Section } from '../../ui/Section';
+import { SectionHeading } from '../../ui/Section';
 import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
 import { useTranslation } from '../../ui/useTranslation';
 import { useOrigin } from '../shared/location/useOrigin';
@@ -27,8 +28,10 @@ interface SectionItem {
 
 type ListItem = SectionItem | InboxEntry;
 
-/** About one screenful. FlashList's default of 2 fills the screen in several render and layout passes. */
-const FIRST_RENDER = { initialDrawBatchSize: 6 };
+/** More than one screenful. FlashList estimates a layout for every item, so the first render gets only these. */
+const FIRST_ITEM_COUNT = 12;
+/** FlashList's default of 2 fills the screen in several render and layout passes. */
+const FIRST_RENDER = { initialDrawBatchSize: FIRST_ITEM_COUNT };
 
 function createSection(
   sectionId: SectionItem['sectionId'],
@@ -43,7 +46,7 @@ function SectionTitle({ sectionId, entryCount, isFirst }: SectionItem): ReactNod
   const { t } = useTranslation();
   return (
     <View style={[styles.sectionTitle, !isFirst && styles.laterSectionTitle]}>
-      <Section title={`${t(`inbox.sections.${sectionId}`)} · ${entryCount}`} />
+      <SectionHeading text={`${t(`inbox.sections.${sectionId}`)} · ${entryCount}`} />
     </View>
   );
 }
@@ -79,6 +82,9 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
     );
   }, [entries, openEntries, origin, sortOrder]);
 
+  const firstItems = useMemo(() => items.slice(0, FIRST_ITEM_COUNT), [items]);
+  const isAfterFirstRender = useIsAfterFirstRender();
+
   const deleteRow = useCallback(
     (id: string) => {
       setDeletionCount((count) => count + 1);
@@ -96,7 +102,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
     <>
       <FlashList
         testID="inbox-list"
-        data={items}
+        data={isAfterFirstRender ? items : firstItems}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
@@ -113,7 +119,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         overrideProps={FIRST_RENDER}
         indicatorStyle="white"
       />
-      {isCueVisible && <ScrollCue />}
+      {isCueVisible && isAfterFirstRender && <ScrollCue />}
       {/* The next row moves under the finger that pressed Delete. */}
       {deletionCount > 0 && <DoubleTapGuard key={deletionCount} durationMs={doubleTapGuardsMs.sheet} />}
     </>

@@ -7,6 +7,7 @@ import { isEntryOpen } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { Pair, Row } from '../../ui/layout';
 import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
@@ -73,7 +74,9 @@ export function InboxScreen(): ReactNode {
             onPress={() => router.navigate('/receive')}
           />
         ) : (
-          <InboxActions openEntries={openEntries} />
+          <Deferred>
+            <InboxActions openEntries={openEntries} />
+          </Deferred>
         )
       }
     >

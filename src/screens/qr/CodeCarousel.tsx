@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { QrCode } from '../../core/qr/qrCode';
 import { joinDetails } from '../../i18n/joinDetails';
+import { Deferred } from '../../ui/Deferred';
 import { Column } from '../../ui/layout';
 import { useTranslation } from '../../ui/useTranslation';
 import { QrCodeImage } from '../shared/message/QrCodeImage';
@@ -37,12 +38,14 @@ export function CodeCarousel({ codes, size, text }: Props): ReactNode {
         ))}
       </Column>
       {partCount > 1 && (
-        <PartIndicator
-          key={step}
-          partIndex={partIndex}
-          partCount={partCount}
-          label={getPartLabel(partIndex)}
-        />
+        <Deferred>
+          <PartIndicator
+            key={step}
+            partIndex={partIndex}
+            partCount={partCount}
+            label={getPartLabel(partIndex)}
+          />
+        </Deferred>
       )}
     </Column>
   );

@@ -2,6 +2,7 @@ import { type ComponentProps, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { QrCode } from '../../core/qr/qrCode';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { ScrollCue } from '../../ui/ScrollCue';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { sizes, spacing } from '../../ui/tokens';
@@ -22,8 +23,7 @@ interface Props extends Pick<ComponentProps<typeof AppScreen>, 'actions' | 'chil
 }
 
 /** Shows codes at the largest size that fits the viewport, also when toasts and activity bars reduce it. */
-export function CodeScreen({ codes, text, reservedHeight = 0, actions, children }: Props): ReactNode {
-  const { t } = useTranslation();
+function CodeViewport({ codes, text, reservedHeight = 0, children }: Omit<Props, 'actions'>): ReactNode {
   const { width, height } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const { scrollArea, scrollProps, isCueVisible } = useScrollArea(scrollViewRef);
@@ -32,6 +32,19 @@ export function CodeScreen({ codes, text, reservedHeight = 0, actions, children 
     Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight - reservedHeight)),
   );
 
+  return (
+    <>
+      <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <CodeCarousel key={codes.length} codes={codes} size={size} text={text} />
+        <Deferred>{children}</Deferred>
+      </ScrollView>
+      {isCueVisible && <ScrollCue />}
+    </>
+  );
+}
+
+export function CodeScreen({ actions, ...viewportProps }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <AppScreen
       title={t('qr.title')}
@@ -44,11 +57,7 @@ export function CodeScreen({ codes, text, reservedHeight = 0, actions, children 
         </>
       }
     >
-      <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <CodeCarousel key={codes.length} codes={codes} size={size} text={text} />
-        {children}
-      </ScrollView>
-      {isCueVisible && <ScrollCue />}
+      <CodeViewport {...viewportProps} />
     </AppScreen>
   );
 }

@@ -1,5 +1,5 @@
 import Languages from 'lucide-react-native/icons/languages';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { IncidentDetails } from '../../core/message/details';
 import { findTemplateId, TEMPLATE_TEXTS } from '../../core/message/templates';
@@ -22,7 +22,6 @@ export function useLocalLanguage(): Language | null {
   const { country, localization } = useServices();
   const countryCode = useStore(country.store, (state) => state.countryCode);
   const userLanguage = useStore(localization.store, (state) => state.language);
-  useEffect(() => country.refreshCountry(), [country]);
   const language = countryCode === null ? null : getCountryLanguage(countryCode);
   return language === userLanguage ? null : language;
 }

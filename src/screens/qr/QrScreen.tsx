@@ -90,7 +90,8 @@ export function QrScreen(): ReactNode {
   );
 
   if (!hasMessage) return id === undefined ? <NoIncidentScreen /> : <NoEntryScreen />;
-  if (!message) return <AppScreen title={t('qr.title')}>{null}</AppScreen>;
+  // The focus effect sets `message`.
+  if (!message) return null;
 
   const text = translateMessageText(t, message.text);
   const reservedHeight =

@@ -26,7 +26,7 @@ export function isFixableProblem(status: TransportStatus): status is Exclude<Mes
   return isMeshProblem(status) && status !== 'unsupported';
 }
 
-export function isMeshRunning(status: MeshStatus): boolean {
+export function isMeshRunning(status: MeshStatus): status is 'searching' | 'connected' {
   return status === 'searching' || status === 'connected';
 }
 

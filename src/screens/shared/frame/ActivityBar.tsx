@@ -9,13 +9,12 @@ import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Toast } from '../../../ui/Toast';
 import { useTranslation } from '../../../ui/useTranslation';
-import { type Activity, type ActivityId, useActivities } from './useActivities';
+import type { Activity } from './useActivities';
 
 /** One bar for everything that runs behind the current screen. With several activities it opens their list. */
-export function ActivityBar({ ownActivity }: { ownActivity?: ActivityId }): ReactNode {
+export function ActivityBar({ activities }: { activities: readonly Activity[] }): ReactNode {
   const { t } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
-  const activities = useActivities().filter(({ id }) => id !== ownActivity);
   const audioActivity = activities.find(({ onStop }) => onStop);
   // The bar's stop button stops the audio, so that activity supplies the title.
   const mainActivity = audioActivity ?? activities[0];

@@ -6,8 +6,8 @@ import { Screen } from '../../../ui/Screen';
 import { SheetNoticesContext } from '../../../ui/Sheet';
 import { doubleTapGuardsMs } from '../../../ui/tokens';
 import { AlertOutlet } from '../alerts/AlertOutlet';
-import { ActivityBar } from './ActivityBar';
 import { goBack } from './goBack';
+import { Notices } from './Notices';
 import { ToastOutlet } from './ToastOutlet';
 import type { ActivityId } from './useActivities';
 
@@ -49,15 +49,10 @@ export function AppScreen({
           <Header title={title} accessory={headerAccessory} onBack={hasBackButton ? goBack : undefined} />
         }
         hasOwnScroll={hasOwnScroll}
-        alert={
-          <WhileFocused>
-            <AlertOutlet />
-          </WhileFocused>
-        }
         notices={
           <WhileFocused>
-            <ToastOutlet />
-            <ActivityBar ownActivity={ownActivity} />
+            <AlertOutlet />
+            <Notices ownActivity={ownActivity} />
           </WhileFocused>
         }
         footer={actions}

@@ -6,8 +6,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useStore } from 'zustand';
 import { getSignalId } from '../../../core/signal/soundSignal';
+import { isMeshRunning } from '../../../services/mesh/meshState';
 import { useTranslation } from '../../../ui/useTranslation';
-import { useMeshStatus } from '../mesh/useMeshStatus';
 import { useServices } from '../useServices';
 
 export type ActivityId = 'beacon' | 'broadcast' | 'forwarding' | 'sound' | 'acoustic-message' | 'listening';
@@ -26,11 +26,12 @@ const SOUND_ROUTES = { sound: '/sounds', cpr: '/cpr', tone: '/tone', metronome: 
 
 export function useActivities(): Activity[] {
   const { t } = useTranslation();
-  const { acousticListener, acousticSender, beacon, broadcast, forwarding, sound } = useServices();
+  const { acousticListener, acousticSender, beacon, broadcast, forwarding, mesh, sound } = useServices();
   const isBeaconOn = useStore(beacon.store, (state) => state.plan !== null);
   const isBroadcasting = useStore(broadcast.store, (state) => state.progress !== null);
   const isForwarding = useStore(forwarding.store, (state) => state.broadcasts.length > 0);
-  const mesh = useMeshStatus();
+  const meshStatus = useStore(mesh.store, (state) => state.status);
+  const meshProblem = isMeshRunning(meshStatus) ? null : t(`mesh.titles.${meshStatus}`);
   const isPlayingMessage = useStore(acousticSender.store, (state) => state.isPlaying);
   const isListening = useStore(acousticListener.store, (state) => state.status === 'listening');
   const signal = useStore(sound.store, (state) => state.session?.signal);
@@ -39,11 +40,11 @@ export function useActivities(): Activity[] {
   if (isBeaconOn) {
     activities.push({ id: 'beacon', icon: Radio, title: t('beacon.title'), route: '/beacon' });
   } else if (isBroadcasting) {
-    const title = mesh.isRunning ? t('send.broadcasting') : t('send.notSending', { reason: mesh.title });
+    const title = meshProblem ? t('send.notSending', { reason: meshProblem }) : t('send.broadcasting');
     activities.push({ id: 'broadcast', icon: Waypoints, title, route: '/sending' });
   }
   if (isForwarding) {
-    const title = mesh.isRunning ? t('send.forwarding') : t('send.notForwarding', { reason: mesh.title });
+    const title = meshProblem ? t('send.notForwarding', { reason: meshProblem }) : t('send.forwarding');
     activities.push({ id: 'forwarding', icon: Waypoints, title, route: '/forwarding' });
   }
   if (signal) {

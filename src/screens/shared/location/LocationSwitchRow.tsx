@@ -7,13 +7,14 @@ import { useTranslation } from '../../../ui/useTranslation';
 import { useAllowPermission } from '../readiness/useAllowPermission';
 import { useServices } from '../useServices';
 import { useFixSummary } from './useFixSummary';
+import { useLocationState } from './useLocationState';
 
 /** Whether the mesh, QR and sound carry the user's location. Switching it on asks for the permission. */
 export function LocationSwitchRow(): ReactNode {
   const { t } = useTranslation();
-  const { location, settings } = useServices();
+  const { settings } = useServices();
   const allowPermission = useAllowPermission();
-  const locationState = useStore(location.store);
+  const locationState = useLocationState();
   const { status, fix } = locationState;
   const isOn = useStore(settings.store, (state) => isLocationShared(state, locationState));
   const fixSummary = useFixSummary(fix);

@@ -1,9 +1,9 @@
-import { useStore } from 'zustand';
 import { getLocationProblemType, type LocationProblemType } from '../../../services/location/locationState';
 import { useTranslation } from '../../../ui/useTranslation';
 import { useAllowPermission } from '../readiness/useAllowPermission';
 import { useClockValue } from '../time/useClockValue';
 import { useServices } from '../useServices';
+import { useLocationState } from './useLocationState';
 
 export interface LocationProblem {
   type: LocationProblemType;
@@ -17,8 +17,8 @@ export function useLocationProblem(): LocationProblem | null {
   const { t } = useTranslation();
   const allowPermission = useAllowPermission();
   const { openSettings } = useServices().systemApps;
-  const { location, steadyClock } = useServices();
-  const state = useStore(location.store);
+  const { steadyClock } = useServices();
+  const state = useLocationState();
   const type = useClockValue(() => getLocationProblemType(state, steadyClock.getSteadyMs()));
   if (type === null) return null;
 

@@ -29,15 +29,26 @@ export function useMeshStatus(): MeshStatusDescription {
   const canPrompt = useStore(permissions.store, (state) => state.nearby === 'undetermined');
   const isRunning = isMeshRunning(status);
 
-  const actions: Partial<Record<MeshStatus, StatusText['action']>> = {
-    off: { label: t('mesh.turnOn'), onPress: () => settings.updateSettings({ meshEnabled: true }) },
-    'permission-refused': canPrompt
-      ? { label: t('mesh.allow'), onPress: mesh.retryStart }
-      : { label: t('common.openSettings'), onPress: () => openSettings('app') },
-    'bluetooth-off': { label: t('mesh.turnOnBluetooth'), onPress: () => openSettings('bluetooth') },
-    'location-off': { label: t('mesh.turnOnLocation'), onPress: () => openSettings('location') },
-    failed: { label: t('common.tryAgain'), onPress: mesh.retryStart },
-  };
+  function getAction(value: MeshStatus): StatusText['action'] {
+    switch (value) {
+      case 'off':
+        return { label: t('mesh.turnOn'), onPress: () => settings.updateSettings({ meshEnabled: true }) };
+      case 'permission-refused':
+        return canPrompt
+          ? { label: t('mesh.allow'), onPress: mesh.retryStart }
+          : { label: t('common.openSettings'), onPress: () => openSettings('app') };
+      case 'bluetooth-off':
+        return { label: t('mesh.turnOnBluetooth'), onPress: () => openSettings('bluetooth') };
+      case 'location-off':
+        return { label: t('mesh.turnOnLocation'), onPress: () => openSettings('location') };
+      case 'failed':
+        return { label: t('common.tryAgain'), onPress: mesh.retryStart };
+      case 'connected':
+      case 'searching':
+      case 'unsupported':
+        return undefined;
+    }
+  }
 
   function describeStatus(value: MeshStatus): StatusText {
     return {
@@ -45,7 +56,7 @@ export function useMeshStatus(): MeshStatusDescription {
         value === 'connected' ? t('mesh.phonesInRange', { count: peerCount }) : t(`mesh.titles.${value}`),
       body:
         value === 'permission-refused' ? t(`mesh.bodies.${value}.${platform}`) : t(`mesh.bodies.${value}`),
-      action: actions[value],
+      action: getAction(value),
     };
   }
 

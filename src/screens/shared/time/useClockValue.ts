@@ -1,7 +1,8 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import { SECOND_MS } from '../../../core/time';
 import type { Clock } from '../../../services/createScreenServices';
+import { subscribeWhileFocused } from '../frame/subscribeWhileFocused';
 import { useServices } from '../useServices';
 
 /**
@@ -12,17 +13,17 @@ export function useClockValue<Value extends string | number | boolean | null | u
   getValue: (clock: Clock) => Value,
 ): Value {
   const { clock } = useServices();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const value = getValue(clock);
   const renderIfChanged = useEffectEvent(() => {
     if (getValue(clock) !== value) requestRender();
   });
 
-  useEffect(
-    () => (isFocused ? clock.startInterval(() => renderIfChanged(), SECOND_MS) : undefined),
-    [clock, isFocused],
-  );
+  useEffect(() => {
+    const startTimer = (listener: () => void): (() => void) => clock.startInterval(listener, SECOND_MS);
+    return subscribeWhileFocused(navigation, startTimer, () => renderIfChanged());
+  }, [clock, navigation]);
 
   return value;
 }
