@@ -62,13 +62,14 @@ export const Text = memo(function Text({
         tone === 'accent' ? { color: accentColor } : toneStyles[tone],
       ]}
     >
-      {typeof children === 'string' ? formatParagraph(children, isRightToLeft) : children}
+      {typeof children === 'string' ? formatParagraph(children, variant, isRightToLeft) : children}
     </NativeText>
   );
 });
 
-function formatParagraph(text: string, isRightToLeft: boolean): string {
-  const boundText = bindNumbersToUnits(text);
+function formatParagraph(text: string, variant: TextVariant, isRightToLeft: boolean): string {
+  // A button's number is a phone number, and with the next word it can exceed the button's width.
+  const boundText = variant === 'action' ? text : bindNumbersToUnits(text);
   return isRightToLeft ? createRightToLeftParagraph(boundText) : boundText;
 }
 
