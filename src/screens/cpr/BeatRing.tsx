@@ -11,7 +11,7 @@ import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 /** Only a regular ring is wide enough to contain the caption. */
 const MIN_DIAMETERS = { regular: 220, compact: 132 };
 const MAX_DIAMETER = 340;
-const MIN_HERO_DIAMETER = 260;
+const MIN_HERO_DIAMETER = 244;
 const MAX_PULSE_OPACITY = 0.45;
 const TICK_ANGLE_DEGREES = 360 / CPR_BEATS_PER_ROUND;
 

@@ -7,7 +7,7 @@ import { describeReply } from '../../i18n/describeAlert';
 import { joinDetails } from '../../i18n/joinDetails';
 import { translateMessageText } from '../../i18n/translateMessageText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Card, useCardIcon } from '../../ui/Card';
 import { CardRow } from '../../ui/CardRow';
 import { IconButton } from '../../ui/IconButton';
 import { Pair } from '../../ui/layout';
@@ -65,6 +65,7 @@ function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNod
   const isPlaying = useFocusedStore(incident.store, (state) => state.activeChannels.includes('acoustic'));
   const stoppedStatus = t(isBeaconInterrupted ? 'home.incident.beaconInterrupted' : 'send.stoppedTitle');
   const detail = useIncidentDetail(revision, isPlaying ? t('acoustic.playingTitle') : stoppedStatus);
+  const icon = useCardIcon(getMessageIcon(revision.text));
   const [isSafeSheetOpen, setIsSafeSheetOpen] = useState(false);
 
   function resumeIncident(): void {
@@ -81,7 +82,7 @@ function StoppedIncident({ revision }: { revision: IncidentRevision }): ReactNod
   return (
     <Card isHighlighted>
       <RowContent
-        icon={getMessageIcon(revision.text)}
+        icon={icon}
         title={translateMessageText(t, revision.text)}
         maxTitleLineCount={2}
         detail={detail}

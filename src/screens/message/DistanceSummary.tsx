@@ -9,7 +9,7 @@ export function DistanceSummary({ senderLocation }: { senderLocation: MessageLoc
   if (!distance) return null;
   return (
     <>
-      <Text variant="action" tone="accent" isUppercase={false}>
+      <Text weight="bold" tone="accent">
         {distance.text}
       </Text>
       {distance.caveats.map((caveat) => (

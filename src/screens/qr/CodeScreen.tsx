@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button';
 import { Deferred } from '../../ui/Deferred';
 import { ScrollCue } from '../../ui/ScrollCue';
 import { StatusBadge } from '../../ui/StatusBadge';
+import { useTheme } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { useScrollArea } from '../../ui/useScrollArea';
 import { useTranslation } from '../../ui/useTranslation';
@@ -28,9 +29,9 @@ function CodeViewport({ codes, text, reservedHeight = 0, children }: Omit<Props,
   const scrollViewRef = useRef<ScrollView>(null);
   const { scrollArea, scrollProps, isCueVisible } = useScrollArea(scrollViewRef);
   const viewportHeight = scrollArea.viewportHeight || height;
-  const size = Math.floor(
-    Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, viewportHeight - reservedHeight)),
-  );
+  // Large text would not fit the reserved height, so the code keeps it.
+  const availableHeight = useTheme().isTextLarge ? viewportHeight : viewportHeight - reservedHeight;
+  const size = Math.floor(Math.max(MIN_CODE_SIZE, Math.min(width - 2 * sizes.screenMargin, availableHeight)));
 
   return (
     <>
@@ -45,10 +46,11 @@ function CodeViewport({ codes, text, reservedHeight = 0, children }: Omit<Props,
 
 export function CodeScreen({ actions, ...viewportProps }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isTextLarge } = useTheme();
   return (
     <AppScreen
       title={t('qr.title')}
-      headerAccessory={<StatusBadge text={t('qr.showing')} />}
+      headerAccessory={!isTextLarge && <StatusBadge text={t('qr.showing')} />}
       hasOwnScroll
       actions={
         <>
