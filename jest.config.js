@@ -22,6 +22,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // A global lookup in Jest's sandbox is many times slower than that of an injected variable.
+  sandboxInjectedGlobals: ['Array', 'BigInt', 'Error', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
   setupFiles: ['<rootDir>/test/support/removeNonHermesGlobals.ts'],
   modulePathIgnorePatterns: ['<rootDir>/(dev/dist|dist|android|ios)/'],
   transformIgnorePatterns: [
@@ -31,11 +33,34 @@ const sharedOptions = {
 };
 
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
-/** The code that needs none of Babel's React Native transforms. SWC compiles it many times faster. */
-const PLAIN_CODE_PATTERNS = [
-  `/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?js$`,
-  '^(?!.*/node_modules/).*/(dev|src/(core|i18n|ports|services|storage))/.+\\.ts$',
-];
+const BABEL_LIBRARY_PATTERN = [
+  // Its hooks need the worklets plugin.
+  'react-native-sortables/',
+  // `jest.spyOn` cannot redefine the exports that SWC generates.
+  'react-native/Libraries/ReactNative/AppRegistry',
+].join('|');
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+
+function createLibraryTransform(platform, parser) {
+  const transform = {
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+  };
+  // A module is evaluated on first use, so a test file loads only the part of a library that it runs.
+  const module = { lazy: { patterns: ['.*'] } };
+  return ['@swc/jest', { jsc: { target: 'es2022', parser, transform }, module }];
+}
+
+/** SWC is many times faster than the preset's Babel, which compiles the rest: components and their worklets. */
+function createSwcTransforms(platform) {
+  return {
+    '^(?!.*/node_modules/).*/(dev|src/(core|i18n|ports|services|storage))/.+\\.ts$': SWC_TRANSFORM,
+    [`/node_modules/(${PLAIN_PACKAGES.join('|')}).*\\.m?js$`]: SWC_TRANSFORM,
+    [`/node_modules/(?!${BABEL_LIBRARY_PATTERN}).+\\.js$`]: createLibraryTransform(platform, FLOW_PARSER),
+    [`/node_modules/(?!${BABEL_LIBRARY_PATTERN}).+\\.tsx?$`]: createLibraryTransform(platform),
+  };
+}
 
 const BOTH_PLATFORMS_TEST_MATCH = [
   '<rootDir>/src/adapters/**/*.test.{ts,tsx}',
@@ -48,11 +73,12 @@ function createPlatformProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: Object.fromEntries(PLAIN_CODE_PATTERNS.map((pattern) => [pattern, SWC_TRANSFORM])),
+    transform: createSwcTransforms(platform),
     testMatch,
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setUpFakeTimers.ts',
       '<rootDir>/test/support/setUpReactNative.ts',
+      '<rootDir>/test/support/failOnConsoleWarnings.ts',
     ],
   };
 }

@@ -3,6 +3,7 @@ import { createFakeMeshBus } from '../../dev/fakes/createFakeMeshBus';
 import { createSystemClock } from '../../src/adapters/createSystemClock';
 import { createServices } from '../../src/services/createServices';
 import { writeEntitlement } from '../../src/storage/entitlementRepository';
+import { createMigratedDatabaseFile } from './createMigratedDatabaseFile';
 import { createTestHardware, type TestHardwareOptions } from './createTestHardware';
 
 export interface TestPhoneOptions extends TestHardwareOptions {
@@ -17,6 +18,7 @@ export function createTestPhone({
   ...options
 }: TestPhoneOptions = {}) {
   const hardware = createTestHardware(options);
+  if (isNoticeAcknowledged) hardware.databaseFile = createMigratedDatabaseFile();
 
   function launchApp() {
     const services = createServices(hardware.createPorts());

@@ -4,8 +4,14 @@ import { act, cleanupAsync } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 const FLUSH_DURATION_MS = 50;
+const FRAME_DURATION_MS = 16;
 
 setUpTests();
+// The mocks of React Native and Reanimated run a frame in every millisecond of fake time.
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+// React's scheduler calls this mock of the preset constantly, and a mock records every call.
+performance.now = Date.now;
 // React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
