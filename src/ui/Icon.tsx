@@ -9,7 +9,7 @@ import { useIsRightToLeft } from './Direction';
 import { type Tone, useToneColor } from './theme';
 import { sizes } from './tokens';
 
-const ICON_SIZES = { small: 16, medium: 22, large: 26, huge: 44 } as const;
+export const ICON_SIZES = { small: 16, medium: 22, large: 26, huge: 44 } as const;
 /** These point along the reading direction. */
 const DIRECTIONAL_ICONS = [ArrowLeft, ArrowRight, ChevronLeft, ChevronRight];
 

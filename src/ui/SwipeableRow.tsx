@@ -16,7 +16,14 @@ import { useTranslation } from './useTranslation';
 const ACTION_WIDTH = 96;
 const LARGE_TEXT_ACTION_WIDTH = 144;
 
-interface Props extends Pick<ComponentProps<typeof Touchable>, 'label' | 'onPress' | 'children'> {
+type RowProps = Pick<ComponentProps<typeof Touchable>, 'label' | 'onPress' | 'children'>;
+
+/** Looks like a closed `SwipeableRow`, and mounts faster without its gesture and animation. */
+export function StaticRow(props: RowProps): ReactNode {
+  return <Touchable {...props} style={[listRowStyles.row, styles.row, styles.staticRow]} />;
+}
+
+interface Props extends RowProps {
   itemId: string;
   onDelete: () => void;
 }
@@ -76,6 +83,7 @@ const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
   content: { paddingHorizontal: sizes.screenMargin, backgroundColor: colors.background },
   row: { paddingVertical: spacing.md + 2 },
+  staticRow: { marginHorizontal: sizes.screenMargin },
   action: {
     position: 'absolute',
     top: 0,

@@ -2,13 +2,13 @@ import { getEntryReference } from '../../core/inbox/entryStatus';
 import type { InboxEntry } from '../../core/message/message';
 import { encodeGpx, type Waypoint } from '../../core/report/encodeGpx';
 import { getReportLocation } from '../../core/report/reportEntries';
+import { memoizeTranslate } from '../memoizeTranslate';
 import {
   describeReportEntry,
   describeReportTitle,
   formatReportTime,
   joinReportLines,
 } from './describeReportEntry';
-import { memoizeTranslate } from './memoizeTranslate';
 import type { ReportContext } from './ReportContext';
 
 const MINUTES_PER_HOUR = 60;

@@ -95,7 +95,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
 
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
     if ('sectionId' in item) return <SectionTitle {...item} />;
-    return <InboxRow entry={item} context={context} onDelete={deleteRow} />;
+    return <InboxRow entry={item} context={context} isTextOnly={!isAfterFirstRender} onDelete={deleteRow} />;
   }
 
   return (

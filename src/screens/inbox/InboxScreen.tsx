@@ -9,6 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Deferred } from '../../ui/Deferred';
 import { Pair, Row } from '../../ui/layout';
+import { sizes } from '../../ui/tokens';
 import { useTranslation } from '../../ui/useTranslation';
 import { AppScreen } from '../shared/frame/AppScreen';
 import { FocusEffect } from '../shared/frame/FocusEffect';
@@ -33,7 +34,6 @@ function UnreadBadge(): ReactNode {
 
 function InboxActions({ openEntries }: { openEntries: readonly InboxEntry[] }): ReactNode {
   const { t } = useTranslation();
-  if (openEntries.length === 0) return null;
   const shareButton = <ShareButton variant="primary" entries={openEntries} />;
   if (!openEntries.some(({ location }) => location !== null)) return shareButton;
   return (
@@ -74,9 +74,11 @@ export function InboxScreen(): ReactNode {
             onPress={() => router.navigate('/receive')}
           />
         ) : (
-          <Deferred>
-            <InboxActions openEntries={openEntries} />
-          </Deferred>
+          openEntries.length > 0 && (
+            <Deferred placeholderHeight={sizes.rescueTarget}>
+              <InboxActions openEntries={openEntries} />
+            </Deferred>
+          )
         )
       }
     >

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import type { LocationFix } from '../../core/geo/location';
 import { SECOND_MS } from '../../core/time';
+import { memoizeTranslate } from '../../i18n/memoizeTranslate';
 import type { ScreenServices } from '../../services/createScreenServices';
 import { useTranslation } from '../../ui/useTranslation';
 import { useFormatter } from '../shared/useFormatter';
@@ -43,7 +44,7 @@ export function useRowContext(): RowContext {
   );
 
   return useMemo(
-    () => ({ t, formatter, clock: services.steadyClock, fix: snapshot.fix }),
+    () => ({ t: memoizeTranslate(t), formatter, clock: services.steadyClock, fix: snapshot.fix }),
     [t, formatter, services, snapshot],
   );
 }

@@ -1,6 +1,6 @@
-import type { Translate } from '../Translate';
+import type { Translate } from './Translate';
 
-/** Caches `t` for one report, which requests the same few texts for thousands of entries. */
+/** Caches `t` for one list or report, which requests the same few texts for each of its entries. */
 export function memoizeTranslate(t: Translate): Translate {
   const translate = t as (key: string, options?: object) => string;
   const textsByCacheKey = new Map<string, string>();
