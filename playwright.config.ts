@@ -28,7 +28,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking', '--autoplay-policy=no-user-gesture-required'],
+      args: [
+        '--disable-background-networking',
+        '--autoplay-policy=no-user-gesture-required',
+        // Each phone would otherwise optimise SQLite's WebAssembly again, for a few queries.
+        '--js-flags=--liftoff-only',
+      ],
     },
   },
   projects: [
