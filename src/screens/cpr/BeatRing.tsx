@@ -9,7 +9,7 @@ import { colors, spacing } from '../../ui/tokens';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 
 /** Only a regular ring is wide enough to contain the caption. */
-const MIN_DIAMETERS = { regular: 220, compact: 132 };
+const MIN_DIAMETERS = { regular: 220, compactHeight: 164, largeText: 132 };
 const MAX_DIAMETER = 340;
 const MIN_HERO_DIAMETER = 244;
 const MAX_PULSE_OPACITY = 0.45;
@@ -26,9 +26,10 @@ interface Props {
 
 /** Takes the free height of the screen, and draws the largest ring that fits it. */
 export function BeatRing({ filledTickCount, value, caption, isPaused, pulse }: Props): ReactNode {
-  const { accentColor } = useTheme();
+  const { accentColor, isTextLarge } = useTheme();
   const isCompact = useIsCompactLayout();
-  const minDiameter = isCompact ? MIN_DIAMETERS.compact : MIN_DIAMETERS.regular;
+  const compactDiameter = isTextLarge ? MIN_DIAMETERS.largeText : MIN_DIAMETERS.compactHeight;
+  const minDiameter = isCompact ? compactDiameter : MIN_DIAMETERS.regular;
   const [diameter, setDiameter] = useState(minDiameter);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulse.get() * MAX_PULSE_OPACITY }));
   const filledColor = isPaused ? colors.text : accentColor;

@@ -51,15 +51,6 @@ export function SendingScreen(): ReactNode {
     );
   }
 
-  const messageSummary = (
-    <>
-      <MessageCard {...revision} />
-      <Column>
-        <AddDetailsButton />
-      </Column>
-    </>
-  );
-
   return (
     <BroadcastScreen
       title={t('send.sendingTitle')}
@@ -69,12 +60,15 @@ export function SendingScreen(): ReactNode {
     >
       <MeshWarning />
       <ReplyCards replies={replies} />
-      {!isTextLarge && messageSummary}
+      {!isTextLarge && <MessageCard {...revision} />}
+      <Column>
+        <AddDetailsButton />
+      </Column>
       {isDistress && !revision.location && <LocationSwitchRow />}
       {isDistress && <LocationWarning />}
       <DeliveryProgress progress={progress} replyCount={isDistress ? replies.length : null} />
       {/* At a large text size, the message would push the delivery status out of view. */}
-      {isTextLarge && messageSummary}
+      {isTextLarge && <MessageCard {...revision} />}
     </BroadcastScreen>
   );
 }
