@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { bindNumbersToUnits } from '../../i18n/bindNumbersToUnits';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTranslation } from '../../ui/useTranslation';
@@ -12,7 +13,7 @@ export function PaediatricNotes(): ReactNode {
           <Text variant="detail" weight="bold">
             {t(`cpr.${age}.title`)}
           </Text>{' '}
-          {t(`cpr.${age}.detail`)}
+          {bindNumbersToUnits(t(`cpr.${age}.detail`))}
         </Text>
       ))}
     </Column>
