@@ -1,11 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isEntryOpen } from '../../core/inbox/entryStatus';
 import { sortEntries } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
-import { useIsAfterFirstRender } from '../../ui/Deferred';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ListCell } from '../../ui/ListCell';
 import { ScrollCue } from '../../ui/ScrollCue';
@@ -57,6 +56,14 @@ function getItemKey(item: ListItem): string {
 
 function getItemType(item: ListItem): string {
   return 'sectionId' in item ? 'section' : 'entry';
+}
+
+/** Not `useDeferredValue`: FlashList mutates its layouts while rendering, so a discarded render would crash it. */
+function useIsAfterFirstRender(): boolean {
+  const { clock } = useServices();
+  const [isAfterFirstRender, setIsAfterFirstRender] = useState(false);
+  useEffect(() => clock.startTimeout(() => setIsAfterFirstRender(true), 0), [clock]);
+  return isAfterFirstRender;
 }
 
 interface Props {
