@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { getPeriodMs, getPulses, type Pattern, type Pulse } from '../core/signal/pattern';
@@ -37,7 +37,7 @@ function PulseFill({ pulse: { startMs, durationMs }, cycleMs, elapsedMs }: Pulse
 }
 
 /** Draws a signal's timing across the available width, without its final silence. */
-export function SignalPattern({
+export const SignalPattern = memo(function SignalPattern({
   pattern,
   periodCount = 1,
   size = 'large',
@@ -66,7 +66,7 @@ export function SignalPattern({
       ])}
     </Direction>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pattern: { flexDirection: 'row', alignSelf: 'stretch' },
