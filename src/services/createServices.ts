@@ -1,4 +1,6 @@
+import { prepareSigning } from '../core/mesh/ed25519';
 import { verifyPacket } from '../core/mesh/signature';
+import { SECOND_MS } from '../core/time';
 import type { Ports } from '../ports/Ports';
 import { openStorage } from '../storage/openStorage';
 import { createAcousticListener } from './acoustic/createAcousticListener';
@@ -115,6 +117,8 @@ export function createServices(ports: Ports): Services {
     verifyPacket,
   });
 
+  // After the launch and before the first SOS, so that neither waits for it.
+  clock.startTimeout(prepareSigning, SECOND_MS);
   const incident = createIncidentService({
     battery: ports.battery,
     clock,

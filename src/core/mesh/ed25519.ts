@@ -105,3 +105,8 @@ export function getEd25519(): EdDSA {
 export function prepareVerification(): void {
   getEd25519().Point.BASE.multiplyUnsafe(2n);
 }
+
+/** Builds the table that the first signature would otherwise build. */
+export function prepareSigning(): void {
+  getEd25519().Point.BASE.multiply(2n);
+}
