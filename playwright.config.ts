@@ -18,7 +18,8 @@ function findChromium(): string {
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // Three workers keep two cores busy while a test waits for a signal in real time.
+  workers: 3,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 15_000 },

@@ -10,9 +10,10 @@ setUpTests();
 // The mocks of React Native and Reanimated run a frame in every millisecond of fake time.
 globalThis.requestAnimationFrame = (callback) =>
   setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
-// React's scheduler calls this mock of the preset constantly, and a mock records every call.
-performance.now = Date.now;
-// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+// React keeps this clock under fake timers. Its development build captures a stack for the first 10,000
+// elements of each second, so a constant time limits that cost to once in a test file.
+performance.now = () => 0;
+// Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
 // Under Jest, Reanimated registers and removes its frame callbacks in timers, which must run in that order.
