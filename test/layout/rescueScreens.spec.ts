@@ -1,18 +1,13 @@
 import { LANGUAGES } from '../../src/i18n/locales';
 import { expect, type SinglePhoneSetup, test } from '../e2e/support/fixtures';
 import type { Phone } from '../e2e/support/Phone';
+import { waitForLayout } from '../e2e/support/waitForLayout';
 import { findTextFaults } from './findTextFaults';
 
 const SMALLEST_VIEWPORT = { width: 320, height: 568 };
 const SELECTED_LANGUAGES = process.env.LAYOUT_LANGUAGES?.split(',') ?? LANGUAGES;
 const DETAILS = { personCount: 3, conditions: ['trapped', 'bleeding'], floor: 2 };
 const SENDER_LOCATION = { lat: 46.5718, lon: 7.83521, accuracyMeters: 12, locatedAtSteadyMs: null };
-
-const waitForLayout = (phone: Phone) =>
-  phone.page.evaluate(async () => {
-    await document.fonts.ready;
-    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) await new Promise(requestAnimationFrame);
-  });
 
 const receiveMessage = (phone: Phone) =>
   phone.receiveMessage({ id: 'message-1', details: DETAILS, location: SENDER_LOCATION });

@@ -1,12 +1,15 @@
 import path from 'node:path';
 import { expect, type SinglePhoneSetup, test } from '../../e2e/support/fixtures';
 import type { Phone } from '../../e2e/support/Phone';
+import { waitForLayout } from '../../e2e/support/waitForLayout';
 import { getAccessibilityViolations } from './getAccessibilityViolations';
 import { DEFAULT_VARIANT, getSelectedVariants, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 /** Covers the safe-area measurement, layout callbacks and the app's longest transition. */
 const SETTLE_DURATION_MS = 350;
+/** After a resize, the safe area, the viewport and the rows of Home are measured in successive frames. */
+const RESIZE_FRAME_COUNT = 8;
 
 interface ScreenContext {
   /** A state that logs an error on purpose must remove it from this list. */
@@ -33,6 +36,7 @@ async function captureState(phone: Phone, name: string) {
   for (const [variantName, variant] of getSelectedVariants()) {
     await applyVariant(phone, variant);
     await page.waitForTimeout(SETTLE_DURATION_MS);
+    await waitForLayout(phone, RESIZE_FRAME_COUNT);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
   }
   await applyVariant(phone, DEFAULT_VARIANT);
