@@ -10,13 +10,13 @@ import { ListCell } from '../../ui/ListCell';
 import { ScrollCue } from '../../ui/ScrollCue';
 import { SectionHeading } from '../../ui/Section';
 import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
+import { useListScrollCue } from '../../ui/useListScrollCue';
 import { useTranslation } from '../../ui/useTranslation';
 import { useOrigin } from '../shared/location/useOrigin';
 import { useDeleteEntry } from '../shared/message/useDeleteEntry';
 import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
 import { ListControls } from './ListControls';
-import { useListScrollCue } from './useListScrollCue';
 import { useRowContext } from './useRowContext';
 
 interface SectionItem {

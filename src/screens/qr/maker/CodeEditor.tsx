@@ -12,8 +12,10 @@ import { describeTextError } from '../../../i18n/describeTextError';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Field } from '../../../ui/Field';
+import { ScrollCue } from '../../../ui/ScrollCue';
 import { Section } from '../../../ui/Section';
 import { sizes, spacing } from '../../../ui/tokens';
+import { useListScrollCue } from '../../../ui/useListScrollCue';
 import { useTranslation } from '../../../ui/useTranslation';
 import { AppScreen } from '../../shared/frame/AppScreen';
 import { useServices } from '../../shared/useServices';
@@ -29,6 +31,7 @@ export function CodeEditor({ codes }: { codes: readonly SavedQrCode[] }): ReactN
   const { savedQrCodes } = useServices();
   const [input, setInput] = useState('');
   const [isSaveRefused, setIsSaveRefused] = useState(false);
+  const { isCueVisible, updateMetrics } = useListScrollCue(codes.length);
   const parsed = parseMakerText(input);
   const isBlank = !parsed.isValid && parsed.error.reason === 'empty';
   const isErrorShown = !parsed.isValid && (!isBlank || isSaveRefused);
@@ -81,7 +84,11 @@ export function CodeEditor({ codes }: { codes: readonly SavedQrCode[] }): ReactN
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
+        onScroll={({ nativeEvent }) => updateMetrics({ offsetY: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
       />
+      {isCueVisible && <ScrollCue />}
       <DiscardGuard hasUnsavedText={!isBlank} />
     </AppScreen>
   );

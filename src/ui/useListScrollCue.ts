@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { spacing } from '../../ui/tokens';
+import { spacing } from './tokens';
 
-/** A list with more entries overflows nearly every screen, so it starts with its cue and saves a render. */
-const MAX_FITTING_ENTRY_COUNT = 4;
+/** A list with more rows overflows nearly every screen, so it starts with its cue and saves a render. */
+const MAX_FITTING_ROW_COUNT = 4;
 
 interface ListMetrics {
   viewportHeight: number;
@@ -17,8 +17,8 @@ interface ListScrollCue {
 }
 
 /** Keeps the metrics in a ref, because the content height changes whenever the list measures more rows. */
-export function useListScrollCue(entryCount: number): ListScrollCue {
-  const [isCueVisible, setIsCueVisible] = useState(entryCount > MAX_FITTING_ENTRY_COUNT);
+export function useListScrollCue(rowCount: number): ListScrollCue {
+  const [isCueVisible, setIsCueVisible] = useState(rowCount > MAX_FITTING_ROW_COUNT);
   const metricsRef = useRef<ListMetrics>({ viewportHeight: 0, contentHeight: 0, offsetY: 0 });
 
   function updateMetrics(changes: Partial<ListMetrics>): void {
