@@ -29,6 +29,8 @@ type ListItem = SectionItem | InboxEntry;
 
 /** More than one screenful. FlashList estimates a layout for every item, so the first render gets only these. */
 const FIRST_ITEM_COUNT = 12;
+/** The height that is rendered beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
 /** FlashList's default of 2 fills the screen in several render and layout passes. */
 const FIRST_RENDER = { initialDrawBatchSize: FIRST_ITEM_COUNT };
 
@@ -123,6 +125,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         }}
         onLayout={({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height })}
         onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
+        drawDistance={isAfterFirstRender ? DRAW_DISTANCE : 0}
         overrideProps={FIRST_RENDER}
         indicatorStyle="white"
       />
