@@ -160,3 +160,40 @@ it('shows a warning when the database could not be opened', async () => {
 
   expect(screen.getByText('Saved data could not be opened')).toBeOnTheScreen();
 });
+
+it('keeps a warning after the database has failed while it was open', async () => {
+  const { hardware, services } = await renderApp();
+  jest.spyOn(hardware.databaseFile, 'run').mockImplementation(() => {
+    throw new Error('database disk image is malformed');
+  });
+
+  await applyChange(() => services.settings.updateSettings({ senderTag: 'Trail2' }));
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Saved data could not be opened')).toBeOnTheScreen();
+});
+
+describe('under another screen', () => {
+  async function moveUnderLocationScreen() {
+    const phone = createPhone();
+    await phone.services.location.requestPermission();
+    await renderApp('/', phone);
+    await pressControl('46.55832 N 7.83521 E');
+    phone.device.setState({ location: { lat: 47, lon: 8, accuracyMeters: 8, altitudeMeters: null } });
+    await advanceTime(2000);
+  }
+
+  it('does not render a new fix', async () => {
+    await moveUnderLocationScreen();
+
+    expect(screen.getByText('46.55832 N 7.83521 E', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  it('shows the new fix when it is focused again', async () => {
+    await moveUnderLocationScreen();
+
+    await pressControl('Back');
+
+    expect(getControl('47.00000 N 8.00000 E')).toBeOnTheScreen();
+  });
+});
