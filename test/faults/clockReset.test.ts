@@ -9,6 +9,7 @@ import {
   relaunchAfterHours,
   scanContents,
   sendByMesh,
+  sendBySound,
   setInRange,
 } from '../support/incidentPhones';
 import { getInboxEntries } from '../support/phoneQueries';
@@ -102,6 +103,21 @@ it('forwards an unsigned entry without the time of a location from before the re
   await advanceSeconds(3);
 
   expect(describeTimes(helper).locatedAtSteadyMs).toBeNull();
+});
+
+it('removes an unsigned location from before the reset when the revision that withdrew it arrives', async () => {
+  const [sender, relay, helper] = createPhoneChain(3);
+  setInRange(relay, helper, false);
+  await sendBySound(sender, helper, 'Lost');
+  sender.services.settings.updateSettings({ locationIncluded: false });
+  await sendByMesh(sender, 'Lost');
+  setInRange(sender, relay, false);
+  await rebootWithResetClock(helper);
+
+  setInRange(relay, helper, true);
+  await advanceSeconds(3);
+
+  expect(getInboxEntries(helper)).toMatchObject([{ text: 'Lost', location: null }]);
 });
 
 describe('a sender whose clock was reset', () => {

@@ -9,6 +9,7 @@ import {
   relaunchAfterHours,
   scanContents,
   sendByMesh,
+  sendBySound,
   setFix,
   setInRange,
   showByQr,
@@ -20,14 +21,6 @@ function createIsolatedSender() {
   const [sender, helper, third] = createPhoneChain(3);
   setInRange(sender, helper, false);
   return { sender, helper, third };
-}
-
-async function sendBySound(sender: TestPhone, listener: TestPhone, text: string) {
-  void listener.services.acousticListener.startListening();
-  sender.services.sender.sendMessage('acoustic', text);
-  await advanceSeconds(2);
-  playIntoMicrophone(listener, getLastPlayedClip(sender));
-  await advanceSeconds(1);
 }
 
 async function forwardByMesh(phone: TestPhone) {
@@ -121,6 +114,25 @@ describe('a location that arrives by sound after a signed revision without one',
 
     expect(getInboxEntries(helper)).toMatchObject([{ location: null }]);
   });
+});
+
+it('does not restore a location from a forwarded sound after scanning the revision that withdrew it', async () => {
+  const [sender, relay, helper] = createPhoneChain(3);
+  setInRange(relay, helper, false);
+  await sendByMesh(sender, 'Lost');
+  setInRange(sender, relay, false);
+  sender.services.settings.updateSettings({ locationIncluded: false });
+  showByQr(sender, 'Lost');
+  scanContents(helper, getCodeContents(sender));
+  await advanceSeconds(20);
+
+  void helper.services.acousticListener.startListening();
+  relay.services.sender.forwardMessage('acoustic', getInboxEntries(relay)[0]);
+  await advanceSeconds(12);
+  playIntoMicrophone(helper, getLastPlayedClip(relay));
+  await advanceSeconds(1);
+
+  expect(getInboxEntries(helper)).toMatchObject([{ location: null }]);
 });
 
 it('sends a live fix by sound while the wall clock is 10 min ahead of its timestamp', async () => {

@@ -1,5 +1,6 @@
 import { DEFAULT_DEVICE_INPUTS } from '../../dev/fakes/fakeDevice';
 import { HOUR_MS } from '../../src/core/time';
+import { getLastPlayedClip, playIntoMicrophone } from './acousticChannel';
 import { advanceSeconds } from './advanceSeconds';
 import type { TestPhone } from './createTestPhone';
 
@@ -16,6 +17,14 @@ export async function sendByMesh(phone: TestPhone, text: string) {
   phone.services.sender.sendMessage('mesh', text);
   await advanceSeconds(3);
   return getRevision(phone).id;
+}
+
+export async function sendBySound(sender: TestPhone, listener: TestPhone, text: string) {
+  void listener.services.acousticListener.startListening();
+  sender.services.sender.sendMessage('acoustic', text);
+  await advanceSeconds(2);
+  playIntoMicrophone(listener, getLastPlayedClip(sender));
+  await advanceSeconds(1);
 }
 
 /** Kills every app, lets the time pass without running a timer, and launches the apps again. */

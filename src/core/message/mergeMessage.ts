@@ -1,5 +1,6 @@
 import { getDistanceMeters } from '../geo/direction';
-import { SECOND_MS } from '../time';
+import type { AgeClock } from '../steadyTime';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import { CONDITIONS, EMPTY_DETAILS, encodeDetails } from './details';
 import { isIdPrefix } from './idPrefix';
 import type { InboxEntry, IncomingMessage, MessageLocation } from './message';
@@ -7,9 +8,11 @@ import { TEMPLATE_TEXTS } from './templates';
 
 /** The coarsest format rounds coordinates to this distance. */
 const MAX_ROUNDING_METERS = 5;
+/** Each QR scan overstates the age of a revision by up to 30 s. This allows for two scans. */
+const MAX_REVISION_TIME_ERROR_MS = MINUTE_MS;
 
 /** Simultaneous readings of this phone's clocks. */
-export interface ReceptionTime {
+export interface ReceptionTime extends Pick<AgeClock, 'hasGapSince'> {
   nowSteadyMs: number;
   nowUnixMs: number;
 }
@@ -40,6 +43,17 @@ function hasSignedLocation({ sequence, location }: InboxEntry): boolean {
   return sequence > 0 && location !== null && !location.isUnconfirmed;
 }
 
+/** Returns false if the order is uncertain. A time from before a clock gap is later than the true time. */
+function isMeasuredAfter(
+  { locatedAtSteadyMs }: MessageLocation,
+  { sentAtSteadyMs }: IncomingMessage,
+  time: ReceptionTime,
+): boolean {
+  if (locatedAtSteadyMs === null || sentAtSteadyMs === null) return false;
+  if (time.hasGapSince(locatedAtSteadyMs)) return false;
+  return locatedAtSteadyMs > sentAtSteadyMs + MAX_REVISION_TIME_ERROR_MS;
+}
+
 /**
  * Returns the unsigned `location`, marked as unconfirmed, if the signed `revision` cannot have withdrawn it:
  * the revision is the first of its incident, or precedes the measurement.
@@ -47,14 +61,15 @@ function hasSignedLocation({ sequence, location }: InboxEntry): boolean {
 function selectUnconfirmedLocation(
   location: MessageLocation | null,
   revision: IncomingMessage,
+  time: ReceptionTime,
 ): MessageLocation | null {
   if (!location || revision.kind === 'safe') return null;
-  const isMeasuredLater = (location.locatedAtSteadyMs ?? -Infinity) > (revision.sentAtSteadyMs ?? Infinity);
-  return revision.sequence === 1 || isMeasuredLater ? { ...location, isUnconfirmed: true } : null;
+  const isUnaffected = revision.sequence === 1 || isMeasuredAfter(location, revision, time);
+  return isUnaffected ? { ...location, isUnconfirmed: true } : null;
 }
 
 /** A signed revision is complete, so it also removes an earlier location, a tag or details. */
-function applySignedRevision(entry: InboxEntry, message: IncomingMessage): InboxEntry {
+function applySignedRevision(entry: InboxEntry, message: IncomingMessage, time: ReceptionTime): InboxEntry {
   const isSafe = message.kind === 'safe';
   const { unconfirmedSafeAtSteadyMs } = entry;
   const isSafeNoteObsolete = isSafe || (message.sentAtSteadyMs ?? 0) > (unconfirmedSafeAtSteadyMs ?? 0);
@@ -67,7 +82,7 @@ function applySignedRevision(entry: InboxEntry, message: IncomingMessage): Inbox
     details: isSafe ? entry.details : (message.details ?? EMPTY_DETAILS),
     startedAtSteadyMs: message.startedAtSteadyMs ?? entry.startedAtSteadyMs,
     sentAtSteadyMs: selectLater(message.sentAtSteadyMs, isSentTimeExact ? entry.sentAtSteadyMs : null),
-    location: message.location ?? selectUnconfirmedLocation(unsignedLocation, message),
+    location: message.location ?? selectUnconfirmedLocation(unsignedLocation, message, time),
     unconfirmedSafeAtSteadyMs: isSafeNoteObsolete ? null : unconfirmedSafeAtSteadyMs,
   };
 }
@@ -153,7 +168,7 @@ function addUnconfirmedLocation(
   time: ReceptionTime,
 ): InboxEntry {
   if (hasSignedLocation(entry)) return entry;
-  const location = selectUnconfirmedLocation(message.location, entry);
+  const location = selectUnconfirmedLocation(message.location, entry, time);
   return { ...entry, location: selectLocation(entry, { ...message, location }, time) };
 }
 
@@ -191,7 +206,7 @@ function applyUnsignedSafe(entry: InboxEntry, message: IncomingMessage, nowStead
 
 /** Merges `message` into `entry`. Both belong to the same incident. */
 export function mergeMessage(entry: InboxEntry, message: IncomingMessage, time: ReceptionTime): InboxEntry {
-  if (message.sequence > entry.sequence) return applySignedRevision(entry, message);
+  if (message.sequence > entry.sequence) return applySignedRevision(entry, message, time);
   if (message.sequence > 0) return entry;
 
   const identifiedEntry = isIdPrefix(entry.id) ? { ...entry, id: message.id } : entry;

@@ -25,7 +25,7 @@ interface Dependencies {
   database: Database;
   errorReporter: ErrorReporter;
   location: { store: { getState: () => Pick<LocationState, 'fix'> } };
-  steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'writeCheckpoint'>;
+  steadyClock: Pick<SteadyClock, 'getSteadyMs' | 'hasGapSince' | 'writeCheckpoint'>;
 }
 
 function summarizeEntries(entries: readonly InboxEntry[]): Omit<InboxState, 'sortOrder'> {
@@ -85,6 +85,7 @@ export function createInboxService(dependencies: Dependencies): InboxService {
       isOwnMessage: [...ownIds].some((ownId) => isSameIncident(ownId, id)) || isMessageSent(database, id),
       nowSteadyMs: steadyClock.getSteadyMs(),
       nowUnixMs: clock.getUnixMs(),
+      hasGapSince: steadyClock.hasGapSince,
     });
   }
 
