@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useRef } from 'react';
 import { SECOND_MS } from '../../../core/time';
 import type { Clock } from '../../../services/createScreenServices';
 import { subscribeWhileFocused } from '../frame/subscribeWhileFocused';
@@ -16,13 +16,17 @@ export function useClockValue<Value extends string | number | boolean | null | u
   const navigation = useNavigation();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const value = getValue(clock);
-  const renderIfChanged = useEffectEvent(() => {
-    if (getValue(clock) !== value) requestRender();
+  // Not `useEffectEvent`: inside `memo`, React 19.2 keeps the callback of the first render.
+  const latestRef = useRef({ getValue, value });
+  useLayoutEffect(() => {
+    latestRef.current = { getValue, value };
   });
 
   useEffect(() => {
     const startTimer = (listener: () => void): (() => void) => clock.startInterval(listener, SECOND_MS);
-    return subscribeWhileFocused(navigation, startTimer, () => renderIfChanged());
+    return subscribeWhileFocused(navigation, startTimer, () => {
+      if (latestRef.current.getValue(clock) !== latestRef.current.value) requestRender();
+    });
   }, [clock, navigation]);
 
   return value;
