@@ -82,6 +82,15 @@ it('shows that there is no purchase to restore', async () => {
   expect(screen.getByText(/has not bought Pro/)).toBeOnTheScreen();
 });
 
+it('shows that pro was removed when a restore finds no purchase', async () => {
+  const { hardware } = await renderApp('/settings', createPhone({ isPro: true }));
+  hardware.billingAccount.setState({ purchaseState: 'none' });
+
+  await pressControl('Restore purchases');
+
+  expect(screen.getByText(/^Pro was removed/)).toBeOnTheScreen();
+});
+
 it('shows that an unlocked purchase is not saved yet', async () => {
   const { device } = await openFromSettings();
   device.setState({ isDiskFull: true });

@@ -34,6 +34,14 @@ it('puts Home below a deep-linked screen', async () => {
   expect(getHomeHeading()).toBeOnTheScreen();
 });
 
+it('opens a deep-linked screen once the notice is acknowledged', async () => {
+  await renderApp('/send', createPhone({ isNoticeAcknowledged: false }));
+
+  await pressControl('I understand');
+
+  expect(screen.getByRole('heading', { name: 'Send' })).toBeOnTheScreen();
+});
+
 it.each(['/', '/settings/delete-data'])(
   'opens Home after the notice that follows an erasure at %s',
   async (route) => {
