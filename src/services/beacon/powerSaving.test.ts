@@ -176,7 +176,7 @@ describe('the sparse rhythm', () => {
   });
 });
 
-it('does not renew the time of the location of a sender who walks while GPS rests', async () => {
+it('does not renew the time of the location of a sender who moves while GPS is paused', async () => {
   const { phone, peer } = await startSaving({}, 2);
   await advanceSeconds(90);
 

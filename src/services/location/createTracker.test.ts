@@ -20,7 +20,7 @@ async function startTransmission({ isPowerSavingEnabled = false, ...inputs } = {
   return { ...service, stopTracking };
 }
 
-async function startRestingTransmission() {
+async function startStationaryTransmission() {
   const service = await startTransmission({ isPowerSavingEnabled: true });
   await advanceTime(2 * MINUTE_MS);
   return service;
@@ -116,17 +116,17 @@ describe('with power saving', () => {
     expect(await measureReceiverOnRatio(null, 0)).toBeLessThan(0.2);
   });
 
-  it('reports the true age of a resting fix', async () => {
-    const { getState, getFixAgeMs } = await startRestingTransmission();
+  it('reports the true age of the fix of a stationary device', async () => {
+    const { getState, getFixAgeMs } = await startStationaryTransmission();
 
     await advanceTime(3 * MINUTE_MS);
 
-    expect(getState().status).toBe('resting');
+    expect(getState().status).toBe('stationary');
     expect(getFixAgeMs()).toBe(239_000);
   });
 
-  it('reports no problem for a resting fix', async () => {
-    const { getState } = await startRestingTransmission();
+  it('reports no problem for the fix of a stationary device', async () => {
+    const { getState } = await startStationaryTransmission();
 
     await advanceTime(3 * MINUTE_MS);
 
@@ -134,7 +134,7 @@ describe('with power saving', () => {
   });
 
   it('reports a stale fix after a recheck times out', async () => {
-    const { device, getState } = await startRestingTransmission();
+    const { device, getState } = await startStationaryTransmission();
 
     device.setState({ location: null });
     await advanceTime(7 * MINUTE_MS);
@@ -143,7 +143,7 @@ describe('with power saving', () => {
   });
 
   it('tracks continuously once a recheck finds the user walking at 0.7 m/s', async () => {
-    const { device, getFixAgeMs } = await startRestingTransmission();
+    const { device, getFixAgeMs } = await startStationaryTransmission();
     const agesMs = [];
 
     for (let elapsedSeconds = 10; elapsedSeconds <= 900; elapsedSeconds += 10) {
@@ -156,7 +156,7 @@ describe('with power saving', () => {
   });
 
   it('starts the receiver for a screen', async () => {
-    const { startTracking, isGpsRunning } = await startRestingTransmission();
+    const { startTracking, isGpsRunning } = await startStationaryTransmission();
 
     startTracking();
 
@@ -164,7 +164,7 @@ describe('with power saving', () => {
   });
 
   it('starts the receiver when power saving ends', async () => {
-    const { setPowerSavingEnabled, isGpsRunning } = await startRestingTransmission();
+    const { setPowerSavingEnabled, isGpsRunning } = await startStationaryTransmission();
 
     setPowerSavingEnabled(false);
 

@@ -18,7 +18,7 @@ export interface Tracker {
   setMode: (mode: TrackingMode) => void;
   setBackgroundUpdatesEnabled: (isEnabled: boolean) => void;
   /** `located` expires without a call of `onChange`. */
-  getStatus: () => 'failed' | 'resting' | 'located' | 'searching';
+  getStatus: () => 'failed' | 'stationary' | 'located' | 'searching';
 }
 
 interface Dependencies {
@@ -93,7 +93,7 @@ export function createTracker(dependencies: Dependencies): Tracker {
     setBackgroundUpdatesEnabled: backgroundWatch.setActive,
     getStatus: () => {
       if (hasFailed) return 'failed';
-      if (dutyCycle.isStationary()) return 'resting';
+      if (dutyCycle.isStationary()) return 'stationary';
       return steadyClock.getSteadyMs() - liveFixAtSteadyMs <= MAX_LIVE_AGE_MS ? 'located' : 'searching';
     },
   };

@@ -5,9 +5,9 @@ type UnavailableStatus = 'undetermined' | 'refused' | 'switched-off' | 'failed';
 
 /**
  * `idle`: location is available, but nothing is tracking. `located`: live fixes are arriving.
- * `resting`: power saving found the device stationary, and rechecks at intervals.
+ * `stationary`: power saving measured no movement, and rechecks at intervals.
  */
-export type LocationStatus = UnavailableStatus | 'idle' | 'searching' | 'located' | 'resting';
+export type LocationStatus = UnavailableStatus | 'idle' | 'searching' | 'located' | 'stationary';
 
 export interface LocationState {
   status: LocationStatus;
@@ -30,7 +30,7 @@ export function getLocationProblemType(
   }
   if (!fix) return 'searching';
   const { isStale, isApproximate } = getFixQuality(fix, nowSteadyMs);
-  // While `resting`, the fix ages by design and the user has nothing to correct.
-  if (isStale && status !== 'resting') return 'stale';
+  // While `stationary`, the fix ages by design and the user has nothing to correct.
+  if (isStale && status !== 'stationary') return 'stale';
   return isApproximate ? 'approximate' : null;
 }
