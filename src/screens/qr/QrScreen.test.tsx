@@ -129,6 +129,18 @@ it('shows "Safe" in a forwarded code once its sender is safe', async () => {
   expect(getVisibleCodeContent()).toMatch(/^SOS1\|message-1\|.*\|Safe$/);
 });
 
+it('labels an unconfirmed location beneath a forwarded code', async () => {
+  const phone = createPhone();
+  const location = { lat: 46.5, lon: 7.8, accuracyMeters: 8, locatedAtSteadyMs: null };
+  phone.services.inbox.receiveMessage(createIncomingMessage({ sequence: 1 }));
+  phone.services.inbox.receiveMessage(createIncomingMessage({ location }));
+  phone.services.alerts.dismissAlert();
+
+  await renderApp('/qr?id=message-1', phone);
+
+  expect(screen.getByText(/±8 m · not confirmed$/)).toBeOnTheScreen();
+});
+
 describe('abroad', () => {
   async function renderInJapan(text) {
     const phone = createPhone({ isPro: true });

@@ -1,4 +1,5 @@
 import type { MessageLocation } from '../../../core/message/message';
+import { describeConfirmation } from '../../../i18n/describeDistance';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../ui/useTranslation';
 import { useAgeText } from '../time/useAgeText';
@@ -14,5 +15,6 @@ export function useSentLocationText(location: MessageLocation | null): string {
   return joinDetails(
     accuracyMeters === null ? t('common.position.unknownAccuracy') : formatAccuracy(accuracyMeters),
     age,
+    describeConfirmation(t, location),
   );
 }
