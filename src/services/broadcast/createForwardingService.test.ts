@@ -1,4 +1,5 @@
 import { advanceSeconds } from '../../../test/support/advanceSeconds';
+import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
 import { createPhoneChain, createTestPhone, type TestPhone } from '../../../test/support/createTestPhone';
 import {
   getAgeHours,
@@ -172,4 +173,15 @@ it('ends a forwarded broadcast when its entry is deleted', async () => {
   await advanceSeconds(1);
 
   expect([getBroadcasts(carrier), carrier.device.getState().isKeptAwake]).toEqual([[], false]);
+});
+
+it('omits an unconfirmed location if the signed packet is no longer stored', async () => {
+  const [carrier, helper] = createPhoneChain(2);
+  const location = { lat: 46.5, lon: 7.8, accuracyMeters: 8, locatedAtSteadyMs: null };
+  carrier.services.inbox.receiveMessage(createIncomingMessage({ sequence: 1 }));
+  carrier.services.inbox.receiveMessage(createIncomingMessage({ location }));
+
+  await forwardEntries(carrier);
+
+  expect(getInboxEntries(helper)).toMatchObject([{ location: null }]);
 });

@@ -11,7 +11,13 @@ export function selectForwardedPacket(relay: MeshRelay, entry: InboxEntry, clock
   const stored = relay.getPacket(entry.id);
   if (stored && getSequence(stored.packet) > 0) return { ...stored, isOffered: true };
   const nowSteadyMs = clock.getSteadyMs();
-  const packet = createForwardedPacket(omitTimesBeforeGap(entry, clock), relay.origin, nowSteadyMs);
+  // The copy stands for the signed packet, which lacks an unconfirmed location.
+  const location = entry.location?.isUnconfirmed ? null : entry.location;
+  const packet = createForwardedPacket(
+    omitTimesBeforeGap({ ...entry, location }, clock),
+    relay.origin,
+    nowSteadyMs,
+  );
   const createdAtSteadyMs = nowSteadyMs - (packet.ageSeconds ?? 0) * SECOND_MS;
   return { packet, createdAtSteadyMs, isOwn: false, isOffered: true };
 }
