@@ -1,35 +1,14 @@
 import fc from 'fast-check';
-import { createIncomingMessage } from '../../../test/support/createIncomingMessage';
-import { decideInboxChange } from './inboxRule';
+import {
+  createBareLocation,
+  decideChange,
+  LOCATION,
+  NOW_STEADY_MS,
+  receiveAll,
+  TRAPPED,
+  TS,
+} from '../../../test/support/inboxDecisions';
 import { TEMPLATE_TEXTS } from './templates';
-
-const TS = 1718000000;
-const NOW_STEADY_MS = (TS + 3600) * 1000;
-const LOCATION = {
-  lat: 46.560372,
-  lon: 7.838506,
-  accuracyMeters: 8,
-  locatedAtSteadyMs: NOW_STEADY_MS - 60_000,
-};
-const TRAPPED = { personCount: 2, conditions: ['trapped'], floor: null };
-
-const createBareLocation = (lat) => ({ lat, lon: 7.83851, accuracyMeters: null, locatedAtSteadyMs: null });
-
-function decideChange(messageFields, context = {}) {
-  const defaults = {
-    isSeen: false,
-    isOwnMessage: false,
-    nowSteadyMs: NOW_STEADY_MS,
-    nowUnixMs: NOW_STEADY_MS,
-    hasGapSince: () => false,
-  };
-  return decideInboxChange(createIncomingMessage(messageFields), { ...defaults, ...context });
-}
-
-/** Returns the decision for the last of `messages`, which arrive in order. */
-function receiveAll(...messages) {
-  return messages.reduce((previous, fields) => decideChange(fields, { entry: previous?.entry }), undefined);
-}
 
 describe('a message without an entry', () => {
   it('creates an unread entry with the time of reception', () => {
@@ -245,53 +224,6 @@ describe('unsigned distress messages', () => {
       ),
       { seed: 1 },
     );
-  });
-});
-
-describe('an unsigned location on a signed entry without one', () => {
-  const STATUS = { channel: 'acoustic', ts: null, text: 'Lost', details: TRAPPED, location: LOCATION };
-  const UNCONFIRMED_LOCATION = { ...LOCATION, isUnconfirmed: true };
-  const EARLIER_REVISION = { sequence: 2, sentAtSteadyMs: LOCATION.locatedAtSteadyMs - 61_000 };
-  const LATER_REVISION = { sequence: 3, sentAtSteadyMs: LOCATION.locatedAtSteadyMs + 1000 };
-
-  it.each([
-    ['follows the first revision', [{ sequence: 1 }, STATUS]],
-    ['precedes the first revision', [STATUS, { sequence: 1 }]],
-    ['follows a revision from before the fix', [EARLIER_REVISION, STATUS]],
-    ['precedes a revision from before the fix', [STATUS, EARLIER_REVISION]],
-  ])('is unconfirmed if it %s', (_description, messages) => {
-    expect(receiveAll(...messages).entry.location).toEqual(UNCONFIRMED_LOCATION);
-  });
-
-  it.each([
-    ['follows a revision from after the fix', [LATER_REVISION, STATUS]],
-    ['precedes a revision from after the fix', [{ sequence: 1 }, STATUS, LATER_REVISION]],
-    ['has no time', [EARLIER_REVISION, { ...STATUS, location: createBareLocation(46) }]],
-    ['precedes "Safe"', [STATUS, { ...EARLIER_REVISION, text: 'Safe' }]],
-    ['follows "Safe"', [{ ...EARLIER_REVISION, text: 'Safe' }, STATUS]],
-  ])('is absent if it %s', (_description, messages) => {
-    expect(receiveAll(...messages).entry.location).toBeNull();
-  });
-
-  it('changes no other field', () => {
-    expect(receiveAll({ sequence: 1 }, STATUS).entry).toEqual({
-      ...receiveAll({ sequence: 1 }).entry,
-      location: UNCONFIRMED_LOCATION,
-    });
-  });
-
-  it('is replaced by a later unsigned location', () => {
-    const location = { ...LOCATION, lat: 47, locatedAtSteadyMs: NOW_STEADY_MS };
-
-    const { entry } = receiveAll({ sequence: 1 }, STATUS, { ...STATUS, location });
-
-    expect(entry.location).toEqual({ ...location, isUnconfirmed: true });
-  });
-
-  it('is replaced by a signed location', () => {
-    const location = { ...LOCATION, lat: 47 };
-
-    expect(receiveAll({ sequence: 1 }, STATUS, { sequence: 2, location }).entry.location).toEqual(location);
   });
 });
 

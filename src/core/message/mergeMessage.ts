@@ -75,14 +75,16 @@ function applySignedRevision(entry: InboxEntry, message: IncomingMessage, time: 
   const isSafeNoteObsolete = isSafe || (message.sentAtSteadyMs ?? 0) > (unconfirmedSafeAtSteadyMs ?? 0);
   const isSentTimeExact = entry.sequence > 0 && !entry.isAgeLowerBound;
   const unsignedLocation = hasSignedLocation(entry) ? null : entry.location;
+  const location = message.location ?? selectUnconfirmedLocation(unsignedLocation, message, time);
   return {
     ...entry,
     ...message,
+    ts: location?.isUnconfirmed ? selectLater(entry.ts, message.ts) : message.ts,
     text: isSafe ? entry.text : (message.text ?? entry.text),
     details: isSafe ? entry.details : (message.details ?? EMPTY_DETAILS),
     startedAtSteadyMs: message.startedAtSteadyMs ?? entry.startedAtSteadyMs,
     sentAtSteadyMs: selectLater(message.sentAtSteadyMs, isSentTimeExact ? entry.sentAtSteadyMs : null),
-    location: message.location ?? selectUnconfirmedLocation(unsignedLocation, message, time),
+    location,
     unconfirmedSafeAtSteadyMs: isSafeNoteObsolete ? null : unconfirmedSafeAtSteadyMs,
   };
 }
@@ -169,7 +171,10 @@ function addUnconfirmedLocation(
 ): InboxEntry {
   if (hasSignedLocation(entry)) return entry;
   const location = selectUnconfirmedLocation(message.location, entry, time);
-  return { ...entry, location: selectLocation(entry, { ...message, location }, time) };
+  if (!location) return entry;
+  // `ts` orders the locations that have no time of their own.
+  const ts = selectLater(entry.ts, message.ts);
+  return { ...entry, ts, location: selectLocation(entry, { ...message, location }, time) };
 }
 
 function hasSameCoordinates({ location }: IncomingMessage, entry: InboxEntry): boolean {
