@@ -61,12 +61,12 @@ const BROWSER_PROP_SYNTAX = {
   message: 'Only a browser uses this prop. Put it in dev/simulator.',
 };
 
-const RAW_SPACE_SYNTAX = {
-  selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+const RAW_STRING_SYNTAX = {
+  selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
   message: 'React Native renders a string only inside Text.',
 };
 
-const SOURCE_SYNTAX = [...NON_HERMES_SYNTAX, BROWSER_PROP_SYNTAX, RAW_SPACE_SYNTAX];
+const SOURCE_SYNTAX = [...NON_HERMES_SYNTAX, BROWSER_PROP_SYNTAX, RAW_STRING_SYNTAX];
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/', 'test-results/'] },

@@ -85,7 +85,7 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: '100%',
-  // The first screen test of a run compiles React Native.
+  // The first screen test of a run compiles the app and its libraries.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
