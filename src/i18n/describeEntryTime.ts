@@ -4,6 +4,7 @@ import {
   getWaitingSinceSteadyMs,
   isInDirectRange,
 } from '../core/inbox/entryStatus';
+import type { Reply } from '../core/incident/reply';
 import type { InboxEntry } from '../core/message/message';
 import type { AgeClock } from '../core/steadyTime';
 import { MINUTE_MS } from '../core/time';
@@ -18,6 +19,16 @@ function describeMinimumAge(t: Translate, ageMs: number): string {
 export function describeAge(t: Translate, clock: AgeClock, timeSteadyMs: number): string {
   const ageMs = clock.getSteadyMs() - timeSteadyMs;
   return clock.hasGapSince(timeSteadyMs) ? describeMinimumAge(t, ageMs) : formatAge(t, ageMs);
+}
+
+export function describeReplyAge(
+  t: Translate,
+  clock: AgeClock,
+  { createdAtSteadyMs, isAgeLowerBound }: Reply,
+): string {
+  return isAgeLowerBound
+    ? describeMinimumAge(t, clock.getSteadyMs() - createdAtSteadyMs)
+    : describeAge(t, clock, createdAtSteadyMs);
 }
 
 function describeReceptionAge(t: Translate, clock: AgeClock, timeSteadyMs: number): string {

@@ -1,19 +1,28 @@
 import type { Reply } from '../core/incident/reply';
 import type { Database } from '../ports/Database';
 
-type ReplyRow = Omit<Reply, 'isOwn' | 'isDelivered'> & { own: number; delivered: number };
+type ReplyRow = Omit<Reply, 'isAgeLowerBound' | 'isOwn' | 'isDelivered'> & {
+  ageLowerBound: number;
+  own: number;
+  delivered: number;
+};
 
 /** Returns the replies in order of arrival. */
 export function readReplies(database: Database, replyTo: string): Reply[] {
   return database
     .getRows<ReplyRow>('SELECT * FROM Reply WHERE replyTo = ? ORDER BY rowid', [replyTo])
-    .map(({ own, delivered, ...fields }) => ({ ...fields, isOwn: own === 1, isDelivered: delivered === 1 }));
+    .map(({ ageLowerBound, own, delivered, ...fields }) => ({
+      ...fields,
+      isAgeLowerBound: ageLowerBound === 1,
+      isOwn: own === 1,
+      isDelivered: delivered === 1,
+    }));
 }
 
 export function writeReply(database: Database, reply: Reply): void {
   database.run(
-    `INSERT INTO Reply (id, replyTo, kind, senderTag, createdAtSteadyMs, own, delivered)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7) ON CONFLICT (id) DO UPDATE SET delivered = ?7`,
+    `INSERT INTO Reply (id, replyTo, kind, senderTag, createdAtSteadyMs, own, delivered, ageLowerBound)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8) ON CONFLICT (id) DO UPDATE SET delivered = ?7`,
     [
       reply.id,
       reply.replyTo,
@@ -22,6 +31,7 @@ export function writeReply(database: Database, reply: Reply): void {
       reply.createdAtSteadyMs,
       Number(reply.isOwn),
       Number(reply.isDelivered),
+      Number(reply.isAgeLowerBound),
     ],
   );
 }

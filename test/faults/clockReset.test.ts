@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../src/core/time';
-import { describeContact, describeEntryAge } from '../../src/i18n/describeEntryTime';
+import { describeContact, describeEntryAge, describeReplyAge } from '../../src/i18n/describeEntryTime';
 import { advanceSeconds } from '../support/advanceSeconds';
 import { createIncomingMessage } from '../support/createIncomingMessage';
 import { createPhoneChain, type TestPhone } from '../support/createTestPhone';
@@ -150,4 +150,22 @@ describe('a sender whose clock was reset', () => {
 
     expect(describeTimes(helper).locatedAtSteadyMs).toEqual(expect.any(Number));
   });
+});
+
+it('gives a reply a lower-bound age if its author reset the clock before delivering it', async () => {
+  const [sender, helper] = createPhoneChain(2);
+  await sendByMesh(sender, 'Lost');
+  const [{ id }] = getInboxEntries(helper);
+  setInRange(sender, helper, false);
+  helper.services.replies.sendReply(id, 'coming');
+  await relaunchAfterHours([sender, helper], 2);
+  helper.services.steadyClock.writeCheckpoint();
+  await rebootWithResetClock(helper);
+
+  setInRange(sender, helper, true);
+  await advanceSeconds(3);
+  sender.restartApp();
+
+  const { replies, steadyClock, t } = sender.services;
+  expect(describeReplyAge(t, steadyClock, replies.loadReplies(id)[0])).toBe('at least 2 h ago');
 });

@@ -11,6 +11,8 @@ export interface Reply {
   senderTag: string | null;
   /** When its author sent it, which can be hours before it arrived. */
   createdAtSteadyMs: number;
+  /** A phone that stored it was off for an unknown time, so it was sent before `createdAtSteadyMs`. */
+  isAgeLowerBound: boolean;
   isOwn: boolean;
   /** A peer acknowledged the user's own reply. */
   isDelivered: boolean;

@@ -10,7 +10,7 @@ import { useTheme } from '../../ui/theme';
 import { useTranslation } from '../../ui/useTranslation';
 import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useReplies } from '../shared/message/useReplies';
-import { useAgeText } from '../shared/time/useAgeText';
+import { useReplyAgeText } from '../shared/message/useReplyAgeText';
 import { useServices } from '../shared/useServices';
 import { useBatterySummary } from './useBatterySummary';
 import { useBeaconProblems } from './useBeaconProblems';
@@ -35,7 +35,7 @@ export function SignalSummary({ plan }: { plan: BeaconPlan }): ReactNode {
   const runningText = describeRunningOutputs(t, useStore(beacon.store), useStore(mesh.store));
   const { acknowledgedPeerCount, label } = useDeliverySummary();
   const reply = useReplies(useOpenRevision()?.id).at(-1);
-  const replyAge = useAgeText(reply?.createdAtSteadyMs ?? null);
+  const replyAge = useReplyAgeText(reply);
   const problem = useBeaconProblems(plan).find(({ id }) => id !== 'screen-light');
   const batterySummary = useBatterySummary();
   const { isTextLarge } = useTheme();

@@ -20,6 +20,7 @@ import { useOpenRevision } from '../shared/incident/useOpenRevision';
 import { useMeshStatus } from '../shared/mesh/useMeshStatus';
 import { getMessageIcon } from '../shared/message/templateIcons';
 import { useReplies } from '../shared/message/useReplies';
+import { useReplyAgeText } from '../shared/message/useReplyAgeText';
 import { useAgeText } from '../shared/time/useAgeText';
 import { useServices } from '../shared/useServices';
 
@@ -28,7 +29,7 @@ function useIncidentDetail({ id, startedAtSteadyMs }: IncidentRevision, status: 
   const { t } = useTranslation();
   const age = useAgeText(startedAtSteadyMs);
   const reply = useReplies(id).at(-1);
-  const replyAge = useAgeText(reply?.createdAtSteadyMs ?? null);
+  const replyAge = useReplyAgeText(reply);
   const lines = [
     joinDetails(status, t('home.incident.started', { age })),
     reply && joinDetails(describeReply(t, reply), replyAge),

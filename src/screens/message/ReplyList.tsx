@@ -8,7 +8,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useTranslation } from '../../ui/useTranslation';
 import { useReplies } from '../shared/message/useReplies';
-import { useAgeText } from '../shared/time/useAgeText';
+import { useReplyAgeText } from '../shared/message/useReplyAgeText';
 import { useClockValue } from '../shared/time/useClockValue';
 import { useServices } from '../shared/useServices';
 import { OWN_REPLY_KEYS } from './useOwnReply';
@@ -23,7 +23,7 @@ const STATUS_KEYS = {
 function ReplyRow({ reply }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
   const { steadyClock } = useServices();
-  const age = useAgeText(reply.createdAtSteadyMs);
+  const age = useReplyAgeText(reply);
   const status = useClockValue(() => getReplyStatus(reply, steadyClock.getSteadyMs()));
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Emitter } from '../../core/createEmitter';
 import type { Reply } from '../../core/incident/reply';
-import { PACKET_LIFETIME_MS, type StoredPacket } from '../../core/mesh/packet';
+import { isAgeLowerBound, PACKET_LIFETIME_MS, type StoredPacket } from '../../core/mesh/packet';
 import { sanitizeSenderTag } from '../../core/message/text';
 import { HOUR_MS } from '../../core/time';
 import type { Clock } from '../../ports/Clock';
@@ -90,6 +90,7 @@ export function createReplyLog({ clock, database, errorReporter, steadyClock }: 
       kind: packet.replyKind ?? 'coming',
       senderTag: sanitizeSenderTag(packet.tag ?? null),
       createdAtSteadyMs,
+      isAgeLowerBound: isAgeLowerBound(packet),
       isOwn: false,
       isDelivered: false,
     });

@@ -82,6 +82,7 @@ export function createReplyService(dependencies: Dependencies): ReplyService {
       kind,
       senderTag,
       createdAtSteadyMs,
+      isAgeLowerBound: false,
       isOwn: true,
       isDelivered: false,
     });

@@ -7,7 +7,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { CardRow } from '../../../ui/CardRow';
 import { useTranslation } from '../../../ui/useTranslation';
 import { useOpenRevision } from '../incident/useOpenRevision';
-import { useAgeText } from '../time/useAgeText';
+import { useReplyAgeText } from './useReplyAgeText';
 
 const MAX_CARD_COUNT = 3;
 
@@ -15,7 +15,7 @@ const REPLY_ICONS = { coming: Footprints, reported: PhoneOutgoing };
 
 function ReplyCard({ reply }: { reply: Reply }): ReactNode {
   const { t } = useTranslation();
-  const age = useAgeText(reply.createdAtSteadyMs);
+  const age = useReplyAgeText(reply);
   const isIncidentOpen = useOpenRevision()?.id === reply.replyTo;
   return (
     <CardRow
