@@ -24,19 +24,13 @@ describeScreen(
     await captureState('location-approximate');
 
     await phone.setDevice({ location: null });
-    // The status change publishes the tracker's fix, which would replace the injected one.
-    await phone.getByText('Live', { exact: true }).waitFor({ state: 'hidden' });
-    await phone.runScript(({ services }) =>
-      services.location.store.setState({
-        fix: {
-          lat: 46.55832,
-          lon: 7.83521,
-          accuracyMeters: 8,
-          altitudeMeters: 2061,
-          measuredAtSteadyMs: services.steadyClock.getSteadyMs() - 1_500_000,
-        },
-      }),
-    );
+    // Simulates 25 minutes of sleep.
+    await phone.runScript(({ services }) => {
+      const { bootClock } = services.ports;
+      const { getBootMs } = bootClock;
+      bootClock.getBootMs = () => getBootMs() + 1_500_000;
+    });
+    await phone.getByText('Your position is old').waitFor();
     await captureState('location-stale');
 
     await phone.runScript(({ services }) => services.location.resetState());
