@@ -18,6 +18,8 @@ export interface SinglePhoneSetup extends PhoneSetup {
   /** A by default. */
   phoneId?: PhoneId;
   route?: string;
+  /** The origin of another build. By default, the configured `baseURL`. */
+  origin?: string;
 }
 
 interface Fixtures {
@@ -49,11 +51,11 @@ function getLaunchOptions({
 }
 
 /** Writes from an empty page of the simulator's origin, which shares its localStorage. */
-async function storeLaunchOptions(page: Page, setups: (readonly [PhoneId, PhoneSetup])[]) {
-  await page.route(EMPTY_PAGE_PATH, (route) =>
+async function storeLaunchOptions(page: Page, setups: (readonly [PhoneId, PhoneSetup])[], origin = '') {
+  await page.route(origin + EMPTY_PAGE_PATH, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }),
   );
-  await page.goto(EMPTY_PAGE_PATH);
+  await page.goto(origin + EMPTY_PAGE_PATH);
   await page.evaluate(() => {
     if (!localStorage.getItem('environment')) localStorage.setItem('environment', '{"isRadioIdeal":true}');
   });
@@ -101,12 +103,12 @@ export const test = baseTest.extend<Fixtures>({
 
   openPhone: async ({ context, page: firstPage }, provide) => {
     let isFirstPageUsed = false;
-    await provide(async ({ phoneId = 'A', route, ...setup } = {}) => {
+    await provide(async ({ phoneId = 'A', route, origin = '', ...setup } = {}) => {
       const page = isFirstPageUsed ? await context.newPage() : firstPage;
       isFirstPageUsed = true;
       await page.setViewportSize({ width: 390, height: 844 });
-      await storeLaunchOptions(page, [[phoneId, setup]]);
-      await page.goto(getPhonePath(phoneId, route));
+      await storeLaunchOptions(page, [[phoneId, setup]], origin);
+      await page.goto(origin + getPhonePath(phoneId, route));
       await waitForLaunch(page.mainFrame());
       return createPhone(page, page.mainFrame());
     });
