@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TileId } from '../../core/tileLayout';
 import { useCardStyle } from '../../ui/Card';
 import { CountBadge } from '../../ui/CountBadge';
+import { Deferred } from '../../ui/Deferred';
 import { Icon } from '../../ui/Icon';
 import { SignalPattern } from '../../ui/SignalPattern';
 import { Text } from '../../ui/Text';
@@ -52,7 +53,9 @@ export function Tile({ id, shape, isCompact, detail: liveDetail, badge }: TilePr
         </Text>
         {!isCompact && preview && (
           <View style={styles.preview}>
-            <SignalPattern {...preview} size="small" isMuted />
+            <Deferred>
+              <SignalPattern {...preview} size="small" isMuted />
+            </Deferred>
           </View>
         )}
         {!isCompact && !preview && (
