@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 interface Props {
   children: ReactNode;
-  /** Reserves the space of `children`, unless they come last and so move nothing. */
-  placeholderHeight?: number;
+  /** Reserves the space of `children`, if their arrival would move other content. */
+  placeholderSize?: { width?: number; height?: number };
 }
 
 /** Mounts `children` in an interruptible second render, so that a screen opens without waiting for them. */
-export function Deferred({ children, placeholderHeight }: Props): ReactNode {
+export function Deferred({ children, placeholderSize }: Props): ReactNode {
   const isReady = useDeferredValue(true, false);
   if (isReady) return children;
-  return placeholderHeight !== undefined && <View style={{ height: placeholderHeight }} />;
+  return placeholderSize && <View style={placeholderSize} />;
 }

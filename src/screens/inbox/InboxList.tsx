@@ -1,31 +1,18 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { isEntryOpen } from '../../core/inbox/entryStatus';
-import { sortEntries } from '../../core/inbox/sortEntries';
 import type { InboxEntry } from '../../core/message/message';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { ListCell } from '../../ui/ListCell';
 import { ScrollCue } from '../../ui/ScrollCue';
-import { SectionHeading } from '../../ui/Section';
-import { doubleTapGuardsMs, sizes, spacing } from '../../ui/tokens';
+import { doubleTapGuardsMs, sizes } from '../../ui/tokens';
 import { useListScrollCue } from '../../ui/useListScrollCue';
-import { useTranslation } from '../../ui/useTranslation';
-import { useOrigin } from '../shared/location/useOrigin';
 import { useDeleteEntry } from '../shared/message/useDeleteEntry';
 import { useServices } from '../shared/useServices';
 import { InboxRow } from './InboxRow';
 import { ListControls } from './ListControls';
+import { SectionTitle } from './SectionTitle';
+import { type ListItem, useListItems } from './useListItems';
 import { useRowContext } from './useRowContext';
-
-interface SectionItem {
-  sectionId: 'help' | 'earlier';
-  entryCount: number;
-  isFirst: boolean;
-}
-
-type ListItem = SectionItem | InboxEntry;
 
 /** More than one screenful. FlashList estimates a layout for every item, so the first render gets only these. */
 const FIRST_ITEM_COUNT = 12;
@@ -33,24 +20,6 @@ const FIRST_ITEM_COUNT = 12;
 const DRAW_DISTANCE = 250;
 /** FlashList's default of 2 fills the screen in several render and layout passes. */
 const FIRST_RENDER = { initialDrawBatchSize: FIRST_ITEM_COUNT };
-
-function createSection(
-  sectionId: SectionItem['sectionId'],
-  entries: InboxEntry[],
-  isFirst: boolean,
-): ListItem[] {
-  const items: ListItem[] = [{ sectionId, entryCount: entries.length, isFirst }];
-  return entries.length === 0 ? [] : items.concat(entries);
-}
-
-function SectionTitle({ sectionId, entryCount, isFirst }: SectionItem): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.sectionTitle, !isFirst && styles.laterSectionTitle]}>
-      <SectionHeading text={`${t(`inbox.sections.${sectionId}`)} · ${entryCount}`} />
-    </View>
-  );
-}
 
 function getItemKey(item: ListItem): string {
   return 'sectionId' in item ? `section:${item.sectionId}` : item.id;
@@ -74,22 +43,12 @@ interface Props {
 }
 
 export function InboxList({ entries, openEntries }: Props): ReactNode {
-  const { inbox } = useServices();
-  const sortOrder = useStore(inbox.store, (state) => state.sortOrder);
-  const ownOrigin = useOrigin();
-  const origin = sortOrder === 'distance' ? ownOrigin : null;
+  const { firstSection, items } = useListItems(entries, openEntries);
   const context = useRowContext();
   const deleteEntry = useDeleteEntry();
   const [isScrolled, setIsScrolled] = useState(false);
   const [deletionCount, setDeletionCount] = useState(0);
   const { isCueVisible, updateMetrics } = useListScrollCue(entries.length);
-
-  const items = useMemo(() => {
-    const closedEntries = entries.filter((entry) => !isEntryOpen(entry));
-    return createSection('help', sortEntries(openEntries, sortOrder, origin), true).concat(
-      createSection('earlier', closedEntries, openEntries.length === 0),
-    );
-  }, [entries, openEntries, origin, sortOrder]);
 
   const firstItems = useMemo(() => items.slice(0, FIRST_ITEM_COUNT), [items]);
   const isAfterFirstRender = useIsAfterFirstRender();
@@ -103,7 +62,7 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
   );
 
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
-    if ('sectionId' in item) return <SectionTitle {...item} />;
+    if ('sectionId' in item) return <SectionTitle section={item} />;
     return <InboxRow entry={item} context={context} isTextOnly={!isAfterFirstRender} onDelete={deleteRow} />;
   }
 
@@ -116,7 +75,12 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         CellRendererComponent={ListCell}
-        ListHeaderComponent={<ListControls openEntries={openEntries} />}
+        ListHeaderComponent={
+          <>
+            <ListControls openEntries={openEntries} />
+            <SectionTitle section={firstSection} isFirst />
+          </>
+        }
         // A scrolled list keeps its visible rows when a message arrives. At offset 0, it shows the most urgent row.
         maintainVisibleContentPosition={{ disabled: !isScrolled }}
         onScroll={({ nativeEvent: { contentOffset } }) => {
@@ -135,8 +99,3 @@ export function InboxList({ entries, openEntries }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs },
-  laterSectionTitle: { paddingTop: spacing.xl },
-});

@@ -62,7 +62,9 @@ export function InboxScreen(): ReactNode {
       headerAccessory={
         <Row gap="xs">
           <UnreadBadge />
-          <MuteButton />
+          <Deferred placeholderSize={{ width: sizes.touchTarget, height: sizes.touchTarget }}>
+            <MuteButton />
+          </Deferred>
         </Row>
       }
       hasOwnScroll={!isEmpty}
@@ -75,7 +77,7 @@ export function InboxScreen(): ReactNode {
           />
         ) : (
           openEntries.length > 0 && (
-            <Deferred placeholderHeight={sizes.rescueTarget}>
+            <Deferred placeholderSize={{ height: sizes.rescueTarget }}>
               <InboxActions openEntries={openEntries} />
             </Deferred>
           )
