@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { getPeriodMs, getPulses, type Pattern, type Pulse } from '../core/signal/pattern';
+import { Deferred } from './Deferred';
 import { Direction } from './Direction';
 import { ProgressFill } from './ProgressFill';
 import { useTheme } from './theme';
@@ -60,7 +61,11 @@ export const SignalPattern = memo(function SignalPattern({
         index > 0 && <View key={`gap-${index}`} style={{ flexGrow: cycle[2 * index - 1] }} />,
         <View key={`bar-${index}`} style={[styles.slot, { flexGrow: pulse.durationMs }]}>
           <View style={barStyle}>
-            {elapsedMs && <PulseFill pulse={pulse} cycleMs={getPeriodMs(cycle)} elapsedMs={elapsedMs} />}
+            {elapsedMs && (
+              <Deferred>
+                <PulseFill pulse={pulse} cycleMs={getPeriodMs(cycle)} elapsedMs={elapsedMs} />
+              </Deferred>
+            )}
           </View>
         </View>,
       ])}
