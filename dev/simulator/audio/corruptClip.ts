@@ -1,14 +1,17 @@
 import { createAcousticReceiver } from '../../../src/core/acoustic/createAcousticReceiver';
 import type { AudioClip } from '../../../src/ports/AudioOutput';
 import { createCorruptedTransmission } from '../../fakes/createCorruptedTransmission';
-import { convertToFloatSamples } from './createSoundMixer';
+import { INT16_FULL_SCALE } from './createSoundMixer';
 
 function decodeClip({ samples, sampleRateHz }: AudioClip): string | undefined {
   const texts: string[] = [];
   const receiver = createAcousticReceiver((event) => {
     if (event.type === 'message') texts.push(event.text);
   });
-  receiver.pushSamples(convertToFloatSamples(samples), sampleRateHz);
+  receiver.pushSamples(
+    Float32Array.from(samples, (sample) => sample / INT16_FULL_SCALE),
+    sampleRateHz,
+  );
   return texts[0];
 }
 

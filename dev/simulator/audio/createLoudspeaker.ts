@@ -6,11 +6,12 @@ import { type FakeDevice, subscribeToDeviceValue } from '../../fakes/fakeDevice'
 import type { Environment } from '../sharedStores';
 import { openAudioChannel } from './audioChannel';
 import { corruptClip } from './corruptClip';
-import { type Sound, convertToFloatSamples } from './createSoundMixer';
+import { INT16_FULL_SCALE, type Sound } from './createSoundMixer';
 
+/** Keeps the 16-bit scale, which the gain node removes faster than a loop over the samples would. */
 function createAudioBuffer({ samples, sampleRateHz }: AudioClip): AudioBuffer {
   const buffer = new AudioBuffer({ length: samples.length, sampleRate: sampleRateHz });
-  buffer.copyToChannel(convertToFloatSamples(samples), 0);
+  buffer.copyToChannel(new Float32Array(samples), 0);
   return buffer;
 }
 
@@ -22,9 +23,9 @@ export function createLoudspeaker(device: FakeDevice, environment: StoreApi<Envi
   function playOnComputer({ clip, isLooping, gain, positionMs }: Sound): () => void {
     context ??= new AudioContext();
     const source = new AudioBufferSourceNode(context, { buffer: createAudioBuffer(clip), loop: isLooping });
-    const gainNode = new GainNode(context, { gain });
+    const gainNode = new GainNode(context, { gain: gain / INT16_FULL_SCALE });
     const unsubscribe = subscribeToDeviceValue(device, 'volume', (volume) => {
-      gainNode.gain.value = volume;
+      gainNode.gain.value = volume / INT16_FULL_SCALE;
     });
     source.connect(gainNode).connect(context.destination);
     source.start(0, positionMs / 1000);

@@ -3,7 +3,7 @@ import type { AudioClip } from '../../../src/ports/AudioOutput';
 export const MICROPHONE_SAMPLE_RATE_HZ = 48_000;
 export const BUFFER_DURATION_MS = 100;
 export const BUFFER_SAMPLE_COUNT = (MICROPHONE_SAMPLE_RATE_HZ * BUFFER_DURATION_MS) / 1000;
-const INT16_FULL_SCALE = 32_768;
+export const INT16_FULL_SCALE = 32_768;
 
 /** Uniform noise from -1 to 1 has an RMS amplitude of 1 / √3. */
 const UNIFORM_PEAK_TO_RMS = Math.sqrt(3);
@@ -29,10 +29,6 @@ export interface SoundMixer {
 
 interface ActiveSound extends Sound {
   endPositionMs: number;
-}
-
-export function convertToFloatSamples(samples: Int16Array): Float32Array<ArrayBuffer> {
-  return new Float32Array(samples).map((sample) => sample / INT16_FULL_SCALE);
 }
 
 /** Resamples by linear interpolation. */
