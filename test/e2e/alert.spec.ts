@@ -32,3 +32,15 @@ test('the stop control of a sound stays in view at 320 × 568 and 200% text', as
   await expect(phone.getByTestId('emergency-banner')).toBeInViewport({ ratio: 1 });
   await expect(phone.getByRole('button', { name: 'Stop Siren' })).toBeInViewport({ ratio: 1 });
 });
+
+test('a banner leaves each row of Home’s tiles whole or hidden', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.getByRole('button', { name: /^Set up your SOS/ }).waitFor();
+
+  await phone.receiveMessage();
+
+  // The headings disappear in the last step of the new layout.
+  await phone.getByRole('heading', { name: 'Messages' }).waitFor({ state: 'detached' });
+  await expect(phone.getByRole('button', { name: /^Torch/ })).toBeInViewport({ ratio: 0.99 });
+  await expect(phone.getByRole('button', { name: /^Send/ })).not.toBeInViewport();
+});

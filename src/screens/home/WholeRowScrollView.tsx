@@ -22,7 +22,7 @@ export function WholeRowScrollView({ header, rows, rowGap, onRowSpaceChange }: P
   const [headerHeight, setHeaderHeight] = useState(0);
   const [heightsByIndex, setHeightsByIndex] = useState<Record<number, number>>({});
   const [isScrolled, setIsScrolled] = useState(false);
-  const heights = [headerHeight, ...rows.map((_row, index) => heightsByIndex[index] ?? 0)];
+  const heights = [headerHeight, ...rows.map((_row, index) => rowGap + (heightsByIndex[index] ?? 0))];
   const contentHeight = heights.reduce((sum, height) => sum + height, 0);
   const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + HEIGHT_TOLERANCE;
   const isClipped = isOverflowing && !isScrolled;
@@ -49,7 +49,7 @@ export function WholeRowScrollView({ header, rows, rowGap, onRowSpaceChange }: P
         {rows.map(({ content, isFlexible }, index) => (
           <View
             key={index}
-            style={[styles.row, { paddingTop: rowGap }, isFlexible && styles.flexibleRow]}
+            style={[styles.row, { marginTop: rowGap }, isFlexible && styles.flexibleRow]}
             onLayout={({ nativeEvent: { layout } }) =>
               setHeightsByIndex((previous) => ({ ...previous, [index]: layout.height }))
             }
