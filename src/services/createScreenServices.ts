@@ -3,6 +3,7 @@ import type { CancelTimer, Clock } from '../ports/Clock';
 import type { PermissionName } from '../ports/Permissions';
 import type { PhonePlatform } from '../ports/Ports';
 import type { QrCamera } from '../ports/QrCamera';
+import type { Unsubscribe } from '../ports/Unsubscribe';
 import { type AutomaticListening, createAutomaticListening } from './acoustic/createAutomaticListening';
 import { createPhoneTest, type PhoneTest } from './phoneTest/createPhoneTest';
 import { createHardwareTester, type HardwareTester } from './readiness/createHardwareTester';
@@ -13,7 +14,7 @@ import { eraseAllData, type EraseOutcome } from './settings/eraseAllData';
 import { openDistressSms } from './sms/openDistressSms';
 import { createSystemAppService, type SystemAppService } from './system/createSystemAppService';
 
-export type { CancelTimer, Clock, PermissionName };
+export type { CancelTimer, Clock, PermissionName, Unsubscribe };
 
 type ShareParameters = Parameters<typeof shareReport>;
 

@@ -4,9 +4,8 @@ import { getScriptClass } from '../core/script';
 import { bindNumbersToUnits } from '../i18n/bindNumbersToUnits';
 import { createRightToLeftParagraph } from '../i18n/isolateText';
 import { useIsRightToLeft } from './Direction';
-import { type Tone, useTheme } from './theme';
+import { fixedToneStyles, type Tone, useTheme } from './theme';
 import {
-  colors,
   fontFamilies,
   type FontWeight,
   getComplexScriptLineHeight,
@@ -59,7 +58,7 @@ export const Text = memo(function Text({
         scriptClass === 'alphabetic' && isUppercase && isUppercaseSupported && styles.uppercase,
         isRightToLeft && styles.rightToLeft,
         align === 'center' && styles.centered,
-        tone === 'accent' ? { color: accentColor } : toneStyles[tone],
+        tone === 'accent' ? { color: accentColor } : fixedToneStyles[tone],
       ]}
     >
       {typeof children === 'string' ? formatParagraph(children, variant, isRightToLeft) : children}
@@ -98,12 +97,6 @@ const fontStyles = StyleSheet.create({
   regular: { fontFamily: fontFamilies.regular },
   bold: { fontFamily: fontFamilies.bold },
   extraBold: { fontFamily: fontFamilies.extraBold },
-});
-
-const toneStyles = StyleSheet.create({
-  primary: { color: colors.text },
-  secondary: { color: colors.secondaryText },
-  onFill: { color: colors.onFill },
 });
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors } from './tokens';
 
 export interface Theme {
@@ -22,12 +23,14 @@ export function useTheme(): Theme {
 
 export type Tone = 'primary' | 'secondary' | 'accent' | 'onFill';
 
+/** The tones other than `accent`, which the user chooses. */
+export const fixedToneStyles = StyleSheet.create({
+  primary: { color: colors.text },
+  secondary: { color: colors.secondaryText },
+  onFill: { color: colors.onFill },
+});
+
 export function useToneColor(tone: Tone): string {
   const { accentColor } = useTheme();
-  return {
-    primary: colors.text,
-    secondary: colors.secondaryText,
-    accent: accentColor,
-    onFill: colors.onFill,
-  }[tone];
+  return tone === 'accent' ? accentColor : fixedToneStyles[tone].color;
 }

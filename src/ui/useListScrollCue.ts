@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { spacing } from './tokens';
+import { isContentOverflowing } from './isContentOverflowing';
 
 /** A list with more rows overflows nearly every screen, so it starts with its cue and saves a render. */
 const MAX_FITTING_ROW_COUNT = 4;
@@ -25,7 +25,7 @@ export function useListScrollCue(rowCount: number): ListScrollCue {
     metricsRef.current = { ...metricsRef.current, ...changes };
     const { viewportHeight, contentHeight, offsetY } = metricsRef.current;
     if (viewportHeight === 0 || contentHeight === 0) return;
-    setIsCueVisible(offsetY <= 0 && contentHeight > viewportHeight + spacing.sm);
+    setIsCueVisible(offsetY <= 0 && isContentOverflowing(contentHeight, viewportHeight));
   }
 
   return { isCueVisible, updateMetrics };

@@ -1,8 +1,8 @@
 import { createContext, type RefObject, useMemo, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { getRevealDistance } from './getRevealDistance';
+import { isContentOverflowing } from './isContentOverflowing';
 import { useTheme } from './theme';
-import { spacing } from './tokens';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
@@ -30,7 +30,7 @@ export function useScrollArea(scrollViewRef: RefObject<ScrollView | null>): Scro
   const [contentHeight, setContentHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const offsetY = useRef(0);
-  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
+  const isOverflowing = isContentOverflowing(contentHeight, viewportHeight);
 
   const scrollArea = useMemo(() => {
     function revealView(view: View): void {

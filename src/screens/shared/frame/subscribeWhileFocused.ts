@@ -1,6 +1,5 @@
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
-
-type Unsubscribe = () => void;
+import type { Unsubscribe } from '../../../services/createScreenServices';
 
 /**
  * Keeps `listener` subscribed only while the screen is focused, and calls it when the focus returns. Unlike
